@@ -1,0 +1,47 @@
+import currencyData from 'cldr-core/supplemental/currencyData.json';
+import currencyNames from 'cldr-numbers-full/main/en/currencies.json';
+import type { CurrencyCode } from '@/types/basics';
+
+export interface Currency {
+  code: CurrencyCode;
+  name: string;
+  singular: string;
+  plural: string;
+  /** A symbol that no other currency has in English text, such as € or CA$. */
+  symbol: string | null;
+  /** The symbol used at home, which several currencies may share. */
+  localSymbol: string | null;
+  digits: number;
+}
+
+type Tenure = { _to?: string; _tender?: string };
+const regions: Record<string, Record<string, Tenure | undefined>[]> = currencyData.supplemental.currencyData.region;
+const fractions: Record<string, { _digits: string }> = currencyData.supplemental.currencyData.fractions;
+const names: Record<string, Record<string, string | undefined>> = currencyNames.main.en.numbers.currencies;
+
+/** A country's legal tender today. */
+export const currenciesOfCountry = (country: string): CurrencyCode[] =>
+  (regions[country] ?? [])
+    .flatMap((tenures) => Object.entries(tenures))
+    .filter(([, tenure]) => !tenure?._to && tenure?._tender !== 'false')
+    .map(([code]) => code);
+
+// Works for a withdrawn currency too, so that an old trip still shows.
+export function currencyOf(code: CurrencyCode): Currency {
+  const entry = names[code] ?? {};
+  const name = entry.displayName ?? code;
+  return {
+    code,
+    name,
+    singular: entry['displayName-count-one'] ?? name,
+    plural: entry['displayName-count-other'] ?? name,
+    symbol: entry.symbol === code ? null : (entry.symbol ?? null),
+    localSymbol: entry['symbol-alt-narrow'] ?? null,
+    digits: Number(fractions[code]?._digits ?? 2),
+  };
+}
+
+/** Every ISO 4217 currency in use, by code. */
+export const CURRENCIES: Currency[] = [...new Set(Object.keys(regions).flatMap(currenciesOfCountry))]
+  .sort()
+  .map(currencyOf);

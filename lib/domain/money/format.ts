@@ -1,0 +1,41 @@
+import Big from 'big.js';
+import { currencyOf } from '@/lib/constants/currencies';
+import type { CurrencyCode, Decimal, Money } from '@/types/basics';
+import type { Total } from '@/types/expense';
+
+export type DecimalMark = '.' | ',';
+
+export const DEVICE_DECIMAL_MARK: DecimalMark = (0.5).toLocaleString().includes(',') ? ',' : '.';
+
+const MINUS = '−';
+const NO_BREAK_SPACE = '\u00a0';
+
+/** A figure for a text field: no grouping, so it can be edited and read back. */
+export const toTyped = (amount: Decimal, mark = DEVICE_DECIMAL_MARK): string => amount.replace('.', mark);
+
+// Grouped here because Intl would pass the figure through a binary float on the phone's engine.
+export function formatNumber(amount: Decimal, digits?: number, mark = DEVICE_DECIMAL_MARK): string {
+  const [whole = '', fraction] = new Big(amount).abs().toFixed(digits, Big.roundHalfUp).split('.');
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, mark === '.' ? ',' : '.');
+  const figure = fraction === undefined ? grouped : grouped + mark + fraction;
+  return amount.startsWith('-') && /[1-9]/.test(figure) ? MINUS + figure : figure;
+}
+
+/** "€15.00", "¥1,500", "480.00 GTQ". Many currencies use "$", so only the home currency may show it. */
+export function formatMoney(amount: Decimal, currency: CurrencyCode, home: CurrencyCode = currency): string {
+  const { symbol, digits } = currencyOf(currency);
+  const figure = formatNumber(amount, digits);
+  const isClear = symbol !== null && !/[A-Za-z.]$/.test(symbol) && (currency === home || !symbol.includes('$'));
+  if (!isClear) return figure + NO_BREAK_SPACE + currency;
+  return figure.startsWith(MINUS) ? MINUS + symbol + figure.slice(1) : symbol + figure;
+}
+
+export const formatAmounts = (amounts: Money[], home: CurrencyCode): string =>
+  amounts.map(({ amount, currency }) => formatMoney(amount, currency, home)).join(', ');
+
+/** "+2 unconverted: 20.00 USD, ¥1,500", or null when everything is in the total. */
+export const formatUnconverted = (
+  { unconvertedCount, unconverted }: Pick<Total, 'unconvertedCount' | 'unconverted'>,
+  home: CurrencyCode,
+): string | null =>
+  unconvertedCount === 0 ? null : `+${unconvertedCount} unconverted: ${formatAmounts(unconverted, home)}`;

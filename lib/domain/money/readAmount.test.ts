@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { formatMoney, formatNumber, toTyped } from './format';
+import { readAmount } from './readAmount';
+
+test.each([
+  ['12.50', '12.5'],
+  ['12,50', '12.5'],
+  ['2,55', '2.55'],
+  ['86,40', '86.4'],
+  ['1,659.84', '1659.84'],
+  ['1.659,84', '1659.84'],
+  ['1 500', '1500'],
+  ['1\u202f500,25', '1500.25'],
+  ["1'250.50", '1250.5'],
+  ['1,23,456', '123456'],
+  ['1.234.567', '1234567'],
+  ['€12', '12'],
+  [' 12 eur ', '12'],
+  ['１２', '12'],
+  ['.5', '0.5'],
+  ['7.', '7'],
+  ['999999999999.99', '999999999999.99'],
+])('%s reads as %s in any locale', (typed, amount) => {
+  expect(readAmount(typed, 'EUR', { mark: '.' })).toEqual({ amount });
+  expect(readAmount(typed, 'EUR', { mark: ',' })).toEqual({ amount });
+});
+
+test('a form with two readings follows the locale, unless the currency has no decimals', () => {
+  expect(readAmount('1.500', 'EUR', { mark: '.' }).amount).toBe('1.5');
+  expect(readAmount('1.500', 'EUR', { mark: ',' }).amount).toBe('1500');
+  expect(readAmount('1,500', 'EUR', { mark: '.' }).amount).toBe('1500');
+  expect(readAmount('50.000', 'VND', { mark: '.' }).amount).toBe('50000');
+  expect(readAmount('50,000', 'VND', { mark: ',' }).amount).toBe('50000');
+});
+
+test.each([
+  ['', 'EUR', 'Enter an amount'],
+  ['abc', 'EUR', 'Enter a number'],
+  ['1e5', 'EUR', 'Enter a number'],
+  ['12 50', 'EUR', 'Enter a number'],
+  ['1,2,3', 'EUR', 'Enter a number'],
+  ['0,00', 'EUR', 'more than zero'],
+  ['-5', 'EUR', 'negative'],
+  ['12.3456', 'EUR', '2 decimals at most'],
+  ['12.5', 'JPY', 'no decimals'],
+  ['1000000000000', 'EUR', 'too large'],
+  ['9'.repeat(100_000), 'EUR', 'too large'],
+  ['$12', 'EUR', 'This amount is in EUR'],
+  ['12 usd', 'EUR', 'This amount is in EUR'],
+])('refusal %# names its cause', (typed, currency, cause) => {
+  expect(readAmount(typed, currency, { mark: '.' }).problem).toContain(cause);
+});
+
+test('what the app writes reads back exactly', () => {
+  fc.assert(
+    fc.property(fc.bigInt(1n, 10n ** 15n - 1n), fc.constantFrom('.', ','), (fils, mark) => {
+      const amount = `${fils / 1000n}.${String(fils % 1000n).padStart(3, '0')}`.replace(/\.?0*$/, '');
+      expect(readAmount(toTyped(amount, mark), 'KWD', { mark }).amount).toBe(amount);
+      expect(readAmount(formatNumber(amount, 3, mark), 'KWD', { mark }).amount).toBe(amount);
+    }),
+  );
+});
+
+test.each([
+  ['15', 'EUR', 'EUR', '€15.00'],
+  ['1500', 'JPY', 'EUR', '¥1,500'],
+  ['84292.15', 'KRW', 'KRW', '₩84,292'],
+  ['20', 'USD', 'EUR', '20.00\u00a0USD'],
+  ['20', 'USD', 'USD', '$20.00'],
+  ['-10', 'EUR', 'EUR', '−€10.00'],
+  ['-0.001', 'EUR', 'EUR', '€0.00'],
+  ['1.235', 'KWD', 'KWD', '1.235\u00a0KWD'],
+  ['12345678901234567.89', 'EUR', 'EUR', '€12,345,678,901,234,567.89'],
+])('%s %s on a %s trip shows as %s', (amount, currency, home, shown) => {
+  expect(formatMoney(amount, currency, home)).toBe(shown);
+});

@@ -1,0 +1,73 @@
+import Big from 'big.js';
+import { currencyOf } from '@/lib/constants/currencies';
+import { LIMITS } from '@/lib/constants/limits';
+import type { CurrencyCode, Decimal } from '@/types/basics';
+import { decimalsOf, isTooLarge } from './decimal';
+import { DEVICE_DECIMAL_MARK, type DecimalMark } from './format';
+
+export type AmountReading = { amount: Decimal; problem?: undefined } | { amount?: undefined; problem: string };
+
+interface ReadOptions {
+  allowZero?: boolean;
+  mark?: DecimalMark;
+}
+
+const LONGEST_INPUT = 60;
+const NOT_A_NUMBER = 'Enter a number, such as 12.50.';
+const TOO_LARGE = `That is too large: ${LIMITS.wholeDigits} digits at most.`;
+
+/** Thousands, or the Indian pairs before the last three. */
+const isGrouped = (groups: string[]) => /^[1-9](\d{0,2}( \d{3})*|\d?( \d\d)+ \d{3})$/.test(groups.join(' '));
+
+function readFigure(figure: string, mark: DecimalMark): Decimal | null {
+  if (!/^[\d.,' ]*\d[.,]?$/.test(figure)) return null;
+  const groups = figure.split(/\D/);
+  const separators: string[] = figure.match(/\D/g) ?? [];
+  const last = separators[separators.length - 1];
+  const couldBeThousands = separators.length === 1 && isGrouped(groups);
+  const isDecimalMark =
+    (last === '.' || last === ',') &&
+    separators.indexOf(last) === separators.length - 1 &&
+    (!couldBeThousands || last === mark);
+  const fraction = isDecimalMark ? groups.pop() : '';
+  const groupMarks = new Set(isDecimalMark ? separators.slice(0, -1) : separators);
+  if (groupMarks.size > 1 || (groups.length > 1 && !isGrouped(groups))) return null;
+  return new Big(`0${groups.join('')}.${fraction}0`).toFixed();
+}
+
+/** Reads a typed figure of any precision, such as a rate or a weight. "1.500" follows the phone's decimal mark. */
+export function readNumber(typed: string, { allowZero, mark = DEVICE_DECIMAL_MARK }: ReadOptions = {}): AmountReading {
+  const text = typed.normalize('NFKC').replace(/\s+/g, ' ').replace(/’/g, "'").trim();
+  if (text === '') return { problem: 'Enter an amount.' };
+  if (text.length > LONGEST_INPUT) return { problem: /^[\d., ]+$/.test(text) ? TOO_LARGE : NOT_A_NUMBER };
+  const amount = readFigure(text.replace(/^[-−–+] ?/, ''), mark);
+  if (amount === null) return { problem: NOT_A_NUMBER };
+  if (/^[-−–]/.test(text)) return { problem: 'The amount cannot be negative.' };
+  if (amount === '0' && !allowZero) return { problem: 'The amount must be more than zero.' };
+  return isTooLarge(amount) ? { problem: TOO_LARGE } : { amount };
+}
+
+export function decimalsProblem(amount: Decimal, currency: CurrencyCode): string | null {
+  const { digits } = currencyOf(currency);
+  if (decimalsOf(amount) <= digits) return null;
+  return digits === 0 ? `${currency} has no decimals.` : `${currency} has ${digits} decimals at most.`;
+}
+
+/** The one reader for typed money. It may carry its own currency's sign or code, but not another's. */
+export function readAmount(typed: string, currency: CurrencyCode, options: ReadOptions = {}): AmountReading {
+  const { symbol, localSymbol, digits } = currencyOf(currency);
+  const figure = [currency, symbol, localSymbol].reduce<string>(
+    (text, sign) => (sign ? text.replace(sign.normalize('NFKC').toUpperCase(), '') : text),
+    typed.normalize('NFKC').toUpperCase(),
+  );
+  const otherSign = /\d/.test(figure) && figure.match(/[$£¥\u0e3f\u20a0-\u20cf]|\b[A-Z]{3}\b/)?.[0];
+  if (otherSign && (otherSign.length === 1 || currencyOf(otherSign).name !== otherSign)) {
+    return { problem: `This amount is in ${currency}. Change the currency, or leave out “${otherSign}”.` };
+  }
+  // Where there are no decimals, "1.500" can only be fifteen hundred, whatever the phone's locale.
+  const mark = digits > 0 ? options.mark : figure.includes('.') ? ',' : '.';
+  const reading = readNumber(figure, { ...options, mark });
+  if (reading.amount === undefined) return reading;
+  const problem = decimalsProblem(reading.amount, currency);
+  return problem ? { problem } : reading;
+}

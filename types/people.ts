@@ -1,0 +1,41 @@
+import type { Day, Decimal, Id, Timestamps } from './basics';
+import type { Priced } from './rates';
+
+/** Stands where a person's id can: the team's common fund. */
+export const FUND = 'fund';
+
+/** Stands as the giver of a gift to the fund from outside the team. */
+export const OUTSIDE = 'outside';
+
+export interface Person {
+  id: Id;
+  tripId: Id;
+  name: string;
+  joinedOn: Day | null;
+  leftOn: Day | null;
+  sortOrder: number;
+}
+
+/** Each sharer's weight by person id. Empty means unassigned. */
+export type Shares = Record<Id, Decimal>;
+
+export interface Sharing {
+  /** A person or `FUND`. */
+  payerId: Id | null;
+  shares: Shares;
+  /** How the weights were entered: all 1, as ratios, or as exact local amounts. */
+  splitMode: 'equal' | 'weights' | 'amounts';
+}
+
+/** Money that changes hands without being spent: a repayment, a contribution, a refund or a gift. */
+export interface Handover extends Priced, Timestamps {
+  id: Id;
+  tripId: Id;
+  /** A person, `FUND` or `OUTSIDE`. */
+  fromId: Id;
+  /** A person or `FUND`. */
+  toId: Id;
+  note: string;
+  /** Recorded by "Mark as paid" on a line of the plan. */
+  settles: boolean;
+}
