@@ -1,0 +1,42 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect, type Page } from '@playwright/test';
+
+export { expect };
+
+const RATES_ADDRESS = 'https://api.frankfurter.dev/v2/rates';
+
+/** For `page.route(isRateRequest, ...)`. A spec's own route wins over the refusal below. */
+export const isRateRequest = (url: URL) => url.origin + url.pathname === RATES_ADDRESS;
+
+/** Every test fails on an uncaught page error, or on any outside request but the one for rates. */
+export const test = base.extend<{ watchdog: void }>({
+  watchdog: [
+    async ({ context, baseURL }, runTest) => {
+      const isOutside = (url: URL) => /^(http|ws)s?:$/.test(url.protocol) && url.host !== new URL(baseURL!).host;
+      const faults: string[] = [];
+      const watch = (address: string) => {
+        const url = new URL(address);
+        if (isOutside(url) && !isRateRequest(url)) faults.push(`Outside request: ${address}`);
+      };
+
+      context.on('weberror', (failure) => faults.push(`Page error: ${failure.error().stack || failure.error()}`));
+      context.on('request', (request) => watch(request.url()));
+      context.on('page', (page) => page.on('websocket', (socket) => watch(socket.url())));
+      await context.route(isOutside, (route) => route.abort('internetdisconnected'));
+
+      await runTest();
+
+      expect(faults).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+/** Fails on any axe-core violation on the page as it stands, naming the rule and the elements. */
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const found = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
+  );
+  expect(found).toEqual([]);
+}

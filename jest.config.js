@@ -1,0 +1,26 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
+
+const mocks = readdirSync(join(__dirname, 'test/phone/mocks')).map((file) => `<rootDir>/test/phone/mocks/${file}`);
+
+// Packages published only as ES modules or as React Native source.
+const NEEDS_BABEL = [
+  ...['react-native', '@react-native', '@react-navigation', 'standard-navigation', 'expo', '@expo', '@shopify'],
+  ...['gifted-charts-core', 'd3-', 'internmap', 'react-error-boundary', '@hookform'],
+];
+
+function project(platform) {
+  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/phone/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts', ...mocks],
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
+    modulePathIgnorePatterns: ['<rootDir>/(dist|ios|android)/'],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!${NEEDS_BABEL.join('|')})`, ...preset.transformIgnorePatterns.slice(1)],
+  };
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, watchman: false };

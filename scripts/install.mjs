@@ -1,0 +1,3 @@
+import { installPackages } from './support/packages.mjs';
+
+installPackages();
