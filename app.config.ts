@@ -17,6 +17,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     config: { usesNonExemptEncryption: false },
+    // Local networking is for the development build's connection to Metro.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: appId,
@@ -27,7 +29,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: PAGE,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.READ_EXTERNAL_STORAGE'],
+    // Libraries ask for these. The system's photo picker needs no access to storage.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+    ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   extra: { hasAndroidMapsKey: androidMapsKey !== undefined },

@@ -4,7 +4,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('.', import.meta.url)) } },
   test: {
-    include: ['{lib,modules,scripts}/**/*.test.ts'],
+    include: ['*.test.ts', '{lib,modules,scripts}/**/*.test.ts'],
     setupFiles: ['test/seedProperties.ts'],
     testTimeout: 120_000,
   },

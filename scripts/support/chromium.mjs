@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { runTool } from './run.mjs';
 
 const folders = (process.env.PATH ?? '').split(delimiter);
 
@@ -10,3 +11,9 @@ export const chromiumOptions = {
     .find((path) => existsSync(path)),
   args: ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--disable-quic'],
 };
+
+export function installChromium() {
+  if (chromiumOptions.executablePath) return;
+  console.log("No chromium is on PATH, so Playwright's is used. If its download fails, install your system's.");
+  runTool('@playwright/test', ['install', '--only-shell', 'chromium']);
+}

@@ -12,6 +12,14 @@ export function fail(message) {
   process.exit(1);
 }
 
+/** The choices named on the command line, or all of them if it names none. */
+export function chooseByArguments(choices) {
+  const named = process.argv.slice(2);
+  const unknown = named.find((name) => !choices.includes(name));
+  if (unknown) fail(`There is no "${unknown}". Choose from: ${choices.join(', ')}.`);
+  return named.length > 0 ? named : choices;
+}
+
 /** Runs a program in the project's root. If it fails, so does this process. */
 export function run(program, args, { env, ...options } = {}) {
   const { status, error } = spawnSync(program, args, {
