@@ -14,7 +14,7 @@ export interface Currency {
   digits: number;
 }
 
-type Tenure = { _to?: string; _tender?: string };
+type Tenure = { _from?: string; _to?: string; _tender?: string };
 const regions: Record<string, Record<string, Tenure | undefined>[]> = currencyData.supplemental.currencyData.region;
 const fractions: Record<string, { _digits: string }> = currencyData.supplemental.currencyData.fractions;
 const names: Record<string, Record<string, string | undefined>> = currencyNames.main.en.numbers.currencies;

@@ -1,0 +1,5 @@
+import { getRandomValues } from 'expo-crypto';
+
+/** 64 random bits. Short, because every shared expense repeats its sharers' ids. */
+export const newId = (): string =>
+  Array.from(getRandomValues(new Uint8Array(8)), (byte) => byte.toString(16).padStart(2, '0')).join('');

@@ -1,0 +1,18 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import type { ShareDoor } from '@/types/doors';
+
+export const share: ShareDoor = {
+  async shareFile({ name, mimeType, uti, content }) {
+    // Left in the cache for the system to clear: on Android the other app reads it after this call returns.
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType, UTI: uti, dialogTitle: name });
+  },
+  async shareText(message) {
+    await Share.share({ message });
+    return 'shared';
+  },
+};

@@ -1,0 +1,98 @@
+import { Refusal } from '@/lib/domain/errors';
+import { decimalsProblem } from '@/lib/domain/money/readAmount';
+import { foldText } from '@/lib/domain/text';
+import { requireTrip } from '@/lib/storage/queries/trips';
+import type { Reader } from '@/lib/storage/reader';
+import type { Writer } from '@/lib/storage/writer';
+import type { Id } from '@/types/basics';
+import type { Expense, ExpenseInput } from '@/types/expense';
+import { FUND } from '@/types/people';
+import type { Core } from './core';
+import { priceEntry } from './rates/pricing';
+
+export interface AddOptions {
+  /** Given by an entry that may be submitted twice, which then makes one expense. */
+  id?: Id;
+  /** The sentence, for an expense that was spoken or typed as one. */
+  transcript?: string;
+  /** The user picked the category, so it is remembered for this item. */
+  isCategoryChosen?: boolean;
+  /** Further writes that stand or fall with the expense. */
+  alongside?: (ledger: Writer) => Promise<void>;
+}
+
+// What an open form or question refers to can be deleted meanwhile, here or by sync.
+async function checkInput(ledger: Reader, tripId: Id, input: ExpenseInput) {
+  const problem = decimalsProblem(input.amount, input.currency);
+  if (problem) throw new Refusal(problem);
+  if (!(await ledger.get('categories', input.categoryId))) throw new Refusal('That category has been deleted.');
+  if (!(await ledger.get('paymentMethods', input.paymentMethodId))) {
+    throw new Refusal('That payment method has been deleted.');
+  }
+  const named = Object.keys(input.shares).concat(input.payerId === null || input.payerId === FUND ? [] : input.payerId);
+  if (named.length === 0) return;
+  const people = new Set((await ledger.list('people', tripId)).map(({ id }) => id));
+  if (!named.every((id) => people.has(id))) throw new Refusal('Someone on this expense is no longer on the trip.');
+}
+
+const learnCategory = (ledger: Writer, { item, categoryId }: ExpenseInput) =>
+  ledger.put('itemCategories', [{ id: foldText(item), categoryId }]);
+
+export function createExpenseService({ repository, clock, newId }: Core) {
+  const listeners = new Set<(expense: Expense) => void>();
+
+  async function add(tripId: Id, input: ExpenseInput, options: AddOptions = {}): Promise<Expense> {
+    const { id = newId(), transcript = null } = options;
+    const expense = await repository.write(async (ledger) => {
+      const already = await ledger.get('expenses', id);
+      if (already) return already;
+      const trip = await requireTrip(ledger, tripId);
+      await checkInput(ledger, tripId, input);
+      const added: Expense = {
+        ...input,
+        ...(await priceEntry(ledger, { trip, entry: input, today: clock.now().day })),
+        id,
+        tripId,
+        source: transcript === null ? 'manual' : 'voice',
+        transcript,
+        createdAt: ledger.now,
+        updatedAt: ledger.now,
+      };
+      await ledger.put('expenses', [added]);
+      if (options.isCategoryChosen) await learnCategory(ledger, added);
+      await options.alongside?.(ledger);
+      return added;
+    });
+    listeners.forEach((listener) => listener(expense));
+    return expense;
+  }
+
+  /** Takes only what changed, so that a rate or position that arrived meanwhile is kept. */
+  const edit = (id: Id, changes: Partial<ExpenseInput>): Promise<void> =>
+    repository.write(async (ledger) => {
+      const previous = await ledger.get('expenses', id);
+      if (!previous) throw new Refusal('This expense has been deleted.');
+      const entry = { ...previous, ...changes };
+      const trip = await requireTrip(ledger, previous.tripId);
+      await checkInput(ledger, trip.id, entry);
+      const isRepriced = (['amount', 'currency', 'day', 'paymentMethodId'] as const).some(
+        (field) => entry[field] !== previous[field],
+      );
+      const conversion = isRepriced && (await priceEntry(ledger, { trip, entry, previous, today: clock.now().day }));
+      await ledger.update('expenses', [{ ...changes, ...conversion, id }]);
+      if (entry.categoryId !== previous.categoryId) await learnCategory(ledger, entry);
+    });
+
+  return {
+    add,
+    edit,
+    remove: (id: Id) => repository.write((ledger) => ledger.remove('expenses', [id])),
+    /** For what follows a save and must never delay it. Returns the way to stop. */
+    onAdded(listener: (expense: Expense) => void): () => void {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+export type ExpenseService = ReturnType<typeof createExpenseService>;

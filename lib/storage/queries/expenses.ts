@@ -1,0 +1,91 @@
+import type { CurrencyCode, Day, Id, Instant } from '@/types/basics';
+import type { Expense, ExpenseFilter, ListedExpense, Total } from '@/types/expense';
+import type { Reader } from '../reader';
+import { decodeRow, fieldsOf, type Row } from '../records';
+import { EMPTY_TOTAL, sumTotals, totalsByDay } from './totals';
+
+export type ExpenseCursor = Pick<Expense, 'day' | 'occurredAt' | 'id'>;
+
+export interface ExpensePage {
+  expenses: ListedExpense[];
+  /** Of the expenses that the filter lets through, for the days on this page. */
+  dayTotals: Record<Day, Total>;
+  next: ExpenseCursor | null;
+}
+
+const CONDITIONS: Record<ExpenseFilter['by'], string> = {
+  all: 'true',
+  noPhoto: 'NOT EXISTS (SELECT 1 FROM photos WHERE expenseId = expenses.id)',
+  rateMissing: 'convertedAmount IS NULL',
+  unassigned: "shares = '{}'",
+  noPayer: 'payerId IS NULL',
+  category: 'categoryId = ?',
+};
+
+const LISTED_COLUMNS = `${fieldsOf('expenses').join(', ')},
+  (SELECT COUNT(*) FROM photos WHERE expenseId = expenses.id) AS photoCount`;
+
+const matching = (tripId: Id, filter: ExpenseFilter) => ({
+  where: `tripId = ? AND ${CONDITIONS[filter.by]}`,
+  params: filter.by === 'category' ? [tripId, filter.categoryId] : [tripId],
+});
+
+const asTotalRows = (where: string) =>
+  `(SELECT tripId, day, currency, convertedAmount IS NOT NULL AS isConverted, 1 AS count,
+    COALESCE(convertedAmount, amount) AS amount FROM expenses WHERE ${where})`;
+
+/** A page of the list, newest first. */
+export async function expensePage(
+  ledger: Reader,
+  tripId: Id,
+  filter: ExpenseFilter,
+  { after, size }: { after: ExpenseCursor | null; size: number },
+): Promise<ExpensePage> {
+  const { where, params } = matching(tripId, filter);
+  const rows = await ledger.select<Row>(
+    `SELECT ${LISTED_COLUMNS} FROM expenses WHERE ${where} ${after ? 'AND (day, occurredAt, id) < (?, ?, ?)' : ''}
+     ORDER BY day DESC, occurredAt DESC, id DESC LIMIT ${size}`,
+    after ? [...params, after.day, after.occurredAt, after.id] : params,
+  );
+  const expenses = rows.map((row) => decodeRow<ListedExpense>('expenses', row));
+  const [first, last] = [expenses[0], expenses[expenses.length - 1]];
+  if (!first || !last) return { expenses, dayTotals: {}, next: null };
+  const dayTotals = await (filter.by === 'all'
+    ? totalsByDay(ledger, tripId, last.day, first.day)
+    : sumTotals(ledger, 'day', asTotalRows(`${where} AND day BETWEEN ? AND ?`), [...params, last.day, first.day]));
+  const next = expenses.length < size ? null : { day: last.day, occurredAt: last.occurredAt, id: last.id };
+  return { expenses, dayTotals, next };
+}
+
+export async function filteredTotal(ledger: Reader, tripId: Id, filter: ExpenseFilter): Promise<Total> {
+  const { where, params } = matching(tripId, filter);
+  return (await sumTotals(ledger, 'tripId', asTotalRows(where), params))[tripId] ?? EMPTY_TOTAL;
+}
+
+export async function filteredIds(ledger: Reader, tripId: Id, filter: ExpenseFilter): Promise<Id[]> {
+  const { where, params } = matching(tripId, filter);
+  return (await ledger.select<{ id: Id }>(`SELECT id FROM expenses WHERE ${where}`, params)).map(({ id }) => id);
+}
+
+export interface RecentChoices {
+  /** Most recent first. */
+  usedCurrencies: CurrencyCode[];
+  lastPaymentMethodId: Id | null;
+}
+
+/** Read from the ledger, so that Undo takes a choice back. An entry dated ahead is not the latest. */
+export async function recentChoices(ledger: Reader, tripId: Id, now: Instant): Promise<RecentChoices> {
+  const rows = await ledger.select<{ currency: CurrencyCode; paymentMethodId: Id | null }>(
+    `SELECT used.currency, latest.paymentMethodId
+     FROM (SELECT DISTINCT currency FROM expenseTotals WHERE tripId = ?) AS used
+     LEFT JOIN expenses AS latest ON latest.rowid = (
+       SELECT rowid FROM expenses WHERE tripId = ? AND currency = used.currency AND occurredAt <= ?
+       ORDER BY occurredAt DESC LIMIT 1)
+     ORDER BY latest.occurredAt DESC, latest.rowid DESC`,
+    [tripId, tripId, now],
+  );
+  return {
+    usedCurrencies: rows.map(({ currency }) => currency),
+    lastPaymentMethodId: rows[0]?.paymentMethodId ?? null,
+  };
+}

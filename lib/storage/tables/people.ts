@@ -1,0 +1,38 @@
+import * as z from 'zod/mini';
+import { dayField, idField, noteField, personNameField } from '@/lib/domain/fields';
+import type { Handover, Person } from '@/types/people';
+import { PRICED_GROUP, pricedCodecs, pricedFields } from './rates';
+import { flag, orderField, timestampFields, type Table } from './table';
+
+export const people: Table<Person> = {
+  schema: z.object({
+    id: idField,
+    tripId: idField,
+    name: personNameField,
+    joinedOn: z.nullable(dayField),
+    leftOn: z.nullable(dayField),
+    sortOrder: orderField,
+  }),
+  groups: { origin: ['tripId', 'sortOrder'], name: ['name'], dates: ['joinedOn', 'leftOn'] },
+};
+
+export const handovers: Table<Handover> = {
+  schema: z.object({
+    id: idField,
+    tripId: idField,
+    fromId: idField,
+    toId: idField,
+    note: noteField,
+    settles: z.boolean(),
+    ...pricedFields,
+    ...timestampFields,
+  }),
+  groups: {
+    origin: ['tripId', 'settles', 'createdAt'],
+    money: PRICED_GROUP,
+    people: ['fromId', 'toId'],
+    text: ['note'],
+    updated: ['updatedAt'],
+  },
+  codecs: { ...pricedCodecs, settles: flag },
+};

@@ -1,0 +1,29 @@
+import type { Moment } from './basics';
+
+export interface Clock {
+  /** The time and the offset from UTC where the phone is now. */
+  now(): Moment;
+  /** The IANA zone, such as Asia/Bangkok. */
+  timeZone(): string;
+}
+
+/** Small values that belong to this device alone and are never synced. */
+export interface SettingsStore {
+  get<Value>(key: string): Promise<Value | null>;
+  set(key: string, value: unknown): Promise<void>;
+}
+
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  /** Apple's name for the same type. */
+  uti: string;
+  content: string | Uint8Array;
+}
+
+/** The system's share sheet. Call it only after the app's own sheet has closed. */
+export interface ShareDoor {
+  shareFile(file: OutgoingFile): Promise<void>;
+  /** A browser with no share sheet copies the text instead. */
+  shareText(text: string): Promise<'shared' | 'copied'>;
+}
