@@ -27,3 +27,9 @@ export interface ShareDoor {
   /** A browser with no share sheet copies the text instead. */
   shareText(text: string): Promise<'shared' | 'copied'>;
 }
+
+export interface Connectivity {
+  isOnline(): Promise<boolean>;
+  /** Calls back when the connection returns and when the app comes to the foreground. Returns the way to stop. */
+  onChanceToRetry(listener: () => void): () => void;
+}

@@ -1,0 +1,5 @@
+import type { Trip } from '@/types/trip';
+
+export function TripSharingDefaults(_props: { trip: Trip }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type CloudFolder = object;
+
+export const cloudFolder: CloudFolder = {};

@@ -1,0 +1,3 @@
+export type FilePicker = object;
+
+export const filePicker: FilePicker = {};

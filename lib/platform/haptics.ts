@@ -1,0 +1,3 @@
+export type Haptics = object;
+
+export const haptics: Haptics = {};

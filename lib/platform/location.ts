@@ -1,0 +1,3 @@
+export type LocationDoor = object;
+
+export const location: LocationDoor = {};

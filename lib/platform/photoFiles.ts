@@ -1,0 +1,3 @@
+import type { PhotoFiles } from '@/types/photoDoors';
+
+export const photoFiles = {} as PhotoFiles;

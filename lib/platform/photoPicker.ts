@@ -1,0 +1,3 @@
+export type PhotoPicker = object;
+
+export const photoPicker: PhotoPicker = {};

@@ -1,0 +1,3 @@
+export type Printer = object;
+
+export const printer: Printer = {};

@@ -1,0 +1,3 @@
+export type RateProvider = object;
+
+export const rateProvider: RateProvider = {};

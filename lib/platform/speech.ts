@@ -1,0 +1,3 @@
+export type SpeechDoor = object;
+
+export const speech: SpeechDoor = {};

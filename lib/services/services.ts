@@ -1,0 +1,67 @@
+import type { cloudFolder } from '@/lib/platform/cloudFolder';
+import type { filePicker } from '@/lib/platform/filePicker';
+import type { haptics } from '@/lib/platform/haptics';
+import type { location } from '@/lib/platform/location';
+import type { photoPicker } from '@/lib/platform/photoPicker';
+import type { printer } from '@/lib/platform/printer';
+import type { rateProvider } from '@/lib/platform/rateProvider';
+import type { speech } from '@/lib/platform/speech';
+import type { Connectivity, ShareDoor } from '@/types/doors';
+import type { PhotoFiles } from '@/types/photoDoors';
+import { createBookService } from './book/bookService';
+import type { Core } from './core';
+import { createExpenseService } from './expenses';
+import { createHandoverService } from './people/handoverService';
+import { createPeopleService } from './people/peopleService';
+import { createPhotoService } from './photos/photoService';
+import { createPlaceService } from './places/placeService';
+import { createRateService } from './rates/rateService';
+import { createSharingService } from './sharing';
+import { createBackupService } from './sync/backupService';
+import { createSyncService } from './sync/syncService';
+import { createTripService } from './trips';
+import { createVoiceService } from './voice/voiceService';
+
+export interface Doors {
+  cloudFolder: typeof cloudFolder;
+  connectivity: Connectivity;
+  filePicker: typeof filePicker;
+  haptics: typeof haptics;
+  location: typeof location;
+  photoFiles: PhotoFiles;
+  photoPicker: typeof photoPicker;
+  printer: typeof printer;
+  rateProvider: typeof rateProvider;
+  share: ShareDoor;
+  speech: typeof speech;
+}
+
+/** Each service names the parts that it needs, and is handed them all. */
+export function createServices(core: Core, doors: Doors) {
+  const expenses = createExpenseService(core);
+  const parts = { ...doors, expenses };
+  return {
+    ...core,
+    doors,
+    expenses,
+    trips: createTripService(core),
+    voice: createVoiceService(core, parts),
+    rates: createRateService(core, parts),
+    people: createPeopleService(core),
+    handovers: createHandoverService(core),
+    sharing: createSharingService(core),
+    book: createBookService(core, parts),
+    photos: createPhotoService(core, parts),
+    places: createPlaceService(core, parts),
+    sync: createSyncService(core, parts),
+    backup: createBackupService(core, parts),
+  };
+}
+
+export type Services = ReturnType<typeof createServices>;
+
+/** Starts the work that goes on in the background. Returns the way to stop it. */
+export function startServices({ rates, photos, places, sync }: Services): () => void {
+  const stops = [rates, photos, places, sync].map((service) => service.start());
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,25 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { Id } from './basics';
+import type { ExpenseFilter } from './expense';
+
+export type TripTabRoutes = {
+  Expenses: { filter?: ExpenseFilter } | undefined;
+  Map: undefined;
+  Budget: undefined;
+  People: undefined;
+};
+
+export type StackRoutes = {
+  Trips: undefined;
+  Trip: { tripId: Id } & Partial<NavigatorScreenParams<TripTabRoutes>>;
+  /** Without an expense, it is the form for a new one. */
+  Expense: { tripId: Id; expenseId?: Id };
+  Photo: { expenseId: Id; photoId: Id };
+  Exchanges: { tripId: Id };
+  Statement: { tripId: Id; personId: Id };
+  Handovers: { tripId: Id };
+  Plan: { tripId: Id };
+  Settings: { tripId?: Id };
+  Categories: undefined;
+  PaymentMethods: undefined;
+};
