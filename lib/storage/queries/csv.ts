@@ -1,0 +1,33 @@
+import { CSV_EXPENSE_FIELDS, type CsvContext, type CsvExpense } from '@/lib/domain/csv';
+import type { Id } from '@/types/basics';
+import type { Trip } from '@/types/trip';
+import { IN_LIST, type Reader } from '../reader';
+import { decodeRow, type Row } from '../records';
+
+/** Oldest first. Pages are cut from this list, so an expense edited during the export is neither lost nor doubled. */
+export async function expenseIdsInOrder(ledger: Reader, tripId: Id): Promise<Id[]> {
+  const [row] = await ledger.select<{ ids: string }>(
+    'SELECT json_group_array(id) AS ids FROM (SELECT id FROM expenses WHERE tripId = ? ORDER BY day, occurredAt, id)',
+    [tripId],
+  );
+  return JSON.parse(row?.ids ?? '[]') as Id[];
+}
+
+/** The names are read in the same turn as the rows that refer to them. */
+export async function csvPage(ledger: Reader, trip: Trip, ids: Id[]): Promise<[CsvExpense[], CsvContext]> {
+  const rows = await ledger.select<Row>(
+    `SELECT ${CSV_EXPENSE_FIELDS.join(', ')}, (SELECT COUNT(*) FROM photos WHERE expenseId = expenses.id) AS photoCount
+     FROM expenses WHERE id ${IN_LIST} ORDER BY day, occurredAt, id`,
+    [JSON.stringify(ids)],
+  );
+  const context = {
+    trip,
+    categories: await ledger.list('categories'),
+    paymentMethods: await ledger.list('paymentMethods'),
+    people: await ledger.list('people', trip.id),
+  };
+  return [rows.map((row) => decodeRow<CsvExpense>('expenses', row)), context];
+}
+
+/** Oldest first. */
+export const tripsInOrder = (ledger: Reader): Promise<Trip[]> => ledger.find('trips', 'ORDER BY startDate, createdAt');
