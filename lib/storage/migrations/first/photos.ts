@@ -11,4 +11,11 @@ CREATE TABLE photos (${TRIP_CHILD_COLUMNS},
 ) STRICT;
 CREATE INDEX photosByExpense ON photos (expenseId);
 CREATE INDEX photosByTrip ON photos (tripId);
+CREATE INDEX photosByFile ON photos (fileName);
+
+-- Files that may have no row: those being written, and those whose row has gone by any route.
+CREATE TABLE loosePhotoFiles (fileName TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
+CREATE TRIGGER photoFileFreed AFTER DELETE ON photos BEGIN
+  INSERT INTO loosePhotoFiles VALUES (old.fileName) ON CONFLICT DO NOTHING;
+END;
 `;
