@@ -1,0 +1,33 @@
+import type { Id } from '@/types/basics';
+import { FUND, OUTSIDE, type Person, type Shares } from '@/types/people';
+
+type Named = Pick<Person, 'id' | 'name'>;
+
+const MOST_NAMES_IN_A_ROW = 2;
+
+export const FUND_NAME = 'Team fund';
+
+export const sharersOf = <Member extends Named>(shares: Shares, people: Member[]): Member[] =>
+  people.filter(({ id }) => id in shares);
+
+export function partyName(partyId: Id | null, people: Named[]): string | undefined {
+  if (partyId === FUND) return FUND_NAME;
+  return partyId === OUTSIDE ? 'Gift' : people.find(({ id }) => id === partyId)?.name;
+}
+
+/** "Everyone", "10 of 12", "Ana, Ben" or "Unassigned". */
+export function sharersInBrief(shares: Shares, people: Named[]): string {
+  const sharers = sharersOf(shares, people);
+  if (sharers.length === 0) return 'Unassigned';
+  if (sharers.length === people.length && people.length > 1) return 'Everyone';
+  if (sharers.length <= MOST_NAMES_IN_A_ROW) return sharers.map(({ name }) => name).join(', ');
+  return `${sharers.length} of ${people.length}`;
+}
+
+/** Names the sharers or those left out, whichever is the shorter list. */
+export function sharersInFull(shares: Shares, people: Named[]): string {
+  const absent = people.filter(({ id }) => !(id in shares));
+  const names = (list: Named[]) => list.map(({ name }) => name).join(', ');
+  if (absent.length === 0 || absent.length === people.length) return sharersInBrief(shares, people);
+  return absent.length * 2 < people.length - 1 ? `All but ${names(absent)}` : names(sharersOf(shares, people));
+}

@@ -1,0 +1,50 @@
+import Big from 'big.js';
+import { currencyOf } from '@/lib/constants/currencies';
+import { sumOf } from '@/lib/domain/money/decimal';
+import type { Decimal, Id, Money } from '@/types/basics';
+import type { Shares, Sharing } from '@/types/people';
+
+export type Split = Pick<Sharing, 'shares' | 'splitMode'>;
+
+/** Stands in a form for a part that is empty or unreadable. The store refuses it, so it can never be saved. */
+export const UNFILLED = '0';
+
+/** Those who stay keep their parts. */
+export function withSharers({ shares, splitMode }: Split, personIds: Id[]): Split {
+  const newPart = splitMode === 'amounts' ? UNFILLED : '1';
+  return {
+    shares: Object.fromEntries(personIds.map((id) => [id, shares[id] ?? newPart])),
+    splitMode: personIds.length === 0 ? 'equal' : splitMode,
+  };
+}
+
+export const toggled = (ids: Id[], id: Id): Id[] =>
+  ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id];
+
+export const isSharedByExactly = (shares: Shares, personIds: Id[]): boolean =>
+  personIds.length > 0 && Object.keys(shares).length === personIds.length && personIds.every((id) => id in shares);
+
+/** Negative when the parts come to more than the amount. */
+export const leftToAssign = (shares: Shares, amount: Decimal): Decimal =>
+  new Big(amount).minus(sumOf(Object.values(shares))).toFixed();
+
+/** Shares what is left among the sharers who have no part yet. Null when there is none, or too little for each. */
+export function withRestSpread(shares: Shares, { amount, currency }: Money): Shares | null {
+  const open = Object.keys(shares).filter((id) => shares[id] === UNFILLED);
+  const scale = 10 ** currencyOf(currency).digits;
+  const units = new Big(leftToAssign(shares, amount)).times(scale);
+  if (open.length === 0 || units.lt(open.length)) return null;
+  const spare = units.mod(open.length);
+  const each = units.minus(spare).div(open.length);
+  const parts = open.map((id, index) => [
+    id,
+    each
+      .plus(spare.gt(index) ? 1 : 0)
+      .div(scale)
+      .toFixed(),
+  ]);
+  return { ...shares, ...Object.fromEntries(parts) };
+}
+
+export const inMode = (shares: Shares, splitMode: Split['splitMode']): Split =>
+  withSharers({ shares: {}, splitMode }, Object.keys(shares));
