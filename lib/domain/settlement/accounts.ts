@@ -1,0 +1,76 @@
+import type { Id } from '@/types/basics';
+import { FUND, OUTSIDE } from '@/types/people';
+import { apportion } from './apportion';
+import type { Transfer } from './payments';
+import { addTo, type Spending, type Sums } from './spending';
+import { addUp, lesserOf, roundToUnit, type Fine } from './units';
+
+export type Account = Record<'share' | 'owed' | 'paid' | 'handedOver' | 'received' | 'covered' | 'balance', Fine>;
+
+interface Books {
+  personIds: Id[];
+  spending: Spending;
+  transfers: Transfer[];
+  /** The trip's total, unrounded. */
+  total: Fine;
+  unit: Fine;
+}
+
+const sumAt = (id: Id, ...sums: Sums[]) => addUp(sums.map((each) => each.get(id) ?? 0n));
+
+const sumAll = (sums: Sums) => addUp([...sums.values()]);
+
+/**
+ * The table, rounded once. Each figure is within a unit of the exact one, each column adds up, and a balance is
+ * the sum of its row as shown. `FUND` and `OUTSIDE` have accounts too.
+ */
+export function roundAccounts({ personIds, spending, transfers, total, unit }: Books) {
+  const ids = [...personIds, FUND, OUTSIDE];
+  const { person, fund, nobody } = spending.shares;
+  const sumsOf = (amounts: Fine[]): Sums => new Map(ids.map((id, index) => [id, amounts[index] ?? 0n]));
+
+  const exactShares = ids.map((id) => sumAt(id, person, fund, nobody));
+  const shares = apportion([...exactShares, spending.unassigned.amount], roundToUnit(total, unit), unit);
+  const unassigned = shares.pop() ?? 0n;
+
+  // Each column leans against the rounding of those before it, so that a balance stays close to the exact one.
+  const drift: Sums = new Map();
+  function column(sign: 1n | -1n, exactOf: (id: Id) => Fine, columnTotal: Fine, given?: Fine[]): Sums {
+    const leanings = ids.map((id) => -sign * sumAt(id, drift));
+    const rounded = sumsOf(given ?? apportion(ids.map(exactOf), columnTotal, unit, leanings));
+    for (const id of ids) addTo(drift, id, sign * (sumAt(id, rounded) - exactOf(id)));
+    return rounded;
+  }
+
+  const [given, taken]: [Sums, Sums] = [new Map(), new Map()];
+  for (const { fromId, toId, amount } of transfers) {
+    addTo(given, fromId, amount);
+    addTo(taken, toId, amount);
+  }
+  const moved = roundToUnit(sumAll(given), unit);
+  const settleable = roundToUnit(sumAll(spending.paid), unit);
+  const owed = column(-1n, (id) => sumAt(id, person, fund), settleable, nobody.size === 0 ? shares : undefined);
+  const paid = column(1n, (id) => sumAt(id, spending.paid), sumAll(owed));
+  const handedOver = column(1n, (id) => sumAt(id, given), moved);
+  const received = column(-1n, (id) => sumAt(id, taken), moved);
+
+  const fundPaid = sumAt(FUND, spending.paid);
+  const giftsUsed = lesserOf(sumAt(OUTSIDE, given), fundPaid);
+  const covered = column(
+    1n,
+    (id) => (giftsUsed === 0n ? 0n : (sumAt(id, fund) * giftsUsed) / fundPaid),
+    lesserOf(sumAt(OUTSIDE, handedOver), sumAt(FUND, paid)),
+  );
+
+  const share = sumsOf(shares);
+  const accountOf = (id: Id): Account => ({
+    share: sumAt(id, share),
+    owed: sumAt(id, owed),
+    paid: sumAt(id, paid),
+    handedOver: sumAt(id, handedOver),
+    received: sumAt(id, received),
+    covered: sumAt(id, covered),
+    balance: sumAt(id, paid, handedOver, covered) - sumAt(id, received, owed),
+  });
+  return { accountOf, unassigned, giftsUsed: sumAll(covered) };
+}

@@ -1,0 +1,24 @@
+import { addUp, descending, roundToUnit, type Fine } from './units';
+
+// Division cuts each share short in its last decimal. Dropping that noise lets equal shares tie.
+const NOISE = 1_000_000n;
+
+/**
+ * Rounds each amount down or up to a whole unit so that they add up to `total`: the largest remainders go up,
+ * and the earlier of two equal ones. `leanings` are added to the remainders, to offset earlier rounding.
+ */
+export function apportion(exact: Fine[], total: Fine, unit: Fine, leanings: Fine[] = []): Fine[] {
+  const parts = exact.map((amount, index) => {
+    const steady = roundToUnit(amount, NOISE);
+    const remainder = steady % unit;
+    const claim = roundToUnit(remainder + (leanings[index] ?? 0n), NOISE);
+    return { index, rounded: steady - remainder, remainder, claim };
+  });
+  const spare = Number((total - addUp(parts.map(({ rounded }) => rounded))) / unit);
+  const raised = parts
+    .filter(({ remainder }) => remainder > 0n)
+    .sort((one, other) => descending(one.claim, other.claim) || one.index - other.index)
+    .slice(0, spare);
+  for (const part of raised) part.rounded += unit;
+  return parts.map(({ rounded }) => rounded);
+}

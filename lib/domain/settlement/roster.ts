@@ -1,0 +1,48 @@
+import { LIMITS } from '@/lib/constants/limits';
+import { personNameField } from '@/lib/domain/fields';
+import { foldText, tidyText } from '@/lib/domain/text';
+import type { Person, Sharing } from '@/types/people';
+import { FUND_NAME } from './parties';
+
+const LIST_MARKER = /^(?:[-*•–]|\d{1,3}[.)])\s+/;
+const SHOWN_LENGTH = 20;
+
+/** The names in a typed or pasted list, without its bullets or numbers. */
+export const splitNames = (text: string): string[] =>
+  text
+    .split(/[\r\n\u2028\t,;，、；]/)
+    .map((name) => tidyText(name).replace(LIST_MARKER, ''))
+    .filter((name) => name !== '');
+
+/** Why these names cannot join those already on the trip, or null if they can. */
+export function namesProblem(names: string[], others: Pick<Person, 'name'>[]): string | null {
+  if (names.length === 0) return 'Enter a name.';
+  if (others.length + names.length > LIMITS.peoplePerTrip) {
+    return `A trip holds ${LIMITS.peoplePerTrip} people at most. This would make ${others.length + names.length}.`;
+  }
+  const taken = new Map(others.map(({ name }) => [foldText(name), `${name} is already on this trip.`]));
+  taken.set(foldText(FUND_NAME), `“${FUND_NAME}” is the name of the common fund.`);
+  for (const name of names) {
+    const issue = personNameField.safeParse(name).error?.issues[0];
+    if (issue)
+      return names.length > 1 ? `“${[...name].slice(0, SHOWN_LENGTH).join('')}…”: ${issue.message}` : issue.message;
+    const clash = taken.get(foldText(name));
+    if (clash) return `${clash} Add an initial or a surname to tell them apart.`;
+    taken.set(foldText(name), `${name} is in the list twice.`);
+  }
+  return null;
+}
+
+export const datesProblem = ({ joinedOn, leftOn }: Pick<Person, 'joinedOn' | 'leftOn'>): string | null =>
+  joinedOn !== null && leftOn !== null && leftOn < joinedOn ? 'The last day cannot be before the first.' : null;
+
+/** Exact amounts no longer add up to the expense once one is gone, so the rest become weights. */
+export function sharingWithout(personId: string, { payerId, shares, splitMode }: Sharing): Sharing {
+  const { [personId]: removed, ...rest } = shares;
+  const isWeighted = removed !== undefined && splitMode === 'amounts';
+  return {
+    payerId: payerId === personId ? null : payerId,
+    shares: rest,
+    splitMode: Object.keys(rest).length === 0 ? 'equal' : isWeighted ? 'weights' : splitMode,
+  };
+}

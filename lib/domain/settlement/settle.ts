@@ -1,0 +1,78 @@
+import type { CurrencyCode, Money } from '@/types/basics';
+import type { Total } from '@/types/expense';
+import { FUND, OUTSIDE, type Handover, type Person } from '@/types/people';
+import type { Exchange } from '@/types/rates';
+import type { Settlement } from '@/types/settlement';
+import { roundAccounts } from './accounts';
+import { fundByCurrency } from './fund';
+import { planFor } from './plan';
+import { addUpSpending, type ExpenseGroup } from './spending';
+import { fromFine, roundToUnit, toFine, unitOf, type Fine } from './units';
+
+export interface TripMoney {
+  homeCurrency: CurrencyCode;
+  people: Person[];
+  groups: ExpenseGroup[];
+  total: Total;
+  /** In the order in which they were recorded. */
+  handovers: Handover[];
+  /** Null on a trip without a fund. Exchanges are in order of day. */
+  fund: { spent: Money[]; unconvertedCount: number; exchanges: Exchange[] } | null;
+}
+
+const asDecimals = <Key extends string>(figures: Record<Key, Fine>) =>
+  Object.fromEntries(Object.entries<Fine>(figures).map(([key, amount]) => [key, fromFine(amount)])) as Record<
+    Key,
+    string
+  >;
+
+/** Shares, balances, the fund and the plan. Every screen and export shows this one result. */
+export function settle({ homeCurrency, people, groups, total, fund, ...money }: TripMoney): Settlement {
+  const unit = unitOf(homeCurrency);
+  const personIds = people.map(({ id }) => id);
+  const parties = new Set([...personIds, FUND, OUTSIDE]);
+  const handovers = money.handovers.filter(({ fromId, toId }) => parties.has(fromId) && parties.has(toId));
+  const unconverted = handovers.filter(({ convertedAmount }) => convertedAmount === null);
+  const transfers = handovers.flatMap(({ id, fromId, toId, settles, convertedAmount }) =>
+    convertedAmount === null ? [] : [{ id, fromId, toId, settles, amount: toFine(convertedAmount) }],
+  );
+  const spending = addUpSpending(groups, personIds);
+  const table = roundAccounts({ personIds, spending, transfers, total: toFine(total.converted), unit });
+
+  const { received: moneyIn, handedOver: refunds, paid } = table.accountOf(FUND);
+  const gifts = table.accountOf(OUTSIDE).handedOver;
+  const spent = paid + roundToUnit(spending.unassigned.paidByFund, unit);
+
+  return {
+    homeCurrency,
+    accounts: people.map((person) => ({ person, ...asDecimals(table.accountOf(person.id)) })),
+    unassigned: { amount: fromFine(table.unassigned), count: spending.unassigned.count },
+    total,
+    hasBalances: handovers.length > 0 || spending.lacking.noPayer < total.count,
+    fund: fund && {
+      ...asDecimals({
+        contributions: moneyIn - gifts,
+        gifts,
+        moneyIn,
+        spent,
+        refunds,
+        moneyOut: spent + refunds,
+        left: moneyIn - spent - refunds,
+        giftsLeft: gifts - table.giftsUsed,
+      }),
+      unconvertedCount:
+        fund.unconvertedCount + unconverted.filter(({ fromId, toId }) => fromId === FUND || toId === FUND).length,
+      byCurrency: fundByCurrency(handovers, fund.spent, fund.exchanges),
+    },
+    unsettled: {
+      expenses: { ...total, count: spending.unsettled.count, converted: fromFine(spending.unsettled.amount) },
+      lacking: spending.lacking,
+      handovers: unconverted.map(({ amount, currency }) => ({ amount, currency })),
+    },
+    plan: planFor(
+      personIds.map((id) => ({ id, amount: table.accountOf(id).balance })),
+      transfers.filter(({ settles }) => settles).map((tick) => ({ ...tick, amount: roundToUnit(tick.amount, unit) })),
+      fund !== null,
+    ),
+  };
+}

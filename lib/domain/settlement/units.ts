@@ -1,0 +1,29 @@
+import Big from 'big.js';
+import { currencyOf } from '@/lib/constants/currencies';
+import type { CurrencyCode, Decimal } from '@/types/basics';
+
+/** Money as a whole number with 12 decimals beyond the stored three, so that shares add up unrounded. */
+export type Fine = bigint;
+
+const FINE_DIGITS = 15;
+
+export const FINE_PER_THOUSANDTH = BigInt(1e12);
+
+export const scaledBy = (amount: Decimal, digits: number): bigint =>
+  BigInt(new Big(amount).times(`1e${digits}`).toFixed(0));
+
+export const toFine = (amount: Decimal): Fine => scaledBy(amount, FINE_DIGITS);
+
+export const fromFine = (amount: Fine): Decimal => new Big(`${amount}e-${FINE_DIGITS}`).toFixed();
+
+/** The currency's smallest real unit: a cent, a whole yen. */
+export const unitOf = (currency: CurrencyCode): Fine => toFine(`1e-${currencyOf(currency).digits}`);
+
+export const addUp = (amounts: bigint[]): bigint => amounts.reduce((sum, amount) => sum + amount, 0n);
+
+export const lesserOf = (one: bigint, other: bigint): bigint => (one < other ? one : other);
+
+export const descending = (one: bigint, other: bigint): number => Number(other > one) - Number(other < one);
+
+/** For amounts of zero or more. Halves go up. */
+export const roundToUnit = (amount: Fine, unit: Fine): Fine => ((amount + unit / 2n) / unit) * unit;

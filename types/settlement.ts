@@ -1,0 +1,114 @@
+import type { CurrencyCode, Day, Decimal, Id, Money } from './basics';
+import type { Total } from './expense';
+import type { Person } from './people';
+
+// Unless it names its own currency, a figure here is in the home currency, rounded to its smallest real unit.
+
+/** A row of the table. As shown, balance = paid + handedOver − received − owed + covered. */
+export interface PersonAccount {
+  person: Person;
+  /** Their part of every converted expense. These and Unassigned add up to the trip's total. */
+  share: Decimal;
+  /** Their part of the expenses that have a payer: the same as `share` once all of them have one. */
+  owed: Decimal;
+  /** What they paid for expenses that can be settled. */
+  paid: Decimal;
+  handedOver: Decimal;
+  received: Decimal;
+  /** The part of `owed` that gifts to the fund pay for. */
+  covered: Decimal;
+  /** Above zero they get money back, below zero they owe. */
+  balance: Decimal;
+}
+
+/** The fund's money in one currency, as it was handed over and spent: left = moneyIn + exchanged − moneyOut. */
+export interface FundCurrency {
+  currency: CurrencyCode;
+  moneyIn: Decimal;
+  /** Bought with the fund's other currencies, or below zero, sold for them. */
+  exchanged: Decimal;
+  moneyOut: Decimal;
+  left: Decimal;
+}
+
+export interface FundAccount {
+  contributions: Decimal;
+  gifts: Decimal;
+  /** Contributions and gifts. */
+  moneyIn: Decimal;
+  spent: Decimal;
+  refunds: Decimal;
+  /** Spent and refunds. */
+  moneyOut: Decimal;
+  left: Decimal;
+  /** The part of the gifts that no expense has used. It stays in the fund. */
+  giftsLeft: Decimal;
+  /** Entries without a rate, which are only in `byCurrency`. */
+  unconvertedCount: number;
+  byCurrency: FundCurrency[];
+}
+
+export interface Payment {
+  /** A person or `FUND`. */
+  fromId: Id;
+  /** A person or `FUND`. */
+  toId: Id;
+  amount: Decimal;
+}
+
+export interface PlanLine extends Payment {
+  /** The handover that "Mark as paid" recorded, or null while the line is open. */
+  handoverId: Id | null;
+}
+
+/** What the balances and the plan leave out. */
+export interface Unsettled {
+  /** Each such expense once, whatever it lacks. */
+  expenses: Total;
+  /** How many expenses lack each thing, under the name of the list's filter. One can lack several. */
+  lacking: Record<'unassigned' | 'noPayer' | 'rateMissing', number>;
+  /** Money handed over that has no rate yet, an entry each. */
+  handovers: Money[];
+}
+
+export interface Settlement {
+  homeCurrency: CurrencyCode;
+  /** In the order in which the people were added. */
+  accounts: PersonAccount[];
+  /** The converted expenses that nobody shares. */
+  unassigned: { amount: Decimal; count: number };
+  /** The trip's total as stored, with what is unconverted. */
+  total: Total;
+  /** Some expense has a payer, or money was handed over. Until then only the shares mean anything. */
+  hasBalances: boolean;
+  /** Null on a trip that does not use it. */
+  fund: FundAccount | null;
+  unsettled: Unsettled;
+  plan: PlanLine[];
+}
+
+/** An expense that a person shared or paid. */
+export interface StatementLine extends Money {
+  expenseId: Id;
+  day: Day;
+  item: string;
+  payerId: Id | null;
+  sharerCount: number;
+  /** Null without a rate. The lines add up to the person's `share`. */
+  part: Decimal | null;
+  /** Null without a rate. */
+  convertedAmount: Decimal | null;
+}
+
+/** What removing a person would change. */
+export interface RemovalEffect {
+  sharedCount: number;
+  paidCount: number;
+  /** Money that they handed over or received, which is deleted. */
+  handoverCount: number;
+  /** Their share, which passes to the others or to Unassigned. */
+  share: Decimal;
+  /** Expenses that only they shared. */
+  unassignedCount: number;
+  rises: { person: Person; from: Decimal; to: Decimal }[];
+}
