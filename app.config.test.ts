@@ -57,6 +57,15 @@ describe('a default build', () => {
     ]);
   });
 
+  it('is entitled to its own iCloud folder and nothing else', () => {
+    expect(ios.entitlements).toEqual({
+      'com.apple.developer.icloud-container-identifiers': ['iCloud.app.voiceledger'],
+      'com.apple.developer.ubiquity-container-identifiers': ['iCloud.app.voiceledger'],
+      'com.apple.developer.icloud-services': ['CloudDocuments'],
+      'com.apple.developer.icloud-container-environment': 'Production',
+    });
+  });
+
   it('is not backed up to Google Drive', () => {
     expect(application['android:allowBackup']).toBe('false');
   });
@@ -76,10 +85,19 @@ describe('a default build', () => {
 });
 
 describe("a builder's settings", () => {
-  const { config, manifest, metadata } = introspect({ APP_ID: 'org.example.trips', ANDROID_MAPS_KEY: 'test-key' });
+  const { config, ios, manifest, metadata } = introspect({
+    APP_ID: 'org.example.trips',
+    ANDROID_MAPS_KEY: 'test-key',
+    ICLOUD: 'off',
+  });
 
   it('name the app on both platforms', () => {
     expect([config.ios.bundleIdentifier, manifest.$.package]).toEqual(['org.example.trips', 'org.example.trips']);
+  });
+
+  it('leave out iCloud, which a free Apple account cannot sign', () => {
+    expect(ios.entitlements).toEqual({});
+    expect(ios.infoPlist.ICloudFolderContainer).toBeUndefined();
   });
 
   it('give Android its Google map', () => {

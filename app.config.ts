@@ -4,6 +4,7 @@ const PAGE = '#0b0d14';
 
 const appId = process.env.APP_ID || 'app.voiceledger';
 const androidMapsKey = process.env.ANDROID_MAPS_KEY || undefined;
+const usesICloud = !/^\s*(off|no|false|0)\s*$/i.test(process.env.ICLOUD ?? '');
 
 const config: ExpoConfig = {
   name: 'Voice Ledger',
@@ -71,6 +72,7 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: PAGE }],
     // Without scenes, an app built with the newest Xcode crashes at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ...(usesICloud ? ['./modules/icloud-folder/plugin.js'] : []),
   ],
 };
 
