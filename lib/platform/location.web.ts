@@ -1,0 +1,33 @@
+import type { LocationDoor } from '@/types/photoDoors';
+
+// Safari goes on reporting "prompt" after the user has allowed this visit.
+let isAllowedThisVisit = false;
+
+const fix = (options?: PositionOptions) =>
+  new Promise<GeolocationPosition>((resolve, reject) =>
+    navigator.geolocation.getCurrentPosition(resolve, reject, options),
+  );
+
+export const location: LocationDoor = {
+  async permission() {
+    const { state } = await navigator.permissions.query({ name: 'geolocation' });
+    if (state !== 'prompt') return state;
+    return isAllowedThisVisit ? 'granted' : 'unasked';
+  },
+
+  async ask() {
+    // A browser asks only when a position is wanted. Its time limit starts after the answer.
+    isAllowedThisVisit = await fix({ timeout: 0 }).then(
+      () => true,
+      (error: GeolocationPositionError) => error.code !== error.PERMISSION_DENIED,
+    );
+    return isAllowedThisVisit ? 'granted' : 'denied';
+  },
+
+  async current() {
+    const { coords } = await fix();
+    return { lat: coords.latitude, lng: coords.longitude };
+  },
+
+  lastKnown: async () => null,
+};
