@@ -47,12 +47,16 @@ export const isDay = (text: string): boolean =>
 
 export const addDays = (day: Day, count: number): Day => dayjs.utc(day).add(count, 'day').format(DAY_FORMAT);
 
+export const addMonths = (day: Day, count: number): Day => dayjs.utc(day).add(count, 'month').format(DAY_FORMAT);
+
 export const daysBetween = (from: Day, to: Day): number => dayjs.utc(to).diff(dayjs.utc(from), 'day');
 
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => dayjs.utc(day).day();
 
 export const formatDay = (day: Day): string => dayjs.utc(day).format('D MMM YYYY');
+
+export const formatMonth = (day: Day): string => dayjs.utc(day).format('MMMM YYYY');
 
 /** A day as a heading: "Today", "Yesterday", "Mon 8 Jun", with the year when it is not this one. */
 export function formatDayFrom(day: Day, today: Day): string {

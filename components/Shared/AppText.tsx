@@ -1,0 +1,31 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { FONTS } from '@/lib/constants/theme';
+import { useTheme } from '@/lib/hooks/useTheme';
+
+export type Tone = 'text' | 'secondary' | 'accentText' | 'onAccent' | 'good' | 'warning' | 'bad';
+
+interface Props extends TextProps {
+  variant?: keyof typeof variants;
+  /** Secondary by default for `caption` and `label`. */
+  tone?: Tone;
+  isCentered?: boolean;
+}
+
+export function AppText({ variant = 'body', tone, isCentered, style, ...props }: Props) {
+  const color = useTheme()[tone ?? (variant === 'caption' || variant === 'label' ? 'secondary' : 'text')];
+  return <Text {...props} style={[variants[variant], { color }, isCentered && centered.text, style]} />;
+}
+
+const variants = StyleSheet.create({
+  hero: { fontFamily: FONTS.medium, fontSize: 50, letterSpacing: -1.5, fontVariant: ['tabular-nums'] },
+  title: { fontFamily: FONTS.semibold, fontSize: 20, letterSpacing: -0.3 },
+  amount: { fontFamily: FONTS.medium, fontSize: 17, letterSpacing: -0.2, fontVariant: ['tabular-nums'] },
+  name: { fontFamily: FONTS.medium, fontSize: 16, letterSpacing: -0.2 },
+  body: { fontFamily: FONTS.regular, fontSize: 15 },
+  control: { fontFamily: FONTS.medium, fontSize: 14 },
+  caption: { fontFamily: FONTS.regular, fontSize: 13 },
+  label: { fontFamily: FONTS.medium, fontSize: 12, letterSpacing: 0.7, textTransform: 'uppercase' },
+  badge: { fontFamily: FONTS.medium, fontSize: 11 },
+});
+
+const centered = StyleSheet.create({ text: { textAlign: 'center' } });

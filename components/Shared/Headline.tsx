@@ -1,0 +1,79 @@
+import { useId, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
+import { RADIUS, SIZE } from '@/lib/constants/theme';
+import { useTheme } from '@/lib/hooks/useTheme';
+import { AppText, type Tone } from './AppText';
+import { Card } from './Card';
+
+const FULL_SIZE = 50;
+
+// The width of one of Inter's tabular figures, as a part of the font size.
+const FIGURE_WIDTH = 0.6;
+
+function Glow() {
+  const { accent, scheme } = useTheme();
+  const id = useId();
+  return (
+    <View style={styles.glow} aria-hidden>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <RadialGradient id={id}>
+            <Stop offset={0} stopColor={accent} stopOpacity={scheme === 'dark' ? 0.3 : 0.14} />
+            <Stop offset={1} stopColor={accent} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Ellipse cx="50%" cy="50%" rx="50%" ry="50%" fill={`url(#${id})`} />
+      </Svg>
+    </View>
+  );
+}
+
+interface Figure {
+  label: string;
+  value: string;
+  tone?: Tone;
+}
+
+/** The one very large number at the top of a screen. It shrinks to fit, since money is never cut short. */
+export function Headline({ label, value, tone, children }: Figure & { children?: ReactNode }) {
+  const room = Math.min(useWindowDimensions().width, SIZE.column) - 2 * SIZE.gutter;
+  const fontSize = Math.min(FULL_SIZE, room / (value.length * FIGURE_WIDTH));
+  return (
+    <View style={styles.headline}>
+      <Glow />
+      <View accessible style={styles.figure}>
+        <AppText variant="label">{label}</AppText>
+        <AppText variant="hero" tone={tone} isCentered maxFontSizeMultiplier={1} style={{ fontSize }}>
+          {value}
+        </AppText>
+      </View>
+      {children && <View style={styles.stats}>{children}</View>}
+    </View>
+  );
+}
+
+/** A tile under a headline. */
+export function Stat({ label, value, tone, detail }: Figure & { detail?: string | null }) {
+  return (
+    <Card accessible style={styles.stat}>
+      <AppText variant="caption">{label}</AppText>
+      <AppText variant="amount" tone={tone}>
+        {value}
+      </AppText>
+      {detail ? (
+        <AppText variant="badge" tone="warning">
+          {detail}
+        </AppText>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { gap: 16, paddingTop: 10 },
+  glow: { position: 'absolute', top: -50, left: 0, right: 0, height: 210, pointerEvents: 'none' },
+  figure: { alignItems: 'center', gap: 2 },
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: SIZE.gap },
+  stat: { flexGrow: 1, minWidth: '45%', gap: 2, paddingVertical: 11, borderRadius: RADIUS.stat },
+});

@@ -1,0 +1,28 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '@/lib/constants/theme';
+import { useTheme } from '@/lib/hooks/useTheme';
+import type { Tone } from './AppText';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+/** Decoration: the control or text beside it carries the name. */
+export function Icon({ name, size = 20, tone = 'text' }: { name: IconName; size?: number; tone?: Tone }) {
+  return <Ionicons name={name} size={size} color={useTheme()[tone]} aria-hidden />;
+}
+
+const TINT_ALPHA = '22';
+
+/** An icon on a tint of its own colour, which is a six-digit hex. A category fits the props. */
+export function IconTile({ icon, color }: { icon: string; color?: string }) {
+  const { accent } = useTheme();
+  return (
+    <View style={[styles.tile, { backgroundColor: (color ?? accent) + TINT_ALPHA }]} aria-hidden>
+      <Ionicons name={icon as IconName} size={20} color={color ?? accent} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: 40, height: 40, borderRadius: RADIUS.tile, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,29 @@
+import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { SIZE } from '@/lib/constants/theme';
+import { ToastView } from './Toasts';
+
+const CoverLayer = createContext<((update: (covers: number) => number) => void) | null>(null);
+
+/** The app, or a sheet over it. Only the top layer shows the toast or is offered to a screen reader. */
+export function Layer({ children }: { children: ReactNode }) {
+  const coverBelow = use(CoverLayer);
+  const [covers, setCovers] = useState(0);
+  useLayoutEffect(() => {
+    coverBelow?.((count) => count + 1);
+    return () => coverBelow?.((count) => count - 1);
+  }, [coverBelow]);
+  return (
+    <CoverLayer value={setCovers}>
+      {/* A phone's modal hides what is under it by itself. */}
+      <View style={styles.column} aria-hidden={Platform.OS === 'web' && covers > 0}>
+        {children}
+        {covers === 0 && <ToastView />}
+      </View>
+    </CoverLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, width: '100%', maxWidth: SIZE.column, alignSelf: 'center', pointerEvents: 'box-none' },
+});

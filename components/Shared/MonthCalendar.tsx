@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Calendar from 'react-native-calendars/src/calendar';
+import { BAR_TEXT_SCALE, RADIUS, SIZE } from '@/lib/constants/theme';
+import { addMonths, formatDay, formatMonth } from '@/lib/domain/days';
+import { themedStyles, useTheme } from '@/lib/hooks/useTheme';
+import { useToday } from '@/lib/hooks/useToday';
+import type { Day } from '@/types/basics';
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { Tappable } from './Tappable';
+
+interface Props {
+  start: Day | null;
+  end?: Day | null;
+  /** The month to open on when nothing is chosen. */
+  near?: Day;
+  onPick: (day: Day) => void;
+}
+
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+const NoHeader = () => null;
+
+// The library's own header and days lack names for a screen reader and are too small for a thumb.
+export function MonthCalendar({ start, end, near, onPick }: Props) {
+  const styles = useStyles();
+  const { surface } = useTheme();
+  const today = useToday();
+  const [month, setMonth] = useState(start ?? near ?? today);
+  const turn = (months: number) => setMonth(addMonths(month, months));
+
+  function renderDay({ date }: { date?: { dateString: Day; day: number } }) {
+    if (!date) return null;
+    const day = date.dateString;
+    const isEdge = day === start || day === end;
+    const isInside = !!start && !!end && start < day && day < end;
+    return (
+      <Tappable
+        aria-label={formatDay(day)}
+        isSelected={isEdge || isInside}
+        onPress={() => onPick(day)}
+        style={[styles.day, day === today && styles.today, isInside && styles.inside, isEdge && styles.edge]}
+      >
+        <AppText tone={isEdge ? 'onAccent' : 'text'} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {date.day}
+        </AppText>
+      </Tappable>
+    );
+  }
+
+  return (
+    <View style={styles.calendar}>
+      <View style={styles.row}>
+        <IconButton kind="quiet" label="Previous year" icon="play-back-outline" onPress={() => turn(-12)} />
+        <IconButton kind="quiet" label="Previous month" icon="chevron-back" onPress={() => turn(-1)} />
+        <AppText variant="name" isCentered aria-live="polite" style={styles.fill}>
+          {formatMonth(month)}
+        </AppText>
+        <IconButton kind="quiet" label="Next month" icon="chevron-forward" onPress={() => turn(1)} />
+        <IconButton kind="quiet" label="Next year" icon="play-forward-outline" onPress={() => turn(12)} />
+      </View>
+      <View style={styles.row} aria-hidden>
+        {WEEKDAYS.map((name) => (
+          <AppText key={name} variant="caption" isCentered maxFontSizeMultiplier={1} style={styles.fill}>
+            {name}
+          </AppText>
+        ))}
+      </View>
+      <Calendar
+        key={month}
+        initialDate={month}
+        firstDay={1}
+        hideExtraDays
+        customHeader={NoHeader}
+        dayComponent={renderDay}
+        style={styles.grid}
+        theme={{ calendarBackground: surface, weekVerticalMargin: 1 }}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  // Wider than the sheet's text, so that seven days reach 44 px on the narrowest phone.
+  calendar: { gap: 4, marginHorizontal: -14 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  grid: { paddingLeft: 0, paddingRight: 0, minHeight: 6 * (SIZE.touch + 2) },
+  day: {
+    width: SIZE.touch,
+    height: SIZE.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+  today: { borderWidth: 1, borderColor: colors.accent },
+  inside: { backgroundColor: colors.accentEdge },
+  edge: { backgroundColor: colors.accentFill },
+}));

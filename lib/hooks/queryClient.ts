@@ -1,0 +1,26 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { Repository } from '@/lib/storage/repository';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `reads` names the tables whose changes make the query stale. */
+    queryMeta: { reads: string[] };
+  }
+}
+
+/** A cache that the ledger keeps fresh: nothing is read again until a table that it came from changes. */
+export function createQueryClient(repository: Repository): QueryClient {
+  const client = new QueryClient({
+    // By default React Query pauses while offline, and a saved expense would not appear.
+    defaultOptions: { queries: { networkMode: 'always', staleTime: Infinity, retry: false } },
+  });
+  repository.subscribe(({ tables }) => {
+    const cache = client.getQueryCache();
+    for (const query of cache.findAll({ predicate: ({ meta }) => meta?.reads.some((t) => tables.has(t)) ?? false })) {
+      // A read under way may predate the write, and would otherwise be kept as fresh.
+      if (query.state.fetchStatus === 'fetching') void query.cancel({ revert: true });
+      void client.invalidateQueries({ queryKey: query.queryKey, exact: true });
+    }
+  });
+  return client;
+}

@@ -1,0 +1,16 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useServices } from './useServices';
+
+export const settingKey = (name: string) => ['setting', name];
+
+/** One of this device's small settings: undefined while it loads, null when it was never set. */
+export function useSetting<Value>(name: string) {
+  const { settings } = useServices();
+  const client = useQueryClient();
+  const { data } = useQuery({ queryKey: settingKey(name), queryFn: () => settings.get<Value>(name) });
+  async function set(value: Value) {
+    await settings.set(name, value);
+    client.setQueryData(settingKey(name), value);
+  }
+  return [data, set] as const;
+}

@@ -1,0 +1,16 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+import { PALETTES, type Palette } from '@/lib/constants/theme';
+
+export const ThemeContext = createContext<Palette>(PALETTES.dark);
+
+export const useTheme = (): Palette => use(ThemeContext);
+
+/** Turns a style sheet written in theme colours into a hook. Each theme's sheet is built once. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Palette) => Styles) {
+  const sheets: Partial<Record<Palette['scheme'], Styles>> = {};
+  const sheetFor = (colors: Palette) => (sheets[colors.scheme] ??= StyleSheet.create(build(colors)));
+  return function useStyles(): Styles {
+    return sheetFor(useTheme());
+  };
+}
