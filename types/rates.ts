@@ -1,11 +1,12 @@
-import type { CurrencyCode, Day, Decimal, Id, Moment, Money } from './basics';
+import type { CurrencyCode, Day, Decimal, Id, Instant, Moment, Money } from './basics';
 
 export type RateStatus = 'ok' | 'pending' | 'missing' | 'same';
 
 /** The provider's table, a typed rate, what the card charged, or the trip's cash exchanges. */
 export type RateSource = 'provider' | 'typed' | 'charged' | 'exchanges';
 
-export type RateProblem = 'offline' | 'unsupported' | 'failed';
+/** Why an entry is unconverted. `tooLarge`: at its rate it would pass the largest amount that can be stored. */
+export type RateProblem = 'offline' | 'unsupported' | 'failed' | 'tooLarge';
 
 export interface Conversion {
   homeCurrency: CurrencyCode;
@@ -24,13 +25,47 @@ export interface Conversion {
 /** Money on a day, with its worth in the trip's home currency. */
 export interface Priced extends Money, Moment, Conversion {}
 
-/** Cash bought on a trip. */
-export interface Exchange {
-  id: Id;
-  tripId: Id;
+/** Money about to be priced. Money handed over has no payment method, and counts as cash. */
+export interface Spending extends Money {
+  day: Day;
+  paymentMethodId?: Id;
+}
+
+export type OwnRate = { source: 'typed'; rate: Decimal } | { source: 'charged'; charged: Decimal };
+
+export interface ExchangeInput {
   day: Day;
   gaveAmount: Decimal;
   gaveCurrency: CurrencyCode;
   gotAmount: Decimal;
   gotCurrency: CurrencyCode;
+}
+
+/** Cash bought on a trip. */
+export interface Exchange extends ExchangeInput {
+  id: Id;
+  tripId: Id;
+  /** The day's rate of foreign money given, kept here so that every device works out the same average. */
+  gaveRate?: { home: CurrencyCode; rate: Decimal } | null;
+}
+
+/** Units of a currency for one US dollar, as published on `date`. */
+export interface Quote {
+  rate: Decimal;
+  date: Day;
+}
+
+export type Quotes = Record<CurrencyCode, Quote>;
+
+/** The provider's answer for one day, as cached. */
+export interface RateTable {
+  quotes: Quotes;
+  fetchedAt: Instant;
+  /** Fetched after its day had passed, so nothing newer is to come. */
+  isFinal: boolean;
+}
+
+export interface RateProvider {
+  /** Rejects unless a complete, valid answer comes in time. */
+  fetchQuotes(day: Day): Promise<Quotes>;
 }

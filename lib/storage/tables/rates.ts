@@ -9,7 +9,7 @@ import {
   positiveField,
 } from '@/lib/domain/fields';
 import type { Exchange, Priced } from '@/types/rates';
-import { flag, thousandths, type Table } from './table';
+import { flag, json, thousandths, type Table } from './table';
 
 export const pricedFields = {
   amount: amountField,
@@ -22,7 +22,7 @@ export const pricedFields = {
   rateStatus: z.enum(['ok', 'pending', 'missing', 'same']),
   rateSource: z.nullable(z.enum(['provider', 'typed', 'charged', 'exchanges'])),
   rateProvisional: z.boolean(),
-  rateProblem: z.nullable(z.enum(['offline', 'unsupported', 'failed'])),
+  rateProblem: z.nullable(z.enum(['offline', 'unsupported', 'failed', 'tooLarge'])),
 };
 
 /** One group, so that an amount never merges apart from its currency, day or rate. */
@@ -39,7 +39,8 @@ export const exchanges: Table<Exchange> = {
     gaveCurrency: currencyField,
     gotAmount: amountField,
     gotCurrency: currencyField,
+    gaveRate: z._default(z.nullable(z.object({ home: currencyField, rate: positiveField })), null),
   }),
-  groups: { trip: ['tripId'], money: ['day', 'gaveAmount', 'gaveCurrency', 'gotAmount', 'gotCurrency'] },
-  codecs: { gaveAmount: thousandths, gotAmount: thousandths },
+  groups: { trip: ['tripId'], money: ['day', 'gaveAmount', 'gaveCurrency', 'gotAmount', 'gotCurrency', 'gaveRate'] },
+  codecs: { gaveAmount: thousandths, gotAmount: thousandths, gaveRate: json() },
 };

@@ -1,0 +1,28 @@
+import Big from 'big.js';
+import { roundTo } from '@/lib/domain/money/decimal';
+import { formatNumber } from '@/lib/domain/money/format';
+import type { CurrencyCode, Decimal } from '@/types/basics';
+import { rateOf } from './rate';
+
+const SHOWN_DIGITS = 5;
+
+/** One `unit` buys `figure` of `other`. */
+export interface ReadableRate {
+  unit: CurrencyCode;
+  figure: Decimal;
+  other: CurrencyCode;
+}
+
+/** A rate (home units for one local unit) turned so that its figure is 1 or more, as a money changer's board has it. */
+export function readableRate(rate: Decimal, currency: CurrencyCode, home: CurrencyCode): ReadableRate {
+  const isTurned = new Big(rate).lt(1);
+  const exact = new Big(isTurned ? rateOf(1, rate) : rate);
+  const figure = roundTo(exact, Math.max(0, SHOWN_DIGITS - 1 - exact.e));
+  return isTurned ? { unit: home, figure, other: currency } : { unit: currency, figure, other: home };
+}
+
+/** "1 EUR = 29,001 VND". */
+export function formatRate(rate: Decimal, currency: CurrencyCode, home: CurrencyCode): string {
+  const { unit, figure, other } = readableRate(rate, currency, home);
+  return `1 ${unit} = ${formatNumber(figure)} ${other}`;
+}

@@ -1,0 +1,47 @@
+import { Refusal } from '@/lib/domain/errors';
+import { decimalsProblem } from '@/lib/domain/money/readAmount';
+import type { Core } from '@/lib/services/core';
+import { requireTrip } from '@/lib/storage/queries/trips';
+import type { Writer } from '@/lib/storage/writer';
+import type { Id } from '@/types/basics';
+import type { ExchangeInput } from '@/types/rates';
+import { repriceTrip } from './reprice';
+
+export const SAME_CURRENCY = 'Choose two different currencies.';
+
+function check({ gaveAmount, gaveCurrency, gotAmount, gotCurrency }: ExchangeInput) {
+  if (gaveCurrency === gotCurrency) throw new Refusal(SAME_CURRENCY);
+  const problem = decimalsProblem(gaveAmount, gaveCurrency) ?? decimalsProblem(gotAmount, gotCurrency);
+  if (problem) throw new Refusal(problem);
+}
+
+/** Each change resolves once the trip's cash has its new rate. */
+export function createExchanges({ repository, newId }: Core) {
+  async function change(tripId: Id, job: (ledger: Writer) => Promise<void>) {
+    await repository.write(async (ledger) => {
+      await requireTrip(ledger, tripId);
+      await job(ledger);
+    });
+    await repriceTrip(repository, tripId);
+  }
+
+  return {
+    /** A form gives its own `id`, so that submitting it twice makes one exchange. */
+    addExchange: (tripId: Id, input: ExchangeInput, id = newId()) =>
+      change(tripId, (ledger) => {
+        check(input);
+        return ledger.put('exchanges', [{ ...input, id, tripId, gaveRate: null }]);
+      }),
+
+    editExchange: (tripId: Id, id: Id, input: ExchangeInput) =>
+      change(tripId, async (ledger) => {
+        check(input);
+        const previous = await ledger.get('exchanges', id);
+        if (!previous) throw new Refusal('This exchange has been deleted.');
+        const keepsRate = previous.day === input.day && previous.gaveCurrency === input.gaveCurrency;
+        await ledger.update('exchanges', [{ ...input, id, gaveRate: keepsRate ? previous.gaveRate : null }]);
+      }),
+
+    removeExchange: (tripId: Id, id: Id) => change(tripId, (ledger) => ledger.remove('exchanges', [id])),
+  };
+}
