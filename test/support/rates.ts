@@ -1,5 +1,6 @@
 import { onTestFinished } from 'vitest';
 import { createRateProvider } from '@/lib/platform/rateProvider';
+import { priceEntry } from '@/lib/services/rates/pricing';
 import { createRateService } from '@/lib/services/rates/rateService';
 import { tripTotal } from '@/lib/storage/queries/totals';
 import { createTestClock, createTestCore, expenseInput, TODAY, tripInput } from './core';
@@ -44,3 +45,19 @@ export async function startRatesTrip({ home = 'EUR', isOnline = true, now = `${T
     total: () => core.repository.read((ledger) => tripTotal(ledger, trip.id)),
   };
 }
+
+export const exchangeInput = (gave, got, day = TODAY) => {
+  const [[gaveAmount, gaveCurrency], [gotAmount, gotCurrency]] = [gave.split(' '), got.split(' ')];
+  return { day, gaveAmount, gaveCurrency, gotAmount, gotCurrency };
+};
+
+/** Stores money put into the fund, priced as the handover service prices it. */
+export const contribute = ({ repository, clock, newId, trip }, fromId, amount, currency) =>
+  repository.write(async (ledger) => {
+    const entry = { amount, currency, ...clock.now() };
+    const id = newId();
+    const rest = { id, tripId: trip.id, fromId, toId: 'fund', note: '', settles: false };
+    const dates = { createdAt: ledger.now, updatedAt: ledger.now };
+    await ledger.put('handovers', [{ ...entry, ...rest, ...dates, ...(await priceEntry(ledger, { trip, entry })) }]);
+    return id;
+  });
