@@ -42,6 +42,14 @@ export function legsPath(legs: [Point, Point][], view: Viewport, size: Size): st
   return clippedPath(size)({ type: 'MultiLineString', coordinates: [...lines.values()] }) ?? '';
 }
 
+/** An SVG path whose round line caps draw a dot at each point. */
+export const dotsPath = (points: Point[], view: Viewport, size: Size): string =>
+  legsPath(
+    points.map((point) => [point, { x: point.x, y: point.y + 0.2 / view.scale }]),
+    view,
+    size,
+  );
+
 /** An SVG path of squares that move with the ground. */
 export function gridPath(view: Viewport, { width, height }: Size, step: number): string {
   const lines = (centre: number, length: number, line: (at: string) => string) => {

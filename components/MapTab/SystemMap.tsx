@@ -1,0 +1,75 @@
+import { useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import MapView, { Marker, Polyline } from 'react-native-maps';
+import { pinName, pinsInView } from '@/lib/domain/map/pins';
+import { fromRegion, fromWorld, toRegion, type Viewport } from '@/lib/domain/map/viewport';
+import { useTheme } from '@/lib/hooks/useTheme';
+import type { Coordinates } from '@/types/basics';
+import { PinFace } from './PinFace';
+import type { SurfaceProps } from './surfaceProps';
+
+const CENTRE = { x: 0.5, y: 0.5 };
+
+// The view is known only once the map comes to rest, so pins are kept ready beyond its edges.
+const READY_MARGIN = 150;
+
+const toLatLng = ({ lat, lng }: Coordinates) => ({ latitude: lat, longitude: lng });
+
+export function SystemMap({ layout, size, view, move, onOpenPin, chosen, onChoose }: SurfaceProps) {
+  const colors = useTheme();
+  const map = useRef<MapView>(null);
+  const shown = useRef<Viewport>(view);
+
+  useEffect(() => {
+    if (view === shown.current) return;
+    shown.current = view;
+    map.current?.animateToRegion(toRegion(view, size), 250);
+  }, [view, size]);
+
+  return (
+    <MapView
+      ref={map}
+      style={StyleSheet.absoluteFill}
+      initialRegion={toRegion(view, size)}
+      userInterfaceStyle={colors.scheme}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onRegionChangeComplete={(region) => {
+        const reached = fromRegion(region, size);
+        shown.current = reached;
+        move(() => reached);
+      }}
+      onPress={({ nativeEvent: { coordinate } }) => {
+        Keyboard.dismiss();
+        onChoose?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+      }}
+    >
+      {onOpenPin && layout.route.length > 1 && (
+        <Polyline
+          coordinates={layout.route.map((pin) => toLatLng(fromWorld(pin)))}
+          // Apple's plain line goes the long way round at the date line.
+          geodesic
+          strokeColor={colors.accent}
+          strokeWidth={3}
+        />
+      )}
+      {onOpenPin &&
+        pinsInView(layout.pins, view, size, READY_MARGIN).map(({ pin }) => (
+          <Marker
+            key={pin.stops[0].id}
+            coordinate={toLatLng(fromWorld(pin))}
+            anchor={CENTRE}
+            accessible
+            accessibilityRole="button"
+            accessibilityLabel={pinName(pin)}
+            onPress={() => onOpenPin(pin)}
+          >
+            <PinFace number={pin.stops[0].number} others={pin.stops.length - 1} />
+          </Marker>
+        ))}
+      {chosen && <Marker coordinate={toLatLng(chosen)} pinColor={colors.accent} />}
+    </MapView>
+  );
+}

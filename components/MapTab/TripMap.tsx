@@ -1,0 +1,51 @@
+import { Suspense, useMemo } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/Shared/Button';
+import { Loading } from '@/components/Shared/Loading';
+import { layOutPins } from '@/lib/domain/map/pins';
+import type { Stop } from '@/lib/domain/map/stops';
+import { zoomView } from '@/lib/domain/map/viewport';
+import type { Size } from '@/lib/domain/photoSize';
+import { useViewport } from '@/lib/hooks/places/useViewport';
+import { useSize } from '@/lib/hooks/useSize';
+import type { Coordinates } from '@/types/basics';
+import { MapSurface } from './MapSurface';
+import { useStyles } from './style';
+import type { MapPurpose } from './surfaceProps';
+
+interface Props extends MapPurpose {
+  stops: Stop[];
+  fitTo: Coordinates[];
+}
+
+const ZOOM_STEP = 2.5;
+
+/** Fills the space that it is given. */
+export function TripMap(props: Props) {
+  const [size, onLayout] = useSize();
+  return (
+    <View style={useStyles().frame} onLayout={onLayout} testID="map">
+      {size && <SizedMap {...props} size={size} />}
+    </View>
+  );
+}
+
+function SizedMap({ stops, fitTo, size, ...purpose }: Props & { size: Size }) {
+  const styles = useStyles();
+  const { view, move, fit } = useViewport(fitTo, size);
+  const layout = useMemo(() => layOutPins(stops, view.scale), [stops, view.scale]);
+  const zoom = (factor: number) =>
+    move((from) => zoomView(from, factor, { x: size.width / 2, y: size.height / 2 }, size));
+  return (
+    <>
+      <Suspense fallback={<Loading />}>
+        <MapSurface {...purpose} layout={layout} size={size} view={view} move={move} />
+      </Suspense>
+      <View style={styles.controls}>
+        <IconButton label="Zoom out" icon="remove" style={styles.control} onPress={() => zoom(1 / ZOOM_STEP)} />
+        <IconButton label="Zoom in" icon="add" style={styles.control} onPress={() => zoom(ZOOM_STEP)} />
+        <IconButton label="Fit to view" icon="scan-outline" style={styles.control} onPress={fit} />
+      </View>
+    </>
+  );
+}

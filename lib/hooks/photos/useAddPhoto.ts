@@ -1,0 +1,28 @@
+import { Linking } from 'react-native';
+import { countOf } from '@/lib/domain/text';
+import type { Id } from '@/types/basics';
+import type { PhotoSource } from '@/types/photoDoors';
+import { useAction } from '../useAction';
+import { useServices } from '../useServices';
+import { useToast } from '../useToast';
+
+/** The work and its messages outlive the component, which may be gone when the camera closes. */
+export function useAddPhoto(expenseId: Id) {
+  const { photos } = useServices();
+  const toast = useToast();
+  return useAction(
+    async (source: PhotoSource) => {
+      const outcome = await photos.add(expenseId, source);
+      if (outcome === 'denied') {
+        toast({
+          message: 'The camera is turned off for this app. Allow it, or choose a photo from the library.',
+          isError: true,
+          action: { label: 'Allow', onPress: () => void Linking.openSettings() },
+        });
+      } else if (outcome > 0) {
+        toast({ message: `${countOf(outcome, 'photo')} added` });
+      }
+    },
+    { failure: 'No photo was added.' },
+  );
+}

@@ -1,0 +1,16 @@
+import { useMemo, useState } from 'react';
+import { fitView, type Viewport } from '@/lib/domain/map/viewport';
+import type { Size } from '@/lib/domain/photoSize';
+import type { Coordinates } from '@/types/basics';
+
+/** A view fitted to the places until the user moves it, and fitted again when the places change. */
+export function useViewport(places: Coordinates[], size: Size) {
+  const fitted = useMemo(() => fitView(places, size), [places, size]);
+  const [moved, setMoved] = useState<{ places: Coordinates[]; view: Viewport } | null>(null);
+  const viewOf = (state: typeof moved) => (state?.places === places ? state.view : fitted);
+  return {
+    view: viewOf(moved),
+    move: (change: (view: Viewport) => Viewport) => setMoved((state) => ({ places, view: change(viewOf(state)) })),
+    fit: () => setMoved(null),
+  };
+}
