@@ -1,4 +1,4 @@
-import type { Day, Decimal, Id, Timestamps } from './basics';
+import type { Day, Decimal, Id, Money, Timestamps } from './basics';
 import type { Priced } from './rates';
 
 /** Stands where a person's id can: the team's common fund. */
@@ -39,3 +39,6 @@ export interface Handover extends Priced, Timestamps {
   /** Recorded by "Mark as paid" on a line of the plan. */
   settles: boolean;
 }
+
+/** What the user types about money handed over. */
+export interface HandoverInput extends Money, Pick<Handover, 'fromId' | 'toId' | 'note' | 'day'> {}

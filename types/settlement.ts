@@ -1,6 +1,6 @@
 import type { CurrencyCode, Day, Decimal, Id, Money } from './basics';
 import type { Total } from './expense';
-import type { Person } from './people';
+import type { Handover, Person } from './people';
 
 // Unless it names its own currency, a figure here is in the home currency, rounded to its smallest real unit.
 
@@ -94,10 +94,19 @@ export interface StatementLine extends Money {
   item: string;
   payerId: Id | null;
   sharerCount: number;
+  isShared: boolean;
   /** Null without a rate. The lines add up to the person's `share`. */
   part: Decimal | null;
   /** Null without a rate. */
   convertedAmount: Decimal | null;
+}
+
+export interface Statement {
+  settlement: Settlement;
+  account: PersonAccount;
+  /** Newest first. */
+  lines: StatementLine[];
+  handovers: Handover[];
 }
 
 /** What removing a person would change. */

@@ -1,3 +1,91 @@
+import { moveToDay } from '@/lib/domain/days';
+import { Refusal } from '@/lib/domain/errors';
+import { decimalsProblem } from '@/lib/domain/money/readAmount';
+import { endsProblem } from '@/lib/domain/settlement/handovers';
 import type { Core } from '@/lib/services/core';
+import { freezeRates } from '@/lib/services/rates/freeze';
+import { priceEntry } from '@/lib/services/rates/pricing';
+import { tripSettlement } from '@/lib/storage/queries/settlement';
+import { requireTrip } from '@/lib/storage/queries/trips';
+import type { Writer } from '@/lib/storage/writer';
+import type { Id } from '@/types/basics';
+import type { Handover, HandoverInput } from '@/types/people';
+import type { Payment } from '@/types/settlement';
 
-export const createHandoverService = (_core: Core, _parts?: object) => ({});
+async function checkInput(ledger: Writer, tripId: Id, input: HandoverInput) {
+  const personIds = (await ledger.list('people', tripId)).map(({ id }) => id);
+  const problem = endsProblem(input, personIds) ?? decimalsProblem(input.amount, input.currency);
+  if (problem) throw new Refusal(problem);
+}
+
+export function createHandoverService({ repository, clock, newId }: Core) {
+  async function record(ledger: Writer, tripId: Id, input: HandoverInput, settles: boolean): Promise<Handover> {
+    const trip = await requireTrip(ledger, tripId);
+    await checkInput(ledger, tripId, input);
+    const now = clock.now();
+    const handover: Handover = {
+      ...input,
+      ...moveToDay(now, input.day),
+      ...(await priceEntry(ledger, { trip, entry: input, today: now.day })),
+      id: newId(),
+      tripId,
+      settles,
+      createdAt: ledger.now,
+      updatedAt: ledger.now,
+    };
+    await ledger.put('handovers', [handover]);
+    return handover;
+  }
+
+  /** Several at once, as when everyone puts the same sum into the fund: all of them, or none. */
+  const add = (tripId: Id, inputs: HandoverInput[]): Promise<Handover[]> =>
+    repository.write(async (ledger) => {
+      const added = [];
+      for (const input of inputs) added.push(await record(ledger, tripId, input, false));
+      return added;
+    });
+
+  /** Returns the handover as it was, for `restore`. */
+  const edit = (id: Id, changes: Partial<HandoverInput>): Promise<Handover> =>
+    repository.write(async (ledger) => {
+      const previous = await ledger.get('handovers', id);
+      if (!previous) throw new Refusal('This record has been deleted.');
+      const entry = { ...previous, ...changes, ...moveToDay(previous, changes.day ?? previous.day) };
+      const trip = await requireTrip(ledger, previous.tripId);
+      await checkInput(ledger, trip.id, entry);
+      const isRepriced = (['amount', 'currency', 'day'] as const).some((field) => entry[field] !== previous[field]);
+      const conversion = isRepriced && (await priceEntry(ledger, { trip, entry, previous, today: clock.now().day }));
+      await ledger.update('handovers', [{ ...entry, ...conversion }]);
+      return previous;
+    });
+
+  /** Undoes an edit or a deletion, with the rate that the handover had. A deleted id is never used again. */
+  const restore = (handover: Handover): Promise<void> =>
+    repository.write(async (ledger) => {
+      const trip = await requireTrip(ledger, handover.tripId);
+      if (trip.homeCurrency !== handover.homeCurrency) throw new Refusal('The home currency has changed since.');
+      await checkInput(ledger, trip.id, handover);
+      if (await ledger.get('handovers', handover.id)) await ledger.update('handovers', [handover]);
+      else await ledger.put('handovers', [{ ...handover, id: newId() }]);
+    });
+
+  /** Records a line of the plan only while it is still open, so a second tap or a stale screen pays nothing twice. */
+  const markPaid = (tripId: Id, { fromId, toId, amount }: Payment): Promise<Handover> =>
+    repository.write(async (ledger) => {
+      const { plan, homeCurrency: currency } = await tripSettlement(ledger, tripId);
+      const isOpen = plan.some(
+        (line) => line.handoverId === null && line.fromId === fromId && line.toId === toId && line.amount === amount,
+      );
+      if (!isOpen) throw new Refusal('This payment is no longer in the plan. Check the new figures.');
+      await freezeRates(ledger, tripId);
+      return record(ledger, tripId, { fromId, toId, amount, currency, note: '', day: clock.now().day }, true);
+    });
+
+  return {
+    add,
+    edit,
+    restore,
+    markPaid,
+    remove: (ids: Id[]) => repository.write((ledger) => ledger.remove('handovers', ids)),
+  };
+}
