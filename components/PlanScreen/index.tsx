@@ -1,5 +1,65 @@
+import { UnsettledNote } from '@/components/PeopleTab/UnsettledNote';
+import { IconButton } from '@/components/Shared/Button';
+import { SectionHeading } from '@/components/Shared/Card';
+import { EmptyState } from '@/components/Shared/EmptyState';
+import { Headline } from '@/components/Shared/Headline';
+import { Loading } from '@/components/Shared/Loading';
+import { Notice } from '@/components/Shared/Notice';
+import { Screen } from '@/components/Shared/Screen';
+import { sumOf } from '@/lib/domain/money/decimal';
+import { formatMoney } from '@/lib/domain/money/format';
+import { planText } from '@/lib/domain/settlement/sharedText';
+import { describeGiftsLeft, describeProgress, peopleOf } from '@/lib/domain/settlement/wording';
+import { useSettlement } from '@/lib/hooks/people/queries';
+import { useShareText } from '@/lib/hooks/people/useShareText';
+import type { Settlement } from '@/types/settlement';
 import type { Trip } from '@/types/trip';
+import { PlanCard } from './PlanCard';
 
-export function PlanScreen(_props: { trip: Trip }) {
-  return null;
+function Plan({ trip, settlement }: { trip: Trip; settlement: Settlement }) {
+  const { plan, homeCurrency, hasBalances } = settlement;
+  const notes = (
+    <>
+      <UnsettledNote tripId={trip.id} settlement={settlement} />
+      <Notice icon="gift-outline" message={describeGiftsLeft(settlement)} />
+    </>
+  );
+  if (plan.length === 0) {
+    return (
+      <>
+        {notes}
+        <EmptyState
+          icon="checkmark-done-outline"
+          title={hasBalances ? 'Nobody owes anything' : 'Nothing to settle yet'}
+          message="When expenses say who paid and who shared them, the payments that even things out appear here."
+        />
+      </>
+    );
+  }
+  const open = plan.filter(({ handoverId }) => handoverId === null);
+  const people = peopleOf(settlement);
+  return (
+    <>
+      <Headline label="Still to hand over" value={formatMoney(sumOf(open.map(({ amount }) => amount)), homeCurrency)} />
+      {notes}
+      <SectionHeading title={describeProgress(settlement)} />
+      {plan.map((line, index) => (
+        // By position, so that a line keeps the screen reader's focus when it is ticked.
+        <PlanCard key={index} trip={trip} line={line} people={people} />
+      ))}
+    </>
+  );
+}
+
+export function PlanScreen({ trip }: { trip: Trip }) {
+  const settlement = useSettlement(trip.id);
+  const share = useShareText();
+  const actions = settlement && settlement.plan.length > 0 && (
+    <IconButton label="Share the plan" icon="share-outline" onPress={() => share(planText(trip.name, settlement))} />
+  );
+  return (
+    <Screen title="Settle up" actions={actions}>
+      {settlement ? <Plan trip={trip} settlement={settlement} /> : <Loading />}
+    </Screen>
+  );
 }

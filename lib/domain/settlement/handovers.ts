@@ -1,6 +1,6 @@
 import type { Id } from '@/types/basics';
 import { FUND, OUTSIDE, type Handover, type Person } from '@/types/people';
-import { FUND_NAME, partyName } from './parties';
+import { partyName, receiverName } from './parties';
 
 export type HandoverKind = 'contribution' | 'gift' | 'repayment' | 'refund';
 
@@ -21,6 +21,5 @@ export function endsProblem({ fromId, toId }: Ends, personIds: Id[]): string | n
 
 /** "Ana to Ben", "Ana to the team fund", "Gift to the team fund". */
 export function describeEnds({ fromId, toId }: Ends, people: Person[]): string {
-  const to = toId === FUND ? `the ${FUND_NAME.toLowerCase()}` : partyName(toId, people);
-  return `${fromId === OUTSIDE ? 'Gift' : partyName(fromId, people)} to ${to}`;
+  return `${fromId === OUTSIDE ? 'Gift' : partyName(fromId, people)} to ${receiverName(toId, people)}`;
 }

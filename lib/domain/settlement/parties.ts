@@ -11,3 +11,7 @@ export function partyName(id: Id, people: Pick<Person, 'id' | 'name'>[]): string
   if (id === OUTSIDE) return OUTSIDE_NAME;
   return people.find((person) => person.id === id)?.name ?? 'Someone removed';
 }
+
+/** The same in the middle of a sentence. */
+export const receiverName = (id: Id, people: Person[]): string =>
+  id === FUND ? `the ${FUND_NAME.toLowerCase()}` : partyName(id, people);

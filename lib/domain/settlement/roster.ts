@@ -1,4 +1,5 @@
 import { LIMITS } from '@/lib/constants/limits';
+import { formatDay, formatDayRange } from '@/lib/domain/days';
 import { personNameField } from '@/lib/domain/fields';
 import { foldText, tidyText } from '@/lib/domain/text';
 import type { Person, Sharing } from '@/types/people';
@@ -45,4 +46,10 @@ export function sharingWithout(personId: string, { payerId, shares, splitMode }:
     shares: rest,
     splitMode: Object.keys(rest).length === 0 ? 'equal' : isWeighted ? 'weights' : splitMode,
   };
+}
+
+/** "From 4 Jun 2026", "Until 8 Jun 2026", or null for someone who is there throughout. */
+export function describeStay({ joinedOn, leftOn }: Person): string | null {
+  if (joinedOn !== null) return formatDayRange(joinedOn, leftOn);
+  return leftOn && `Until ${formatDay(leftOn)}`;
 }

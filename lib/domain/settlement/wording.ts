@@ -1,12 +1,11 @@
 import Big from 'big.js';
-import { formatDay } from '@/lib/domain/days';
-import { formatAmounts, formatMoney } from '@/lib/domain/money/format';
+import { sumOf } from '@/lib/domain/money/decimal';
+import { formatAmounts, formatMoney, formatUnconverted } from '@/lib/domain/money/format';
 import { countOf } from '@/lib/domain/text';
 import type { CurrencyCode, Decimal } from '@/types/basics';
 import { FUND, type Person } from '@/types/people';
 import type { Payment, PersonAccount, Settlement, Statement, StatementLine } from '@/types/settlement';
-import { describeEnds } from './handovers';
-import { FUND_NAME, partyName } from './parties';
+import { partyName, receiverName } from './parties';
 
 export type Standing = 'owes' | 'getsBack' | 'settled';
 
@@ -39,7 +38,7 @@ export function balanceTerms({ share, owed, paid, handedOver, received, covered 
 }
 
 export const describePayment = ({ fromId, toId }: Payment, people: Person[]): string =>
-  `${partyName(fromId, people)} pays ${toId === FUND ? `the ${FUND_NAME.toLowerCase()}` : partyName(toId, people)}`;
+  `${partyName(fromId, people)} pays ${receiverName(toId, people)}`;
 
 /** What the balances leave out, or null when they hold everything. */
 export function describeUnsettled({ unsettled: { expenses, handovers }, homeCurrency }: Settlement): string | null {
@@ -65,55 +64,29 @@ export function describeLine(line: StatementLine, people: Person[], home: Curren
 export const describePart = ({ isShared, part }: StatementLine, home: CurrencyCode): string =>
   !isShared ? 'No share' : part === null ? 'No rate yet' : formatMoney(part, home);
 
-/** A person's expenses that are in none of their figures, for lack of a rate. */
-export const unconvertedLines = (lines: StatementLine[]) => lines.filter(({ part }) => part === null);
-
-const paragraphs = (blocks: (string | false | null)[][]) =>
-  blocks
-    .map((block) => block.filter(Boolean).join('\n'))
-    .filter(Boolean)
-    .join('\n\n');
-
-export function planText(tripName: string, settlement: Settlement): string {
-  const { plan, homeCurrency: home } = settlement;
-  const lines = plan.map(
-    (line) =>
-      `${describePayment(line, peopleOf(settlement))} ${formatMoney(line.amount, home)}${line.handoverId ? ' (paid)' : ''}`,
-  );
-  return paragraphs([
-    [`${tripName}: settling up`],
-    plan.length > 0 ? lines : ['No payments are needed.'],
-    [describeUnsettled(settlement)],
-  ]);
+/** The expenses that a person shares but that are in none of their figures, for lack of a rate. */
+export function describeUnconverted({ lines, settlement }: Statement): string | null {
+  const waiting = lines.filter(({ isShared, part }) => isShared && part === null);
+  const unconverted = [...new Set(waiting.map(({ currency }) => currency))].map((currency) => ({
+    currency,
+    amount: sumOf(waiting.filter((line) => line.currency === currency).map(({ amount }) => amount)),
+  }));
+  const note = formatUnconverted({ unconvertedCount: waiting.length, unconverted }, settlement.homeCurrency);
+  return note && `${note}. Their part of that is not counted yet.`;
 }
 
-export function statementText(tripName: string, { settlement, account, lines, handovers }: Statement): string {
-  const home = settlement.homeCurrency;
-  const people = peopleOf(settlement);
-  const waiting = unconvertedLines(lines).length;
-  return paragraphs([
-    [`${tripName}: statement for ${account.person.name}`],
-    [`Share: ${formatMoney(account.share, home)}`, waiting > 0 && `+${waiting} unconverted, listed below`],
-    settlement.hasBalances
-      ? [
-          ...balanceTerms(account).map(({ label, amount }) => `${label}: ${formatMoney(amount, home)}`),
-          describeBalance(account.balance, home),
-          describeUnsettled(settlement),
-        ]
-      : [],
-    [
-      handovers.length > 0 && 'Money handed over',
-      ...handovers.map(
-        (handover) =>
-          `${formatDay(handover.day)}, ${describeEnds(handover, people)}: ${formatMoney(handover.amount, handover.currency, home)}`,
-      ),
-    ],
-    [
-      lines.length > 0 && 'Expenses',
-      ...lines.map(
-        (line) =>
-          `${formatDay(line.day)}, ${line.item}: ${describePart(line, home)} (${describeLine(line, people, home)})`,
-      ),
-    ],
-  ]);
+/** "Paid €330.00": what has left their pocket, by expenses and by money handed over. */
+export const describeOutlay = ({ paid, handedOver }: PersonAccount, home: CurrencyCode): string =>
+  `Paid ${formatMoney(sumOf([paid, handedOver]), home)}`;
+
+export function describeProgress({ plan, hasBalances, unsettled }: Settlement): string {
+  const open = plan.filter(({ handoverId }) => handoverId === null).length;
+  if (open > 0) return `${countOf(open, 'payment')} to make`;
+  if (!hasBalances) return 'Who pays whom';
+  return unsettled.expenses.count + unsettled.handovers.length > 0 ? 'Settled so far' : 'All settled';
 }
+
+export const describeGiftsLeft = ({ fund, homeCurrency }: Settlement): string | null =>
+  fund && fund.giftsLeft !== '0'
+    ? `${formatMoney(fund.giftsLeft, homeCurrency)} of the gifts is unused. It stays in the fund and is not shared out.`
+    : null;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { planText } from '@/lib/domain/settlement/wording';
+import { planText } from '@/lib/domain/settlement/sharedText';
 import { FUND, OUTSIDE } from '@/types/people';
 import { createTeam } from '@/test/support/team';
 
@@ -32,7 +32,7 @@ test('a paid line is ticked, the others stay, and deleting its record opens it a
   expect(planText('Lisbon', await team.settlement())).toBe(
     'Lisbon: settling up\n\nC pays B €30.00\nD pays A €20.00 (paid)\nE pays A €20.00',
   );
-  await team.handovers.remove([paid.id]);
+  await team.handovers.remove(paid.id);
   expect(await team.plan()).toEqual(['C>B 30', 'D>A 20', 'E>A 20']);
 });
 
@@ -121,7 +121,7 @@ test('an edit and a deletion can each be undone', async () => {
   expect(await team.column('balance')).toEqual(['12', '-12']);
   await team.handovers.restore(before);
   expect(await team.column('balance')).toEqual(['10', '-10']);
-  await team.handovers.remove([id]);
+  await team.handovers.remove(id);
   await team.handovers.restore(before);
   const [restored, ...more] = await team.repository.read((ledger) => ledger.list('handovers'));
   expect([restored, more]).toEqual([{ ...before, id: expect.not.stringMatching(id) }, []]);

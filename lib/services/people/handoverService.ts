@@ -18,6 +18,12 @@ async function checkInput(ledger: Writer, tripId: Id, input: HandoverInput) {
   if (problem) throw new Refusal(problem);
 }
 
+async function requireHandover(ledger: Writer, id: Id): Promise<Handover> {
+  const handover = await ledger.get('handovers', id);
+  if (!handover) throw new Refusal('This record has been deleted.');
+  return handover;
+}
+
 export function createHandoverService({ repository, clock, newId }: Core) {
   async function record(ledger: Writer, tripId: Id, input: HandoverInput, settles: boolean): Promise<Handover> {
     const trip = await requireTrip(ledger, tripId);
@@ -48,14 +54,21 @@ export function createHandoverService({ repository, clock, newId }: Core) {
   /** Returns the handover as it was, for `restore`. */
   const edit = (id: Id, changes: Partial<HandoverInput>): Promise<Handover> =>
     repository.write(async (ledger) => {
-      const previous = await ledger.get('handovers', id);
-      if (!previous) throw new Refusal('This record has been deleted.');
+      const previous = await requireHandover(ledger, id);
       const entry = { ...previous, ...changes, ...moveToDay(previous, changes.day ?? previous.day) };
       const trip = await requireTrip(ledger, previous.tripId);
       await checkInput(ledger, trip.id, entry);
       const isRepriced = (['amount', 'currency', 'day'] as const).some((field) => entry[field] !== previous[field]);
       const conversion = isRepriced && (await priceEntry(ledger, { trip, entry, previous, today: clock.now().day }));
       await ledger.update('handovers', [{ ...entry, ...conversion }]);
+      return previous;
+    });
+
+  /** Returns the handover as it was, for `restore`. */
+  const remove = (id: Id): Promise<Handover> =>
+    repository.write(async (ledger) => {
+      const previous = await requireHandover(ledger, id);
+      await ledger.remove('handovers', [id]);
       return previous;
     });
 
@@ -86,6 +99,8 @@ export function createHandoverService({ repository, clock, newId }: Core) {
     edit,
     restore,
     markPaid,
-    remove: (ids: Id[]) => repository.write((ledger) => ledger.remove('handovers', ids)),
+    remove,
+    /** Undoes `add` or `markPaid`. */
+    discard: (ids: Id[]) => repository.write((ledger) => ledger.remove('handovers', ids)),
   };
 }

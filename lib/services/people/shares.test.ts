@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { defaultSharing } from '@/lib/domain/presence';
-import { describeUnsettled, statementText } from '@/lib/domain/settlement/wording';
+import { statementText } from '@/lib/domain/settlement/sharedText';
+import { describeUnsettled } from '@/lib/domain/settlement/wording';
 import { personStatement } from '@/lib/storage/queries/settlementStatement';
 import { totalsByCategory } from '@/lib/storage/queries/totals';
 import { createTeam } from '@/test/support/team';

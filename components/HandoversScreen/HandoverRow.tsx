@@ -1,0 +1,27 @@
+import { FigureRow } from '@/components/PeopleTab/FigureRow';
+import { formatDay } from '@/lib/domain/days';
+import { formatMoney } from '@/lib/domain/money/format';
+import { describeEnds } from '@/lib/domain/settlement/handovers';
+import type { Handover, Person } from '@/types/people';
+
+export function HandoverRow({
+  handover,
+  people,
+  onPress,
+}: {
+  handover: Handover;
+  people: Person[];
+  onPress: () => void;
+}) {
+  const { amount, currency, convertedAmount, homeCurrency, day, note, settles } = handover;
+  const converted = convertedAmount === null ? 'No rate yet' : formatMoney(convertedAmount, homeCurrency);
+  return (
+    <FigureRow
+      title={describeEnds(handover, people)}
+      figure={formatMoney(amount, currency, homeCurrency)}
+      detail={[formatDay(day), settles && 'Settling up', note].filter(Boolean).join(' · ')}
+      aside={currency === homeCurrency ? null : converted}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { Button, ButtonRow } from '@/components/Shared/Button';
+import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
+import { FormSheet } from '@/components/Shared/FormSheet';
+import { Notice } from '@/components/Shared/Notice';
+import { formatMoney } from '@/lib/domain/money/format';
+import { describeEnds } from '@/lib/domain/settlement/handovers';
+import { useHandoverForm, type HandoverSubject } from '@/lib/hooks/people/useHandoverForm';
+import { useSheet, type AnySheetControl } from '@/lib/hooks/useSheet';
+import type { Person } from '@/types/people';
+import type { Trip } from '@/types/trip';
+import { HandoverFields } from './HandoverFields';
+
+interface Props {
+  control: AnySheetControl;
+  trip: Trip;
+  people: Person[];
+  subject: HandoverSubject;
+}
+
+export function HandoverSheet({ control, trip, people, subject }: Props) {
+  const { form, saved, save, chooseKind, remove } = useHandoverForm(trip, people, subject, control);
+  const deleting = useSheet();
+  const home = trip.homeCurrency;
+  const footer = (
+    <>
+      <Notice tone="bad" message={save.error} />
+      <ButtonRow>
+        {saved && <Button kind="danger" label="Delete" onPress={deleting.open} />}
+        <Button label="Save" isBusy={save.isBusy} onPress={save.run} />
+      </ButtonRow>
+    </>
+  );
+  return (
+    <FormSheet
+      control={control}
+      title={saved ? 'Edit record' : 'Record money'}
+      isDirty={form.formState.isDirty}
+      footer={footer}
+    >
+      <HandoverFields control={form.control} people={people} home={home} isNew={!saved} onKind={chooseKind} />
+      {saved && (
+        <ConfirmSheet
+          control={deleting}
+          title="Delete this record?"
+          message={`${describeEnds(saved, people)}, ${formatMoney(saved.amount, saved.currency, home)}. The balances will no longer count it.`}
+          confirmLabel="Delete"
+          onConfirm={remove}
+          onDone={() => control.close()}
+        />
+      )}
+    </FormSheet>
+  );
+}

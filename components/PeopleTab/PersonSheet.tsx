@@ -1,0 +1,112 @@
+import { Controller } from 'react-hook-form';
+import { AppText } from '@/components/Shared/AppText';
+import { Button, ButtonRow } from '@/components/Shared/Button';
+import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
+import { DayField } from '@/components/Shared/DayField';
+import { FieldRow, TextField } from '@/components/Shared/Field';
+import { FormSheet } from '@/components/Shared/FormSheet';
+import { CheckRow } from '@/components/Shared/ListRow';
+import { Loading } from '@/components/Shared/Loading';
+import { Notice } from '@/components/Shared/Notice';
+import { describeRemoval } from '@/lib/domain/settlement/removal';
+import { useRemovalEffect } from '@/lib/hooks/people/queries';
+import { usePersonForm } from '@/lib/hooks/people/usePersonForm';
+import type { AnySheetControl } from '@/lib/hooks/useSheet';
+import type { Person } from '@/types/people';
+import type { Trip } from '@/types/trip';
+
+const DATES = [
+  { name: 'joinedOn', label: 'First day', placeholder: 'From the start' },
+  { name: 'leftOn', label: 'Last day', placeholder: 'To the end' },
+] as const;
+
+function RemovalEffects({ trip, person }: { trip: Trip; person: Person }) {
+  const effect = useRemovalEffect(person);
+  if (!effect) return <Loading />;
+  return describeRemoval(effect, person.name, trip.homeCurrency).map((sentence) => (
+    <AppText key={sentence}>{sentence}</AppText>
+  ));
+}
+
+interface Props {
+  control: AnySheetControl;
+  trip: Trip;
+  person: Person;
+  people: Person[];
+}
+
+export function PersonSheet({ control, trip, person, people }: Props) {
+  const { form, save, removal, remove, markAsLeft } = usePersonForm(trip, person, people, control);
+  const footer = (
+    <ButtonRow>
+      <Button kind="danger" label="Remove" onPress={removal.open} />
+      <Button label="Save" isBusy={save.isBusy} onPress={save.run} />
+    </ButtonRow>
+  );
+  return (
+    <FormSheet control={control} title="Edit person" isDirty={form.formState.isDirty} footer={footer}>
+      <Notice tone="bad" message={save.error} />
+      <Controller
+        control={form.control}
+        name="name"
+        render={({ field, fieldState }) => (
+          <TextField
+            label="Name"
+            value={field.value}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+            onSubmitEditing={() => save.run()}
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="isMe"
+        render={({ field }) => (
+          <CheckRow
+            title="This is me"
+            detail="For “I paid” and “just me”"
+            isChecked={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FieldRow>
+        {DATES.map(({ name, ...words }) => (
+          <Controller
+            key={name}
+            control={form.control}
+            name={name}
+            render={({ field, fieldState }) => (
+              <DayField
+                {...words}
+                value={field.value}
+                near={trip.startDate}
+                error={fieldState.error?.message}
+                onChange={field.onChange}
+                onClear={() => field.onChange(null)}
+              />
+            )}
+          />
+        ))}
+      </FieldRow>
+      <AppText variant="caption">
+        On other days, “everyone” leaves them out. Expenses that are already entered stay as they are.
+      </AppText>
+      <ConfirmSheet
+        control={removal}
+        title={`Remove ${person.name}?`}
+        confirmLabel="Remove"
+        onConfirm={remove}
+        onDone={() => control.close()}
+      >
+        <RemovalEffects trip={trip} person={person} />
+        <Notice message="Removing cannot be undone. If they went home early, mark them as left, which changes no figure.">
+          <Button kind="quiet" label="Mark as left" isBusy={markAsLeft.isBusy} onPress={markAsLeft.run} />
+        </Notice>
+      </ConfirmSheet>
+    </FormSheet>
+  );
+}

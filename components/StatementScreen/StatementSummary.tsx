@@ -1,0 +1,63 @@
+import { View } from 'react-native';
+import { HandoverRow } from '@/components/HandoversScreen/HandoverRow';
+import { balanceTone } from '@/components/PeopleTab/balanceTone';
+import { FigureRow } from '@/components/PeopleTab/FigureRow';
+import { UnsettledNote } from '@/components/PeopleTab/UnsettledNote';
+import { Section, SectionHeading } from '@/components/Shared/Card';
+import { Headline } from '@/components/Shared/Headline';
+import { Notice } from '@/components/Shared/Notice';
+import { formatMoney } from '@/lib/domain/money/format';
+import {
+  balanceTerms,
+  describeUnconverted,
+  peopleOf,
+  sizeOf,
+  STANDING_WORDS,
+  standingOf,
+} from '@/lib/domain/settlement/wording';
+import type { Handover } from '@/types/people';
+import type { Statement } from '@/types/settlement';
+import type { Trip } from '@/types/trip';
+import { useStyles } from './style';
+
+interface Props {
+  trip: Trip;
+  statement: Statement;
+  onEdit: (handover: Handover) => void;
+}
+
+export function StatementSummary({ trip, statement, onEdit }: Props) {
+  const styles = useStyles();
+  const { settlement, account, handovers } = statement;
+  const home = settlement.homeCurrency;
+  const people = peopleOf(settlement);
+  return (
+    <View style={styles.summary}>
+      <Headline label="Share of the trip" value={formatMoney(account.share, home)} />
+      <Notice tone="warning" message={describeUnconverted(statement)} />
+      {settlement.hasBalances && (
+        <>
+          <Section title="Balance">
+            {balanceTerms(account).map(({ label, amount }) => (
+              <FigureRow key={label} title={label} figure={formatMoney(amount, home)} tone="secondary" />
+            ))}
+            <FigureRow
+              title={STANDING_WORDS[standingOf(account.balance)]}
+              figure={formatMoney(sizeOf(account.balance), home)}
+              tone={balanceTone(account.balance)}
+            />
+          </Section>
+          <UnsettledNote tripId={trip.id} settlement={settlement} />
+        </>
+      )}
+      {handovers.length > 0 && (
+        <Section title="Money handed over">
+          {handovers.map((handover) => (
+            <HandoverRow key={handover.id} handover={handover} people={people} onPress={() => onEdit(handover)} />
+          ))}
+        </Section>
+      )}
+      <SectionHeading title="Their part of each expense" />
+    </View>
+  );
+}

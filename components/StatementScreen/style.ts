@@ -1,0 +1,8 @@
+import { SIZE } from '@/lib/constants/theme';
+import { themedStyles } from '@/lib/hooks/useTheme';
+
+export const useStyles = themedStyles((colors) => ({
+  summary: { gap: SIZE.gap, paddingBottom: 4 },
+  line: { marginHorizontal: 8, paddingVertical: 2, borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  none: { padding: 8 },
+}));

@@ -1,0 +1,10 @@
+import type { Id } from '@/types/basics';
+import type { Unsettled } from '@/types/settlement';
+import { useAppNavigation } from '../useAppNavigation';
+
+/** Leads to the expenses that lack something, from a tab or from a screen above the trip. */
+export function useOpenExpenses(tripId: Id) {
+  const navigation = useAppNavigation();
+  return (by: keyof Unsettled['lacking']) =>
+    navigation.popTo('Trip', { tripId, screen: 'Expenses', params: { filter: { by } } });
+}
