@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import type { Id } from '@/types/basics';
 import type { ListedExpense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
+import { sharersOf } from './sharing/describe';
 
 export const CSV_EXPENSE_FIELDS = [
   'day',
@@ -47,8 +48,7 @@ const COLUMNS: Record<string, (expense: CsvExpense, context: CsvContext) => stri
   'rate status': ({ rateStatus }) => rateStatus,
   payment: ({ paymentMethodId }, { paymentMethods }) => nameIn(paymentMethods, paymentMethodId),
   people: ({ shares }, { people }) =>
-    people
-      .filter(({ id }) => id in shares)
+    sharersOf(shares, people)
       .map(({ name }) => name)
       .join('; '),
   latitude: ({ lat }) => lat,

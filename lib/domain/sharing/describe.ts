@@ -1,19 +1,11 @@
-import type { Id } from '@/types/basics';
-import { FUND, OUTSIDE, type Person, type Shares } from '@/types/people';
+import type { Person, Shares } from '@/types/people';
 
 type Named = Pick<Person, 'id' | 'name'>;
 
 const MOST_NAMES_IN_A_ROW = 2;
 
-export const FUND_NAME = 'Team fund';
-
 export const sharersOf = <Member extends Named>(shares: Shares, people: Member[]): Member[] =>
   people.filter(({ id }) => id in shares);
-
-export function partyName(partyId: Id | null, people: Named[]): string | undefined {
-  if (partyId === FUND) return FUND_NAME;
-  return partyId === OUTSIDE ? 'Gift' : people.find(({ id }) => id === partyId)?.name;
-}
 
 /** "Everyone", "10 of 12", "Ana, Ben" or "Unassigned". */
 export function sharersInBrief(shares: Shares, people: Named[]): string {

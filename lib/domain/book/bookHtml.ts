@@ -1,0 +1,38 @@
+import type { Day } from '@/types/basics';
+import type { Book, BookPictures } from '@/types/book';
+import { categoriesSection, expensesSection } from './expenses';
+import { storedDecimals } from './figures';
+import { fundSection, handoversSection } from './fund';
+import { markup } from './markup';
+import { peopleSection, planSection } from './people';
+import { missingReceiptsSection, receiptsSection } from './receipts';
+import { STYLESHEET } from './stylesheet';
+import { signatures, summarySection, titleBlock } from './summary';
+
+/** The whole book as one page that runs no script and loads nothing. */
+export function bookHtml(book: Book, pictures: BookPictures, today: Day): string {
+  const decimals = storedDecimals(book);
+  const sections = [
+    summarySection(book),
+    fundSection(book),
+    handoversSection(book, decimals),
+    expensesSection(book, decimals),
+    categoriesSection(book, decimals),
+    peopleSection(book),
+    planSection(book),
+    signatures(book),
+    receiptsSection(book, pictures),
+    missingReceiptsSection(book),
+  ];
+  return markup`<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
+<title>${book.trip.name}: settlement book</title>
+<style>${STYLESHEET}</style>
+</head>
+<body>${titleBlock(book, today)}<main>${sections}</main></body>
+</html>`.source;
+}

@@ -1,0 +1,85 @@
+import { formatDay } from '@/lib/domain/days';
+import { sumOf } from '@/lib/domain/money/decimal';
+import { formatMoney } from '@/lib/domain/money/format';
+import { partyName } from '@/lib/domain/settlement/parties';
+import { countOf } from '@/lib/domain/text';
+import type { Book } from '@/types/book';
+import type { Person } from '@/types/people';
+import type { PersonAccount } from '@/types/settlement';
+import { figureIn } from './figures';
+import { detail, remark, section, type Content } from './markup';
+import { table, type Column } from './table';
+
+type Figure = Exclude<keyof PersonAccount, 'person'>;
+
+type Row = Partial<Record<Figure, string>> & { name: Content };
+
+const stay = ({ joinedOn, leftOn }: Person) =>
+  [joinedOn && `from ${formatDay(joinedOn)}`, leftOn && `until ${formatDay(leftOn)}`].filter(Boolean).join(' ');
+
+export function peopleSection({ settlement }: Book): Content {
+  const { accounts, unassigned, hasBalances, homeCurrency: home, total } = settlement;
+  const rows: Row[] = accounts.map(({ person, ...figures }) => ({
+    ...figures,
+    name: [person.name, detail(stay(person))],
+  }));
+  if (unassigned.count > 0) rows.push({ name: 'Unassigned', share: unassigned.amount });
+  const column = (head: string, field: Figure): Column<Row> => ({
+    head,
+    width: 13,
+    isFigure: true,
+    cell: (row) => row[field] && figureIn(home, row[field]),
+    foot: figureIn(home, sumOf(rows.map((row) => row[field] ?? '0'))),
+  });
+  const isUsed = (field: Figure) => accounts.some((account) => account[field] !== '0');
+  const isOwedApart = hasBalances && accounts.some(({ share, owed }) => share !== owed);
+  const credits = (
+    [
+      ['Paid', 'paid'],
+      ['Handed over', 'handedOver'],
+      ['Covered by gifts', 'covered'],
+    ] as const
+  ).filter(([, field]) => field === 'paid' || isUsed(field));
+  const formula = [
+    credits.map(([head]) => head).join(' + '),
+    isUsed('received') && 'Received',
+    isOwedApart ? 'Share to settle' : 'Share',
+  ];
+  return section(
+    'Each person',
+    table(rows, [
+      { head: `In ${home}`, width: 20, cell: ({ name }) => name, foot: 'Total' },
+      column('Share', 'share'),
+      isOwedApart && column('Share to settle', 'owed'),
+      ...(hasBalances ? credits.map(([head, field]) => column(head, field)) : []),
+      isUsed('received') && column('Received', 'received'),
+      hasBalances && column('Balance', 'balance'),
+    ]),
+    remark(
+      hasBalances &&
+        `Balance = ${formula.filter(Boolean).join(' − ').toLowerCase()}. Above zero the person gets money back; below zero they owe it.`,
+    ),
+    remark(
+      `Shares are added up exactly and rounded once, so that together they make ${formatMoney(total.converted, home)}.`,
+    ),
+  );
+}
+
+export function planSection({ people, settlement }: Book): Content {
+  const { plan, unsettled, hasBalances, homeCurrency: home } = settlement;
+  if (!hasBalances) return null;
+  const { count, converted, unconvertedCount } = unsettled.expenses;
+  const worth = formatMoney(converted, home) + (unconvertedCount > 0 ? `, +${unconvertedCount} unconverted` : '');
+  return section(
+    'Settling up',
+    plan.length === 0
+      ? remark('No payments are due.')
+      : table(plan, [
+          { head: 'From', width: 32, cell: ({ fromId }) => partyName(fromId, people) },
+          { head: 'To', width: 32, cell: ({ toId }) => partyName(toId, people) },
+          { head: home, width: 20, isFigure: true, cell: ({ amount }) => figureIn(home, amount) },
+          { head: 'Status', width: 16, isFigure: true, cell: ({ handoverId }) => (handoverId ? 'Paid' : 'To pay') },
+        ]),
+    remark(count > 0 && `This leaves out ${countOf(count, 'expense')} with no payer, sharers or rate (${worth}).`),
+  );
+}
