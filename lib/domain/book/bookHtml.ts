@@ -7,7 +7,7 @@ import { markup } from './markup';
 import { peopleSection, planSection } from './people';
 import { missingReceiptsSection, receiptsSection } from './receipts';
 import { STYLESHEET } from './stylesheet';
-import { signatures, summarySection, titleBlock } from './summary';
+import { summarySection, titleBlock } from './summary';
 
 /** The whole book as one page that runs no script and loads nothing. */
 export function bookHtml(book: Book, pictures: BookPictures, today: Day): string {
@@ -20,7 +20,6 @@ export function bookHtml(book: Book, pictures: BookPictures, today: Day): string
     categoriesSection(book, decimals),
     peopleSection(book),
     planSection(book),
-    signatures(book),
     receiptsSection(book, pictures),
     missingReceiptsSection(book),
   ];

@@ -66,7 +66,7 @@ export function peopleSection({ settlement }: Book): Content {
 }
 
 export function planSection({ people, settlement }: Book): Content {
-  const { plan, unsettled, hasBalances, homeCurrency: home } = settlement;
+  const { plan, unsettled, hasBalances, fund, homeCurrency: home } = settlement;
   if (!hasBalances) return null;
   const { count, converted, unconvertedCount } = unsettled.expenses;
   const worth = formatMoney(converted, home) + (unconvertedCount > 0 ? `, +${unconvertedCount} unconverted` : '');
@@ -81,5 +81,6 @@ export function planSection({ people, settlement }: Book): Content {
           { head: 'Status', width: 16, isFigure: true, cell: ({ handoverId }) => (handoverId ? 'Paid' : 'To pay') },
         ]),
     remark(count > 0 && `This leaves out ${countOf(count, 'expense')} with no payer, sharers or rate (${worth}).`),
+    remark(fund !== null && count > 0 && 'Whatever the fund paid of those, it will lack when it makes these payments.'),
   );
 }

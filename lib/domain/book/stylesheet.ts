@@ -72,9 +72,16 @@ th { vertical-align: bottom; color: ${INK}; border-bottom: 1pt solid ${INK}; }
 .track { display: inline-block; width: 80%; }
 .track i { display: block; border-top: 5pt solid ${ACCENT}; }
 
-.signature { display: flex; gap: 24pt; padding-top: 32pt; color: ${FAINT}; }
-.signature span { flex: 1; border-top: 0.75pt solid ${INK}; padding-top: 3pt; }
-.signature span:first-child { flex: 2.5; }
+.signatures { display: flex; justify-content: space-between; padding-top: 40pt; break-inside: avoid; }
+.signatures p {
+  display: flex;
+  width: 47%;
+  padding-top: 3pt;
+  border-top: 0.75pt solid ${INK};
+  color: ${FAINT};
+}
+.signatures span { flex: 1; }
+.signatures span:first-child { flex: 2.5; }
 
 .pictures { display: flex; justify-content: space-between; padding-bottom: 10pt; }
 figure { width: 48%; border-top: 1pt solid ${INK}; padding-top: 4pt; }

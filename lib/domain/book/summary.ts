@@ -32,6 +32,13 @@ function openPoints({ trip, settlement: { total, unassigned, unsettled, hasBalan
 const fact = (label: string, value: string, note?: string | false): Content =>
   markup`<div><dt>${label}</dt><dd>${value}${detail(note)}</dd></div>`;
 
+// On the first page, under the figures that are signed for: at the end they could fall on a page of their own.
+function signatures({ trip, people }: Book): Content {
+  const treasurer = people.find(({ id }) => id === trip.mePersonId)?.name;
+  const line = (role: string) => markup`<p><span>${role}</span><span>Date</span></p>`;
+  return markup`<div class="signatures">${line(`Prepared by ${treasurer ?? ''}`)}${line('Checked by')}</div>`;
+}
+
 export function summarySection(book: Book): Markup {
   const { trip, people, entries, settlement } = book;
   const { total, fund, plan } = settlement;
@@ -53,15 +60,6 @@ export function summarySection(book: Book): Markup {
     markup`<dl>${facts}</dl>`,
     points.length > 0 &&
       markup`<div class="open"><b>Still open</b><ul>${points.map((point) => markup`<li>${point}</li>`)}</ul></div>`,
+    signatures(book),
   );
-}
-
-export function signatures({ trip, people }: Book): Markup {
-  const treasurer = people.find(({ id }) => id === trip.mePersonId)?.name;
-  const line = (role: string) => markup`<div class="signature"><span>${role}</span><span>Date</span></div>`;
-  return markup`<div class="together">${section(
-    'Signatures',
-    line(treasurer ? `Prepared by ${treasurer}` : 'Prepared by'),
-    line('Checked by'),
-  )}</div>`;
 }
