@@ -1,6 +1,35 @@
+import { View } from 'react-native';
+import { AppText } from '@/components/Shared/AppText';
+import { Chip, ChipRow } from '@/components/Shared/Chip';
+import { sharingInBrief } from '@/lib/domain/sharing/describe';
+import { everyoneIds } from '@/lib/domain/sharing/everyone';
+import { isSharedByExactly } from '@/lib/domain/sharing/split';
+import { usePeople } from '@/lib/hooks/queries/people';
+import { useSharerTaps } from '@/lib/hooks/sharing/useSharerTaps';
 import type { Expense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
+import { PersonChip } from './PersonChip';
 
-export function SharerChips(_props: { trip: Trip; expense: Expense }) {
-  return null;
+export function SharerChips({ trip, expense: saved }: { trip: Trip; expense: Expense }) {
+  const people = usePeople(trip.id);
+  const { expense, toggleEveryone, toggleSharer } = useSharerTaps(saved);
+  if (!people?.length) return null;
+  const { shares, splitMode, day } = expense;
+  const isEveryone = isSharedByExactly(shares, everyoneIds(trip, people, day));
+  return (
+    <View>
+      <AppText variant="caption" aria-live="polite">
+        {sharingInBrief(expense, people, 0)}
+      </AppText>
+      {/* A tap cannot say what a person's exact part is. */}
+      {splitMode !== 'amounts' && (
+        <ChipRow scrolls>
+          <Chip label="Everyone" icon="people-outline" isSelected={isEveryone} onPress={toggleEveryone} />
+          {people.map(({ id, name }) => (
+            <PersonChip key={id} name={name} isChecked={id in shares} onPress={() => toggleSharer(id)} />
+          ))}
+        </ChipRow>
+      )}
+    </View>
+  );
 }

@@ -1,15 +1,87 @@
-import type { Day, Decimal, CurrencyCode } from '@/types/basics';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/Shared/AppText';
+import { Button } from '@/components/Shared/Button';
+import { FieldRow } from '@/components/Shared/Field';
+import { Notice } from '@/components/Shared/Notice';
+import { OptionField, type Option } from '@/components/Shared/OptionField';
+import { sharersOf } from '@/lib/domain/sharing/describe';
+import { everyoneIds } from '@/lib/domain/sharing/everyone';
+import { inMode, withSharers } from '@/lib/domain/sharing/split';
+import { usePeople } from '@/lib/hooks/queries/people';
+import type { CurrencyCode, Day, Decimal, Id } from '@/types/basics';
 import type { Sharing } from '@/types/people';
 import type { Trip } from '@/types/trip';
+import { PayerPicker } from './PayerPicker';
+import { PeopleChecklist } from './PeopleChecklist';
+import { UnevenParts } from './UnevenParts';
 
-export function SharingFields(_props: {
+const SPLIT_MODES: Option<Sharing['splitMode']>[] = [
+  { id: 'equal', name: 'Equally' },
+  { id: 'weights', name: 'By weight', detail: '2 for a couple, 0.5 for a child' },
+  { id: 'amounts', name: 'Exact parts', detail: 'What each person had, in the currency paid' },
+];
+
+interface Props {
   trip: Trip;
+  /** Null while the form's amount is not valid. */
   amount: Decimal | null;
   currency: CurrencyCode;
   day: Day;
   value: Sharing;
   onChange: (value: Sharing) => void;
   error?: string;
-}) {
-  return null;
 }
+
+export function SharingFields({ trip, amount, currency, day, value, onChange, error }: Props) {
+  const people = usePeople(trip.id);
+  if (!people?.length) return null;
+  const sharers = sharersOf(value.shares, people);
+  const isUneven = value.splitMode !== 'equal';
+  const change = (changes: Partial<Sharing>) => onChange({ ...value, ...changes });
+  const choose = (personIds: Id[]) => change(withSharers(value, personIds));
+  const fields = [
+    <PayerPicker key="payer" trip={trip} value={value.payerId} onChange={(payerId) => change({ payerId })} />,
+    (sharers.length > 1 || isUneven) && (
+      <OptionField
+        key="split"
+        label="Split"
+        options={SPLIT_MODES}
+        value={value.splitMode}
+        onChange={(mode) => mode !== value.splitMode && change(inMode(value.shares, mode))}
+      />
+    ),
+  ];
+  return (
+    <View style={styles.fields}>
+      <View>
+        <View style={styles.heading}>
+          <AppText variant="label" style={styles.label}>
+            Shared by {sharers.length} of {people.length}
+          </AppText>
+          <Button kind="quiet" label="Everyone" onPress={() => choose(everyoneIds(trip, people, day))} />
+          <Button kind="quiet" label="None" onPress={() => choose([])} />
+        </View>
+        <PeopleChecklist people={people} checked={sharers.map(({ id }) => id)} onChange={choose} />
+      </View>
+      <FieldRow>{fields.filter(Boolean)}</FieldRow>
+      {isUneven && (
+        <UnevenParts
+          sharers={sharers}
+          split={value}
+          amount={amount}
+          currency={currency}
+          home={trip.homeCurrency}
+          onChange={(shares) => change({ shares })}
+        />
+      )}
+      <Notice tone="bad" message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: 14 },
+  // The buttons' own padding would leave their words short of the form's edge.
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginRight: -12 },
+  label: { flexGrow: 1 },
+});

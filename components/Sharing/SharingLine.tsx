@@ -1,6 +1,16 @@
+import { AppText } from '@/components/Shared/AppText';
+import { sharingInBrief } from '@/lib/domain/sharing/describe';
+import { usePeople } from '@/lib/hooks/queries/people';
 import type { Expense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 
-export function SharingLine(_props: { trip: Trip; expense: Expense }) {
-  return null;
+export function SharingLine({ trip, expense }: { trip: Trip; expense: Expense }) {
+  const people = usePeople(trip.id);
+  if (!people?.length) return null;
+  const isUnassigned = Object.keys(expense.shares).length === 0;
+  return (
+    <AppText variant="caption" tone={isUnassigned ? 'warning' : undefined} numberOfLines={2}>
+      {sharingInBrief(expense, people)}
+    </AppText>
+  );
 }

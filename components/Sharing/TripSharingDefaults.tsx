@@ -1,5 +1,42 @@
+import { CheckRow, ListRow } from '@/components/Shared/ListRow';
+import { OptionSheet } from '@/components/Shared/OptionField';
+import { usePeople } from '@/lib/hooks/queries/people';
+import { useAction } from '@/lib/hooks/useAction';
+import { useServices } from '@/lib/hooks/useServices';
+import { useSheet } from '@/lib/hooks/useSheet';
+import type { TripChanges } from '@/lib/services/trips';
 import type { Trip } from '@/types/trip';
+import { usePayerOptions } from './PayerPicker';
 
-export function TripSharingDefaults(_props: { trip: Trip }) {
-  return null;
+export function TripSharingDefaults({ trip }: { trip: Trip }) {
+  const { trips } = useServices();
+  const people = usePeople(trip.id);
+  const payers = usePayerOptions(trip);
+  const payerSheet = useSheet();
+  const edit = useAction((changes: TripChanges) => trips.edit(trip.id, changes));
+  if (!people?.length) return null;
+  return (
+    <>
+      <CheckRow
+        icon="people-outline"
+        title="Share new expenses with everyone"
+        detail="Unless you name the people"
+        isChecked={trip.shareWithEveryone}
+        onChange={(shareWithEveryone) => edit.run({ shareWithEveryone })}
+      />
+      <ListRow
+        icon="wallet-outline"
+        title="Usual payer"
+        value={payers.find(({ id }) => id === trip.usualPayerId)?.name}
+        onPress={payerSheet.open}
+      />
+      <OptionSheet
+        control={payerSheet}
+        title="Usual payer"
+        options={payers}
+        value={trip.usualPayerId}
+        onChange={(usualPayerId) => edit.run({ usualPayerId })}
+      />
+    </>
+  );
 }

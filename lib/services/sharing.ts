@@ -1,5 +1,6 @@
 import { Refusal } from '@/lib/domain/errors';
-import { equalShares, everyoneOn } from '@/lib/domain/presence';
+import { equalShares } from '@/lib/domain/presence';
+import { everyoneIds } from '@/lib/domain/sharing/everyone';
 import { isSharedByExactly, leftToAssign, toggled, withSharers } from '@/lib/domain/sharing/split';
 import { expensesById } from '@/lib/storage/queries/sharing';
 import { requireTrip } from '@/lib/storage/queries/trips';
@@ -42,7 +43,7 @@ async function apply(ledger: Writer, tripId: Id, expenseIds: Id[], rule: Rule): 
   const people = await ledger.list('people', tripId);
   const known = new Set(people.map(({ id }) => id));
   const steps = (await expensesById(ledger, tripId, expenseIds)).flatMap((expense) => {
-    const everyone = everyoneOn(people, expense.day, trip.startDate).map(({ id }) => id);
+    const everyone = everyoneIds(trip, people, expense.day);
     const after = rule(expense, everyone);
     if (after && !namesOnly(known, after)) throw new Refusal('That person is no longer on the trip.');
     return after ? [{ id: expense.id, before: fieldsLike(after, expense), after }] : [];

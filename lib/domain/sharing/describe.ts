@@ -1,4 +1,5 @@
-import type { Person, Shares } from '@/types/people';
+import { partyName } from '@/lib/domain/settlement/parties';
+import type { Person, Shares, Sharing } from '@/types/people';
 
 type Named = Pick<Person, 'id' | 'name'>;
 
@@ -8,11 +9,11 @@ export const sharersOf = <Member extends Named>(shares: Shares, people: Member[]
   people.filter(({ id }) => id in shares);
 
 /** "Everyone", "10 of 12", "Ana, Ben" or "Unassigned". */
-export function sharersInBrief(shares: Shares, people: Named[]): string {
+export function sharersInBrief(shares: Shares, people: Named[], mostNames = MOST_NAMES_IN_A_ROW): string {
   const sharers = sharersOf(shares, people);
   if (sharers.length === 0) return 'Unassigned';
   if (sharers.length === people.length && people.length > 1) return 'Everyone';
-  if (sharers.length <= MOST_NAMES_IN_A_ROW) return sharers.map(({ name }) => name).join(', ');
+  if (sharers.length <= mostNames) return sharers.map(({ name }) => name).join(', ');
   return `${sharers.length} of ${people.length}`;
 }
 
@@ -23,3 +24,13 @@ export function sharersInFull(shares: Shares, people: Named[]): string {
   if (absent.length === 0 || absent.length === people.length) return sharersInBrief(shares, people);
   return absent.length * 2 < people.length - 1 ? `All but ${names(absent)}` : names(sharersOf(shares, people));
 }
+
+/** "Everyone · Ana paid". */
+export const sharingInBrief = ({ shares, splitMode, payerId }: Sharing, people: Named[], mostNames?: number): string =>
+  [
+    sharersInBrief(shares, people, mostNames),
+    splitMode !== 'equal' && 'uneven',
+    payerId && `${partyName(payerId, people)} paid`,
+  ]
+    .filter(Boolean)
+    .join(' · ');

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { currencyOf } from '@/lib/constants/currencies';
 import { sumOf } from '@/lib/domain/money/decimal';
+import { formatMoney, formatNumber } from '@/lib/domain/money/format';
 import type { Decimal, Id, Money } from '@/types/basics';
 import type { Shares, Sharing } from '@/types/people';
 
@@ -48,3 +49,16 @@ export function withRestSpread(shares: Shares, { amount, currency }: Money): Sha
 
 export const inMode = (shares: Shares, splitMode: Split['splitMode']): Split =>
   withSharers({ shares: {}, splitMode }, Object.keys(shares));
+
+export const percentOf = (part: Decimal, whole: Decimal): string =>
+  `${formatNumber(new Big(part).times(100).div(whole).round(1).toFixed())}%`;
+
+/** Why a form's split cannot be saved, or null. */
+export function splitProblem({ shares, splitMode }: Split, { amount, currency }: Money): string | null {
+  const parts = Object.values(shares);
+  if (parts.includes(UNFILLED)) {
+    return `Give each sharer a ${splitMode === 'amounts' ? 'part' : 'weight'} above zero, or untick them.`;
+  }
+  if (splitMode !== 'amounts' || leftToAssign(shares, amount) === '0') return null;
+  return `The parts add up to ${formatMoney(sumOf(parts), currency)}, not ${formatMoney(amount, currency)}.`;
+}

@@ -15,7 +15,7 @@ interface BookParts {
 export interface BookOptions {
   withReceipts: boolean;
   /** Told how many of the photos are ready. */
-  onProgress?: (done: number, total: number) => void;
+  onProgress?: (done: number) => void;
 }
 
 export function createBookService({ repository, clock }: Core, { photoFiles, printer }: BookParts) {
@@ -26,10 +26,10 @@ export function createBookService({ repository, clock }: Core, { photoFiles, pri
     const pictures = new Map<string, string>();
     // One at a time: a photo takes tens of megabytes while it is being scaled.
     for (const [index, fileName] of fileNames.entries()) {
-      onProgress?.(index, fileNames.length);
       // The book says where a photo is missing, so one bad file need not stop it.
       const picture = await photoFiles.scaledDataUri(fileName, receiptSide(fileNames.length)).catch(() => null);
       if (picture) pictures.set(fileName, picture);
+      onProgress?.(index + 1);
     }
     return pictures;
   }
