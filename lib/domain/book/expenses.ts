@@ -37,7 +37,7 @@ export function expensesSection(book: Book, decimals: number): Content {
     detail(note),
   ];
   const dayTable = ([day, rows]: [Day, BookEntry[]]) =>
-    table<BookEntry>(rows, [
+    table(rows, [
       { head: 'No.', width: 6, cell: ({ number }) => number },
       { head: formatDay(day), width: 26, cell: itemCell, foot: rows.length > 1 && 'Day’s total' },
       settlement.hasBalances && {
@@ -52,8 +52,8 @@ export function expensesSection(book: Book, decimals: number): Content {
     'Expenses',
     remark(
       money.showsRates &&
-        `A rate is ${trip.homeCurrency} for one unit of the currency paid. One with a date is Frankfurter’s ` +
-          'reference rate for that day; the others are the treasurer’s own.',
+        'A rate with a date is Frankfurter’s reference rate for that day; the others are the treasurer’s own. ' +
+          'Rates are printed rounded, and used in full.',
     ),
     [...days].map(dayTable),
     markup`<p class="grand"><span>All expenses, in ${trip.homeCurrency}</span>

@@ -1,6 +1,7 @@
 import { currencyOf } from '@/lib/constants/currencies';
 import { formatDay } from '@/lib/domain/days';
 import { formatNumber } from '@/lib/domain/money/format';
+import { formatRate } from '@/lib/domain/rates/formatRate';
 import type { CurrencyCode, Decimal, Money } from '@/types/basics';
 import type { Book } from '@/types/book';
 import type { Total } from '@/types/expense';
@@ -32,12 +33,15 @@ export const totalCell = ({ converted, unconvertedCount }: Total, decimals: numb
   detail(unconvertedCount > 0 && `+${unconvertedCount} unconverted`),
 ];
 
-// Every stored digit, so that the reader can multiply it out.
-function rateCell({ rate, rateDate, rateSource, rateStatus, rateProvisional }: Priced): Content {
+function rateCell(entry: Priced): Content {
+  const { rate, rateDate, rateSource, rateStatus, rateProvisional } = entry;
   if (rateStatus === 'same') return '–';
   if (rate === null) return 'No rate yet';
   const origin = rateSource && rateSource !== 'provider' ? OWN_RATES[rateSource] : rateDate && formatDay(rateDate);
-  return [formatNumber(rate), detail(rateProvisional ? `${origin}, provisional` : origin)];
+  return [
+    formatRate(rate, entry.currency, entry.homeCurrency),
+    detail(rateProvisional ? `${origin}, provisional` : origin),
+  ];
 }
 
 export const isForeign = ({ rateStatus }: Priced): boolean => rateStatus !== 'same';
@@ -51,7 +55,7 @@ interface MoneyColumns {
 
 export const moneyColumns = ({ home, decimals, showsRates, total }: MoneyColumns): (Column<Priced> | false)[] => [
   showsRates && { head: 'Amount', width: 15, isFigure: true, cell: withCode },
-  showsRates && { head: 'Rate', width: 17, isFigure: true, cell: rateCell },
+  showsRates && { head: 'Rate', width: 20, isFigure: true, cell: rateCell },
   {
     head: home,
     width: 14,

@@ -4,7 +4,6 @@ import { partyName } from '@/lib/domain/settlement/parties';
 import { countOf } from '@/lib/domain/text';
 import type { Decimal } from '@/types/basics';
 import type { Book } from '@/types/book';
-import type { Handover } from '@/types/people';
 import type { FundCurrency } from '@/types/settlement';
 import { figureIn, isForeign, moneyColumns, withCode } from './figures';
 import { detail, remark, section, subheading, type Content } from './markup';
@@ -74,7 +73,7 @@ export function handoversSection({ trip, people, handovers, exchanges }: Book, d
   if (handovers.length === 0) return exchanges.length > 0 && section('Cash exchanged', exchangeTable);
   return section(
     'Money handed over',
-    table<Handover>(handovers, [
+    table(handovers, [
       dateColumn,
       { head: 'From', width: 24, cell: ({ fromId, note }) => [partyName(fromId, people), detail(note)] },
       {

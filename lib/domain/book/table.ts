@@ -13,7 +13,7 @@ export interface Column<Row> {
 const MOST_ROWS_KEPT_TOGETHER = 5;
 
 /** A column given as `false` is left out. */
-export function table<Row>(rows: Row[], candidates: (Column<Row> | false)[]): Markup {
+export function table<Row>(rows: Row[], candidates: (Column<NoInfer<Row>> | false)[]): Markup {
   const columns = candidates.filter((column) => column !== false);
   const fullWidth = columns.reduce((sum, { width }) => sum + width, 0);
   const layouts = columns.map(

@@ -99,7 +99,7 @@ describe('the settlement book', () => {
     const { html } = await print();
     expect(rowsOf(html, 'Expenses')).toEqual([
       'No. | 7 Jun 2026 | Shared by | Amount | Rate | KRW',
-      '1 | Lunch Food · Card | Everyone | 480.00 GTQ | 175.608645833 5 Jun 2026 | 84,292.15',
+      '1 | Lunch Food · Card | Everyone | 480.00 GTQ | 1 GTQ = 175.61 KRW 5 Jun 2026 | 84,292.15',
       'No. | 10 Jun 2026 | Shared by | Amount | Rate | KRW',
       '2 | Room Food · Card | Ana, Ben Ana ×2 | 90,000 KRW | – | 90,000.00',
       '3 | Ferry Food · Card | Unassigned | 100.00 MOP | No rate yet | Unconverted',
@@ -133,7 +133,7 @@ describe('the settlement book', () => {
     const setup = await setUp();
     const handovers = createHandoverService(setup);
     const give = (fromId, amount, note = '') =>
-      handovers.add(setup.tripId, { fromId, toId: 'fund', amount, currency: 'EUR', note, day: '2026-06-01' });
+      handovers.add(setup.tripId, [{ fromId, toId: 'fund', amount, currency: 'EUR', note, day: '2026-06-01' }]);
     await give(setup.ids[0], '300');
     await give('outside', '200', 'Grant');
     await setup.add({ amount: '150', payerId: 'fund' });
