@@ -1,11 +1,69 @@
+import { View } from 'react-native';
+import { AppText } from '@/components/Shared/AppText';
+import { Button, ButtonRow } from '@/components/Shared/Button';
+import { ListRow } from '@/components/Shared/ListRow';
+import { Loading } from '@/components/Shared/Loading';
+import { Notice } from '@/components/Shared/Notice';
+import { formatDay } from '@/lib/domain/days';
+import { formatRate } from '@/lib/domain/rates/formatRate';
+import { countOf } from '@/lib/domain/text';
+import { useHomeChange } from '@/lib/hooks/rates/useHomeChange';
 import type { CurrencyCode } from '@/types/basics';
 import type { Trip } from '@/types/trip';
+import { styles } from './style';
 
-export function HomeCurrencyChange(_props: {
+interface Props {
   trip: Trip;
   currency: CurrencyCode;
   onChanged: () => void;
   onCancel: () => void;
-}) {
-  return null;
+}
+
+export function HomeCurrencyChange({ trip, currency, onChanged, onCancel }: Props) {
+  const { plan, former, isFetching, change } = useHomeChange(trip, currency, onChanged);
+  if (!plan) return <Loading />;
+  const { expenses, handovers, budgets, budgetRate, ownRates, exchanges } = plan;
+  const budgetFate = budgetRate
+    ? `Converted at ${formatRate(budgetRate.rate, former, currency)}, the rate of ${formatDay(budgetRate.date)}.`
+    : `Cleared, since there is no rate from ${former} to ${currency} at hand. If you are offline, connect first.`;
+  return (
+    <View style={styles.change}>
+      <AppText variant="name">{`Change the home currency from ${former} to ${currency}?`}</AppText>
+      <View>
+        <ListRow
+          icon="receipt-outline"
+          title={countOf(expenses, 'expense') + (handovers > 0 ? ` and ${countOf(handovers, 'payment')}` : '')}
+          detail="Converted again from what was paid, each at the rate of its own day."
+        />
+        {budgets > 0 && (
+          <ListRow
+            icon="pie-chart-outline"
+            title={countOf(budgets, 'budget')}
+            tone={budgetRate || isFetching ? undefined : 'warning'}
+            detail={isFetching ? 'Fetching today’s rate…' : budgetFate}
+          />
+        )}
+        {ownRates > 0 && (
+          <ListRow
+            icon="create-outline"
+            title={countOf(ownRates, 'own rate')}
+            tone="warning"
+            detail={`Removed: a rate into ${former} does not hold for ${currency}.`}
+          />
+        )}
+        {exchanges > 0 && (
+          <ListRow
+            icon="swap-horizontal"
+            title={countOf(exchanges, 'cash exchange')}
+            detail={`Kept. The average is worked out again in ${currency}.`}
+          />
+        )}
+      </View>
+      <Notice tone="bad" message={change.error} />
+      <ButtonRow>
+        <Button kind="plain" label="Cancel" onPress={onCancel} />
+        <Button label={`Change to ${currency}`} disabled={isFetching} isBusy={change.isBusy} onPress={change.run} />
+      </ButtonRow>
+    </View>
+  );
 }

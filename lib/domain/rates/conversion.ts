@@ -31,6 +31,10 @@ const CONVERSION_FIELDS = Object.keys(unconverted('', null)) as (keyof Conversio
 export const isSameConversion = (a: Conversion, b: Conversion): boolean =>
   CONVERSION_FIELDS.every((field) => a[field] === b[field]);
 
+/** Whether an edit touches anything that the conversion depends on. */
+export const isRepriced = (entry: Spending, previous: Spending): boolean =>
+  (['amount', 'currency', 'day', 'paymentMethodId'] as const).some((field) => entry[field] !== previous[field]);
+
 export const isCash = ({ paymentMethodId = CASH_METHOD_ID }: Spending): boolean => paymentMethodId === CASH_METHOD_ID;
 
 export const hasOwnRate = ({ rateSource }: Conversion): boolean => rateSource === 'typed' || rateSource === 'charged';

@@ -1,7 +1,8 @@
 import Big from 'big.js';
-import { roundTo } from '@/lib/domain/money/decimal';
-import { formatNumber } from '@/lib/domain/money/format';
+import { convertAt, roundTo } from '@/lib/domain/money/decimal';
+import { formatMoney, formatNumber } from '@/lib/domain/money/format';
 import type { CurrencyCode, Decimal } from '@/types/basics';
+import type { ExchangeInput } from '@/types/rates';
 import { rateOf } from './rate';
 
 const SHOWN_DIGITS = 5;
@@ -26,3 +27,10 @@ export function formatRate(rate: Decimal, currency: CurrencyCode, home: Currency
   const { unit, figure, other } = readableRate(rate, currency, home);
   return `1 ${unit} = ${formatNumber(figure)} ${other}`;
 }
+
+export const formatExchangeRate = ({ gaveAmount, gaveCurrency, gotAmount, gotCurrency }: ExchangeInput): string =>
+  formatRate(rateOf(gaveAmount, gotAmount), gotCurrency, gaveCurrency);
+
+/** "≈ €17.80". */
+export const formatEstimate = (amount: Decimal, rate: Decimal, home: CurrencyCode): string =>
+  `≈\u00a0${formatMoney(convertAt(amount, rate, home), home)}`;

@@ -27,12 +27,9 @@ export async function knownRates(ledger: Reader, trip: Trip, entries: Spending[]
   };
 }
 
-export const previewEntry = async (ledger: Reader, { trip, entry, previous }: PriceRequest): Promise<Conversion> =>
-  convert(entry, await knownRates(ledger, trip, [entry]), previous);
-
 /** What an entry is worth at home, from what the device already knows. It never waits for the network. */
-export const priceEntry = async (ledger: Reader, request: PriceRequest): Promise<Conversion> =>
-  refuseTooLarge(await previewEntry(ledger, request));
+export const priceEntry = async (ledger: Reader, { trip, entry, previous }: PriceRequest): Promise<Conversion> =>
+  refuseTooLarge(convert(entry, await knownRates(ledger, trip, [entry]), previous));
 
 /** The rate on the nearest cached day. It is for showing, and never enters a total. */
 export async function estimateRate(
