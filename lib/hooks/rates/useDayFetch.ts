@@ -8,7 +8,7 @@ const PAUSE_MS = 400;
 
 /** Fetches a day's table for something not stored yet. Null until the answer, then the reason for any rate still absent. */
 export function useDayFetch(day: Day, isWanted: boolean): RateProblem | null {
-  const { rates } = useServices();
+  const { rates, doors } = useServices();
   const [answers, setAnswers] = useState<Record<Day, RateProblem>>({});
   const answer = answers[day] ?? null;
   const shouldAsk = isWanted && answer === null;
@@ -21,6 +21,8 @@ export function useDayFetch(day: Day, isWanted: boolean): RateProblem | null {
     }, PAUSE_MS);
     return () => clearTimeout(timer);
   }, [rates, day, shouldAsk]);
+
+  useEffect(() => doors.connectivity.onChanceToRetry(() => setAnswers({})), [doors]);
 
   return answer;
 }
