@@ -13,7 +13,7 @@ function stateOf(type: string, isReachable = type !== 'none') {
 
 let state = stateOf('none');
 
-NativeModules.RNCNetInfo = {
+const nativeModule = {
   configure: jest.fn(),
   getCurrentState: async () => state,
   addListener: jest.fn(),
@@ -25,5 +25,8 @@ NativeModules.RNCNetInfo = {
   },
 };
 
+// The preset defines the property with a getter alone.
+Object.defineProperty(NativeModules, 'RNCNetInfo', { value: nativeModule, configurable: true });
+
 // Offline unless a test says otherwise, so that none can reach the real provider.
-beforeEach(() => NativeModules.RNCNetInfo.join('none'));
+beforeEach(() => nativeModule.join('none'));
