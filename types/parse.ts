@@ -40,6 +40,8 @@ export type AskedField = 'amount' | 'currency' | 'payment' | 'category' | 'peopl
 
 export interface ParseResult {
   transcript: string;
+  /** Why the transcript was refused unread, as a message for the user. Every field is then empty and asked for. */
+  problem: string | null;
   /** Null when no words are left: the item is then the category's name. */
   item: string | null;
   /** What did not fit in the item. */

@@ -1,0 +1,211 @@
+import type { CurrencyCode } from '@/types/basics';
+import type { Phrases } from './grammar';
+
+// CLDR supplies every currency's English name, plural and symbol. This file adds what people say besides.
+
+/** Other spellings, slang and signs for a unit, by its name in CLDR. They cover every currency with that unit. */
+export const UNIT_SPELLINGS: Record<string, Phrases> = {
+  dollar: 'buck, bucks, $, dolar, dolares, dollers',
+  pound: '£',
+  rupee: 'rs, ₨, rupies',
+  shilling: 'bob, sh, shs, shilingi, /=, /-',
+  franc: 'fr, frs, franken',
+  dirham: 'dh, dhs',
+  peso: 'piso',
+};
+
+/** Words that a set of currencies answers to, where CLDR's names do not group them. */
+export const FAMILIES: [Phrases, CurrencyCode[]][] = [
+  ['krone, kroner, krona, kronor, kronur, kronas, krones, kroners, kronors, kr', ['DKK', 'NOK', 'SEK', 'ISK']],
+  ['crown, crowns', ['CZK', 'DKK', 'NOK', 'SEK', 'ISK']],
+  ['riyal, riyals, rial, rials', ['SAR', 'QAR', 'OMR', 'YER', 'IRR']],
+  ['lira, liras, lire', ['TRY', 'LBP', 'SYP']],
+  ['¥', ['JPY', 'CNY']],
+  ['cfa, cfas, cfa franc, cfa francs, francs cfa, fcfa', ['XOF', 'XAF']],
+  ['som, soms, soum, soums', ['UZS', 'KGS']],
+  ['guilder, guilders, florin, florins', ['XCG', 'AWG']],
+  ['dinar, dinars', ['MKD']],
+  ['C$', ['CAD', 'NIO']],
+  ['bs', ['BOB', 'VES']],
+];
+
+export const NICKNAMES: Record<CurrencyCode, Phrases> = {
+  AED: 'emirati dirhams',
+  ALL: 'leks, leke',
+  AUD: 'AU$',
+  BAM: 'convertible mark, convertible marks, marka',
+  BDT: 'tk',
+  BRL: 'reais, reis',
+  BZD: 'BZ$',
+  CHF: 'sfr',
+  CNY: 'rmb, renminbi, kuai, kwai, yuans, 元',
+  CRC: 'colones',
+  CZK: 'korun, koruny',
+  DOP: 'RD$',
+  EGP: 'le',
+  GBP: 'quid, quids, sterling, pound sterling, pounds sterling',
+  GHS: 'ghc, ₵',
+  GTQ: 'quetzales',
+  HNL: 'lps, lemps',
+  HTG: 'goud, gourd, gourds',
+  IDR: 'rupias',
+  ILS: 'nis, shekel, sheqel, sheqels, shekalim, new shekel, new shekels',
+  JMD: 'J$',
+  JOD: 'jd, jds',
+  JPY: 'yens, 円',
+  KES: 'ksh, kshs',
+  KRW: '원',
+  KWD: 'kd',
+  MNT: 'tugrug, togrog, tugrugs',
+  MZN: 'meticais',
+  NIO: 'cords',
+  PEN: 'sols, S/, nuevos soles',
+  PLN: 'zlotych, zlote, zloties, zl',
+  PYG: 'guaranies',
+  RUB: 'rouble, roubles',
+  SGD: 'S$, SG$',
+  THB: 'bahts, bhat',
+  TRY: 'tl',
+  TWD: 'nt, ntd',
+  TZS: 'tsh, tshs',
+  UAH: 'hryvna, hryvnas, hryvnya, grivna, grivnas',
+  UGX: 'ush',
+  USD: 'US$, greenbacks',
+  VES: 'bolivares',
+  ZAR: 'rands',
+  ZWG: 'zig',
+};
+
+/** What may stand before or after a unit to say whose it is, besides CLDR's adjective and the country's name. */
+export const QUALIFIERS: Record<CurrencyCode, Phrases> = {
+  AED: 'emirati, emirates, dubai',
+  ARS: 'argentinian, argentinean',
+  AUD: 'aussie, aus, oz',
+  BAM: 'bosnian, bosnia',
+  BBD: 'bajan',
+  BMD: 'bermudian',
+  BWP: 'botswana',
+  BZD: 'belizean',
+  CNY: 'china',
+  COP: 'columbian',
+  CZK: 'czech',
+  FJD: 'fiji',
+  GBP: 'uk, english, gb, scottish',
+  GYD: 'guyanese',
+  HKD: 'hk',
+  ILS: 'israeli',
+  KGS: 'kyrgyzstani',
+  KRW: 'korean, korea',
+  KYD: 'cayman',
+  KZT: 'kazakh',
+  LAK: 'lao, laos',
+  MMK: 'burmese',
+  MOP: 'macau, macao',
+  NPR: 'nepali',
+  NZD: 'nz, kiwi',
+  PHP: 'filipino, philippines',
+  SGD: 'sing, singaporean',
+  TJS: 'tajik',
+  TTD: 'trinidad, trinidadian, tt',
+  TWD: 'taiwan, taiwanese, nt',
+  USD: 'american, united states, usa',
+  UZS: 'uzbek',
+  XAF: 'central african',
+  XCD: 'ec, eastern caribbean',
+  XOF: 'west african',
+  XPF: 'pacific, polynesian',
+};
+
+/** What a shared word means when the trip has none of its family. The other shared words are asked. */
+export const USUAL_MEANINGS: Record<CurrencyCode, Phrases> = {
+  USD: 'dollar, dollars, buck, bucks, $',
+  GBP: 'pound, pounds, £',
+  JPY: '¥',
+  KRW: 'won, ₩',
+  TRY: 'lira, liras, lire',
+  RUB: 'ruble, rubles',
+};
+
+/** Currencies only where they sit by the price. */
+export const EVERYDAY_WORDS: Phrases = `pound, pounds, real, won, sol, soles, rand, mark, marks, crown, crowns, dong, kip,
+  som, lek, dram, drams, bob, colon, lei, tala, kina, pula, sterling, buck, gourd, gourds, cords, le, nt, ar, km, ft, db,
+  cf, rf, rm, fr, sh, bs, tl, kd, jd, cg, leone, guarani, quetzal, cordoba, afghani, balboa, kwanza, zig, taka, dobra`;
+
+/** In lower case these are words, and a currency only on a trip that has it. So is a sign of one letter. */
+export const WORDLIKE_CODES: Phrases = 'all, top, try, cup, pen, mad, gel, mop, sos, bam, rub, cop, ron, gold';
+
+/** Signs of one letter that CLDR lacks. */
+export const LETTER_SIGNS: Record<CurrencyCode, Phrases> = { NGN: 'n', PHP: 'p', MWK: 'k', ZMW: 'k', PGK: 'k' };
+
+/** What dictation writes for a currency that it does not expect. */
+export const MISHEARINGS: Record<CurrencyCode, Phrases> = {
+  AED: 'durham, durhams, dirhems, drams, durms',
+  ALL: 'leck, lick, lack',
+  BRL: 'reel, reels, ray eyes, hay ice, riyals, rials, reyes',
+  CHF: 'frank, franks',
+  CNY: 'yuen, juan, you an, you on, un, wan, quai',
+  CRC: 'colognes, colonies, cologne',
+  CZK: 'corona, coronas, karuna, corunna, krona, kroner, kronas, krone',
+  DKK: 'corona, coronas, croner',
+  ETB: 'burr, bur, brr, bir',
+  EUR: `yours, eros, you rose, your rose, gyros, euro's, uros, heroes`,
+  GBP: 'squid, pounce, ponds',
+  GEL: 'larry, lorry, laurie, lori',
+  GHS: 'cities, cds, cd, seedies, seedy, sedis',
+  GTQ: 'kettles, ketsales, pretzels, cat solace, q, qs',
+  HNL: 'limpiras, lampiras, lemperas, empires',
+  HTG: 'goods, gords',
+  HUF: 'foreign, florins, florin, for int, forests',
+  IDR: 'rupee, rupees, rupia, roopia',
+  ILS: 'shackles, shackle, shekles',
+  INR: 'rubies, ruby, groupies, roopees',
+  JPY: 'yin, yan, yam, jen, yeng',
+  KES: 'schillings, schilling, shellings, chillings',
+  KHR: 'real, reals, reel, reels, rial, rials, riyal, riyals',
+  KRW: 'one, juan, wan, wong, when, wons',
+  LAK: 'keep, kep, kit',
+  MAD: 'durham, durhams, dirhems, drams, durms',
+  MMK: 'chat, chats, chat',
+  MXN: 'pay sos, paces, pasos, basos, besos',
+  MYR: 'ring it, ringlet, ringlets, ring get, ringit, wring it',
+  NGN: 'nyra, nira, nara, naya',
+  NOK: 'corona, coronas, croner',
+  OMR: 'real, reals',
+  PEN: 'souls, soul, sole, solace, solis, so less',
+  PHP: 'pay sos, paces, pasos, basos, besos',
+  PLN: 'slotty, slutty, slots, zlotty, lottie, sloty, slot e',
+  QAR: 'real, reals',
+  RON: 'lay, lays, leigh',
+  SAR: 'real, reals',
+  SEK: 'corona, coronas, croner',
+  THB: 'bot, bots, bat, bats, bart, baat, bath, baths, bought, butt, but, bahd',
+  TRY: 'lyra, leera, lera, lara',
+  TZS: 'schillings, schilling, shellings, chillings',
+  UGX: 'schillings, schilling, shellings, chillings',
+  UZS: 'sum, sums, some',
+  VND: 'dung, don, dawn, dongs, dom, done, down, donk',
+  ZAR: 'ran, rant, rent, round, brand',
+};
+
+/** Hundredths and thousandths. Each is a word for the currencies whose units or codes are listed. */
+export const SUBUNITS: { words: Phrases; per: number; of: string[] }[] = [
+  { words: 'cent, cents, c, ¢, sense, scents', per: 100, of: ['dollar', 'EUR', 'ZAR'] },
+  { words: 'euro cent, euro cents, eurocents', per: 100, of: ['EUR'] },
+  { words: 'p, pence, penny, pee', per: 100, of: ['GBP'] },
+  { words: 'centime, centimes, rappen', per: 100, of: ['CHF', 'EUR', 'MAD'] },
+  { words: 'centavo, centavos, centimos', per: 100, of: ['peso', 'BRL', 'GTQ', 'PEN', 'BOB'] },
+  { words: 'paise, paisa', per: 100, of: ['rupee'] },
+  { words: 'piastres, piasters', per: 100, of: ['EGP', 'JOD'] },
+  { words: 'sen', per: 100, of: ['MYR'] },
+  { words: 'satang', per: 100, of: ['THB'] },
+  { words: 'groszy', per: 100, of: ['PLN'] },
+  { words: 'fils', per: 1000, of: ['KWD', 'BHD', 'JOD'] },
+  { words: 'baisa, baiza', per: 1000, of: ['OMR'] },
+  { words: 'millimes', per: 1000, of: ['TND'] },
+];
+
+/** Where a banknote is called a fiver or a tenner. */
+export const NOTE_CURRENCIES: CurrencyCode[] = ['GBP', 'EUR', 'USD', 'AUD', 'NZD', 'CAD'];
+
+export const LOCAL_MONEY: Phrases = 'local currency, local money, the local currency';
+export const CURRENCY_LEAD_IN: Phrases = 'in';

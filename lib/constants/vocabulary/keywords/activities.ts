@@ -1,0 +1,3 @@
+import type { KeywordGroups } from './types';
+
+export const ACTIVITIES: KeywordGroups = [{ range: 'any', words: 'museum, tour' }];

@@ -1,0 +1,3 @@
+import type { KeywordGroups } from './types';
+
+export const FOOD: KeywordGroups = [{ range: 'any', words: 'lunch, dinner, breakfast, coffee' }];

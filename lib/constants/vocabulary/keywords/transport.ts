@@ -1,0 +1,3 @@
+import type { KeywordGroups } from './types';
+
+export const TRANSPORT: KeywordGroups = [{ range: 'any', words: 'taxi, bus, train' }];

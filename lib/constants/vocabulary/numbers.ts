@@ -1,0 +1,131 @@
+import type { Phrases } from './grammar';
+
+export const SMALL_NUMBERS: Record<number, Phrases> = {
+  0: 'zero, nought',
+  1: 'one',
+  2: 'two',
+  3: 'three',
+  4: 'four',
+  5: 'five',
+  6: 'six',
+  7: 'seven',
+  8: 'eight',
+  9: 'nine',
+  10: 'ten',
+  11: 'eleven',
+  12: 'twelve',
+  13: 'thirteen',
+  14: 'fourteen',
+  15: 'fifteen',
+  16: 'sixteen',
+  17: 'seventeen',
+  18: 'eighteen',
+  19: 'nineteen',
+  20: 'twenty',
+  30: 'thirty',
+  40: 'forty, fourty',
+  50: 'fifty',
+  60: 'sixty',
+  70: 'seventy',
+  80: 'eighty',
+  90: 'ninety',
+};
+
+export const HUNDRED: Phrases = 'hundred';
+
+export const SCALES: Record<number, Phrases> = {
+  1_000: 'thousand, thousands, k, grand, thou',
+  100_000: 'lakh, lakhs, lac, lacs',
+  1_000_000: 'million, millions, mil, mill, mio, m',
+  10_000_000: 'crore, crores',
+  1_000_000_000: 'billion',
+};
+
+export const FRACTIONS: Record<number, Phrases> = {
+  0.25: 'a quarter of a, quarter of a, a quarter, quarter',
+  0.5: 'half a, half an, half of a, a half, half, ½, 1/2',
+  0.75: 'three quarters of a, three quarters',
+};
+
+/** Banknotes by nickname. */
+export const NOTES: Record<number, Phrases> = { 5: 'a fiver, fiver', 10: 'a tenner, tenner' };
+
+/** What dictation writes when it takes a number for a word. */
+export const HOMOPHONES: Record<number, Phrases> = {
+  1: 'won, juan',
+  2: 'to, too',
+  3: 'tree, free',
+  4: 'for, fore',
+  5: 'fife, hive',
+  6: 'sex, sicks, sick',
+  8: 'ate',
+  9: 'nein',
+  10: 'tin, tan',
+  40: 'fort, forte',
+};
+
+export const ONE: Phrases = 'a, an';
+export const AND: Phrases = 'and, &';
+export const POINT: Phrases = 'point, dot, comma';
+export const SPOKEN_ZERO: Phrases = 'oh, o, zero';
+
+/** Words that show a number to be no price. */
+export const MARKS = {
+  unitAfter: `people, person, persons, pax, adult, adults, kid, kids, child, children, guests, students, of us, of them, of,
+    night, nights, day, days, week, weeks, month, months, year, years, hour, hours, hr, hrs, minute, minutes, min, mins,
+    ticket, tickets, pass, passes, seat, seats, bed, beds, room, rooms, ride, rides, trip, trips, way, ways, stop, stops,
+    piece, pieces, pc, pcs, pack, packs, packet, packets, box, boxes, bag, bags, sack, sacks, bottle, bottles, can, cans,
+    cup, cups, glass, glasses, pint, pints, pair, pairs, set, sets, load, loads, roll, rolls, sheet, sheets, slice, slices,
+    scoop, scoops, plate, plates, bowl, bowls, portion, portions, round, rounds, dozen, course, star, stars, seater,
+    kilo, kilos, kg, kgs, gram, grams, g, lb, lbs, oz, ounce, ounces, ton, tons, liter, liters, litre, litres, l, ml,
+    gallon, gallons, km, kilometers, kilometres, mile, miles, meter, meters, metre, metres, foot, feet, inch, cm, mm,
+    gb, gig, gigs, gigabyte, gigabytes, mb, cc, watt, volt, percent, per cent, %, st, nd, rd, th, more, extra, large, small`,
+  timeAfter: `am, pm, o'clock, oclock, in the morning, in the evening, in the afternoon, at night`,
+  timeBefore: 'at, at about, at around, until, till, by, before, after, since',
+  labelBefore: `number, #, line, route, gate, platform, terminal, track, zone, size, floor, level, exit, highway, pier, day,
+    chapter, grade, table, seat, pump, spf, factor, aged, age, party of, group of, team of, family of, pack of, box of,
+    set of, table for, class of`,
+  /** May have a number for a name, or cost that much: "bus 42". */
+  numberedThings: 'bus, tram, trolleybus, trolley, room, flight, locker, cabin, apartment, dorm, stall, no',
+  partyBefore: 'for',
+  includedBefore: 'including, includes, included, incl, inclusive of, of which, including a, includes a, including the',
+};
+
+/** The endings that prices have, as against a party of two who spent 45. */
+export const USUAL_CENTS = [50, 90, 95, 99];
+
+export const SUMS = {
+  each: `each, apiece, a piece, per, pp, a head, a person, a night, a day, a week, a month, an hour, a pop, a ticket, a kilo,
+    a liter, a litre, a gallon, a pound, a bottle, a bag, a box, a plate, a seat, a room, a bed, a pair, every, for each,
+    / night, / person, / day, nightly, daily`,
+  unitPriceBefore: 'at, @',
+  times: 'times, x, ×, *, multiplied by',
+  twice: 'twice, double that',
+  plus: 'plus, +, on top, and then another, and another, not including, excluding, before tax, before tip, and tip, and a tip',
+  minus: 'minus, less, off, discount, take away, voucher, coupon, change',
+  percent: '%, percent, per cent',
+  divided: 'divided by, half of, third of, quarter of, my share of, share of, my half, out of',
+  negative: 'minus, negative',
+  vagueBefore: 'couple, couple of, few, several, between, under, over, almost, nearly, less than, more than, at least',
+  vagueAfter: 'something, odd, and something, and change, and a bit, or something',
+  range: 'or, to',
+};
+
+export const MONEY_IN = {
+  anywhere: `refund, refunds, refunded, reimbursed, reimbursement, rebate, cashback, cash back, money back, deposit back,
+    deposit returned, paid me back, paid us back, pay me back, paid me, paid us, repaid me, credited, got paid, income,
+    compensation, winnings, donation from, gift from a, contribution from, chargeback`,
+  /** Directly before the price. */
+  beforePrice: `received, receive, got back, get back, gave me, gave us, gave me back, gave us back, gave back, sent me, sent us,
+    earned, found, i won, we won, collected, was given, were given, returned, owes me, owe me`,
+  /** The sentence's verb, wherever the price is. */
+  verbs: 'sold, returned the, returned my, returned a, returned our, received',
+  /** Directly after the price. */
+  afterPrice: 'back, returned, received',
+  /** "Back" is then a direction. */
+  journey: 'back to the, back to town, back home, back to hotel, back and forth',
+  /** Money that only changes pocket. */
+  moved: `withdrew, withdraw, withdrawal, withdrawn, took out, exchanged, changed, converted, lent, loaned, borrowed,
+    from the atm, paid back, owe`,
+  fee: 'fee, fees, charge, commission',
+};

@@ -1,0 +1,43 @@
+export const PEOPLE_WORDS = {
+  me: 'me, myself, i',
+  /** Stands on its own, with no "for". */
+  everyone: `everyone, everybody, every one, whole team, the whole team, our whole team, entire team, the entire team,
+    whole group, the whole group, the entire group, entire group, the whole crew, the whole family, whole family, all of us,
+    us all, the lot of us, all the team, all team members, all members, full team, the full team`,
+  /** Means everyone only after a lead-in, and not in "for the team house". */
+  group: 'the team, our team, team, the group, our group, group, the crew, the gang, all, all the group',
+  /** Everyone, if there are just that many. */
+  pair: 'both of us, us both, the both of us',
+  us: 'us',
+  headcountBefore: 'all, the, all the',
+  headcountAfter: 'of us',
+  ways: 'ways, way',
+  onlyMe: `just me, only me, me only, just myself, only myself, just for me, only for me, for me only, for myself, by myself,
+    me alone, on my own, just mine, mine only`,
+  only: 'just, only',
+  except: `except, except for, but, but not, apart from, other than, besides, excluding, minus, without, not, not including,
+    bar, save for`,
+  and: 'and, &, plus, and also, and for',
+  /** After a word for splitting, these must be followed by people. */
+  splitAmong: 'between, among, amongst, across, by, for',
+  split: 'split, shared, share, divided, divide, splitting',
+  /** May follow it: "split it evenly between". */
+  splitManner: 'it, that, this, evenly, equally, even, equal, up, the bill, the cost, in half, half and half, 50/50',
+  for: 'for, just for, only for, between, among',
+  with: 'with, together with, along with',
+  paid: `paid, payed, pays, pay, just paid, has paid, have paid, already paid, is paying, will pay, covered, covers,
+    picked up the tab, picked up the bill, got the bill, footed the bill, fronted`,
+  /** Makes a named person the payer, though "I bought" is only filler. */
+  bought:
+    'bought, spent, got, booked, treated, treated us, purchased, picked up, put, used, gave, tipped, sent, wired, transferred',
+  iPaid: `i've paid, i've just paid, i'm paying, my treat`,
+  paidBy: 'paid by, payed by, paid for by, covered by, bought by, payer, payer is, payer was',
+  by: 'by',
+  /** After a possessive: "Tom's treat". */
+  purse: 'treat, shout, money, round',
+  ownMoney: `my own money, own money, my money, out of pocket, out of my pocket, out of my own pocket, my own pocket,
+    personal money, paid myself, paid it myself, paid personally`,
+  fund: `fund, funds, team fund, team funds, group fund, trip fund, mission fund, common fund, shared fund, kitty, team kitty,
+    group kitty, team money, group money, common pot, team pot, the pot, team budget, team account`,
+  fundLeadIn: 'from, out of, by, with, using, used, on',
+};

@@ -1,0 +1,134 @@
+import {
+  DAY_WORDS,
+  MONTHS,
+  NAMING_WEEKDAYS,
+  RELATIVE_DAYS,
+  SPANS_AGO,
+  WEEKDAYS,
+} from '@/lib/constants/vocabulary/days';
+import { addDays, daysBetween, isDay, weekdayOf } from '@/lib/domain/days';
+import type { Day } from '@/types/basics';
+import { currencyWordAt } from './money/currencyWords';
+import { articleAt, smallAt } from './money/numerals';
+import { standing } from './text/corrections';
+import { lazy, numberTable, PhraseTable, type Match } from './text/phrases';
+import type { Sentence } from './text/sentence';
+
+/** Days ago, or null for a day that is only part of the item. */
+type DayMention = Match<number | null>;
+
+const LONGEST_AGO = 366;
+/** An older date is more likely next year's booking than a forgotten expense. */
+const LONGEST_DATED = 14;
+
+const withoutPossessive = (word: string) => word.replace(/'s$/, '');
+const relativeDays = lazy(() =>
+  Object.entries(RELATIVE_DAYS).reduce(
+    (table, [ago, phrases]) => table.add(phrases, Number(ago)),
+    new PhraseTable<number>(withoutPossessive),
+  ),
+);
+const spansAgo = numberTable(SPANS_AGO);
+const months = numberTable(MONTHS);
+
+const isPossessive = (sentence: Sentence, index: number) => sentence.word(index).endsWith("'s");
+
+/** "Booked for Monday", "leaving on Friday", "tickets for the show on Friday". */
+function isBookedFor(sentence: Sentence, start: number, end: number): boolean {
+  const lead = start - sentence.before(DAY_WORDS.on, start);
+  if (sentence.before(DAY_WORDS.bookedFor, start) || sentence.before(DAY_WORDS.bookedFor, lead)) return true;
+  if (
+    sentence.next(DAY_WORDS.bookedAfter, end) &&
+    (WEEKDAYS.includes(sentence.word(end + 1)) || sentence.word(end) === 'next')
+  )
+    return true;
+  for (let index = lead - 1; index >= Math.max(1, lead - 5); index--) {
+    if (sentence.tokens[index]?.kind !== 'word') return false;
+    if (sentence.word(index) === 'for')
+      return sentence.before(DAY_WORDS.booking, index) > 0 || sentence.before(DAY_WORDS.booking, index - 1) > 0;
+  }
+  return false;
+}
+
+function relativeAt(sentence: Sentence, start: number): DayMention | null {
+  const named = sentence.match(relativeDays(), start);
+  if (named) {
+    const isStay = sentence.before('for', start) > 0 && /night$|today/.test(sentence.word(named.end - 1));
+    return isStay ? { ...named, value: null } : named;
+  }
+  const count = smallAt(sentence, start) ?? articleAt(sentence, start);
+  const span = count && sentence.match(spansAgo(), count.end);
+  const ago = count && span ? Math.round(count.value.toNumber() * span.value) : Infinity;
+  return span && ago <= LONGEST_AGO ? { start, end: span.end, value: ago } : null;
+}
+
+function weekdayAt(sentence: Sentence, start: number, today: Day): DayMention | null {
+  const weekday = WEEKDAYS.indexOf(withoutPossessive(sentence.word(start)));
+  if (weekday < 0) return null;
+  const partOfDay = sentence.next(DAY_WORDS.partOfDay, start + 1);
+  const end = start + 1 + partOfDay;
+  const ago = (weekdayOf(today) - weekday + 7) % 7;
+  const last = sentence.before(DAY_WORDS.last, start);
+  if (last) return { start: start - last, end, value: ago || 7 };
+  const isIntroduced = sentence.before('on', start) > 0;
+  const lendsItsName =
+    sentence.at(NAMING_WEEKDAYS, start) > 0 &&
+    sentence.continuesAt(end) &&
+    !smallAt(sentence, end) &&
+    !isPossessive(sentence, start);
+  const daysIntoWeek = (weekdayOf(today) + 6) % 7;
+  const isAhead = sentence.before(DAY_WORDS.thisWeek, start) > 0 && ago > daysIntoWeek;
+  const isName = sentence.isInName(start) || (!isIntroduced && lendsItsName);
+  if (isName || isAhead || isBookedFor(sentence, start, end)) return { start, end, value: null };
+  const weekBefore = sentence.next(DAY_WORDS.weekBefore, end);
+  return { start, end: end + weekBefore, value: weekBefore && ago <= daysIntoWeek ? ago + 7 : ago };
+}
+
+/** The "20" or "20th" of a date. */
+function dayOfMonthAt(sentence: Sentence, start: number): Match<number> | null {
+  const number = smallAt(sentence, start);
+  if (!number || number.form !== 'plain' || !/^([1-9]|[12]\d|3[01])$/.test(number.value.toFixed())) return null;
+  const end = number.end + (sentence.gap(number.end) === 'none' ? sentence.at(DAY_WORDS.ordinal, number.end) : 0);
+  const isMoney =
+    currencyWordAt(sentence, start - 1)?.end === start ||
+    (end === number.end && sentence.tokens[end]?.kind === 'word' && currencyWordAt(sentence, end));
+  return isMoney ? null : { start, end, value: number.value.toNumber() };
+}
+
+/** "June 8th" or "8th of June". */
+function dateAt(sentence: Sentence, start: number, today: Day): DayMention | null {
+  const leading = sentence.match(months(), start);
+  const day = dayOfMonthAt(sentence, leading ? leading.end + sentence.at('the', leading.end) : start);
+  const month = leading ?? (day && sentence.match(months(), day.end + sentence.at(DAY_WORDS.of, day.end)));
+  if (!day || !month || sentence.gap(Math.max(day.start, month.start)) === 'pause') return null;
+  const end = Math.max(day.end, month.end);
+  const monthAndDay = [month.value, day.value].map((part) => String(part).padStart(2, '0')).join('-');
+  const year = Number(today.slice(0, 4));
+  const date = `${monthAndDay <= today.slice(5) ? year : year - 1}-${monthAndDay}`;
+  const isRecent = isDay(date) && daysBetween(date, today) <= LONGEST_DATED;
+  const isWhen = isRecent && sentence.before('on, on the', start) > 0 && !isBookedFor(sentence, start, end);
+  return { start, end, value: isWhen ? daysBetween(date, today) : null };
+}
+
+export function readDay(sentence: Sentence, today: Day): Day {
+  const mentions = sentence.scan(
+    (index) => relativeAt(sentence, index) ?? weekdayAt(sentence, index, today) ?? dateAt(sentence, index, today),
+  );
+  const days = mentions.flatMap(({ start, end, value }) => {
+    if (value === null) {
+      if (!sentence.isInName(start)) sentence.claim({ start, end }, 'detail');
+      return [];
+    }
+    const mention = {
+      start: start - sentence.before(DAY_WORDS.on, start),
+      end: end + (sentence.isInName(end) ? 0 : sentence.next(DAY_WORDS.partOfDay, end)),
+      value,
+    };
+    sentence.claim(mention, 'day');
+    return [mention];
+  });
+  // "Paid today for yesterday's lunch" was paid today.
+  const said = standing(sentence, days);
+  const ago = (said.find(({ end }) => !isPossessive(sentence, end - 1)) ?? said[0])?.value ?? 0;
+  return ago === 0 ? today : addDays(today, -ago);
+}

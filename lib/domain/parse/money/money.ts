@@ -1,0 +1,101 @@
+import type Big from 'big.js';
+import { currencyOf } from '@/lib/constants/currencies';
+import { decimalsOf, isTooLarge, roundTo } from '@/lib/domain/money/decimal';
+import type { CurrencyCode, Day, Decimal, Money } from '@/types/basics';
+import type { ParseContext, ParseResult, Reading } from '@/types/parse';
+import { doubtful, isAsked, sure, unique, unknown } from '../reading';
+import { assumedCurrency, defaultCurrency, spokenCurrency } from './currency';
+import { tripCurrencies, type CurrencyWord } from './currencyWords';
+import type { Direction } from './direction';
+import type { Prices } from './prices';
+import type { Quantity } from './quantities';
+import { hasWholePrices, isAbsurd, isPlausible, valuesIn, type Purchase } from './size';
+import type { Sum } from './sums';
+
+/** All that the sentence has told about its money. */
+export interface MoneyFacts extends Prices {
+  sum: Sum | null;
+  direction: Direction;
+  /** An unexplained word stands where the currency would. */
+  hasStrayWord: boolean;
+  purchase: Purchase;
+  sharers: number;
+  day: Day;
+}
+
+const MOST_OPTIONS = 4;
+
+function currencyFor(price: Quantity | undefined, word: CurrencyWord | null, facts: MoneyFacts, context: ParseContext) {
+  const fits = (code: CurrencyCode) => !price || isPlausible(price, code, facts.purchase);
+  if (word) return spokenCurrency(word, context, fits);
+  const assumed = assumedCurrency(facts.day, context, fits);
+  return facts.hasStrayWord ? doubtful([...assumed.options, ...tripCurrencies(context)]) : assumed;
+}
+
+/** What an absurd amount may have been: thousands left unsaid, or a point that dictation dropped or added. */
+const repairsOf = (value: Big, currency: CurrencyCode, purchase: Purchase): Big[] =>
+  (hasWholePrices(currency) ? [1000, 100, 1_000_000, 0.01] : [0.01, 100])
+    .map((factor) => value.times(factor))
+    .filter(
+      (repair) => !isAbsurd(repair, currency, purchase) && decimalsOf(repair.toFixed()) <= currencyOf(currency).digits,
+    )
+    .slice(0, 1);
+
+function storable(values: Big[], currency: CurrencyCode): Decimal[] {
+  const rounded = values.map((value) => roundTo(value, currencyOf(currency).digits));
+  return unique(rounded.filter((amount) => Number(amount) > 0 && !isTooLarge(amount)));
+}
+
+function readAmount(facts: MoneyFacts, currency: Reading<CurrencyCode>, context: ParseContext): Reading<Decimal> {
+  const code = currency.value ?? context.homeCurrency;
+  const { prices, sum, purchase, direction, sharers } = facts;
+  const [price, ...others] = prices;
+  if (!price) return unknown();
+  const values = valuesIn(price, code, purchase);
+  const [value] = values;
+  const otherValues = others.slice(0, MOST_OPTIONS).map((other) => valuesIn(other, code, purchase)[0]);
+  // The user may yet choose another currency, in which "eight fifty" is another number.
+  const elsewhere = currency.options.flatMap((option) => valuesIn(price, option, purchase));
+  const isWrongSize = isAbsurd(value, code, purchase) || decimalsOf(value.toFixed()) > currencyOf(code).digits;
+  const isMisfit =
+    !facts.currency &&
+    isAsked(currency) &&
+    !context.moved &&
+    !isPlausible(price, defaultCurrency(facts.day, context), purchase);
+  const readings = [...values, ...(price.rivals ?? []), ...elsewhere];
+  const plausible = readings.filter((reading) => !isAbsurd(reading, code, purchase));
+  const options = storable(
+    [
+      ...(sum ? [sum(value, otherValues, sharers)] : []),
+      ...plausible,
+      ...(isWrongSize ? repairsOf(value, code, purchase) : []),
+      ...readings,
+      ...otherValues,
+    ],
+    code,
+  );
+  if (direction === 'in') return unknown(options);
+  const isDoubtful = sum || price.rivals || others.length > 0 || isWrongSize || isMisfit || direction === 'moved';
+  return isDoubtful || options.length !== 1 ? doubtful(options) : sure(options[0] ?? null);
+}
+
+/** Each price of a sentence that has several, unless they are the parts of one sum. */
+function separatePrices(facts: MoneyFacts, context: ParseContext): Money[] {
+  if (facts.prices.length < 2 || facts.sum || facts.direction !== 'spent') return [];
+  return facts.prices.flatMap((price) => {
+    const currency = currencyFor(price, price.currency ?? facts.currency, facts, context).value ?? context.homeCurrency;
+    return storable([valuesIn(price, currency, facts.purchase)[0]], currency).map((amount) => ({ amount, currency }));
+  });
+}
+
+export function readMoney(
+  facts: MoneyFacts,
+  context: ParseContext,
+): Pick<ParseResult, 'amount' | 'currency' | 'prices'> {
+  const currency = currencyFor(facts.prices[0], facts.currency, facts, context);
+  return {
+    currency,
+    amount: readAmount(facts, currency, context),
+    prices: separatePrices(facts, context),
+  };
+}

@@ -1,0 +1,154 @@
+import Big from 'big.js';
+import * as words from '@/lib/constants/vocabulary/numbers';
+import { readNumber } from '@/lib/domain/money/readAmount';
+import { numberTable } from '../text/phrases';
+import type { Sentence } from '../text/sentence';
+import type { Span } from '../text/tokens';
+import { subunitTable } from './currencyTable';
+import { currencyWordAt } from './currencyWords';
+
+export interface Numeral extends Span {
+  value: Big;
+  /**
+   * The forms whose value depends on the currency. A `pair` ("twelve fifty") and a `clock` ("12:50") hold 12.5,
+   * `dotted` ("1.500") holds 1.5 and `grouped` ("1,500") holds 1500. A `code` ("9/11") has no value to trust.
+   */
+  form: 'plain' | 'pair' | 'clock' | 'dotted' | 'grouped' | 'code';
+  isSpelled: boolean;
+  /** Set when it must be asked for: what else it could mean, if anything. */
+  rivals?: Big[];
+}
+
+const smallNumbers = numberTable(words.SMALL_NUMBERS);
+const scales = numberTable(words.SCALES);
+const fractions = numberTable(words.FRACTIONS);
+
+export const isWhole = (value: Big): boolean => value.eq(value.round(0));
+
+const joins = (sentence: Sentence, index: number) => sentence.isFree(index) && sentence.gap(index) !== 'pause';
+
+/** Followed by what it counts: "3 nights", "12 bottles", "2 iced coffees". */
+export function countsSomething(sentence: Sentence, end: number): boolean {
+  if (sentence.next(words.MARKS.unitAfter, end)) return currencyWordAt(sentence, end)?.certainty !== 'everyday';
+  if (currencyWordAt(sentence, end) || sentence.match(subunitTable(), end)) return false;
+  for (let index = end; index < end + 3 && sentence.continuesAt(index); index++) {
+    if (sentence.match(smallNumbers(), index) || currencyWordAt(sentence, index)?.certainty === 'firm') return false;
+    if (sentence.isPlural(index)) return true;
+  }
+  return false;
+}
+
+function figureAt(sentence: Sentence, start: number): Numeral | null {
+  const { kind, word: figure = '' } = sentence.tokens[start] ?? {};
+  if (kind !== 'figure') return null;
+  const found = { start, end: start + 1, isSpelled: false };
+  if (/^\d+$/.test(figure)) return { ...found, value: new Big(figure), form: 'plain' };
+  if (/^\d+:\d\d$/.test(figure)) return { ...found, value: new Big(figure.replace(':', '.')), form: 'clock' };
+  const { amount } = readNumber(figure, { mark: '.', allowZero: true });
+  if (amount === undefined) return { ...found, value: new Big(0), form: 'code', rivals: [] };
+  const mark = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(figure)?.[1];
+  return { ...found, value: new Big(amount), form: mark === '.' ? 'dotted' : mark === ',' ? 'grouped' : 'plain' };
+}
+
+/** A figure, or the words for 0 to 99. */
+export function smallAt(sentence: Sentence, start: number): Numeral | null {
+  if (!sentence.isFree(start)) return null;
+  const first = sentence.match(smallNumbers(), start);
+  if (!first) return figureAt(sentence, start);
+  const second = first.value >= 20 && joins(sentence, first.end) ? sentence.match(smallNumbers(), first.end) : null;
+  const ones = second && second.value > 0 && second.value < 10 && !sentence.isInName(second.start) ? second : null;
+  const value = new Big(first.value + (ones?.value ?? 0));
+  return { start, end: (ones ?? first).end, value, form: 'plain', isSpelled: true };
+}
+
+const plus = (numeral: Numeral, value: Big.BigSource, end: number): Numeral => ({
+  ...numeral,
+  value: numeral.value.plus(value),
+  end,
+});
+
+/** "And a half", of whatever `unit` is. */
+export function withFraction(sentence: Sentence, numeral: Numeral, unit = 1): Numeral {
+  const and = sentence.next(words.AND, numeral.end);
+  const fraction = joins(sentence, numeral.end) ? sentence.match(fractions(), numeral.end + and) : null;
+  const isSaid = fraction && (and > 0 || sentence.tokens[fraction.start]?.kind !== 'word');
+  return isSaid ? plus(numeral, fraction.value * unit, fraction.end) : numeral;
+}
+
+/** "Point five", "point two five", "point fifty". */
+function withDecimals(sentence: Sentence, numeral: Numeral): Numeral {
+  if (!sentence.next(words.POINT, numeral.end) || !isWhole(numeral.value)) return withFraction(sentence, numeral);
+  let digits = '';
+  let end = numeral.end + 1;
+  while (joins(sentence, end) && digits.length < 3) {
+    const part = smallAt(sentence, end);
+    if (part ? !isWhole(part.value) : !sentence.at(words.SPOKEN_ZERO, end)) break;
+    digits += !part ? '0' : part.isSpelled ? part.value.toFixed() : sentence.word(end).replace(/\D/g, '');
+    end = part?.end ?? end + 1;
+  }
+  return digits === '' ? numeral : plus(numeral, `0.${digits}`, end);
+}
+
+function scaleAt(sentence: Sentence, index: number) {
+  // A lone "m" is metres unless it touches its figure.
+  const isApart = sentence.word(index) === 'm' && sentence.gap(index) !== 'none';
+  return joins(sentence, index) && !isApart ? sentence.match(scales(), index) : null;
+}
+
+/** The "a", "half a" or nothing that stands for a number before a scale word. */
+function impliedAt(sentence: Sentence, start: number): Numeral | null {
+  const fraction = sentence.match(fractions(), start);
+  const end = fraction?.end ?? start + sentence.at(words.ONE, start);
+  const isScaleWord = sentence.word(end).length > 3 && sentence.match(scales(), end) !== null;
+  const isBareSlang = end === start && sentence.word(end) !== 'thousand';
+  const leadsToScale = sentence.at(words.HUNDRED, end) || (isScaleWord && !isBareSlang && !sentence.isInName(end));
+  return leadsToScale ? { start, end, value: new Big(fraction?.value ?? 1), form: 'plain', isSpelled: true } : null;
+}
+
+/** What stands before a scale word: "two and a half", "fifteen hundred", "a hundred and twenty". */
+function groupAt(sentence: Sentence, start: number): Numeral | null {
+  const small = smallAt(sentence, start) ?? impliedAt(sentence, start);
+  if (!small) return null;
+  const head = withDecimals(sentence, small);
+  if (!(head.end === start ? sentence.at(words.HUNDRED, start) : sentence.next(words.HUNDRED, head.end))) return head;
+  const hundreds = { ...head, value: head.value.times(100), end: head.end + 1 };
+  const restStart = hundreds.end + sentence.next(words.AND, hundreds.end);
+  const rest = joins(sentence, restStart) ? smallAt(sentence, restStart) : null;
+  const belongs = rest?.value.lt(100) && !sentence.isInName(restStart) && !countsSomething(sentence, rest.end);
+  return withDecimals(sentence, rest && belongs ? plus(hundreds, rest.value, rest.end) : hundreds);
+}
+
+/** The part after a scale word, which is smaller than that scale. */
+function restAfter(sentence: Sentence, head: Numeral, scale: number): Numeral {
+  const and = sentence.at(words.AND, head.end);
+  const start = head.end + and;
+  const rest = sentence.isInName(start) ? null : numeralAt(sentence, start, scale);
+  if (!rest || rest.value.gte(scale) || countsSomething(sentence, rest.end)) return head;
+  if (!rest.isSpelled && (sentence.gap(start) === 'pause' || rest.value.lt(10))) return head;
+  const whole = { ...plus(head, rest.value, rest.end), rivals: rest.rivals?.map((rival) => head.value.plus(rival)) };
+  // In much of the world "two thousand five" is 2,500.
+  const isShorthand = !and && rest.value.lt(10) && rest.end === start + 1 && scale !== 100_000;
+  return isShorthand ? { ...whole, rivals: [head.value.plus(rest.value.times(scale / 10))] } : whole;
+}
+
+/** One number, in digits, words or both. Its scale words are all under `below`. */
+export function numeralAt(sentence: Sentence, start: number, below = Infinity): Numeral | null {
+  const group = sentence.isFree(start) ? groupAt(sentence, start) : null;
+  if (!group) return null;
+  const scale = group.end === start ? sentence.match(scales(), start) : scaleAt(sentence, group.end);
+  if (!scale) return group;
+  if (scale.value >= below) return null;
+  const scaled: Numeral = { ...group, value: group.value.times(scale.value), end: scale.end, form: 'plain' };
+  const extended = withDecimals(sentence, scaled);
+  if (sentence.next(words.POINT, scaled.end)) return extended;
+  return extended.end > scaled.end
+    ? withFraction(sentence, scaled, scale.value)
+    : restAfter(sentence, scaled, scale.value);
+}
+
+/** The "half a" or "a" before a currency word. */
+export function articleAt(sentence: Sentence, start: number): Numeral | null {
+  const fraction = sentence.match(fractions(), start);
+  const end = fraction?.end ?? start + sentence.at(words.ONE, start);
+  return end > start ? { start, end, value: new Big(fraction?.value ?? 1), form: 'plain', isSpelled: true } : null;
+}

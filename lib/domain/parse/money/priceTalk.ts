@@ -1,0 +1,83 @@
+import { BUYING_VERBS } from '@/lib/constants/vocabulary/grammar';
+import { MARKS, SPOKEN_ZERO, USUAL_CENTS } from '@/lib/constants/vocabulary/numbers';
+import type { Sentence } from '../text/sentence';
+import { countsSomething, isWhole, numeralAt, smallAt, type Numeral } from './numerals';
+
+const LARGEST_PARTY = 30;
+
+/** The second half of a price: "fifty", "oh five", "05". */
+export function centsAt(sentence: Sentence, start: number): Numeral | null {
+  const zero = sentence.at(SPOKEN_ZERO, start);
+  const cents = sentence.isInName(start) ? null : numeralAt(sentence, start + zero);
+  if (!cents || cents.form !== 'plain' || !isWhole(cents.value) || cents.value.gte(zero ? 10 : 100)) return null;
+  const hasTwoDigits = zero > 0 || (cents.isSpelled ? cents.value.gte(10) : sentence.word(start).length === 2);
+  return hasTwoDigits ? { ...cents, start } : null;
+}
+
+/** "1 500" and "1 250 000,50". */
+function spacedThousands(sentence: Sentence, first: Numeral): Numeral | null {
+  if (first.isSpelled || !/^[1-9]\d{0,2}$/.test(sentence.word(first.start)) || first.end > first.start + 1) return null;
+  let { value, end } = first;
+  while (isWhole(value) && sentence.gap(end) === 'space' && /^\d{3}([.,]\d\d?)?$/.test(sentence.word(end))) {
+    if (!sentence.isFree(end) || (!sentence.word(end).startsWith('0') && countsSomething(sentence, end + 1))) break;
+    value = value.times(1000).plus(sentence.word(end++).replace(',', '.'));
+  }
+  return end > first.end ? { ...first, value, end } : null;
+}
+
+/** "Twelve fifty", and "one twenty five fifty". */
+function pair(sentence: Sentence, units: Numeral): Numeral | null {
+  const cents = units.value.lt(10_000) ? centsAt(sentence, units.end) : null;
+  if (!cents || countsSomething(sentence, cents.end)) return null;
+  const hundreds = { ...units, value: units.value.times(100).plus(cents.value), end: cents.end };
+  const third =
+    units.isSpelled && units.value.lt(10) && sentence.gap(cents.end) === 'space' && pair(sentence, hundreds);
+  if (third) return { ...third, rivals: [] };
+  const isStutter = units.value.eq(cents.value) && !USUAL_CENTS.includes(cents.value.toNumber());
+  const isRange = !cents.isSpelled && sentence.gap(cents.start) === 'hyphen';
+  const rivals = isStutter || isRange ? [units.value, cents.value] : undefined;
+  return { ...hundreds, value: hundreds.value.div(100), form: 'pair', rivals };
+}
+
+/** "Two fifty thousand". */
+function hundredsOfThousands(sentence: Sentence, first: Numeral): Numeral | null {
+  const tens = first.isSpelled && first.value.lt(10) ? smallAt(sentence, first.end) : null;
+  const rest = tens?.isSpelled && tens.value.gte(10) ? numeralAt(sentence, first.end) : null;
+  if (!tens || !rest?.value.div(tens.value).round(0, 0).eq(1000)) return null;
+  return { ...first, value: first.value.times(100_000).plus(rest.value), end: rest.end };
+}
+
+function hasVerbBefore(sentence: Sentence, end: number): boolean {
+  for (let index = Math.max(0, end - 8); index < end; index++) if (sentence.at(BUYING_VERBS, index)) return true;
+  return false;
+}
+
+/** Whether two numbers side by side are one price, when what precedes them could own the first: "dinner for 2 45". */
+function bondOf(sentence: Sentence, first: Numeral, joined: Numeral): 'one' | 'two' | 'unclear' {
+  const second = numeralAt(sentence, first.end);
+  if (!second || sentence.word(first.end).startsWith('0')) return 'one';
+  if (sentence.before(MARKS.labelBefore, first.start)) return 'two';
+  if (sentence.before(MARKS.numberedThings, first.start) && sentence.gap(first.start) !== 'pause') {
+    return first.isSpelled && second.isSpelled ? 'one' : 'unclear';
+  }
+  const isTime = sentence.before(MARKS.timeBefore, first.start) > 0;
+  if (first.value.gt(LARGEST_PARTY) || (!isTime && !sentence.before(MARKS.partyBefore, first.start))) return 'one';
+  if (first.isSpelled && !second.isSpelled) return 'two';
+  const soundsLikePrice = joined.form !== 'pair' || USUAL_CENTS.includes(second.value.toNumber());
+  if (!isTime && hasVerbBefore(sentence, first.start))
+    return soundsLikePrice && joined.form === 'pair' ? 'one' : 'unclear';
+  return soundsLikePrice || first.value.eq(1) || (first.isSpelled && !isTime) ? 'unclear' : 'two';
+}
+
+/** A number together with the one that follows it, where the two are said as one price. */
+export function spokenNumberAt(sentence: Sentence, start: number): Numeral | null {
+  const first = sentence.isInName(start) ? null : numeralAt(sentence, start);
+  if (!first || first.form !== 'plain' || !isWhole(first.value) || sentence.gap(first.end) === 'pause') return first;
+  const joined = spacedThousands(sentence, first) ?? pair(sentence, first) ?? hundredsOfThousands(sentence, first);
+  if (!joined) return first;
+  if (sentence.next(MARKS.timeAfter, joined.end)) return joined;
+  const bond = bondOf(sentence, first, joined);
+  if (bond === 'two') return first;
+  const second = numeralAt(sentence, first.end);
+  return bond === 'unclear' && second ? { ...joined, rivals: [second.value] } : joined;
+}

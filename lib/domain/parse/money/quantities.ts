@@ -1,0 +1,150 @@
+import Big from 'big.js';
+import { NOTE_CURRENCIES } from '@/lib/constants/vocabulary/currencies';
+import { AND, HOMOPHONES, MARKS, NOTES } from '@/lib/constants/vocabulary/numbers';
+import type { ParseContext } from '@/types/parse';
+import { unique } from '../reading';
+import { numberTable } from '../text/phrases';
+import type { Sentence } from '../text/sentence';
+import { subunitTable } from './currencyTable';
+import { currencyAfter, currencyWordAt, exactly, isOnTrip, withQualifierAt, type CurrencyWord } from './currencyWords';
+import { articleAt, countsSomething, isWhole, numeralAt, withFraction, type Numeral } from './numerals';
+import { centsAt, spokenNumberAt } from './priceTalk';
+
+/** A number, with the currency that is said beside it. */
+export interface Quantity extends Numeral {
+  currency: CurrencyWord | null;
+}
+
+const notes = numberTable(NOTES);
+export const homophones = numberTable(HOMOPHONES);
+
+function subunitAt(sentence: Sentence, index: number): (CurrencyWord & { per: number }) | null {
+  const match =
+    sentence.isFree(index) && sentence.gap(index) !== 'pause' ? sentence.match(subunitTable(), index) : null;
+  return match && !sentence.isInName(index)
+    ? { ...exactly(match.value.codes, match), per: match.value.per ?? 100 }
+    : null;
+}
+
+/** The rest of "12 euros 50", "four dollars and five cents" or "a dollar and a half". */
+function withSmallChange(sentence: Sentence, price: Quantity): Quantity {
+  if (!isWhole(price.value) || price.form === 'pair') return price;
+  const halved = withFraction(sentence, price);
+  if (halved.end > price.end) return { ...price, ...halved };
+  const start = price.end + sentence.at(AND, price.end);
+  const cents = centsAt(sentence, start);
+  const change = cents ?? (sentence.isInName(start) ? null : numeralAt(sentence, start));
+  if (!change) return price;
+  const subunit = subunitAt(sentence, change.end);
+  const sum = { ...price, form: 'plain' as const, value: price.value.plus(change.value.div(subunit?.per ?? 100)) };
+  if (subunit) return { ...sum, end: subunit.end };
+  const isSeparate =
+    sentence.gap(start) === 'pause' || countsSomething(sentence, change.end) || currencyWordAt(sentence, change.end);
+  if (!cents || isSeparate || sentence.next(MARKS.timeAfter, change.end)) return price;
+  // "40 euros 10 tip" and "40 euros and 10 for the driver" may be two sums.
+  const isUnclear = start > price.end || sentence.continuesAt(change.end);
+  return { ...sum, end: change.end, rivals: isUnclear ? [price.value, price.value.plus(change.value)] : price.rivals };
+}
+
+/** "Five thousand one", where the last word is the currency. */
+function withoutMisheardEnd(sentence: Sentence, numeral: Numeral, context: ParseContext): Quantity | null {
+  const last = numeral.end - 1;
+  const word = last > numeral.start && numeral.value.mod(100).eq(1) ? currencyWordAt(sentence, last) : null;
+  if (!word || !isOnTrip(word, context)) return null;
+  return { ...numeral, value: numeral.value.minus(1), rivals: undefined, currency: word };
+}
+
+/** A sign before the number and a word after it: "$20 US", "$500 pesos". */
+function agreed(sentence: Sentence, before: CurrencyWord, after: CurrencyWord): CurrencyWord {
+  const shared = after.codes.filter((code) => before.codes.includes(code));
+  if (shared.length > 0) return { ...after, codes: shared, certainty: 'firm' };
+  if (sentence.word(before.start) === '$' || before.certainty !== 'firm') return after;
+  return { ...after, codes: unique([...after.codes, ...before.codes]), isContested: true };
+}
+
+function startsAnotherPrice(sentence: Sentence, word: CurrencyWord): boolean {
+  const isSignOrCode = sentence.tokens[word.start]?.kind === 'sign' || sentence.gap(word.end) === 'none';
+  return (
+    isSignOrCode &&
+    sentence.gap(word.start) !== 'none' &&
+    sentence.tokens[word.end]?.kind === 'figure' &&
+    sentence.gap(word.end) !== 'pause'
+  );
+}
+
+function priced(sentence: Sentence, numeral: Numeral, before: CurrencyWord | null, context: ParseContext): Quantity {
+  const start = before?.start ?? numeral.start;
+  const subunit = subunitAt(sentence, numeral.end);
+  if (subunit) {
+    const value = numeral.form === 'pair' ? numeral.value : numeral.value.div(subunit.per);
+    const rivals = before || !isWhole(numeral.value) ? [numeral.value] : numeral.rivals;
+    return { ...numeral, start, end: subunit.end, value, rivals, form: 'plain', currency: before ?? subunit };
+  }
+  const found = currencyAfter(sentence, numeral.end, context);
+  const isItemWord =
+    found && before && found.certainty !== 'firm' && (found.certainty === 'guess' || sentence.continuesAt(found.end));
+  const after = found && !isItemWord && !startsAnotherPrice(sentence, found) ? found : null;
+  if (after) {
+    const currency = before ? agreed(sentence, before, after) : after;
+    const first = before?.certainty === 'firm' ? start : numeral.start;
+    return withSmallChange(sentence, { ...numeral, start: first, end: after.end, currency });
+  }
+  if (!before) return withoutMisheardEnd(sentence, numeral, context) ?? { ...numeral, currency: null };
+  const qualified = withQualifierAt(sentence, before, numeral.end);
+  const price = { ...numeral, start, end: qualified?.end ?? numeral.end, currency: qualified ?? before };
+  return withSmallChange(sentence, price);
+}
+
+/** "USD 25", "€15", "Rs. 500", "R120". */
+function currencyFirstAt(sentence: Sentence, start: number, context: ParseContext): Quantity | null {
+  const word =
+    sentence.isInName(start) && sentence.keyword(start)?.start !== start ? null : currencyWordAt(sentence, start);
+  if (!word) return null;
+  const isAbbreviation = sentence.word(start).length <= 3 && sentence.tokens[word.end]?.lead.startsWith('.');
+  const numeral = sentence.gap(word.end) !== 'pause' || isAbbreviation ? spokenNumberAt(sentence, word.end) : null;
+  if (!numeral || sentence.gap(start) === 'hyphen') return null;
+  const isGlued = sentence.gap(word.end) === 'none';
+  if (word.certainty === 'firm' || (word.certainty === 'everyday' && (isGlued || isOnTrip(word, context)))) {
+    return priced(sentence, numeral, word, context);
+  }
+  const isShort = sentence.word(start).length <= 3 && !sentence.isGlue(start) && !sentence.keyword(start);
+  const isSign = word.certainty === 'everyday' || (isShort && (isGlued || isOnTrip(word, context)));
+  if (!isSign || numeralAt(sentence, start) || currencyAfter(sentence, numeral.end, context)) return null;
+  const guess: CurrencyWord = {
+    ...word,
+    codes: [],
+    soundsLike: [...word.codes, ...word.soundsLike],
+    usual: undefined,
+    certainty: 'guess',
+  };
+  return priced(sentence, numeral, guess, context);
+}
+
+/** "A dollar fifty", "half a euro", "a fiver", and "for euros", where dictation wrote a word for the number. */
+function numberlessAt(sentence: Sentence, start: number, context: ParseContext): Quantity | null {
+  const plain = { form: 'plain', isSpelled: true } as const;
+  const note = sentence.match(notes(), start);
+  if (note) return { ...plain, ...note, value: new Big(note.value), currency: exactly(NOTE_CURRENCIES, note) };
+  const homophone = sentence.match(homophones(), start);
+  const numeral = homophone
+    ? { ...plain, ...homophone, value: new Big(homophone.value), rivals: [] }
+    : articleAt(sentence, start);
+  const word = numeral && sentence.gap(numeral.end) !== 'pause' ? currencyWordAt(sentence, numeral.end) : null;
+  if (!numeral || !word || word.certainty === 'guess' || sentence.tokens[word.start]?.kind !== 'word') return null;
+  const follower = spokenNumberAt(sentence, word.end);
+  if (follower && (homophone || !centsAt(sentence, word.end))) return null;
+  if (!follower && (sentence.continuesAt(word.end) || sentence.word(word.end) === 'of') && word.certainty !== 'firm')
+    return null;
+  const price = priced(sentence, numeral, null, context);
+  return sentence.continuesAt(price.end) && !homophone
+    ? { ...price, rivals: [], currency: { ...word, certainty: 'guess' } }
+    : price;
+}
+
+export function findQuantities(sentence: Sentence, context: ParseContext): Quantity[] {
+  return sentence.scan((index) => {
+    const numeral = spokenNumberAt(sentence, index);
+    if (numeral) return priced(sentence, numeral, null, context);
+    return currencyFirstAt(sentence, index, context) ?? numberlessAt(sentence, index, context);
+  });
+}

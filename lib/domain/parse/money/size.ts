@@ -1,0 +1,53 @@
+import type Big from 'big.js';
+import { currencyOf } from '@/lib/constants/currencies';
+import { PRICE_RANGES, ROUGH_UNITS_PER_DOLLAR, WHOLE_PRICES_FROM, type PriceRange } from '@/lib/constants/sizes';
+import type { CurrencyCode } from '@/types/basics';
+import type { Numeral } from './numerals';
+
+/** What is known of the thing bought. */
+export interface Purchase {
+  range: PriceRange;
+  /** Counted, plural or shared, so it may cost many times as much. */
+  isBulk: boolean;
+}
+
+const BULK_FACTOR = 8;
+
+export const hasWholePrices = (currency: CurrencyCode): boolean =>
+  (ROUGH_UNITS_PER_DOLLAR[currency] ?? 1) >= WHOLE_PRICES_FROM;
+
+export const areAtPar = (a: CurrencyCode, b: CurrencyCode): boolean =>
+  ROUGH_UNITS_PER_DOLLAR[a] === ROUGH_UNITS_PER_DOLLAR[b];
+
+const inDollars = (value: Big, currency: CurrencyCode) =>
+  Number(value.toFixed()) / (ROUGH_UNITS_PER_DOLLAR[currency] ?? NaN);
+
+/** A currency missing from the table has no absurd amounts. */
+export function isAbsurd(value: Big, currency: CurrencyCode, { range, isBulk }: Purchase): boolean {
+  const dollars = inDollars(value, currency);
+  const { least, most } = PRICE_RANGES[range];
+  return dollars < least || dollars > most * (isBulk ? BULK_FACTOR : 1);
+}
+
+/** What the number means in this currency, best first. More than one is a question. */
+export function valuesIn({ value, form }: Numeral, currency: CurrencyCode, purchase: Purchase): [Big, ...Big[]] {
+  const hasThreeDecimals = currencyOf(currency).digits === 3;
+  switch (form) {
+    case 'pair':
+    case 'clock': {
+      const hundreds = value.times(100);
+      if (hasWholePrices(currency)) return value.lt(100) ? [hundreds] : [value, hundreds];
+      return inDollars(value, currency) < PRICE_RANGES[purchase.range].usual ? [hundreds, value] : [value];
+    }
+    case 'dotted':
+      if (hasThreeDecimals) return [value];
+      return hasWholePrices(currency) ? [value.times(1000)] : [value.times(1000), value];
+    case 'grouped':
+      return hasThreeDecimals ? [value.div(1000), value] : [value];
+    default:
+      return [value];
+  }
+}
+
+export const isPlausible = (price: Numeral, currency: CurrencyCode, purchase: Purchase): boolean =>
+  valuesIn(price, currency, purchase).some((value) => !isAbsurd(value, currency, purchase));

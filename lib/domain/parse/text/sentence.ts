@@ -1,0 +1,171 @@
+import {
+  ARTICLES,
+  BUYING_VERBS,
+  CONJUNCTIONS,
+  FILLER,
+  HESITATIONS,
+  PREPOSITIONS,
+  type Phrases,
+} from '@/lib/constants/vocabulary/grammar';
+import { keywordTable, type Keyword } from './keywords';
+import { tableOf, type Match, type PhraseTable } from './phrases';
+import { tokenize, type Span, type Token } from './tokens';
+
+/** The field that a word was read as. A `detail` is a number that is no price and stays in the item. */
+export type Role = 'price' | 'payment' | 'day' | 'people' | 'category' | 'correction' | 'detail';
+
+export const GLUE: Phrases = [ARTICLES, BUYING_VERBS, CONJUNCTIONS, FILLER, PREPOSITIONS].join(',');
+
+const LONGEST_PHRASE = 5;
+
+function withoutHesitations(tokens: Token[]): Token[] {
+  const kept: Token[] = [];
+  let resumeAt = -1;
+  tokens.forEach((token, index) => {
+    if (index < resumeAt) return;
+    const hesitation = token.text === 'ER' || token.gap === 'none' ? null : tableOf(HESITATIONS).match(tokens, index);
+    if (hesitation) resumeAt = hesitation.end;
+    else kept.push(index === resumeAt ? { ...token, gap: 'pause', lead: ' ' } : token);
+  });
+  return kept;
+}
+
+/** The tokens, and which of them the readers have claimed so far. What nobody claims is the item. */
+export class Sentence {
+  readonly tokens: Token[];
+  private readonly roles: (Role | undefined)[] = [];
+  private readonly keywords: (Match<Keyword> | undefined)[] = [];
+  private readonly glue: boolean[] = [];
+
+  constructor(transcript: string) {
+    this.tokens = withoutHesitations(tokenize(transcript));
+    for (const keyword of this.scan((index) => this.match(keywordTable(), index))) {
+      for (let index = keyword.start; index < keyword.end; index++) this.keywords[index] = keyword;
+    }
+    for (const { start, end } of this.findAll(GLUE)) {
+      for (let index = start; index < end; index++) {
+        const isHyphenated = this.gap(index) === 'hyphen' || this.gap(index + 1) === 'hyphen';
+        this.glue[index] = !isHyphenated && !this.isInName(index) && (end - start > 1 || !this.keywords[index]);
+      }
+    }
+  }
+
+  get length(): number {
+    return this.tokens.length;
+  }
+
+  word(index: number): string {
+    return this.tokens[index]?.word ?? '';
+  }
+
+  /** Both ends of the sentence count as pauses. */
+  gap(index: number): Token['gap'] {
+    return this.tokens[index]?.gap ?? 'pause';
+  }
+
+  match<Value>(table: PhraseTable<Value>, index: number): Match<Value> | null {
+    return table.match(this.tokens, index);
+  }
+
+  /** The number of tokens in the longest of the phrases that starts here, or 0. */
+  at(phrases: Phrases, index: number): number {
+    return (this.match(tableOf(phrases), index)?.end ?? index) - index;
+  }
+
+  /** Like `at`, but not across a pause. */
+  next(phrases: Phrases, index: number): number {
+    return this.gap(index) === 'pause' ? 0 : this.at(phrases, index);
+  }
+
+  /** The number of tokens in the longest of the phrases that ends just before here, or 0. */
+  before(phrases: Phrases, end: number): number {
+    const table = tableOf(phrases);
+    for (let start = Math.max(0, end - LONGEST_PHRASE); start < end; start++) {
+      if (table.match(this.tokens, start, end)?.end === end) return end - start;
+    }
+    return 0;
+  }
+
+  /** Where the phrases that follow each other from here end. */
+  skip(phrases: Phrases, index: number): number {
+    let end = index;
+    for (let length = this.at(phrases, end); length > 0; length = this.at(phrases, end)) end += length;
+    return end;
+  }
+
+  /** Where the phrases that lead up to here start. */
+  skipBack(phrases: Phrases, end: number): number {
+    let start = end;
+    for (let length = this.before(phrases, start); length > 0; length = this.before(phrases, start)) start -= length;
+    return start;
+  }
+
+  /** Everything that `read` finds among the unclaimed tokens, from left to right, without overlaps. */
+  scan<Found extends Span>(read: (index: number) => Found | null): Found[] {
+    const found: Found[] = [];
+    for (let index = 0; index < this.length;) {
+      const next = this.isFree(index) ? read(index) : null;
+      if (next) found.push(next);
+      index = Math.max(index + 1, next?.end ?? 0);
+    }
+    return found;
+  }
+
+  findAll(phrases: Phrases): Span[] {
+    const table = tableOf(phrases);
+    return this.scan((index) => this.match(table, index));
+  }
+
+  claim({ start, end }: Span, role: Role | undefined): void {
+    for (let index = start; index < end; index++) this.roles[index] = role;
+  }
+
+  role(index: number): Role | undefined {
+    return this.roles[index];
+  }
+
+  isFree(index: number): boolean {
+    return index >= 0 && index < this.length && this.roles[index] === undefined;
+  }
+
+  keyword(index: number): Match<Keyword> | undefined {
+    return this.keywords[index];
+  }
+
+  /** Part of a known thing of several words, which is no number, currency or payment: Five Guys, pound cake, SIM card. */
+  isInName(index: number): boolean {
+    const keyword = this.keywords[index];
+    return keyword !== undefined && keyword.end - keyword.start > 1;
+  }
+
+  isGlue(index: number): boolean {
+    return this.glue[index] === true;
+  }
+
+  /** An unclaimed word that means something. */
+  isContent(index: number): boolean {
+    return this.isFree(index) && this.tokens[index]?.kind === 'word' && !this.isGlue(index);
+  }
+
+  /** A content word that runs on from the token before it. */
+  continuesAt(index: number): boolean {
+    return this.gap(index) !== 'pause' && this.isContent(index);
+  }
+
+  isUnknown(index: number): boolean {
+    return this.isContent(index) && !this.keywords[index];
+  }
+
+  isPlural(index: number): boolean {
+    return /[^su']s$/.test(this.word(index));
+  }
+
+  isCapitalised(index: number): boolean {
+    return /^\p{Lu}/u.test(this.tokens[index]?.text ?? '');
+  }
+
+  hasContent({ start, end }: Span): boolean {
+    for (let index = start; index < end; index++) if (this.isContent(index)) return true;
+    return false;
+  }
+}
