@@ -1,3 +1,44 @@
 import type { KeywordGroups } from './types';
 
-export const ACTIVITIES: KeywordGroups = [{ range: 'any', words: 'museum, tour' }];
+export const ACTIVITIES: KeywordGroups = [
+  {
+    range: 'entry',
+    words: `entrance, entry, admission, entrance fee, entry fee, cover charge, museum, museum card, city card, city pass, gallery,
+      exhibition, exhibit, castle, palace, fort, fortress, citadel, temple, shrine, pagoda, monastery, cathedral, basilica, abbey,
+      mosque, ruins, pyramids, tomb, catacombs, monument, memorial, tower, observation deck, observatory, planetarium, viewpoint,
+      lighthouse, gardens, botanical garden, park, national park, nature reserve, sanctuary, zoo, aquarium, waterfall, falls, cave,
+      cenote, canyon, volcano, glacier, lagoon, hot springs, thermal baths, baths, onsen, sauna, jjimjilbang, pool, swimming,
+      swimming pool, beach chair, beach club, sunbed, sun bed, sun lounger, cinema, movie, movies, film, imax, arcade, bowling,
+      billiards, mini golf, karaoke, noraebang, laser tag, ice skating, skating, ferris wheel, cable car, chairlift, gondola,
+      audio guide, audioguide, gym, yoga, nightclub, night club, club, disco, louvre, eiffel tower, versailles, orsay, colosseum,
+      coliseum, vatican, uffizi, pompeii, duomo, acropolis, parthenon, alhambra, sagrada familia, prado, park guell, rijksmuseum,
+      anne frank house, london eye, tower of london, stonehenge, madame tussauds, hagia sophia, topkapi, ephesus, petra, karnak,
+      valley of the kings, burj khalifa, taj mahal, sigiriya, angkor, angkor wat, wat, borobudur, great wall, forbidden city,
+      skytree, teamlab, machu picchu, chichen itza, teotihuacan, tikal, christ the redeemer, sugarloaf, iguazu, alcatraz,
+      statue of liberty, empire state building, moma, table mountain, robben island, auschwitz`,
+  },
+  {
+    range: 'outing',
+    words: `activity, entertainment, attraction, sightseeing, tour, excursion, day trip, boat trip, boat ride, field trip, outing, tour guide,
+      safari, game drive, cruise, island hopping, hop on hop off, pub crawl, bar crawl, tasting, winery, vineyard, class, lesson,
+      workshop, course, hike, hiking, trek, trekking, climbing, canyoning, caving, abseiling, rafting, tubing, kayak, kayaking, canoe,
+      canoeing, paddleboard, paddle board, paddleboarding, sailing, surf, surfing, surfboard, kitesurfing, windsurfing, snorkel,
+      snorkeling, snorkelling, dive, diving, scuba, jet ski, parasailing, paragliding, skydiving, skydive, bungee, bungy, zipline,
+      zip line, ziplining, zip lining, hot air balloon, balloon ride, balloon flight, scenic flight, helicopter, helicopter ride,
+      horse riding, horseback riding, horse ride, camel ride, elephant ride, pony ride, gondola ride, carriage ride, felucca, atv,
+      quad bike, quad biking, dune buggy, dune bashing, sandboarding, mountain biking, go karts, go karting, karting, paintball,
+      escape room, fishing, whale watching, dolphin watching, bird watching, gorilla permit, ski, skiing, ski pass, lift pass,
+      lift ticket, ski lift, snowboard, snowboarding, dog sledding, snowmobile, golf, green fee, tennis, concert, gig, festival,
+      theater, theatre, musical, opera, ballet, broadway, circus, cabaret, comedy, flamenco, fado, tango, show, performance,
+      tea ceremony, football match, football game, soccer game, soccer match, baseball game, basketball game, football tickets,
+      baseball, hockey, cricket, rugby, sumo, muay thai, boxing, wrestling, lucha libre, stadium, theme park, amusement park,
+      water park, waterpark, disneyland, disney, disney world, universal studios, legoland, seaworld, six flags, casino, spa,
+      massage, hammam, reflexology, turkish bath`,
+  },
+  {
+    range: 'any',
+    strength: 'general',
+    words: 'guide, game, match, experience, adventure, permit, event, walk, climb, jump',
+  },
+  { range: 'any', strength: 'hint', words: 'ticket, pass, trip, beach, island, lake, mountain, visit' },
+];
