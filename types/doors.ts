@@ -33,3 +33,10 @@ export interface Connectivity {
   /** Calls back when the connection returns and when the app comes to the foreground. Returns the way to stop. */
   onChanceToRetry(listener: () => void): () => void;
 }
+
+export interface StorageDoor {
+  /** Resolves once this copy of the app alone uses the data. A second browser tab waits here, and is told so. */
+  claim(onWaiting: () => void): Promise<void>;
+  /** False where the platform may clear the app's data without being asked. */
+  isDurable(): Promise<boolean>;
+}

@@ -1,7 +1,9 @@
 import * as z from 'zod/mini';
 import { LIMITS } from '@/lib/constants/limits';
+import type { CurrencyCode } from '@/types/basics';
 import { isDay } from './days';
 import { isTooLarge } from './money/decimal';
+import { readAmount } from './money/readAmount';
 import { tidyText } from './text';
 
 // Each input's rule is declared here once, for the forms and for the store.
@@ -34,6 +36,14 @@ export const moneyField = z.string().check(
 );
 
 export const amountField = moneyField.check(z.regex(/[1-9]/, 'The amount must be more than zero.'));
+
+/** Money as typed into a form. */
+export const typedAmountField = (currency: CurrencyCode, options?: { allowZero: boolean }) =>
+  z.transform((typed: string, { issues }) => {
+    const { amount, problem } = readAmount(typed, currency, options);
+    if (amount === undefined) issues.push({ code: 'custom', message: problem, input: typed });
+    return amount ?? z.NEVER;
+  });
 
 export const tripNameField = requiredLine(LIMITS.tripName, 'Give the trip a name.');
 export const itemField = requiredLine(LIMITS.item, 'Say what it was for.');

@@ -6,7 +6,7 @@ import type { photoPicker } from '@/lib/platform/photoPicker';
 import type { printer } from '@/lib/platform/printer';
 import type { rateProvider } from '@/lib/platform/rateProvider';
 import type { speech } from '@/lib/platform/speech';
-import type { Connectivity, ShareDoor } from '@/types/doors';
+import type { Connectivity, ShareDoor, StorageDoor } from '@/types/doors';
 import type { PhotoFiles } from '@/types/photoDoors';
 import { createBookService } from './book/bookService';
 import type { Core } from './core';
@@ -34,6 +34,7 @@ export interface Doors {
   rateProvider: typeof rateProvider;
   share: ShareDoor;
   speech: typeof speech;
+  storage: StorageDoor;
 }
 
 /** Each service names the parts that it needs, and is handed them all. */

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { currencyOf } from '@/lib/constants/currencies';
 import type { CurrencyCode, Decimal, Money } from '@/types/basics';
 import type { Total } from '@/types/expense';
+import { decimalsOf } from './decimal';
 
 export type DecimalMark = '.' | ',';
 
@@ -12,6 +13,12 @@ const NO_BREAK_SPACE = '\u00a0';
 
 /** A figure for a text field: no grouping, so it can be edited and read back. */
 export const toTyped = (amount: Decimal, mark = DEVICE_DECIMAL_MARK): string => amount.replace('.', mark);
+
+/** An amount for a text field, with its currency's decimals unless it is whole. */
+export const toTypedAmount = (amount: Decimal, currency: CurrencyCode): string =>
+  toTyped(
+    amount.includes('.') ? new Big(amount).toFixed(Math.max(currencyOf(currency).digits, decimalsOf(amount))) : amount,
+  );
 
 // Grouped here because Intl would pass the figure through a binary float on the phone's engine.
 export function formatNumber(amount: Decimal, digits?: number, mark = DEVICE_DECIMAL_MARK): string {
@@ -39,3 +46,11 @@ export const formatUnconverted = (
   home: CurrencyCode,
 ): string | null =>
   unconvertedCount === 0 ? null : `+${unconvertedCount} unconverted: ${formatAmounts(unconverted, home)}`;
+
+/** A total on one short line, with nothing left out: "€15.00 + 20.00 USD unconverted". */
+export function formatWholeTotal(total: Total, home: CurrencyCode): string {
+  const converted = formatMoney(total.converted, home);
+  if (total.unconvertedCount === 0) return converted;
+  const rest = `${formatAmounts(total.unconverted, home)} unconverted`;
+  return total.count === total.unconvertedCount ? rest : `${converted} + ${rest}`;
+}

@@ -1,0 +1,52 @@
+import { Launch } from '@/components/Launch';
+import { createQueryClient } from '@/lib/hooks/queryClient';
+import { clock } from '@/lib/platform/clock';
+import { cloudFolder } from '@/lib/platform/cloudFolder';
+import { connectivity } from '@/lib/platform/connectivity';
+import { openDatabase } from '@/lib/platform/database';
+import { filePicker } from '@/lib/platform/filePicker';
+import { haptics } from '@/lib/platform/haptics';
+import { location } from '@/lib/platform/location';
+import { newId } from '@/lib/platform/newId';
+import { photoFiles } from '@/lib/platform/photoFiles';
+import { photoPicker } from '@/lib/platform/photoPicker';
+import { printer } from '@/lib/platform/printer';
+import { rateProvider } from '@/lib/platform/rateProvider';
+import { settingsStore } from '@/lib/platform/settingsStore';
+import { share } from '@/lib/platform/share';
+import { speech } from '@/lib/platform/speech';
+import { storage } from '@/lib/platform/storage';
+import { createServices } from '@/lib/services/services';
+import { openRepository } from '@/lib/storage/repository';
+import { AppNavigator } from '@/navigation/AppNavigator';
+
+async function openApp(onWaiting: () => void) {
+  await storage.claim(onWaiting);
+  const repository = await openRepository(await openDatabase(), { now: () => new Date().toISOString(), newId });
+  const services = createServices(
+    { repository, clock, newId, settings: settingsStore },
+    {
+      cloudFolder,
+      connectivity,
+      filePicker,
+      haptics,
+      location,
+      photoFiles,
+      photoPicker,
+      printer,
+      rateProvider,
+      share,
+      speech,
+      storage,
+    },
+  );
+  return { services, queryClient: createQueryClient(repository) };
+}
+
+export default function App() {
+  return (
+    <Launch open={openApp}>
+      <AppNavigator />
+    </Launch>
+  );
+}

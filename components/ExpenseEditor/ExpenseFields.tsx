@@ -1,0 +1,104 @@
+import { View } from 'react-native';
+import { PhotoStrip } from '@/components/Photos/PhotoStrip';
+import { PlaceField } from '@/components/Place/PlaceField';
+import { ConversionPanel } from '@/components/Rates/ConversionPanel';
+import { AmountField } from '@/components/Shared/AmountField';
+import { AppText } from '@/components/Shared/AppText';
+import { CurrencyField } from '@/components/Shared/CurrencyField';
+import { DayField } from '@/components/Shared/DayField';
+import { Field, FieldRow, TextField } from '@/components/Shared/Field';
+import { IconTile } from '@/components/Shared/Icon';
+import { Notice } from '@/components/Shared/Notice';
+import { OptionField } from '@/components/Shared/OptionField';
+import { TimeField } from '@/components/Shared/TimeField';
+import { SharingFields } from '@/components/Sharing/SharingFields';
+import { momentOn, moveToDay, timeOf } from '@/lib/domain/days';
+import type { ExpenseForm } from '@/lib/hooks/useExpenseForm';
+import type { Expense } from '@/types/expense';
+import type { Trip } from '@/types/trip';
+import { styles } from './style';
+
+export function ExpenseFields({ trip, expense, form }: { trip: Trip; expense?: Expense; form: ExpenseForm }) {
+  const { amount, categories, methods, likelyCurrencies } = form;
+  const { values, errors, set } = form.draft;
+  const { currency, moment, paymentMethodId } = values;
+  return (
+    <View style={styles.fields}>
+      <TextField
+        label="Item"
+        placeholder="What was it for?"
+        autoFocus={!expense}
+        value={values.item}
+        error={errors.item}
+        onChangeText={(item) => set({ item })}
+      />
+      <View style={styles.money}>
+        <View style={styles.amount}>
+          <AmountField
+            placeholder="0"
+            value={values.amount}
+            currency={currency}
+            error={errors.amount}
+            onChangeText={(typed) => set({ amount: typed })}
+          />
+        </View>
+        <View style={styles.currency}>
+          <CurrencyField
+            label="Currency"
+            value={currency}
+            likely={likelyCurrencies}
+            onChange={(code) => set({ currency: code })}
+          />
+        </View>
+      </View>
+      <ConversionPanel trip={trip} entry={{ amount, currency, day: moment.day, paymentMethodId }} saved={expense} />
+      <FieldRow>
+        <OptionField
+          label="Category"
+          options={categories.map((category) => ({ ...category, leading: <IconTile {...category} /> }))}
+          value={values.categoryId}
+          onChange={(categoryId) => set({ categoryId })}
+        />
+        <OptionField
+          label="Payment"
+          options={methods}
+          value={paymentMethodId}
+          onChange={(id) => set({ paymentMethodId: id })}
+        />
+      </FieldRow>
+      <FieldRow>
+        <DayField label="Date" value={moment.day} onChange={(day) => set({ moment: moveToDay(moment, day) })} />
+        <TimeField
+          label="Time"
+          value={timeOf(moment)}
+          onChange={(time) => set({ moment: momentOn(moment.day, time, moment.utcOffset) })}
+        />
+      </FieldRow>
+      {expense && <PhotoStrip expense={expense} />}
+      <SharingFields
+        trip={trip}
+        amount={amount}
+        currency={currency}
+        day={moment.day}
+        value={values.sharing}
+        error={errors.sharing}
+        onChange={(sharing) => set({ sharing })}
+      />
+      <PlaceField trip={trip} value={values.place} onChange={(place) => set({ place })} />
+      <Notice tone="bad" message={errors.place} />
+      <TextField
+        label="Note"
+        placeholder="Optional"
+        multiline
+        value={values.note}
+        error={errors.note}
+        onChangeText={(note) => set({ note })}
+      />
+      {expense?.transcript && (
+        <Field label="You said">
+          <AppText tone="secondary" selectable>{`“${expense.transcript}”`}</AppText>
+        </Field>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Estimate } from '@/components/Rates/Estimate';
+import { AppText } from '@/components/Shared/AppText';
+import { Badge } from '@/components/Shared/Badge';
+import { TappableCard } from '@/components/Shared/Card';
+import { Icon, IconTile } from '@/components/Shared/Icon';
+import { CheckMark } from '@/components/Shared/ListRow';
+import { SharingLine } from '@/components/Sharing/SharingLine';
+import { formatMoney } from '@/lib/domain/money/format';
+import { countOf } from '@/lib/domain/text';
+import type { Id } from '@/types/basics';
+import type { ListedExpense } from '@/types/expense';
+import type { Category } from '@/types/lists';
+import type { Trip } from '@/types/trip';
+import { useStyles } from './style';
+
+interface Props {
+  trip: Trip;
+  expense: ListedExpense;
+  category: Category | undefined;
+  methodName: string | undefined;
+  /** Undefined outside selection mode. */
+  isChecked: boolean | undefined;
+  onPress: (id: Id) => void;
+  onLongPress: ((id: Id) => void) | undefined;
+}
+
+function PhotoMark({ count }: { count: number }) {
+  const styles = useStyles();
+  return (
+    <View role="img" aria-label={count === 0 ? 'Missing photo' : countOf(count, 'photo')} style={styles.photos}>
+      <Icon
+        name={count === 0 ? 'camera-outline' : 'camera'}
+        size={15}
+        tone={count === 0 ? 'secondary' : 'accentText'}
+      />
+      {count === 0 ? (
+        <View style={styles.slash} />
+      ) : (
+        <AppText variant="caption" tone="accentText">
+          {count}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function ConvertedFigure({ expense }: { expense: ListedExpense }) {
+  const styles = useStyles();
+  const { convertedAmount, homeCurrency, rateStatus } = expense;
+  if (rateStatus === 'same') return null;
+  if (convertedAmount !== null) {
+    return (
+      <AppText variant="caption" style={styles.figure}>
+        {formatMoney(convertedAmount, homeCurrency)}
+      </AppText>
+    );
+  }
+  return (
+    <View style={styles.unconverted}>
+      <Estimate expense={expense} />
+      {rateStatus === 'pending' ? <Badge label="Getting rate" /> : <Badge label="Rate missing" tone="warning" />}
+    </View>
+  );
+}
+
+export const ExpenseRow = memo(function ExpenseRow(props: Props) {
+  const { trip, expense, category, methodName, isChecked, onPress, onLongPress } = props;
+  const styles = useStyles();
+  const isSelecting = isChecked !== undefined;
+  return (
+    <TappableCard
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isChecked}
+      onPress={() => onPress(expense.id)}
+      onLongPress={onLongPress && (() => onLongPress(expense.id))}
+      style={[styles.row, isChecked && styles.checkedRow]}
+    >
+      {isSelecting ? (
+        <CheckMark isChecked={isChecked} />
+      ) : (
+        <View role="img" aria-label={category?.name ?? 'Category'}>
+          <IconTile icon={category?.icon ?? 'ellipse-outline'} color={category?.color} />
+        </View>
+      )}
+      <View style={styles.rowLines}>
+        <View style={styles.rowLine}>
+          <AppText variant="name" numberOfLines={2} style={styles.item}>
+            {expense.item}
+          </AppText>
+          <AppText variant="amount" style={styles.figure}>
+            {formatMoney(expense.amount, expense.currency, trip.homeCurrency)}
+          </AppText>
+        </View>
+        <View style={styles.rowLine}>
+          <View style={styles.details}>
+            <AppText variant="caption" style={styles.method}>
+              {methodName}
+            </AppText>
+            <PhotoMark count={expense.photoCount} />
+          </View>
+          <ConvertedFigure expense={expense} />
+        </View>
+        <SharingLine trip={trip} expense={expense} />
+      </View>
+    </TappableCard>
+  );
+});

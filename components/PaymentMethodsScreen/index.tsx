@@ -1,0 +1,3 @@
+export function PaymentMethodsScreen() {
+  return null;
+}

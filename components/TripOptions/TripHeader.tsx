@@ -1,0 +1,34 @@
+import { IconButton } from '@/components/Shared/Button';
+import { Header } from '@/components/Shared/Header';
+import { TripForm } from '@/components/TripForm';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useSheet } from '@/lib/hooks/useSheet';
+import type { TripFormSubject } from '@/lib/hooks/useTripForm';
+import type { Trip } from '@/types/trip';
+import { TripOptions } from '.';
+
+export function TripHeader({ trip }: { trip: Trip }) {
+  const navigation = useAppNavigation();
+  const options = useSheet();
+  const form = useSheet<TripFormSubject>();
+  return (
+    <>
+      <Header
+        title={trip.name}
+        onBack={navigation.goBack}
+        actions={
+          <>
+            <IconButton label="Trip options" icon="ellipsis-horizontal" onPress={options.open} />
+            <IconButton
+              label="Settings"
+              icon="settings-outline"
+              onPress={() => navigation.navigate('Settings', { tripId: trip.id })}
+            />
+          </>
+        }
+      />
+      <TripOptions control={options} trip={trip} onEdit={() => form.open(trip)} />
+      <TripForm control={form} />
+    </>
+  );
+}

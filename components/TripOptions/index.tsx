@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+import { ListRow } from '@/components/Shared/ListRow';
+import { OptionSheet, type Option } from '@/components/Shared/OptionField';
+import { Sheet } from '@/components/Shared/Sheet';
+import type { IconName } from '@/components/Shared/Icon';
+import { TripSharingDefaults } from '@/components/Sharing/TripSharingDefaults';
+import { usePaymentMethods } from '@/lib/hooks/queries/lists';
+import { useAction } from '@/lib/hooks/useAction';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useServices } from '@/lib/hooks/useServices';
+import { useSheet, type AnySheetControl } from '@/lib/hooks/useSheet';
+import type { TripChanges } from '@/lib/services/trips';
+import type { Trip } from '@/types/trip';
+
+const ASK = { id: null, name: 'Ask me' };
+
+const I_PAID_MEANINGS: Option<Trip['iPaidMeans']>[] = [
+  ASK,
+  { id: 'fund', name: 'The team fund' },
+  { id: 'me', name: 'My own money' },
+];
+
+interface ChoiceRowProps<Value> {
+  title: string;
+  icon: IconName;
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+function ChoiceRow<Value>({ icon, ...choice }: ChoiceRowProps<Value>) {
+  const sheet = useSheet();
+  const chosen = choice.options.find(({ id }) => id === choice.value);
+  return (
+    <>
+      <ListRow title={choice.title} icon={icon} value={chosen?.name} onPress={sheet.open} />
+      <OptionSheet control={sheet} {...choice} />
+    </>
+  );
+}
+
+export function TripOptions({ control, trip, onEdit }: { control: AnySheetControl; trip: Trip; onEdit: () => void }) {
+  const { trips } = useServices();
+  const navigation = useAppNavigation();
+  const methods = usePaymentMethods() ?? [];
+  const change = useAction((changes: TripChanges) => trips.edit(trip.id, changes));
+  return (
+    <Sheet control={control} title="Trip options">
+      <View>
+        <ListRow title="Name, dates and currency" icon="create-outline" onPress={() => control.close(onEdit)} />
+        <ListRow
+          title="Cash exchanges"
+          detail="Convert cash at the rate that you really got"
+          icon="swap-horizontal-outline"
+          onPress={() => control.close(() => navigation.navigate('Exchanges', { tripId: trip.id }))}
+        />
+        <ChoiceRow
+          title="Usual payment"
+          icon="card-outline"
+          options={[ASK, ...methods]}
+          value={trip.usualPaymentMethodId}
+          onChange={(usualPaymentMethodId) => change.run({ usualPaymentMethodId })}
+        />
+        {trip.iPaidMeans && (
+          <ChoiceRow
+            title="“I paid” means"
+            icon="wallet-outline"
+            options={I_PAID_MEANINGS}
+            value={trip.iPaidMeans}
+            onChange={(iPaidMeans) => change.run({ iPaidMeans })}
+          />
+        )}
+        <TripSharingDefaults trip={trip} />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { OTHER_CATEGORY_ID } from '@/lib/constants/seeds';
+import { changesOf, draftOf, draftSchema, inputOf, NO_PLACE, type ExpenseDraft } from '@/lib/domain/expenseDraft';
+import { readAmount } from '@/lib/domain/money/readAmount';
+import { defaultSharing } from '@/lib/domain/presence';
+import type { Expense } from '@/types/expense';
+import type { Trip } from '@/types/trip';
+import { useRecentChoices } from './queries/expenses';
+import { useCategories, usePaymentMethods } from './queries/lists';
+import { usePeople } from './queries/people';
+import { useAction } from './useAction';
+import { useDraft } from './useDraft';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useServices } from './useServices';
+import { useToast } from './useToast';
+
+/** The form for a new expense, or for `expense`. */
+export function useExpenseForm(trip: Trip, expense: Expense | undefined) {
+  const { expenses, clock, newId } = useServices();
+  const toast = useToast();
+  const categories = useCategories() ?? [];
+  const methods = usePaymentMethods() ?? [];
+  const people = usePeople(trip.id) ?? [];
+  const recent = useRecentChoices(trip.id).data;
+  const [entry] = useState(() => ({ id: newId(), moment: clock.now() }));
+
+  const blank = ({ moment = entry.moment }: Partial<ExpenseDraft>): ExpenseDraft => ({
+    item: '',
+    amount: '',
+    currency: recent?.usedCurrencies[0] ?? trip.homeCurrency,
+    categoryId: OTHER_CATEGORY_ID,
+    paymentMethodId: trip.usualPaymentMethodId ?? recent?.lastPaymentMethodId ?? methods[0]?.id ?? '',
+    moment: entry.moment,
+    place: NO_PLACE,
+    sharing: defaultSharing(trip, people, moment.day),
+    note: '',
+  });
+
+  const draft = useDraft(expense ? draftOf(expense) : blank, draftSchema);
+  const guard = useLeaveGuard(draft.isDirty);
+
+  const save = useAction(
+    async () => {
+      const valid = draft.check();
+      if (!valid) return toast({ message: 'Check the field marked in red.', isError: true });
+      if (expense) await expenses.edit(expense.id, changesOf(valid, draft.changed));
+      else
+        await expenses.add(trip.id, inputOf(valid), {
+          id: entry.id,
+          isCategoryChosen: draft.changed.includes('categoryId'),
+        });
+      toast(null);
+      guard.leave();
+    },
+    { failure: 'The expense could not be saved. It is still here.', isInline: true },
+  );
+
+  return {
+    draft,
+    save,
+    guard,
+    categories,
+    methods,
+    isReady: !!recent && methods.length > 0,
+    likelyCurrencies: [...(recent?.usedCurrencies ?? []), trip.homeCurrency],
+    amount: readAmount(draft.values.amount, draft.values.currency).amount ?? null,
+  };
+}
+
+export type ExpenseForm = ReturnType<typeof useExpenseForm>;

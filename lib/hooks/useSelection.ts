@@ -1,0 +1,31 @@
+import { useCallback, useState } from 'react';
+import { filteredIds } from '@/lib/storage/queries/expenses';
+import type { Id } from '@/types/basics';
+import type { ExpenseFilter } from '@/types/expense';
+import { useAction } from './useAction';
+import { useServices } from './useServices';
+
+/** Which expenses are ticked. `ids` is null while the list is not in selection mode. */
+export function useSelection(tripId: Id, filter: ExpenseFilter) {
+  const { repository } = useServices();
+  const [ids, setIds] = useState<ReadonlySet<Id> | null>(null);
+
+  const toggle = useCallback(
+    (id: Id) =>
+      setIds((current) => {
+        const next = new Set(current);
+        if (!next.delete(id)) next.add(id);
+        return next;
+      }),
+    [],
+  );
+
+  const selectAll = useAction(
+    async () => setIds(new Set(await repository.read((ledger) => filteredIds(ledger, tripId, filter)))),
+    { failure: 'The expenses could not be read.' },
+  );
+
+  return { ids, toggle, selectAll: selectAll.run, start: () => setIds(new Set()), stop: () => setIds(null) };
+}
+
+export type Selection = ReturnType<typeof useSelection>;

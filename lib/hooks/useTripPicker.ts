@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { overlaps, type DayRange } from '@/lib/domain/trips';
+import type { TripSummary } from '@/lib/storage/queries/trips';
+import { useTrips } from './queries/trips';
+import { useServices } from './useServices';
+import { useToday } from './useToday';
+
+export function useTripPicker() {
+  const { doors } = useServices();
+  const trips = useTrips();
+  const today = useToday();
+  const [range, setRange] = useState<DayRange | null>(null);
+  const hasTrips = !!trips?.length;
+  // Asked only once there is something to keep, since some browsers put the question to the user.
+  const durability = useQuery({ queryKey: ['durability'], queryFn: doors.storage.isDurable, enabled: hasTrips });
+
+  const years = new Map<string, TripSummary[]>();
+  for (const trip of trips ?? []) {
+    const year = trip.startDate.slice(0, 4);
+    if (!range || overlaps(trip, range, today)) years.set(year, [...(years.get(year) ?? []), trip]);
+  }
+
+  return {
+    isLoading: !trips,
+    hasTrips,
+    years: [...years],
+    range,
+    setRange,
+    lastHomeCurrency: trips?.find(({ isSample }) => !isSample)?.homeCurrency,
+    mayBeCleared: hasTrips && durability.data === false,
+  };
+}

@@ -1,0 +1,56 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { CategoriesScreen } from '@/components/CategoriesScreen';
+import { ExchangesScreen } from '@/components/ExchangesScreen';
+import { ExpenseEditor } from '@/components/ExpenseEditor';
+import { HandoversScreen } from '@/components/HandoversScreen';
+import { PaymentMethodsScreen } from '@/components/PaymentMethodsScreen';
+import { PhotoViewer } from '@/components/PhotoViewer';
+import { PlanScreen } from '@/components/PlanScreen';
+import { SettingsScreen } from '@/components/SettingsScreen';
+import { ProblemBoundary } from '@/components/Shared/ProblemBoundary';
+import { StatementScreen } from '@/components/StatementScreen';
+import { TripPicker } from '@/components/TripPicker';
+import { useTheme } from '@/lib/hooks/useTheme';
+import type { StackRoutes } from '@/types/routes';
+import { TripTabs } from './TripTabs';
+import { withTrip } from './withTrip';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const Trip = withTrip(TripTabs);
+const Expense = withTrip(ExpenseEditor);
+const Exchanges = withTrip(ExchangesScreen);
+const Statement = withTrip(StatementScreen);
+const Handovers = withTrip(HandoversScreen);
+const Plan = withTrip(PlanScreen);
+
+export function AppNavigator() {
+  const { scheme, page } = useTheme();
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      theme={{ ...base, colors: { ...base.colors, background: page } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children, navigation, route }) => (
+          <ProblemBoundary onBack={route.name === 'Trips' ? undefined : navigation.goBack}>{children}</ProblemBoundary>
+        )}
+      >
+        <Stack.Screen name="Trips" component={TripPicker} />
+        <Stack.Screen name="Trip" component={Trip} />
+        <Stack.Screen name="Expense" component={Expense} />
+        <Stack.Screen name="Photo">{({ route }) => <PhotoViewer {...route.params} />}</Stack.Screen>
+        <Stack.Screen name="Exchanges" component={Exchanges} />
+        <Stack.Screen name="Statement" component={Statement} />
+        <Stack.Screen name="Handovers" component={Handovers} />
+        <Stack.Screen name="Plan" component={Plan} />
+        <Stack.Screen name="Settings">{({ route }) => <SettingsScreen {...route.params} />}</Stack.Screen>
+        <Stack.Screen name="Categories" component={CategoriesScreen} />
+        <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,84 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { AppText } from '@/components/Shared/AppText';
+import { Glass } from '@/components/Shared/Glass';
+import { Icon, type IconName } from '@/components/Shared/Icon';
+import { Tappable } from '@/components/Shared/Tappable';
+import { BAR_TEXT_SCALE, RADIUS, SIZE } from '@/lib/constants/theme';
+import { usePageInsets } from '@/lib/hooks/usePageInsets';
+import { themedStyles } from '@/lib/hooks/useTheme';
+import type { TripTabRoutes } from '@/types/routes';
+
+const ICONS: Record<keyof TripTabRoutes, IconName> = {
+  Expenses: 'receipt-outline',
+  Map: 'map-outline',
+  Budget: 'pie-chart-outline',
+  People: 'people-outline',
+};
+
+export function TabBar({ state: { routes, index }, navigation }: BottomTabBarProps) {
+  const styles = useStyles();
+  const { tabBar } = usePageInsets();
+  const [tabWidth, setTabWidth] = useState(0);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(index * tabWidth) }] }));
+  return (
+    <View
+      style={[styles.bar, { height: tabBar }]}
+      onLayout={({ nativeEvent }) => setTabWidth(nativeEvent.layout.width / routes.length)}
+    >
+      <Glass />
+      <Animated.View style={[styles.track, { width: `${100 / routes.length}%` }, slide]}>
+        <View style={styles.highlight} />
+      </Animated.View>
+      <View role="tablist" style={styles.tabs}>
+        {routes.map(({ key, name }, position) => {
+          const tone = position === index ? 'accentText' : 'secondary';
+          return (
+            <Tappable
+              key={key}
+              role="tab"
+              aria-label={name}
+              aria-selected={position === index}
+              onPress={() => navigation.navigate({ name, params: undefined, merge: true })}
+              style={styles.tab}
+            >
+              <Icon name={ICONS[name as keyof TripTabRoutes]} size={22} tone={tone} />
+              <AppText
+                variant="badge"
+                tone={position === index ? 'text' : 'secondary'}
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              >
+                {name}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    borderTopWidth: 1,
+    borderTopColor: colors.accentEdge,
+  },
+  tabs: { flexDirection: 'row', height: SIZE.tabBar },
+  tab: { flex: 1, alignItems: 'center', gap: 8, paddingTop: 12 },
+  track: { position: 'absolute', top: 6, alignItems: 'center' },
+  highlight: {
+    width: 54,
+    height: 35,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.accentEdge,
+    backgroundColor: colors.accentEdge,
+  },
+}));
