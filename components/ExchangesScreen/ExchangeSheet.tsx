@@ -1,4 +1,3 @@
-import { Controller, useController, type Control } from 'react-hook-form';
 import { AmountField } from '@/components/Shared/AmountField';
 import { Button, ButtonRow } from '@/components/Shared/Button';
 import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
@@ -7,37 +6,36 @@ import { DayField } from '@/components/Shared/DayField';
 import { FieldRow } from '@/components/Shared/Field';
 import { FormSheet } from '@/components/Shared/FormSheet';
 import { Notice } from '@/components/Shared/Notice';
-import { useExchangeForm } from '@/lib/hooks/rates/useExchangeForm';
+import { useExchangeForm, type ExchangeDraft } from '@/lib/hooks/rates/useExchangeForm';
 import { useServices } from '@/lib/hooks/useServices';
 import { useSheet, type AnySheetControl } from '@/lib/hooks/useSheet';
 import type { CurrencyCode } from '@/types/basics';
-import type { Exchange, ExchangeInput } from '@/types/rates';
+import type { Exchange } from '@/types/rates';
 import type { Trip } from '@/types/trip';
 
 interface SideProps {
   side: 'gave' | 'got';
-  control: Control<ExchangeInput>;
+  draft: ExchangeDraft;
   likely: CurrencyCode[];
 }
 
-function Side({ side, control, likely }: SideProps) {
-  const amount = useController({ control, name: `${side}Amount` });
-  const currency = useController({ control, name: `${side}Currency` });
+function Side({ side, draft: { values, errors, set }, likely }: SideProps) {
+  const [amount, currency] = [`${side}Amount`, `${side}Currency`] as const;
   return (
     <FieldRow>
       <AmountField
         label={`I ${side}`}
-        currency={currency.field.value}
-        value={amount.field.value}
-        onChangeText={amount.field.onChange}
-        error={amount.fieldState.error?.message}
+        currency={values[currency]}
+        value={values[amount]}
+        onChangeText={(text) => set({ [amount]: text })}
+        error={errors[amount]}
       />
       <CurrencyField
         label={side === 'gave' ? 'From currency' : 'To currency'}
         likely={likely}
-        value={currency.field.value || null}
-        onChange={currency.field.onChange}
-        error={currency.fieldState.error?.message}
+        value={values[currency] || null}
+        onChange={(code) => set({ [currency]: code })}
+        error={errors[currency]}
       />
     </FieldRow>
   );
@@ -52,30 +50,26 @@ interface Props {
 
 export function ExchangeSheet({ control, trip, saved, likely }: Props) {
   const { rates } = useServices();
-  const form = useExchangeForm(trip, saved, likely, () => control.close());
+  const { draft, save, rate } = useExchangeForm(trip, saved, likely, () => control.close());
   const deleting = useSheet();
   const footer = (
     <ButtonRow>
       {saved && <Button kind="danger" label="Delete" onPress={deleting.open} />}
-      <Button label="Save" isBusy={form.isBusy} onPress={form.submit} />
+      <Button label="Save" isBusy={save.isBusy} onPress={save.run} />
     </ButtonRow>
   );
   return (
     <FormSheet
       control={control}
       title={saved ? 'Edit exchange' : 'New exchange'}
-      isDirty={form.isDirty}
+      isDirty={draft.isDirty}
       footer={footer}
     >
-      <Side side="gave" control={form.control} likely={likely} />
-      <Side side="got" control={form.control} likely={likely} />
-      <Notice icon="swap-horizontal" message={form.rate} />
-      <Controller
-        control={form.control}
-        name="day"
-        render={({ field }) => <DayField label="Date" value={field.value} onChange={field.onChange} />}
-      />
-      <Notice tone="bad" message={form.failure} />
+      <Side side="gave" draft={draft} likely={likely} />
+      <Side side="got" draft={draft} likely={likely} />
+      <Notice icon="swap-horizontal" message={rate} />
+      <DayField label="Date" value={draft.values.day} onChange={(day) => draft.set({ day })} />
+      <Notice tone="bad" message={save.error} />
       {saved && (
         <ConfirmSheet
           control={deleting}

@@ -18,7 +18,7 @@ interface Props {
 
 function StatusBadge({ conversion: { rateStatus, rateSource, rateProvisional } }: { conversion: Conversion }) {
   if (rateStatus === 'same') return <Badge label="Home currency" />;
-  if (rateStatus === 'pending') return <Badge label="Fetching rate" />;
+  if (rateStatus === 'pending') return <Badge label="Getting rate" />;
   if (rateStatus === 'missing') return <Badge label="Rate missing" tone="warning" />;
   if (rateSource !== 'provider') return <Badge label="Own rate" />;
   return rateProvisional ? <Badge label="Provisional" /> : <Badge label="Day’s rate" tone="good" />;

@@ -28,7 +28,7 @@ export function HomeCurrencyChange({ trip, currency, onChanged, onCancel }: Prop
     : `Cleared, since there is no rate from ${former} to ${currency} at hand. If you are offline, connect first.`;
   return (
     <View style={styles.change}>
-      <AppText variant="name">{`Change the home currency from ${former} to ${currency}?`}</AppText>
+      <AppText tone="secondary">{`Totals and shares will be in ${currency}, not ${former}.`}</AppText>
       <View>
         <ListRow
           icon="receipt-outline"

@@ -1,67 +1,50 @@
 import { useState } from 'react';
-import { useForm, useWatch, type Resolver } from 'react-hook-form';
+import * as z from 'zod/mini';
+import { currencyField, dayField, typedAmountField } from '@/lib/domain/fields';
 import { toTyped } from '@/lib/domain/money/format';
-import { readAmount } from '@/lib/domain/money/readAmount';
 import { formatExchangeRate } from '@/lib/domain/rates/formatRate';
 import { useAction } from '@/lib/hooks/useAction';
+import { useDraft } from '@/lib/hooks/useDraft';
 import { useServices } from '@/lib/hooks/useServices';
 import { SAME_CURRENCY } from '@/lib/services/rates/exchanges';
 import type { CurrencyCode } from '@/types/basics';
 import type { Exchange, ExchangeInput } from '@/types/rates';
 import type { Trip } from '@/types/trip';
 
-/** The form's values have the exchange's shape, with amounts as typed and an empty currency until one is chosen. */
-function readExchange(values: ExchangeInput) {
-  const gave = readAmount(values.gaveAmount, values.gaveCurrency);
-  const got = readAmount(values.gotAmount, values.gotCurrency || values.gaveCurrency);
-  const isSame = values.gotCurrency === values.gaveCurrency;
-  const gotCurrency = isSame ? SAME_CURRENCY : values.gotCurrency ? undefined : 'Choose a currency.';
-  const isValid = gave.amount !== undefined && got.amount !== undefined && !gotCurrency;
-  return {
-    input: isValid ? { ...values, gaveAmount: gave.amount, gotAmount: got.amount } : null,
-    problems: { gaveAmount: gave.problem, gotAmount: got.problem, gotCurrency },
-  };
-}
-
-const resolver: Resolver<ExchangeInput> = (values) => {
-  const { input, problems } = readExchange(values);
-  if (input) return { values: input, errors: {} };
-  const found = Object.entries(problems).filter(([, message]) => message);
-  return {
-    values: {},
-    errors: Object.fromEntries(found.map(([field, message]) => [field, { type: 'value', message }])),
-  };
-};
+// The draft has the exchange's shape, with amounts as typed and an empty currency until one is chosen.
+const schemaFor = ({ gaveCurrency, gotCurrency }: ExchangeInput) =>
+  z.object({
+    day: dayField,
+    gaveAmount: typedAmountField(gaveCurrency),
+    gaveCurrency: currencyField,
+    gotAmount: typedAmountField(gotCurrency),
+    gotCurrency: currencyField.check(z.refine((currency) => currency !== gaveCurrency, SAME_CURRENCY)),
+  });
 
 export function useExchangeForm(trip: Trip, saved: Exchange | null, likely: CurrencyCode[], onSaved: () => void) {
   const { rates, clock, newId } = useServices();
-  const [id] = useState(() => saved?.id ?? newId());
-  const { control, handleSubmit, formState } = useForm<ExchangeInput>({
-    resolver,
-    defaultValues: {
-      day: saved?.day ?? clock.now().day,
+  const [{ id, day }] = useState(() => saved ?? { id: newId(), day: clock.now().day });
+  const draft = useDraft<ExchangeInput, ExchangeInput>(
+    {
+      day,
       gaveAmount: saved ? toTyped(saved.gaveAmount) : '',
       gaveCurrency: saved?.gaveCurrency ?? trip.homeCurrency,
       gotAmount: saved ? toTyped(saved.gotAmount) : '',
       gotCurrency: saved?.gotCurrency ?? likely.find((currency) => currency !== trip.homeCurrency) ?? '',
     },
-  });
-  const values = useWatch({ control, compute: (all: ExchangeInput) => all });
-  const { input } = readExchange(values);
+    schemaFor,
+  );
   const save = useAction(
-    async (exchange: ExchangeInput) => {
-      await (saved ? rates.editExchange(trip.id, id, exchange) : rates.addExchange(trip.id, exchange, id));
+    async () => {
+      const input = draft.check();
+      if (!input) return;
+      await (saved ? rates.editExchange(trip.id, id, input) : rates.addExchange(trip.id, input, id));
       onSaved();
     },
     { isInline: true },
   );
-
-  return {
-    control,
-    rate: input && formatExchangeRate(input),
-    isDirty: formState.isDirty,
-    isBusy: save.isBusy,
-    failure: save.error,
-    submit: () => void handleSubmit((exchange) => save.run(exchange))(),
-  };
+  const { data: typed } = schemaFor(draft.values).safeParse(draft.values);
+  return { draft, save, rate: typed && formatExchangeRate(typed) };
 }
+
+export type ExchangeDraft = ReturnType<typeof useExchangeForm>['draft'];

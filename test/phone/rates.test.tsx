@@ -1,0 +1,68 @@
+import { act, screen } from '@testing-library/react-native';
+import axios from 'axios';
+import { NativeModules } from 'react-native';
+import { rowsOf } from '../support/rateServer';
+import { renderApp } from './renderApp';
+
+const sent = [];
+
+beforeEach(() => {
+  sent.length = 0;
+  axios.defaults.adapter = async (config) => {
+    sent.push(axios.getUri(config));
+    return { config, status: 200, statusText: 'OK', headers: {}, data: JSON.stringify(rowsOf(config.params.date)) };
+  };
+});
+
+async function saveDollarsOffline() {
+  const user = await renderApp();
+  const press = async (name) => user.press(await screen.findByRole('button', { name }));
+  const type = async (label, text) => user.paste(await screen.findByLabelText(label), text);
+  async function choose(label, code) {
+    await press(new RegExp(`^${label},`));
+    await type('Search currencies', code);
+    await press(new RegExp(`^${code} `));
+  }
+  await press('Create your first trip');
+  await type('Trip name', 'Lisbon');
+  await choose('Home currency', 'EUR');
+  await press('Save');
+  await press(/^Lisbon/);
+  await press('Add expense');
+  await type('Item', 'Taxi');
+  await type('Amount', '20');
+  await choose('Currency', 'USD');
+  await press('Save');
+  await screen.findByRole('button', { name: 'Set own USD rate' });
+  return { press, type };
+}
+
+test('an expense saved offline is converted when the phone joins a network', async () => {
+  await saveDollarsOffline();
+  expect(sent).toEqual([]);
+  await act(async () => NativeModules.RNCNetInfo.join('cellular'));
+  await screen.findAllByText('€17.81');
+  expect(screen.queryByText(/unconverted/)).toBeNull();
+  expect(sent).toEqual([
+    expect.stringMatching(/^https:\/\/api\.frankfurter\.dev\/v2\/rates\?base=USD&date=[\d-]{10}$/),
+  ]);
+});
+
+test('with no connection, an exchange converts cash, and an own rate then takes its place', async () => {
+  const { press, type } = await saveDollarsOffline();
+  await press('Trip options');
+  await press(/Cash exchanges/);
+  await press('Record an exchange');
+  await type('I gave', '90');
+  await type('I got', '100');
+  await press('Save');
+  await screen.findByText('1 EUR = 1.1111 USD', { exact: true });
+  await press('Back');
+  await press(/Taxi/);
+  await screen.findByText(/average of this trip’s cash exchanges/);
+  await press('Set own rate');
+  await type('USD for 1 EUR', '1.25');
+  await press('Use this rate');
+  await screen.findByText('Your own rate, as you typed it');
+  expect(screen.getAllByText('€16.00')).not.toHaveLength(0);
+});
