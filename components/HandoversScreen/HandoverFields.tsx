@@ -1,4 +1,3 @@
-import { useController, useWatch, type Control } from 'react-hook-form';
 import { AmountField } from '@/components/Shared/AmountField';
 import { AppText } from '@/components/Shared/AppText';
 import { Chip, ChipRow } from '@/components/Shared/Chip';
@@ -6,8 +5,9 @@ import { CurrencyField } from '@/components/Shared/CurrencyField';
 import { DayField } from '@/components/Shared/DayField';
 import { FieldRow, TextField } from '@/components/Shared/Field';
 import { OptionField } from '@/components/Shared/OptionField';
-import { hasGiver, hasTaker, type HandoverValues } from '@/lib/domain/settlement/forms';
+import { hasGiver, hasTaker } from '@/lib/domain/settlement/forms';
 import type { HandoverKind } from '@/lib/domain/settlement/handovers';
+import type { HandoverForm } from '@/lib/hooks/people/useHandoverForm';
 import type { CurrencyCode } from '@/types/basics';
 import type { Person } from '@/types/people';
 import { Givers } from './Givers';
@@ -27,66 +27,67 @@ const KINDS: { kind: HandoverKind; label: string; meaning: string }[] = [
   },
 ];
 
-interface Props {
-  control: Control<HandoverValues>;
-  people: Person[];
-  home: CurrencyCode;
-  isNew: boolean;
-  onKind: (kind: HandoverKind) => void;
-}
-
-function useField<Name extends keyof HandoverValues>(control: Props['control'], name: Name) {
-  const { field, fieldState } = useController({ control, name });
-  return { value: field.value, error: fieldState.error?.message, onChange: field.onChange };
-}
-
-export function HandoverFields({ control, people, home, isNew, onKind }: Props) {
-  const kind = useWatch({ control, name: 'kind' });
-  const givers = useField(control, 'giverIds');
-  const taker = useField(control, 'takerId');
-  const currency = useField(control, 'currency');
-  const day = useField(control, 'day');
-  const { onChange: typeAmount, ...amount } = useField(control, 'amount');
-  const { onChange: typeNote, ...note } = useField(control, 'note');
-  const giverCount = hasGiver(kind) ? givers.value.length : 1;
+export function HandoverFields({ form, people, home }: { form: HandoverForm; people: Person[]; home: CurrencyCode }) {
+  const { values, errors, set } = form.draft;
+  const { kind, giverIds } = values;
   return (
     <>
       <ChipRow>
         {KINDS.map((each) => (
-          <Chip key={each.kind} label={each.label} isSelected={each.kind === kind} onPress={() => onKind(each.kind)} />
+          <Chip
+            key={each.kind}
+            label={each.label}
+            isSelected={each.kind === kind}
+            onPress={() => form.chooseKind(each.kind)}
+          />
         ))}
       </ChipRow>
       <AppText variant="caption">{KINDS.find((each) => each.kind === kind)?.meaning}</AppText>
       <FieldRow>
         <AmountField
-          {...amount}
-          label={giverCount > 1 ? 'Amount each' : 'Amount'}
-          currency={currency.value}
-          onChangeText={typeAmount}
+          label={hasGiver(kind) && giverIds.length > 1 ? 'Amount each' : 'Amount'}
+          value={values.amount}
+          error={errors.amount}
+          currency={values.currency}
+          onChangeText={(amount) => set({ amount })}
         />
-        <CurrencyField {...currency} label="Currency" likely={[home]} />
+        <CurrencyField
+          label="Currency"
+          value={values.currency}
+          likely={[home]}
+          onChange={(currency) => set({ currency })}
+        />
       </FieldRow>
-      {isNew && kind === 'contribution' ? (
-        <Givers {...givers} people={people} />
+      {!form.saved && kind === 'contribution' ? (
+        <Givers people={people} value={giverIds} error={errors.giverIds} onChange={(ids) => set({ giverIds: ids })} />
       ) : (
         hasGiver(kind) && (
           <OptionField
             label="From"
             options={people}
-            value={givers.value[0]}
-            error={givers.error}
-            onChange={(id) => givers.onChange([id])}
+            value={giverIds[0]}
+            error={errors.giverIds}
+            onChange={(id) => set({ giverIds: [id] })}
           />
         )
       )}
-      {hasTaker(kind) && <OptionField {...taker} label="To" options={people} />}
+      {hasTaker(kind) && (
+        <OptionField
+          label="To"
+          options={people}
+          value={values.takerId}
+          error={errors.takerId}
+          onChange={(takerId) => set({ takerId })}
+        />
+      )}
       <FieldRow>
-        <DayField {...day} label="Date" />
+        <DayField label="Date" value={values.day} onChange={(day) => set({ day })} />
         <TextField
-          {...note}
           label={kind === 'gift' ? 'Given by' : 'Note'}
           placeholder="Optional"
-          onChangeText={typeNote}
+          value={values.note}
+          error={errors.note}
+          onChangeText={(note) => set({ note })}
         />
       </FieldRow>
     </>

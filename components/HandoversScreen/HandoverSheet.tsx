@@ -18,7 +18,8 @@ interface Props {
 }
 
 export function HandoverSheet({ control, trip, people, subject }: Props) {
-  const { form, saved, save, chooseKind, remove } = useHandoverForm(trip, people, subject, control);
+  const form = useHandoverForm(trip, people, subject, control);
+  const { draft, saved, save, remove } = form;
   const deleting = useSheet();
   const home = trip.homeCurrency;
   const footer = (
@@ -31,13 +32,8 @@ export function HandoverSheet({ control, trip, people, subject }: Props) {
     </>
   );
   return (
-    <FormSheet
-      control={control}
-      title={saved ? 'Edit record' : 'Record money'}
-      isDirty={form.formState.isDirty}
-      footer={footer}
-    >
-      <HandoverFields control={form.control} people={people} home={home} isNew={!saved} onKind={chooseKind} />
+    <FormSheet control={control} title={saved ? 'Edit record' : 'Record money'} isDirty={draft.isDirty} footer={footer}>
+      <HandoverFields form={form} people={people} home={home} />
       {saved && (
         <ConfirmSheet
           control={deleting}

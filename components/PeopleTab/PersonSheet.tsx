@@ -1,4 +1,3 @@
-import { Controller } from 'react-hook-form';
 import { AppText } from '@/components/Shared/AppText';
 import { Button, ButtonRow } from '@/components/Shared/Button';
 import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
@@ -36,7 +35,8 @@ interface Props {
 }
 
 export function PersonSheet({ control, trip, person, people }: Props) {
-  const { form, save, removal, remove, markAsLeft } = usePersonForm(trip, person, people, control);
+  const { draft, save, removal, remove, markAsLeft } = usePersonForm(trip, person, people, control);
+  const { values, errors, set } = draft;
   const footer = (
     <ButtonRow>
       <Button kind="danger" label="Remove" onPress={removal.open} />
@@ -44,51 +44,33 @@ export function PersonSheet({ control, trip, person, people }: Props) {
     </ButtonRow>
   );
   return (
-    <FormSheet control={control} title="Edit person" isDirty={form.formState.isDirty} footer={footer}>
+    <FormSheet control={control} title="Edit person" isDirty={draft.isDirty} footer={footer}>
       <Notice tone="bad" message={save.error} />
-      <Controller
-        control={form.control}
-        name="name"
-        render={({ field, fieldState }) => (
-          <TextField
-            label="Name"
-            value={field.value}
-            error={fieldState.error?.message}
-            onChangeText={field.onChange}
-            onSubmitEditing={() => save.run()}
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-        )}
+      <TextField
+        label="Name"
+        value={values.name}
+        error={errors.name}
+        onChangeText={(name) => set({ name })}
+        onSubmitEditing={() => save.run()}
+        autoCapitalize="words"
+        autoCorrect={false}
       />
-      <Controller
-        control={form.control}
-        name="isMe"
-        render={({ field }) => (
-          <CheckRow
-            title="This is me"
-            detail="For “I paid” and “just me”"
-            isChecked={field.value}
-            onChange={field.onChange}
-          />
-        )}
+      <CheckRow
+        title="This is me"
+        detail="For “I paid” and “just me”"
+        isChecked={values.isMe}
+        onChange={(isMe) => set({ isMe })}
       />
       <FieldRow>
         {DATES.map(({ name, ...words }) => (
-          <Controller
+          <DayField
             key={name}
-            control={form.control}
-            name={name}
-            render={({ field, fieldState }) => (
-              <DayField
-                {...words}
-                value={field.value}
-                near={trip.startDate}
-                error={fieldState.error?.message}
-                onChange={field.onChange}
-                onClear={() => field.onChange(null)}
-              />
-            )}
+            {...words}
+            value={values[name]}
+            near={trip.startDate}
+            error={errors[name]}
+            onChange={(day) => set({ [name]: day })}
+            onClear={() => set({ [name]: null })}
           />
         ))}
       </FieldRow>

@@ -1,10 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { formatDay } from '@/lib/domain/days';
 import { personForm, type PersonValues } from '@/lib/domain/settlement/forms';
 import type { Person } from '@/types/people';
 import type { Trip } from '@/types/trip';
 import { useAction } from '../useAction';
+import { useDraft } from '../useDraft';
 import { useServices } from '../useServices';
 import { useSheet, type AnySheetControl } from '../useSheet';
 import { useToast } from '../useToast';
@@ -15,22 +14,23 @@ export function usePersonForm(trip: Trip, person: Person, everyone: Person[], sh
   const removal = useSheet();
   const { id, name, joinedOn, leftOn } = person;
   const others = everyone.filter((other) => other.id !== id);
-  const form = useForm<PersonValues>({
-    defaultValues: { name, joinedOn, leftOn, isMe: trip.mePersonId === id },
-    resolver: zodResolver(personForm(person, others)),
-  });
+  const draft = useDraft<PersonValues, PersonValues>(
+    { name, joinedOn, leftOn, isMe: trip.mePersonId === id },
+    (values) => personForm(values, person, others),
+  );
 
   const save = useAction(
-    () =>
-      form.handleSubmit(async (values) => {
-        await people.edit(id, values);
-        sheet.close();
-      })(),
+    async () => {
+      const values = draft.check();
+      if (!values) return;
+      await people.edit(id, values);
+      sheet.close();
+    },
     { isInline: true },
   );
 
   const markAsLeft = useAction(async () => {
-    const values = form.getValues();
+    const { values } = draft;
     const today = clock.now().day;
     const lastDay = values.leftOn ?? (values.joinedOn !== null && values.joinedOn > today ? values.joinedOn : today);
     await people.edit(id, { ...values, leftOn: lastDay });
@@ -38,5 +38,5 @@ export function usePersonForm(trip: Trip, person: Person, everyone: Person[], sh
     toast({ message: `${name}’s last day is ${formatDay(lastDay)}. After it, “everyone” leaves them out.` });
   });
 
-  return { form, save, removal, markAsLeft, remove: () => people.remove(id) };
+  return { draft, save, removal, markAsLeft, remove: () => people.remove(id) };
 }
