@@ -1,5 +1,7 @@
 import { Chip, ChipRow } from '@/components/Shared/Chip';
 import { Field } from '@/components/Shared/Field';
+import { PersonChip } from '@/components/Sharing/PersonChip';
+import { toggled } from '@/lib/domain/sharing/split';
 import type { Id } from '@/types/basics';
 import type { Person } from '@/types/people';
 
@@ -13,7 +15,6 @@ interface Props {
 /** A team often puts in the same sum each, which then takes one form. */
 export function Givers({ people, value, error, onChange }: Props) {
   const isEveryone = people.every(({ id }) => value.includes(id));
-  const toggle = (id: Id) => onChange(value.includes(id) ? value.filter((other) => other !== id) : [...value, id]);
   return (
     <Field label="From" error={error}>
       <ChipRow>
@@ -27,7 +28,12 @@ export function Givers({ people, value, error, onChange }: Props) {
           />
         )}
         {people.map(({ id, name }) => (
-          <Chip key={id} role="checkbox" label={name} aria-checked={value.includes(id)} onPress={() => toggle(id)} />
+          <PersonChip
+            key={id}
+            name={name}
+            isChecked={value.includes(id)}
+            onPress={() => onChange(toggled(value, id))}
+          />
         ))}
       </ChipRow>
     </Field>
