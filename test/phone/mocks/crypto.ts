@@ -1,1 +1,4 @@
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => {
+  const { getRandomValues, randomUUID } = require('node:crypto');
+  return { getRandomValues, randomUUID };
+});
