@@ -18,7 +18,8 @@ export interface OutgoingFile {
   mimeType: string;
   /** Apple's name for the same type. */
   uti: string;
-  content: string | Uint8Array;
+  /** A function writes the file piece by piece, for one that is too large to hold in memory. */
+  content: string | Uint8Array | ((append: (piece: Uint8Array) => void) => Promise<void>);
 }
 
 /** The system's share sheet. Call it only after the app's own sheet has closed. */

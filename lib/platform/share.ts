@@ -8,7 +8,8 @@ export const share: ShareDoor = {
     // Left in the cache for the system to clear: on Android the other app reads it after this call returns.
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
-    file.write(content);
+    if (typeof content === 'function') await content((piece) => file.write(piece, { append: true }));
+    else file.write(content);
     await shareAsync(file.uri, { mimeType, UTI: uti, dialogTitle: name });
   },
   async shareText(message) {
