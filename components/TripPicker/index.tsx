@@ -17,7 +17,7 @@ import { TripMenu } from './TripMenu';
 export function TripPicker() {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { isLoading, hasTrips, years, range, setRange, lastHomeCurrency, mayBeCleared } = useTripPicker();
+  const { isLoading, hasTrips, years, range, setRange, lastHomeCurrency, mayBeCleared, addSample } = useTripPicker();
   const form = useSheet<TripFormSubject>();
   const menu = useSheet<Trip>();
   const create = () => form.open({ startDate: range?.start, endDate: range?.end, homeCurrency: lastHomeCurrency });
@@ -42,6 +42,7 @@ export function TripPicker() {
           message="Hold a button and say “lunch 15 euros card”. It lands in your trip’s ledger, converted and shared."
         >
           <Button label="Create your first trip" onPress={create} />
+          <Button kind="quiet" label="Look around a sample" isBusy={addSample.isBusy} onPress={addSample.run} />
         </EmptyState>
       )}
       {range && years.length === 0 && (

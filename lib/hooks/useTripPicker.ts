@@ -1,19 +1,26 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { overlaps, type DayRange } from '@/lib/domain/trips';
+import { addSampleTrip } from '@/lib/services/sampleTrip';
 import type { TripSummary } from '@/lib/storage/queries/trips';
 import { useTrips } from './queries/trips';
+import { useAction } from './useAction';
 import { useServices } from './useServices';
 import { useToday } from './useToday';
 
 export function useTripPicker() {
-  const { doors } = useServices();
+  const services = useServices();
+  const addSample = useAction(() => addSampleTrip(services));
   const trips = useTrips();
   const today = useToday();
   const [range, setRange] = useState<DayRange | null>(null);
   const hasTrips = !!trips?.length;
   // Asked only once there is something to keep, since some browsers put the question to the user.
-  const durability = useQuery({ queryKey: ['durability'], queryFn: doors.storage.isDurable, enabled: hasTrips });
+  const durability = useQuery({
+    queryKey: ['durability'],
+    queryFn: services.doors.storage.isDurable,
+    enabled: hasTrips,
+  });
 
   const years = new Map<string, TripSummary[]>();
   for (const trip of trips ?? []) {
@@ -27,6 +34,7 @@ export function useTripPicker() {
     years: [...years],
     range,
     setRange,
+    addSample,
     lastHomeCurrency: trips?.find(({ isSample }) => !isSample)?.homeCurrency,
     mayBeCleared: hasTrips && durability.data === false,
   };
