@@ -34,7 +34,8 @@ export function AppNavigator() {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // Else iOS starts its back swipe anywhere, and takes the photo viewer's swipe and the map's drag.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ children, navigation, route }) => (
           <ProblemBoundary onBack={route.name === 'Trips' ? undefined : navigation.goBack}>{children}</ProblemBoundary>
         )}

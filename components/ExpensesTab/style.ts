@@ -1,11 +1,19 @@
 import { StyleSheet } from 'react-native';
-import { SIZE } from '@/lib/constants/theme';
+import { RADIUS, SIZE } from '@/lib/constants/theme';
 import { themedStyles } from '@/lib/hooks/useTheme';
 
 export const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
-  bulkBar: { position: 'absolute', left: SIZE.gutter, right: SIZE.gutter },
+  bulkBar: {
+    position: 'absolute',
+    left: SIZE.gutter,
+    right: SIZE.gutter,
+    padding: SIZE.gap,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.raised,
+    boxShadow: colors.shadow,
+  },
   top: { gap: SIZE.gap },
   listTools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: 8 },
   listSummary: { flexGrow: 1, flexShrink: 1 },

@@ -11,6 +11,9 @@ const FULL_SIZE = 50;
 // The width of one of Inter's tabular figures, as a part of the font size.
 const FIGURE_WIDTH = 0.6;
 
+export const fontSizeToFit = (figure: string, room: number): number =>
+  Math.min(FULL_SIZE, room / (figure.length * FIGURE_WIDTH));
+
 function Glow() {
   const { accent, scheme } = useTheme();
   const id = useId();
@@ -38,7 +41,7 @@ interface Figure {
 /** The one very large number at the top of a screen. It shrinks to fit, since money is never cut short. */
 export function Headline({ label, value, tone, children }: Figure & { children?: ReactNode }) {
   const room = Math.min(useWindowDimensions().width, SIZE.column) - 2 * SIZE.gutter;
-  const fontSize = Math.min(FULL_SIZE, room / (value.length * FIGURE_WIDTH));
+  const fontSize = fontSizeToFit(value, room);
   return (
     <View style={styles.headline}>
       <Glow />

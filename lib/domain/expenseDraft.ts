@@ -11,8 +11,8 @@ import {
   placeNameField,
   typedAmountField,
 } from './fields';
-import { sumOf } from './money/decimal';
-import { formatMoney, toTypedAmount } from './money/format';
+import { toTypedAmount } from './money/format';
+import { splitProblem } from './sharing/split';
 
 /** The expense form's values. Fields that only make sense together are one value. */
 export interface ExpenseDraft {
@@ -60,11 +60,8 @@ export const draftSchema = ({ currency }: ExpenseDraft) =>
       note: noteField,
     })
     .check(({ value: { amount, sharing }, issues }) => {
-      if (sharing.splitMode !== 'amounts') return;
-      const assigned = sumOf(Object.values(sharing.shares));
-      if (assigned === amount) return;
-      const message = `The parts add up to ${formatMoney(assigned, currency)}, not ${formatMoney(amount, currency)}.`;
-      issues.push({ code: 'custom', path: ['sharing'], message, input: sharing });
+      const message = splitProblem(sharing, { amount, currency });
+      if (message) issues.push({ code: 'custom', path: ['sharing'], message, input: sharing });
     });
 
 export const inputOf = ({ moment, place, sharing, ...fields }: ExpenseDraft): ExpenseInput => ({

@@ -38,7 +38,7 @@ async function checkInput(ledger: Reader, tripId: Id, input: ExpenseInput) {
 const learnCategory = (ledger: Writer, { item, categoryId }: ExpenseInput) =>
   ledger.put('itemCategories', [{ id: foldText(item), categoryId }]);
 
-export function createExpenseService({ repository, clock, newId }: Core) {
+export function createExpenseService({ repository, newId }: Core) {
   const listeners = new Set<(expense: Expense) => void>();
 
   async function add(tripId: Id, input: ExpenseInput, options: AddOptions = {}): Promise<Expense> {
@@ -50,7 +50,7 @@ export function createExpenseService({ repository, clock, newId }: Core) {
       await checkInput(ledger, tripId, input);
       const added: Expense = {
         ...input,
-        ...(await priceEntry(ledger, { trip, entry: input, today: clock.now().day })),
+        ...(await priceEntry(ledger, { trip, entry: input })),
         id,
         tripId,
         source: transcript === null ? 'manual' : 'voice',
@@ -78,7 +78,7 @@ export function createExpenseService({ repository, clock, newId }: Core) {
       const isRepriced = (['amount', 'currency', 'day', 'paymentMethodId'] as const).some(
         (field) => entry[field] !== previous[field],
       );
-      const conversion = isRepriced && (await priceEntry(ledger, { trip, entry, previous, today: clock.now().day }));
+      const conversion = isRepriced && (await priceEntry(ledger, { trip, entry, previous }));
       await ledger.update('expenses', [{ ...changes, ...conversion, id }]);
       if (entry.categoryId !== previous.categoryId) await learnCategory(ledger, entry);
     });

@@ -9,8 +9,11 @@ import type { speech } from '@/lib/platform/speech';
 import type { Connectivity, ShareDoor, StorageDoor } from '@/types/doors';
 import type { PhotoFiles } from '@/types/photoDoors';
 import { createBookService } from './book/bookService';
+import { createBudgetService } from './budgets';
 import type { Core } from './core';
+import { createCsvService } from './csv';
 import { createExpenseService } from './expenses';
+import { createListService } from './lists';
 import { createHandoverService } from './people/handoverService';
 import { createPeopleService } from './people/peopleService';
 import { createPhotoService } from './photos/photoService';
@@ -46,6 +49,9 @@ export function createServices(core: Core, doors: Doors) {
     doors,
     expenses,
     trips: createTripService(core),
+    budgets: createBudgetService(core),
+    lists: createListService(core),
+    csv: createCsvService(core, parts),
     voice: createVoiceService(core, parts),
     rates: createRateService(core, parts),
     people: createPeopleService(core),

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { expensePage, filteredTotal, recentChoices, type ExpenseCursor } from '@/lib/storage/queries/expenses';
-import { totalsByCategory, totalsByDay, tripTotal, EMPTY_TOTAL } from '@/lib/storage/queries/totals';
+import { totalsByDay, tripTotal, EMPTY_TOTAL } from '@/lib/storage/queries/totals';
 import type { Day, Id } from '@/types/basics';
 import type { ExpenseFilter } from '@/types/expense';
 import { useLedgerQuery } from '../useLedgerQuery';
@@ -49,13 +49,6 @@ export const useFilteredTotal = (tripId: Id, filter: ExpenseFilter) =>
     reads: ['expenses', 'photos'],
     read: (ledger) => filteredTotal(ledger, tripId, filter),
     enabled: filter.by !== 'all',
-  }).data;
-
-export const useCategoryTotals = (tripId: Id) =>
-  useLedgerQuery({
-    key: ['categoryTotals', tripId],
-    reads: ['expenses'],
-    read: (ledger) => totalsByCategory(ledger, tripId),
   }).data;
 
 export function useRecentChoices(tripId: Id) {

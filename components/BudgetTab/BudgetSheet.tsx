@@ -1,0 +1,31 @@
+import { AmountField } from '@/components/Shared/AmountField';
+import { Button, ButtonRow } from '@/components/Shared/Button';
+import { FormSheet } from '@/components/Shared/FormSheet';
+import type { BudgetLine } from '@/lib/domain/budget';
+import { useBudgetForm } from '@/lib/hooks/useBudgets';
+import type { AnySheetControl } from '@/lib/hooks/useSheet';
+import type { Trip } from '@/types/trip';
+
+export function BudgetSheet({ control, trip, line }: { control: AnySheetControl; trip: Trip; line: BudgetLine }) {
+  const { draft, save, clear } = useBudgetForm(trip, line, () => control.close());
+  const footer = (
+    <ButtonRow>
+      {line.standing && <Button kind="plain" label="No budget" onPress={clear} />}
+      <Button label="Save" onPress={save} />
+    </ButtonRow>
+  );
+  return (
+    <FormSheet control={control} title={`${line.category.name} budget`} isDirty={draft.isDirty} footer={footer}>
+      <AmountField
+        autoFocus
+        selectTextOnFocus
+        value={draft.values.amount}
+        currency={trip.homeCurrency}
+        hint={`For the whole trip, in ${trip.homeCurrency}.`}
+        error={draft.errors.amount}
+        onChangeText={(amount) => draft.set({ amount })}
+        onSubmitEditing={save}
+      />
+    </FormSheet>
+  );
+}

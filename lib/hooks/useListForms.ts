@@ -1,0 +1,74 @@
+import * as z from 'zod/mini';
+import { CATEGORY_COLORS, CATEGORY_ICONS } from '@/lib/constants/categoryLooks';
+import { LIMITS } from '@/lib/constants/limits';
+import { listNameField, requiredLine } from '@/lib/domain/fields';
+import { tidyText } from '@/lib/domain/text';
+import { budgetsOfCategory, expenseIdsUsing, type ListField } from '@/lib/storage/queries/lists';
+import type { Id } from '@/types/basics';
+import type { Category, PaymentMethod } from '@/types/lists';
+import { useCategories } from './queries/lists';
+import { useAction } from './useAction';
+import { useDraft } from './useDraft';
+import { useLedgerQuery } from './useLedgerQuery';
+import { useServices } from './useServices';
+
+const categorySchema = z.object({ name: listNameField, icon: z.string(), color: z.string() });
+
+const methodSchema = z.object({
+  name: listNameField,
+  aliases: z.pipe(
+    z.transform((typed: string) => [
+      ...new Set(
+        typed
+          .split(/[,;\n，、]/)
+          .map(tidyText)
+          .filter(Boolean),
+      ),
+    ]),
+    z.array(requiredLine(LIMITS.listName, '')),
+  ),
+});
+
+function useListForm<Values extends object, Input>(
+  base: Values,
+  schema: z.ZodMiniType<Input>,
+  store: (input: Input) => Promise<void>,
+) {
+  const draft = useDraft(base, () => schema);
+  const save = useAction(
+    async () => {
+      const valid = draft.check();
+      if (valid) await store(valid);
+    },
+    { isInline: true },
+  );
+  return { draft, save };
+}
+
+export function useCategoryForm(category: Partial<Category>, onSaved: () => void) {
+  const { lists } = useServices();
+  const taken = (useCategories() ?? []).map(({ color }) => color);
+  const unused = CATEGORY_COLORS.find((color) => !taken.includes(color)) ?? CATEGORY_COLORS[0];
+  const { name = '', icon = CATEGORY_ICONS.Heart, color = unused } = category;
+  return useListForm({ name, icon, color }, categorySchema, (input) =>
+    lists.saveCategory(input, category.id).then(onSaved),
+  );
+}
+
+export function usePaymentMethodForm({ id, name = '', aliases = [] }: Partial<PaymentMethod>, onSaved: () => void) {
+  const { lists } = useServices();
+  return useListForm({ name, aliases: aliases.join(', ') }, methodSchema, (input) =>
+    lists.savePaymentMethod(input, id).then(onSaved),
+  );
+}
+
+/** What deleting a category or payment method would touch, in every trip. */
+export const useListUsage = (field: ListField, id: Id) =>
+  useLedgerQuery({
+    key: ['listUsage', field, id],
+    reads: ['expenses', 'budgets'],
+    read: async (ledger) => ({
+      expenses: (await expenseIdsUsing(ledger, field, id)).length,
+      budgets: field === 'categoryId' ? (await budgetsOfCategory(ledger, id)).length : 0,
+    }),
+  }).data;
