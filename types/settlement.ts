@@ -9,7 +9,7 @@ export interface PersonAccount {
   person: Person;
   /** Their part of every converted expense. These and Unassigned add up to the trip's total. */
   share: Decimal;
-  /** Their part of the expenses that have a payer: the same as `share` once all of them have one. */
+  /** Their part of the expenses that have a payer: `share` once all have one, but for the fund's `rateDifference`. */
   owed: Decimal;
   /** What they paid for expenses that can be settled. */
   paid: Decimal;
@@ -37,6 +37,8 @@ export interface FundAccount {
   /** Contributions and gifts. */
   moneyIn: Decimal;
   spent: Decimal;
+  /** The part of `spent` that is in no expense: what rates and rounding add once the foreign money is gone. */
+  rateDifference: Decimal;
   refunds: Decimal;
   /** Spent and refunds. */
   moneyOut: Decimal;

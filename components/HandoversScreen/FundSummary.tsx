@@ -33,6 +33,8 @@ export function FundSummary({ trip, fund }: { trip: Trip; fund: FundAccount }) {
   const navigation = useAppNavigation();
   const format = (amount: Decimal) => formatMoney(amount, trip.homeCurrency);
   const parts = PARTS.filter(([part]) => fund[part] !== '0');
+  const difference =
+    fund.rateDifference === '0' ? undefined : `With ${format(fund.rateDifference)} from rates and rounding`;
   const isOverdrawn = fund.left.startsWith('-');
   return (
     <>
@@ -59,7 +61,12 @@ export function FundSummary({ trip, fund }: { trip: Trip; fund: FundAccount }) {
       {parts.length > 0 && (
         <Section title="In and out">
           {parts.map(([part, title]) => (
-            <FigureRow key={part} title={title} figure={format(fund[part])} />
+            <FigureRow
+              key={part}
+              title={title}
+              figure={format(fund[part])}
+              detail={part === 'spent' ? difference : undefined}
+            />
           ))}
         </Section>
       )}

@@ -38,7 +38,7 @@ export function StatementSummary({ trip, statement, onEdit }: Props) {
       {settlement.hasBalances && (
         <>
           <Section title="Balance">
-            {balanceTerms(account).map(({ label, amount }) => (
+            {balanceTerms(statement).map(({ label, amount }) => (
               <FigureRow key={label} title={label} figure={formatMoney(amount, home)} tone="secondary" />
             ))}
             <FigureRow

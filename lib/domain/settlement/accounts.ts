@@ -10,6 +10,8 @@ export type Account = Record<'share' | 'owed' | 'paid' | 'handedOver' | 'receive
 interface Books {
   personIds: Id[];
   spending: Spending;
+  /** What the balances go by: `spending` itself, or the same with what the fund really spent. */
+  borne: Spending;
   transfers: Transfer[];
   /** The trip's total, unrounded. */
   total: Fine;
@@ -24,12 +26,12 @@ const sumAll = (sums: Sums) => addUp([...sums.values()]);
  * The table, rounded once. Each figure is within a unit of the exact one, each column adds up, and a balance is
  * the sum of its row as shown. `FUND` and `OUTSIDE` have accounts too.
  */
-export function roundAccounts({ personIds, spending, transfers, total, unit }: Books) {
+export function roundAccounts({ personIds, spending, borne, transfers, total, unit }: Books) {
   const ids = [...personIds, FUND, OUTSIDE];
-  const { person, fund, nobody } = spending.shares;
+  const { person, fund, nobody } = borne.shares;
   const sumsOf = (amounts: Fine[]): Sums => new Map(ids.map((id, index) => [id, amounts[index] ?? 0n]));
 
-  const exactShares = ids.map((id) => sumAt(id, person, fund, nobody));
+  const exactShares = ids.map((id) => sumAt(id, ...Object.values(spending.shares)));
   const shares = apportion([...exactShares, spending.unassigned.amount], roundToUnit(total, unit), unit);
   const unassigned = shares.pop() ?? 0n;
 
@@ -48,13 +50,14 @@ export function roundAccounts({ personIds, spending, transfers, total, unit }: B
     addTo(taken, toId, amount);
   }
   const moved = roundToUnit(sumAll(given), unit);
-  const settleable = roundToUnit(sumAll(spending.paid), unit);
-  const owed = column(-1n, (id) => sumAt(id, person, fund), settleable, nobody.size === 0 ? shares : undefined);
-  const paid = column(1n, (id) => sumAt(id, spending.paid), sumAll(owed));
+  const settleable = roundToUnit(sumAll(borne.paid), unit);
+  const owesShare = nobody.size === 0 && borne === spending;
+  const owed = column(-1n, (id) => sumAt(id, person, fund), settleable, owesShare ? shares : undefined);
+  const paid = column(1n, (id) => sumAt(id, borne.paid), sumAll(owed));
   const handedOver = column(1n, (id) => sumAt(id, given), moved);
   const received = column(-1n, (id) => sumAt(id, taken), moved);
 
-  const fundPaid = sumAt(FUND, spending.paid);
+  const fundPaid = sumAt(FUND, borne.paid);
   const giftsUsed = lesserOf(sumAt(OUTSIDE, given), fundPaid);
   const covered = column(
     1n,

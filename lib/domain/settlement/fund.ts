@@ -2,8 +2,9 @@ import type { CurrencyCode, Money } from '@/types/basics';
 import { FUND, type Handover } from '@/types/people';
 import type { Exchange } from '@/types/rates';
 import type { FundCurrency } from '@/types/settlement';
-import { addTo, type Sums } from './spending';
-import { fromFine, toFine } from './units';
+import type { Transfer } from './payments';
+import { addTo, type Spending, type Sums } from './spending';
+import { addUp, fromFine, toFine, type Fine } from './units';
 
 /**
  * What the envelope should hold in each currency. An exchange does not say whose money it was. It counts as the
@@ -31,4 +32,34 @@ export function fundByCurrency(handovers: Handover[], spent: Money[], exchanges:
     moneyOut: fromFine(at(moneyOut, currency)),
     left: fromFine(at(moneyIn, currency) + at(exchanged, currency) - at(moneyOut, currency)),
   }));
+}
+
+/**
+ * What the fund really spent, known once it has no foreign money left: all that it was handed, less what it handed
+ * back and what it holds in the home currency. Null until then.
+ */
+export function realSpending(byCurrency: FundCurrency[], transfers: Transfer[], home: CurrencyCode): Fine | null {
+  if (byCurrency.some(({ currency, left }) => currency !== home && left !== '0')) return null;
+  const handed = transfers.map(({ fromId, toId, amount }) => (toId === FUND ? amount : fromId === FUND ? -amount : 0n));
+  return addUp(handed) - addUp(byCurrency.map(({ left }) => toFine(left)));
+}
+
+export const listedSpending = ({ paid, unassigned }: Spending): Fine => (paid.get(FUND) ?? 0n) + unassigned.paidByFund;
+
+/**
+ * The fund's expenses, each converted and rounded by itself, can add up to a little more or less than it really
+ * spent. Those who shared them bear the difference, so that an empty envelope reads zero.
+ */
+export function withRealSpending(spending: Spending, real: Fine | null): Spending {
+  const listed = listedSpending(spending);
+  if (real === null || real <= 0n || listed === 0n || listed === real) return spending;
+  const scaled = (amount: Fine) => (amount * real) / listed;
+  const paidByFund = scaled(spending.unassigned.paidByFund);
+  const fund: Sums = new Map([...spending.shares.fund].map(([id, share]) => [id, scaled(share)]));
+  return {
+    ...spending,
+    shares: { ...spending.shares, fund },
+    paid: new Map(spending.paid).set(FUND, real - paidByFund),
+    unassigned: { ...spending.unassigned, paidByFund },
+  };
 }

@@ -47,7 +47,8 @@ const settleTrip = ({ expenses, hasFund, ...trip }) =>
     ...trip,
     groups: expenses.map((expense) => ({ ...expense, count: 1, amount: expense.amount && toFine(expense.amount) })),
     total: { converted: sumOf(expenses.map(({ amount }) => amount ?? '0')), count: expenses.length },
-    fund: hasFund ? { spent: [], unconvertedCount: 0, exchanges: [] } : null,
+    // Its foreign money never comes out even, so the fund goes by its expenses.
+    fund: hasFund ? { spent: [{ amount: '0.5', currency: 'USD' }], unconvertedCount: 0, exchanges: [] } : null,
   });
 
 const exactShare = (expenses, id) =>

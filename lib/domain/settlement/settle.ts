@@ -4,7 +4,7 @@ import { FUND, OUTSIDE, type Handover, type Person } from '@/types/people';
 import type { Exchange } from '@/types/rates';
 import type { Settlement } from '@/types/settlement';
 import { roundAccounts } from './accounts';
-import { fundByCurrency } from './fund';
+import { fundByCurrency, listedSpending, realSpending, withRealSpending } from './fund';
 import { planFor } from './plan';
 import { addUpSpending, type ExpenseGroup } from './spending';
 import { fromFine, roundToUnit, toFine, unitOf, type Fine } from './units';
@@ -37,11 +37,16 @@ export function settle({ homeCurrency, people, groups, total, fund, ...money }: 
     convertedAmount === null ? [] : [{ id, fromId, toId, settles, amount: toFine(convertedAmount) }],
   );
   const spending = addUpSpending(groups, personIds);
-  const table = roundAccounts({ personIds, spending, transfers, total: toFine(total.converted), unit });
+  const byCurrency = fund ? fundByCurrency(handovers, fund.spent, fund.exchanges) : [];
+  const unconvertedCount =
+    (fund?.unconvertedCount ?? 0) + unconverted.filter(({ fromId, toId }) => fromId === FUND || toId === FUND).length;
+  const real = unconvertedCount === 0 ? realSpending(byCurrency, transfers, homeCurrency) : null;
+  const borne = withRealSpending(spending, real);
+  const table = roundAccounts({ personIds, spending, borne, transfers, total: toFine(total.converted), unit });
 
   const { received: moneyIn, handedOver: refunds, paid } = table.accountOf(FUND);
   const gifts = table.accountOf(OUTSIDE).handedOver;
-  const spent = paid + roundToUnit(spending.unassigned.paidByFund, unit);
+  const spent = paid + roundToUnit(borne.unassigned.paidByFund, unit);
 
   return {
     homeCurrency,
@@ -55,14 +60,14 @@ export function settle({ homeCurrency, people, groups, total, fund, ...money }: 
         gifts,
         moneyIn,
         spent,
+        rateDifference: borne === spending ? 0n : spent - roundToUnit(listedSpending(spending), unit),
         refunds,
         moneyOut: spent + refunds,
         left: moneyIn - spent - refunds,
         giftsLeft: gifts - table.giftsUsed,
       }),
-      unconvertedCount:
-        fund.unconvertedCount + unconverted.filter(({ fromId, toId }) => fromId === FUND || toId === FUND).length,
-      byCurrency: fundByCurrency(handovers, fund.spent, fund.exchanges),
+      unconvertedCount,
+      byCurrency,
     },
     unsettled: {
       expenses: { ...total, count: spending.unsettled.count, converted: fromFine(spending.unsettled.amount) },

@@ -42,7 +42,7 @@ export function statementText(tripName: string, statement: Statement): string {
     [`Share: ${formatMoney(account.share, home)}`, describeUnconverted(statement)],
     settlement.hasBalances
       ? [
-          ...balanceTerms(account).map(({ label, amount }) => `${label}: ${formatMoney(amount, home)}`),
+          ...balanceTerms(statement).map(({ label, amount }) => `${label}: ${formatMoney(amount, home)}`),
           describeBalance(account.balance, home),
           describeUnsettled(settlement),
         ]

@@ -27,13 +27,17 @@ export const describeBalance = (balance: Decimal, home: CurrencyCode): string =>
 export const peopleOf = ({ accounts }: Settlement): Person[] => accounts.map(({ person }) => person);
 
 /** The terms that add up to a balance, without those that are zero. */
-export function balanceTerms({ share, owed, paid, handedOver, received, covered }: PersonAccount) {
+export function balanceTerms({ account, lines }: Statement) {
+  const { share, owed, paid, handedOver, received, covered } = account;
+  const lacksPayer = lines.some(({ payerId, part }) => payerId === null && part !== null);
+  const difference = lacksPayer ? 'Left out: no payer yet' : 'Rates and rounding';
   return [
     { label: 'Paid for expenses', amount: paid },
     { label: 'Handed over', amount: handedOver },
     { label: 'Covered by gifts', amount: covered },
     { label: 'Received', amount: negated(received) },
-    { label: owed === share ? 'Share of expenses' : 'Share of expenses with a payer', amount: negated(owed) },
+    { label: 'Share of expenses', amount: negated(share) },
+    { label: difference, amount: sumOf([share, negated(owed)]) },
   ].filter(({ amount }) => amount !== '0');
 }
 

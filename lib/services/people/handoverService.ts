@@ -28,11 +28,10 @@ export function createHandoverService({ repository, clock, newId }: Core) {
   async function record(ledger: Writer, tripId: Id, input: HandoverInput, settles: boolean): Promise<Handover> {
     const trip = await requireTrip(ledger, tripId);
     await checkInput(ledger, tripId, input);
-    const now = clock.now();
     const handover: Handover = {
       ...input,
-      ...moveToDay(now, input.day),
-      ...(await priceEntry(ledger, { trip, entry: input, today: now.day })),
+      ...moveToDay(clock.now(), input.day),
+      ...(await priceEntry(ledger, { trip, entry: input })),
       id: newId(),
       tripId,
       settles,
@@ -59,7 +58,7 @@ export function createHandoverService({ repository, clock, newId }: Core) {
       const trip = await requireTrip(ledger, previous.tripId);
       await checkInput(ledger, trip.id, entry);
       const isRepriced = (['amount', 'currency', 'day'] as const).some((field) => entry[field] !== previous[field]);
-      const conversion = isRepriced && (await priceEntry(ledger, { trip, entry, previous, today: clock.now().day }));
+      const conversion = isRepriced && (await priceEntry(ledger, { trip, entry, previous }));
       await ledger.update('handovers', [{ ...entry, ...conversion }]);
       return previous;
     });
