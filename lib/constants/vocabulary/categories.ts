@@ -25,7 +25,11 @@ export const CATEGORY_GRAMMAR = {
   /** Leads a proper name, whose other words say nothing: Hotel Colosseum. */
   titles: 'hotel, hostel, cafe, restaurant, bar, museum, camp, villa, riad, casa, pension',
   /** The seller tells the category of an unknown thing. */
-  seller: 'at, from, in',
+  seller: 'at, from, in, into',
+  venue: 'at, in',
+  /** What follows is part of the same purchase. */
+  sameKind: 'and, &, plus, with, of, on, so, but, then, because',
+  contents: 'of',
   destination: 'to, back to',
   /** With a destination, these are a fare. */
   fares: 'ticket, tickets, pass, trip, return, single, one way',

@@ -56,8 +56,12 @@ export const NICKNAMES: Record<CurrencyCode, Phrases> = {
   KES: 'ksh, kshs',
   KRW: '원',
   KWD: 'kd',
+  LSL: 'maloti',
   MNT: 'tugrug, togrog, tugrugs',
-  MZN: 'meticais',
+  MZN: 'meticais, mets',
+  MKD: 'denars',
+  MVR: 'rufiya, rufiyas',
+  MMK: 'kyat, kyats',
   NIO: 'cords',
   PEN: 'sols, S/, nuevos soles',
   PLN: 'zlotych, zlote, zloties, zl',
@@ -115,6 +119,9 @@ export const QUALIFIERS: Record<CurrencyCode, Phrases> = {
   XOF: 'west african',
   XPF: 'pacific, polynesian',
 };
+
+/** Said with no unit, these still name a currency. "15 Indian" may be a meal. */
+export const UNITLESS: Phrases = 'us, american, canadian, australian, aussie, nz, new zealand, sing, hk, swiss';
 
 /** What a shared word means when the trip has none of its family. The other shared words are asked. */
 export const USUAL_MEANINGS: Record<CurrencyCode, Phrases> = {
@@ -208,4 +215,5 @@ export const SUBUNITS: { words: Phrases; per: number; of: string[] }[] = [
 export const NOTE_CURRENCIES: CurrencyCode[] = ['GBP', 'EUR', 'USD', 'AUD', 'NZD', 'CAD'];
 
 export const LOCAL_MONEY: Phrases = 'local currency, local money, the local currency';
+export const PLACE_LEAD_IN: Phrases = 'to, from, to the, from the';
 export const CURRENCY_LEAD_IN: Phrases = 'in';

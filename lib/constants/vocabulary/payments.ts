@@ -31,13 +31,19 @@ export const PAYMENT_GRAMMAR = {
   mostlyItems: 'transfer, wire, tap, cc, wise',
   /** The item when it opens the sentence. */
   opensAsItem: 'visa',
-  leadIn: 'by, with, on, in, via, using, used, use, paid, pay, payed, paying, through, charged to, to, payment, method',
+  leadIn: 'by, with, in, via, using, used, use, paid, pay, payed, paying, through, charged to, to, payment, method',
   owner: 'my, our, the, a, his, her',
+  indefinite: 'a, an',
+  spentOn: 'on',
+  route: 'to, from',
   objectOf: 'for, bought, buy, got',
   /** Says which card, and is no part of the item. */
   cardKind: `church, team, company, work, business, corporate, personal, ministry, mission, joint, own, other, new, chase,
     sapphire, capital one, citi, barclays, hsbc, starling, schwab, prepaid, forex, platinum, gold, blue, black`,
-  trailer: 'payment, only',
+  cardLeadIn: 'on, with, by, using, used, via, paid, charged to',
+  trailer: 'payment',
+  /** Before the price: "a transfer of 300". */
+  sumOf: 'of',
   refusal: `no, without, didn't take, don't take, doesn't take, didn't accept, don't accept, wouldn't take, out of`,
   failure: `declined, was declined, got declined, failed, didn't work, not working, not accepted, machine`,
 };

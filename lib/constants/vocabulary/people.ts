@@ -9,6 +9,7 @@ export const PEOPLE_WORDS = {
   /** Everyone, if there are just that many. */
   pair: 'both of us, us both, the both of us',
   us: 'us',
+  owner: 'the, our, my, his, her, their, two, three',
   headcountBefore: 'all, the, all the',
   headcountAfter: 'of us',
   ways: 'ways, way',
@@ -41,3 +42,25 @@ export const PEOPLE_WORDS = {
     group kitty, team money, group money, common pot, team pot, the pot, team budget, team account`,
   fundLeadIn: 'from, out of, by, with, using, used, on',
 };
+
+/** Names that are not said as they are spelled. */
+export const SPOKEN_NAMES = new Map(
+  Object.entries({
+    sean: 'shawn',
+    shaun: 'shawn',
+    geoff: 'jeff',
+    geoffrey: 'jeffrey',
+    niamh: 'neve',
+    siobhan: 'shivon',
+    aoife: 'eefa',
+    eoin: 'owen',
+    leigh: 'lee',
+    hugh: 'hue',
+    gillian: 'jillian',
+    joaquin: 'wakeen',
+    ximena: 'jimena',
+    xavier: 'javier',
+    phoebe: 'feebee',
+    isla: 'ila',
+  }),
+);

@@ -12,104 +12,105 @@ export interface Head {
   categoryId: Id;
   range: PriceRange;
   isSure: boolean;
-  isPlural: boolean;
+  /** Plural, or one of a list. */
+  isSeveral: boolean;
 }
 
-/** The words between two prepositions: "bus | to the museum". */
+/** The words between two links: "bus | to the museum | and back". */
 interface Part {
-  /** The index of the word that opens it, or -1 for the first part. */
+  /** The index of the preposition or conjunction that opens it, or -1. */
   link: number;
-  last: number;
+  end: number;
   keywords: Match<Keyword>[];
 }
 
+const LINKS = `${PREPOSITIONS},${CONJUNCTIONS}`;
+const LONGEST_KEYWORD = 6;
+const JOURNEY: Head = { categoryId: 'transport', range: 'any', isSure: false, isSeveral: false };
+
 const containers = lazy(() => new PhraseTable<true>(stemOf).add(GRAMMAR.containers, true));
 
+/** A shipped keyword, or the name of one of the user's categories. */
 function keywordAt(sentence: Sentence, start: number, limit: number, names: PhraseTable<Id>): Match<Keyword> | null {
   const shipped = sentence.isGlue(start) ? null : keywordTable().match(sentence.tokens, start, limit);
   const own = names.match(sentence.tokens, start, limit);
-  const isOwn =
-    own && own.value !== OTHER_CATEGORY_ID && own.end >= (shipped?.end ?? 0) && own.value !== shipped?.value.categoryId;
-  return isOwn ? { ...own, value: { categoryId: own.value, range: 'any', strength: 'head' } } : shipped;
+  if (!own || own.value === OTHER_CATEGORY_ID || own.value === shipped?.value.categoryId) return shipped;
+  return own.end >= (shipped?.end ?? 0)
+    ? { ...own, value: { categoryId: own.value, range: 'any', strength: 'head' } }
+    : shipped;
 }
 
 function partsOf(sentence: Sentence, words: number[], names: PhraseTable<Id>): Part[] {
   const inItem = new Set(words);
   const parts: Part[] = [];
-  let resumeAt = 0;
   for (const index of words) {
-    if (index < resumeAt) continue;
+    let part = parts[parts.length - 1];
+    if (part && index < part.end) continue;
     let limit = index + 1;
-    while (limit < index + 6 && inItem.has(limit)) limit++;
+    while (limit < index + LONGEST_KEYWORD && inItem.has(limit)) limit++;
     const keyword = keywordAt(sentence, index, limit, names);
-    const link = keyword ? 0 : sentence.at(PREPOSITIONS, index) || sentence.at(CONJUNCTIONS, index);
-    const previous = parts[parts.length - 1];
-    const isContents = previous && sentence.word(index) === 'of' && sentence.match(containers(), index - 1);
-    if (isContents)
-      previous.keywords = previous.keywords.map((found) => ({ ...found, value: { ...found.value, strength: 'hint' } }));
-    else if (!previous || link || !inItem.has(index - 1) || sentence.tokens[index]?.lead.includes(','))
-      parts.push({ link: link ? index : -1, last: index, keywords: [] });
-    const part = parts[parts.length - 1];
-    resumeAt = keyword?.end ?? index + Math.max(1, link);
-    if (part) part.last = resumeAt - 1;
-    if (keyword) part?.keywords.push(keyword);
+    const link = keyword ? 0 : sentence.at(LINKS, index);
+    if (part && sentence.at(GRAMMAR.contents, index) && sentence.match(containers(), index - 1)) {
+      part.keywords = part.keywords.map((found) => ({ ...found, value: { ...found.value, strength: 'hint' } }));
+    } else if (!part || link || !inItem.has(index - 1) || sentence.tokens[index]?.lead.includes(',')) {
+      parts.push((part = { link: link ? index : -1, end: index, keywords: [] }));
+    }
+    part.end = keyword?.end ?? index + Math.max(1, link);
+    if (keyword) part.keywords.push(keyword);
   }
   return parts;
 }
 
 /** English puts the head last, as in "airport coffee", except in a name such as Hotel Colosseum. */
-function headOf(sentence: Sentence, { keywords }: Part, strength: Keyword['strength']): Match<Keyword> | undefined {
+function lastOf(sentence: Sentence, { keywords }: Part, strength: Keyword['strength']): Match<Keyword> | undefined {
   const candidates = keywords.filter(({ value }) => value.strength === strength);
   const [first] = candidates;
   const last = candidates[candidates.length - 1];
-  return first &&
-    last &&
-    sentence.at(GRAMMAR.titles, first.start) &&
-    sentence.isCapitalised(last.start) &&
-    sentence.isCapitalised(first.end)
-    ? first
-    : last;
+  const isNamedAfterASight = last?.value.categoryId === 'activities' && sentence.isCapitalised(last.start);
+  return first && isNamedAfterASight && sentence.at(GRAMMAR.titles, first.start) ? first : last;
+}
+
+const loosely = ({ value }: Match<Keyword>, isSure: boolean): Head => ({
+  ...JOURNEY,
+  categoryId: value.categoryId,
+  isSure,
+});
+
+/** When the main part names nothing known, the rest may: "tickets for the museum", "stuff from the pharmacy". */
+function headFromRest(sentence: Sentence, main: Part, rest: Part[]): Head | null {
+  const general = lastOf(sentence, main, 'general');
+  const hint = lastOf(sentence, main, 'hint');
+  for (const part of rest) {
+    const found = lastOf(sentence, part, 'head');
+    const isSeller = sentence.at(GRAMMAR.seller, part.link) > 0;
+    if (general && !(sentence.at(GRAMMAR.venue, part.link) && found && general.value.categoryId === 'lodging')) break;
+    if (sentence.at(GRAMMAR.destination, part.link) && found?.value.categoryId !== 'activities') {
+      const isFare = sentence.before(GRAMMAR.fares, part.link) > 0;
+      if (isFare || !hint) return { ...JOURNEY, isSure: isFare };
+    }
+    if (!found) continue;
+    const isListed = part.link < 0 || sentence.at(GRAMMAR.sameKind, part.link) > 0;
+    // In "stopped in town for lunch" no article makes the last word a place or a purpose.
+    const isMeal = found.start === part.link + 1 && found.value.range === 'meal';
+    return loosely(found, isListed || isSeller || isMeal || hint !== undefined);
+  }
+  if (general) return loosely(general, true);
+  const guess = hint ?? rest.flatMap(({ keywords }) => keywords)[0];
+  return guess ? loosely(guess, false) : null;
 }
 
 export function findHead(sentence: Sentence, words: number[], names: PhraseTable<Id>): Head | null {
-  const parts = partsOf(sentence, words, names);
-  const [main, second] = parts;
+  const [main, ...rest] = partsOf(sentence, words, names);
   if (!main) return null;
-  const result = ({ value, end }: Match<Keyword>, isSure: boolean, range = value.range): Head => ({
-    categoryId: value.categoryId,
-    range,
-    isSure,
-    isPlural: sentence.isPlural(end - 1) || parts.length > 1,
-  });
-  // The user's own category is the more exact word, wherever it stands in the main part.
-  const own = main.keywords.find(({ value }) => !(value.categoryId in CATEGORY_NAMES));
-  const head = own ?? headOf(sentence, main, 'head');
-  if (head) return result(head, true, head.end > main.last ? head.value.range : 'any');
-
-  const general = headOf(sentence, main, 'general');
-  const hint = headOf(sentence, main, 'hint');
-  const hasDestination = second !== undefined && sentence.at(GRAMMAR.destination, second.link) > 0;
-  for (const part of parts.slice(1)) {
-    const found = headOf(sentence, part, 'head');
-    if (!found) continue;
-    const isJourney = sentence.at(GRAMMAR.destination, part.link) > 0 && found.value.categoryId !== 'activities';
-    if (isJourney && !general) return { categoryId: 'transport', range: 'any', isSure: false, isPlural: false };
-    if (isJourney && sentence.before(GRAMMAR.fares, part.link)) break;
-    const isSameKind =
-      part.link < 0 ||
-      sentence.at(CONJUNCTIONS, part.link) > 0 ||
-      sentence.at(`${GRAMMAR.seller}, with, of, on`, part.link) > 0;
-    if (general && !isSameKind && !hint && general.value.categoryId === 'shopping') return result(general, true);
-    return result(found, isSameKind || general !== undefined || hint !== undefined || isClause(sentence, part), 'any');
-  }
-  if (hasDestination && sentence.before(GRAMMAR.fares, second.link))
-    return { categoryId: 'transport', range: 'journey', isSure: true, isPlural: true };
-  if (general) return result(general, true, 'any');
-  const anyHint = hint ?? parts.flatMap(({ keywords }) => keywords)[0];
-  if (anyHint) return result(anyHint, false, 'any');
-  return hasDestination ? { categoryId: 'transport', range: 'any', isSure: false, isPlural: false } : null;
+  // The user's own category is the more exact word, wherever it stands.
+  const head =
+    main.keywords.find(({ value }) => !(value.categoryId in CATEGORY_NAMES)) ?? lastOf(sentence, main, 'head');
+  if (!head) return headFromRest(sentence, main, rest);
+  return {
+    categoryId: head.value.categoryId,
+    // A coffee costs so much, but a coffee something may not.
+    range: head.end === main.end || sentence.role(head.end) === 'detail' ? head.value.range : 'any',
+    isSure: true,
+    isSeveral: sentence.isPlural(head.end - 1) || rest.length > 0,
+  };
 }
-
-/** In "stopped in town for lunch", what follows "for" is the thing bought, since no article makes it a place. */
-const isClause = (sentence: Sentence, { link, keywords }: Part) =>
-  sentence.word(link) === 'for' && keywords[0]?.start === link + 1 && keywords[0].value.categoryId === 'food';

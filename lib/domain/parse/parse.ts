@@ -8,7 +8,8 @@ import { readDirection } from './money/direction';
 import { readMoney } from './money/money';
 import { findPrices, hasStrayWord } from './money/prices';
 import { findSum } from './money/sums';
-import { findPayments, readPayment } from './payment';
+import { readPayment } from './payment';
+import { findPayments } from './paymentWords';
 import { Roster } from './people/names';
 import { readPayer } from './people/payer';
 import { readSharers } from './people/sharers';
@@ -37,7 +38,7 @@ function readFields(sentence: Sentence, context: ParseContext): Omit<ParseResult
   const category = readCategory(givenCategory, item, head, context);
 
   const sharers = sharedBy.value?.length ?? 0;
-  const isBulk = found.counts.length > 0 || sharers > 1 || head?.isPlural === true;
+  const isBulk = found.counts.length > 0 || sharers > 1 || head?.isSeveral === true;
   const purchase = { range: head?.range ?? 'any', isBulk };
   const facts = { ...found, sum, direction, purchase, sharers, day, hasStrayWord: hasStrayWord(sentence, found) };
   return {

@@ -1,10 +1,18 @@
 import { distance } from 'fastest-levenshtein';
 import { currencyOf } from '@/lib/constants/currencies';
-import { EVERYDAY_WORDS, LOCAL_MONEY, WORDLIKE_CODES } from '@/lib/constants/vocabulary/currencies';
+import {
+  EVERYDAY_WORDS,
+  LOCAL_MONEY,
+  NICKNAMES,
+  PLACE_LEAD_IN,
+  UNITLESS,
+  WORDLIKE_CODES,
+} from '@/lib/constants/vocabulary/currencies';
 import { MARKS } from '@/lib/constants/vocabulary/numbers';
 import type { CurrencyCode } from '@/types/basics';
 import type { ParseContext } from '@/types/parse';
 import { unique } from '../reading';
+import { listOf } from '../text/phrases';
 import type { Sentence } from '../text/sentence';
 import type { Span } from '../text/tokens';
 import { currencyTable, qualifierTable, unitOf, type CurrencyMeaning } from './currencyTable';
@@ -67,7 +75,11 @@ export function currencyWordAt(sentence: Sentence, start: number): CurrencyWord 
   const qualifier = sentence.match(qualifierTable(), start);
   const qualified = qualifier && unitAt(sentence, qualifier.end);
   const plain = unitAt(sentence, start);
-  if (qualifier && qualified && qualified.end > (plain?.end ?? 0)) {
+  // In "flight to Australia $500" the country belongs to the item.
+  const isPlace =
+    sentence.before(PLACE_LEAD_IN, start) > 0 ||
+    (qualifier && sentence.tokens[qualifier.end]?.kind === 'sign' && !sentence.at(UNITLESS, start));
+  if (qualifier && qualified && !isPlace && qualified.end > (plain?.end ?? 0)) {
     const span = { start, end: qualified.end };
     const codes = narrowed(qualified, qualifier.value);
     if (codes.length > 0) return exactly(codes, span);
@@ -79,15 +91,37 @@ export function currencyWordAt(sentence: Sentence, start: number): CurrencyWord 
   return plain;
 }
 
-/** An unknown word that is a slip or two from one of the trip's currencies. */
-function misspeltAt(sentence: Sentence, start: number, context: ParseContext): CurrencyWord | null {
-  const word = sentence.word(start);
-  if (word.length < 4 || !sentence.isUnknown(start) || sentence.at(MARKS.unitAfter, start)) return null;
+/** A word's consonants, with those that sound alike made one. */
+const skeletonOf = (word: string): string =>
+  word
+    .replace(/c(?=[eiy])|z/g, 's')
+    .replace(/qu|[cq]/g, 'k')
+    .replace(/(?!^)[aeiouyhw]/g, '')
+    .replace(/(.)\1+/g, '$1');
+
+function soundsAlike(said: string, unit: string, isKnownWord: boolean): boolean {
+  const [a, b] = [skeletonOf(said), skeletonOf(unit)];
+  if (a === b) return true;
+  return !isKnownWord && ((b.length > 4 && distance(a, b) <= 1) || (said.length > 3 && distance(said, unit) <= 1));
+}
+
+/** One or two words that trail the price and sound like a currency of the trip: "25 cat sales". */
+function misheardAt(sentence: Sentence, start: number, context: ParseContext): CurrencyWord | null {
+  if (!sentence.isContent(start) || sentence.at(MARKS.unitAfter, start)) return null;
+  const end = sentence.continuesAt(start + 1) ? start + 2 : start + 1;
+  const isKnownWord = sentence.keyword(start) !== undefined;
+  if (sentence.continuesAt(end) || (isKnownWord && !sentence.hasContent({ start: 0, end: start - 1 }))) return null;
+  const said = sentence.word(start) + (end > start + 1 ? sentence.word(start + 1) : '');
   const soundsLike = tripCurrencies(context).filter((code) => {
     const { singular, plural } = currencyOf(code);
-    return [singular, plural].map(unitOf).some((unit) => distance(unit, word) <= (unit.length > 6 ? 2 : 1));
+    const names = [
+      unitOf(singular),
+      unitOf(plural),
+      ...listOf(NICKNAMES[code] ?? '').filter(({ length }) => length > 4),
+    ];
+    return names.some((name) => soundsAlike(said, name, isKnownWord));
   });
-  return soundsLike.length > 0 ? { start, end: start + 1, codes: [], soundsLike, certainty: 'guess' } : null;
+  return soundsLike.length > 0 ? { start, end, codes: [], soundsLike, certainty: 'guess' } : null;
 }
 
 /** What names the currency directly after a number. */
@@ -111,8 +145,8 @@ export function currencyAfter(sentence: Sentence, start: number, context: ParseC
     return {
       ...exactly([], qualifier, 'guess'),
       soundsLike: qualifier.value,
-      ...(sentence.word(start) === 'us' && { usual: 'USD' }),
+      usual: sentence.at(UNITLESS, start) ? qualifier.value[0] : undefined,
     };
   }
-  return misspeltAt(sentence, start, context);
+  return misheardAt(sentence, start, context);
 }

@@ -135,6 +135,9 @@ export function sortNumbers(sentence: Sentence, found: Quantity[]): SortedNumber
       if (!sentence.at(SUMS.percent, number.end)) counts.push(number);
       return false;
     }
+    const isFewOfAThing =
+      number.value.lte(LARGEST_COUNT_OF_A_SINGULAR) && isWhole(number.value) && !sentence.isContent(number.start - 1);
+    if (found.length === 1 && isFewOfAThing && countsSomething(sentence, number.end)) return false;
     return !isName(sentence, number);
   });
   const prices = open.filter((number, index) => {
@@ -145,6 +148,15 @@ export function sortNumbers(sentence: Sentence, found: Quantity[]): SortedNumber
     if (role === 'count') counts.push(number);
     return role === 'price';
   });
+  // A number corrected into a count was a count: "2, no, 3 coffees".
+  const isRecounted = ({ end, currency }: Quantity) =>
+    !currency && counts.some(({ start }) => start > end && start === sentence.skip(ANY_CORRECTION, end));
   const [only] = prices;
-  return { prices: only && open.length === 1 && !only.currency ? [alone(sentence, only)] : prices, counts };
+  return {
+    prices:
+      only && open.length === 1 && !only.currency
+        ? [alone(sentence, only)]
+        : prices.filter((price) => !isRecounted(price)),
+    counts,
+  };
 }

@@ -77,7 +77,9 @@ export function withFraction(sentence: Sentence, numeral: Numeral, unit = 1): Nu
 
 /** "Point five", "point two five", "point fifty". */
 function withDecimals(sentence: Sentence, numeral: Numeral): Numeral {
-  if (!sentence.next(words.POINT, numeral.end) || !isWhole(numeral.value)) return withFraction(sentence, numeral);
+  const isJoined = numeral.end === numeral.start || sentence.runsOn(numeral.end);
+  if (!isJoined || !sentence.at(words.POINT, numeral.end) || !isWhole(numeral.value))
+    return withFraction(sentence, numeral);
   let digits = '';
   let end = numeral.end + 1;
   while (joins(sentence, end) && digits.length < 3) {
@@ -101,6 +103,10 @@ function impliedAt(sentence: Sentence, start: number): Numeral | null {
   const end = fraction?.end ?? start + sentence.at(words.ONE, start);
   const isScaleWord = sentence.word(end).length > 3 && sentence.match(scales(), end) !== null;
   const isBareSlang = end === start && sentence.word(end) !== 'thousand';
+  // "Point five", though not in "meeting point 5".
+  const isBelowOne =
+    sentence.at(words.POINT, start) && !sentence.isInName(start) && smallAt(sentence, start + 1)?.isSpelled;
+  if (isBelowOne) return { start, end: start, value: new Big(0), form: 'plain', isSpelled: true };
   const leadsToScale = sentence.at(words.HUNDRED, end) || (isScaleWord && !isBareSlang && !sentence.isInName(end));
   return leadsToScale ? { start, end, value: new Big(fraction?.value ?? 1), form: 'plain', isSpelled: true } : null;
 }

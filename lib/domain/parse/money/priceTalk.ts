@@ -1,6 +1,7 @@
 import { BUYING_VERBS } from '@/lib/constants/vocabulary/grammar';
 import { MARKS, SPOKEN_ZERO, USUAL_CENTS } from '@/lib/constants/vocabulary/numbers';
 import type { Sentence } from '../text/sentence';
+import { currencyWordAt } from './currencyWords';
 import { countsSomething, isWhole, numeralAt, smallAt, type Numeral } from './numerals';
 
 const LARGEST_PARTY = 30;
@@ -22,7 +23,11 @@ function spacedThousands(sentence: Sentence, first: Numeral): Numeral | null {
     if (!sentence.isFree(end) || (!sentence.word(end).startsWith('0') && countsSomething(sentence, end + 1))) break;
     value = value.times(1000).plus(sentence.word(end++).replace(',', '.'));
   }
-  return end > first.end ? { ...first, value, end } : null;
+  if (end === first.end) return null;
+  // "Chicken 65 240" is a name and a price, where "12 500" and "12 000" are round sums.
+  const last = value.mod(1000);
+  const mayBeTwo = end === first.end + 1 && first.value.gte(10) && last.gte(100) && !last.eq(500);
+  return { ...first, value, end, rivals: mayBeTwo ? [last] : undefined };
 }
 
 /** "Twelve fifty", and "one twenty five fifty". */
@@ -35,7 +40,15 @@ function pair(sentence: Sentence, units: Numeral): Numeral | null {
   if (third) return { ...third, rivals: [] };
   const isStutter = units.value.eq(cents.value) && !USUAL_CENTS.includes(cents.value.toNumber());
   const isRange = !cents.isSpelled && sentence.gap(cents.start) === 'hyphen';
-  const rivals = isStutter || isRange ? [units.value, cents.value] : undefined;
+  const currency = currencyWordAt(sentence, cents.end);
+  // "Two 20 euro tickets".
+  const isUnitPrice = currency && !sentence.isPlural(currency.end - 1) && countsSomething(sentence, currency.end);
+  const isMixed = units.isSpelled && !cents.isSpelled && !USUAL_CENTS.includes(cents.value.toNumber());
+  const rivals = isUnitPrice
+    ? [units.value.times(cents.value)]
+    : isStutter || isRange || isMixed
+      ? [cents.value, units.value]
+      : undefined;
   return { ...hundreds, value: hundreds.value.div(100), form: 'pair', rivals };
 }
 
@@ -58,7 +71,8 @@ function bondOf(sentence: Sentence, first: Numeral, joined: Numeral): 'one' | 't
   if (!second || sentence.word(first.end).startsWith('0')) return 'one';
   if (sentence.before(MARKS.labelBefore, first.start)) return 'two';
   if (sentence.before(MARKS.numberedThings, first.start) && sentence.gap(first.start) !== 'pause') {
-    return first.isSpelled && second.isSpelled ? 'one' : 'unclear';
+    if (first.isSpelled && second.isSpelled) return 'one';
+    return first.value.gte(100) && currencyWordAt(sentence, second.end) ? 'two' : 'unclear';
   }
   const isTime = sentence.before(MARKS.timeBefore, first.start) > 0;
   if (first.value.gt(LARGEST_PARTY) || (!isTime && !sentence.before(MARKS.partyBefore, first.start))) return 'one';

@@ -105,6 +105,7 @@ export function findPrices(sentence: Sentence, context: ParseContext): Prices {
   const quantities = joinHomophones(findQuantities(sentence, context));
   const sorted = sortNumbers(sentence, quantities);
   const doubted = sorted.prices.map((price) => withDoubts(sentence, price));
+  for (const quantity of quantities) if (quantity.currency) sentence.claim(quantity, 'detail');
   for (const price of doubted) sentence.claim(price, 'price');
   const prices = standing(sentence, doubted, corrected).filter((price, index, all) => {
     const last = all[index - 1];
@@ -129,7 +130,9 @@ export function findPrices(sentence: Sentence, context: ParseContext): Prices {
 export function hasStrayWord(sentence: Sentence, { prices: [price], currency }: Prices): boolean {
   if (!price || currency) return false;
   const isStranded =
-    sentence.gap(price.end) !== 'pause' && sentence.isUnknown(price.end) && !sentence.continuesAt(price.end + 1);
+    sentence.gap(price.end) !== 'pause' &&
+    sentence.isUnknown(price.end) &&
+    !(sentence.continuesAt(price.end + 1) && (sentence.keyword(price.end + 1) || sentence.continuesAt(price.end + 2)));
   const hasStraySign = sentence.tokens.some(({ text }, index) => sentence.isFree(index) && /\p{Sc}/u.test(text));
   return hasStraySign || (isStranded && sentence.hasContent({ start: 0, end: price.start }));
 }

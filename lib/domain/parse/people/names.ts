@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { PEOPLE_WORDS as WORDS } from '@/lib/constants/vocabulary/people';
+import { PEOPLE_WORDS as WORDS, SPOKEN_NAMES } from '@/lib/constants/vocabulary/people';
 import type { Id } from '@/types/basics';
 import type { ParseContext } from '@/types/parse';
 import { currencyWordAt } from '../money/currencyWords';
@@ -22,13 +22,15 @@ const soundOf = (name: string): string =>
   name
     .replace(/ph|v/g, 'f')
     .replace(/ck|ch(?=[rl])|c(?![eihy])|q/g, 'k')
+    .replace(/ch/g, 'sh')
+    .replace(/g(?=[eiy])/g, 'j')
     .replace(/z/g, 's')
     .replace(/(ey|ie|ee)$|y/g, 'i')
     .replace(/([aeioug])h/g, '$1')
     .replace(/(.)\1/g, '$1');
 
 function isNear(said: string, name: string): boolean {
-  const [a, b] = [soundOf(said), soundOf(name)];
+  const [a, b] = [soundOf(SPOKEN_NAMES.get(said) ?? said), soundOf(SPOKEN_NAMES.get(name) ?? name)];
   const shortest = Math.min(said.length, name.length);
   const slips = shortest >= 7 ? 2 : shortest >= 4 || said.length + name.length >= 7 ? 1 : 0;
   return a === b || (a[0] === b[0] && Math.min(distance(a, b), distance(said, name)) <= slips);
@@ -99,6 +101,12 @@ export class Roster {
     return isStranger ? { start, end: start + 1, ids: [], isExact: false } : null;
   }
 
+  /** "The driver", "our translator". */
+  private describedAt(start: number): Name | null {
+    const noun = start + this.sentence.at(WORDS.owner, start);
+    return noun > start && this.sentence.isContent(noun) ? { start, end: noun + 1, ids: [], isExact: false } : null;
+  }
+
   /** "A, B and C". It stops before a name that is the subject of "paid". */
   listAt(first: number): Name[] {
     const { sentence } = this;
@@ -109,9 +117,7 @@ export class Roster {
       const and = names.length > 0 && !correction ? sentence.at(WORDS.and, index) : 0;
       const start = index + and + correction;
       const known = this.nameAt(start);
-      const name =
-        known ??
-        (correction ? null : this.strangerAt(start + (and ? sentence.at('the, our, my, a, his, her', start) : 0)));
+      const name = known ?? (correction ? null : (this.strangerAt(start) ?? (and ? this.describedAt(start) : null)));
       if (!name || (isClosed && !and && !correction)) break;
       const paysNext = sentence.next(WORDS.paid, name.end) > 0 && !sentence.at(WORDS.paidBy, name.end);
       const isSubject =

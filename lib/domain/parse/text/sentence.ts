@@ -63,6 +63,11 @@ export class Sentence {
     return this.tokens[index]?.gap ?? 'pause';
   }
 
+  /** No pause comes before this token. */
+  runsOn(index: number): boolean {
+    return this.gap(index) !== 'pause';
+  }
+
   match<Value>(table: PhraseTable<Value>, index: number): Match<Value> | null {
     return table.match(this.tokens, index);
   }
