@@ -16,7 +16,7 @@ const SCALE_BAR_WIDTH = 110;
 const placed = ({ x, y }: Point) => ({ left: x, top: y });
 
 /** A map with no tile service behind it. */
-export default function DrawnMap({ layout, size, view, move, onOpenPin, chosen, onChoose }: SurfaceProps) {
+export function DrawnMap({ layout, size, view, move, onOpenPin, chosen, onChoose }: SurfaceProps) {
   const styles = useStyles();
   function choose(at: Point) {
     Keyboard.dismiss();

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { LazyDrawnMap } from './LazyDrawnMap';
 
 // Importing react-native-maps would blank the page.
-export const MapSurface = lazy(() => import('./DrawnMap'));
+export const MapSurface = LazyDrawnMap;

@@ -1,7 +1,6 @@
-import { Suspense, useMemo } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/Shared/Button';
-import { Loading } from '@/components/Shared/Loading';
 import { layOutPins } from '@/lib/domain/map/pins';
 import type { Stop } from '@/lib/domain/map/stops';
 import { zoomView } from '@/lib/domain/map/viewport';
@@ -38,9 +37,7 @@ function SizedMap({ stops, fitTo, size, ...purpose }: Props & { size: Size }) {
     move((from) => zoomView(from, factor, { x: size.width / 2, y: size.height / 2 }, size));
   return (
     <>
-      <Suspense fallback={<Loading />}>
-        <MapSurface {...purpose} layout={layout} size={size} view={view} move={move} />
-      </Suspense>
+      <MapSurface {...purpose} layout={layout} size={size} view={view} move={move} />
       <View style={styles.controls}>
         <IconButton label="Zoom out" icon="remove" style={styles.control} onPress={() => zoom(1 / ZOOM_STEP)} />
         <IconButton label="Zoom in" icon="add" style={styles.control} onPress={() => zoom(ZOOM_STEP)} />

@@ -3,6 +3,7 @@ import { Button, ButtonRow, IconButton } from '@/components/Shared/Button';
 import { TextField } from '@/components/Shared/Field';
 import { FormSheet } from '@/components/Shared/FormSheet';
 import { Loading } from '@/components/Shared/Loading';
+import { NO_PLACE } from '@/lib/domain/expenseDraft';
 import { usePlaceDraft } from '@/lib/hooks/places/usePlaceDraft';
 import { useTripRoute } from '@/lib/hooks/places/useTripRoute';
 import type { AnySheetControl } from '@/lib/hooks/useSheet';
@@ -31,7 +32,7 @@ export function PlaceSheet({ control, tripId, initial, onChange }: Props) {
 
   const footer = (
     <ButtonRow>
-      <Button kind="plain" label="Clear" onPress={() => choose({ lat: null, lng: null, placeName: null })} />
+      <Button kind="plain" label="Clear" onPress={() => choose(NO_PLACE)} />
       <Button label="Done" onPress={done} />
     </ButtonRow>
   );
