@@ -1,5 +1,40 @@
+import { View } from 'react-native';
+import { AppText } from '@/components/Shared/AppText';
+import { Button } from '@/components/Shared/Button';
+import { Card } from '@/components/Shared/Card';
+import { Notice } from '@/components/Shared/Notice';
+import { EXAMPLE_SENTENCES } from '@/lib/constants/exampleSentences';
+import { usePeople } from '@/lib/hooks/queries/people';
+import { useSpeechStatus } from '@/lib/hooks/voice/useSpeechStatus';
 import type { Trip } from '@/types/trip';
+import { useStyles } from './style';
 
-export function Examples(_props: { trip: Trip }) {
-  return null;
+/** What to say, for an empty ledger. That is before the trip, so it is also the time to fetch the model. */
+export function Examples({ trip }: { trip: Trip }) {
+  const styles = useStyles();
+  const { status, canTalk, download } = useSpeechStatus();
+  const { plain, backDated, shared } = EXAMPLE_SENTENCES;
+  const sentences = [plain, backDated, ...(usePeople(trip.id)?.length ? [shared] : [])];
+  return (
+    <View style={styles.examples}>
+      <AppText variant="title" role="heading" aria-level={2} isCentered>
+        No expenses yet
+      </AppText>
+      <AppText tone="secondary" isCentered style={styles.lesson}>
+        {canTalk
+          ? 'Hold the microphone, say what you spent, and let go.'
+          : 'Type what you spent, the way you would say it.'}
+      </AppText>
+      {sentences.map((sentence) => (
+        <Card key={sentence} style={styles.example}>
+          <AppText isCentered>{`“${sentence}”`}</AppText>
+        </Card>
+      ))}
+      {status === 'downloadable' && (
+        <Notice icon="mic-outline" message="To talk, fetch the speech model before you travel. It then works offline.">
+          <Button kind="quiet" label="Get the model" isBusy={download.isBusy} onPress={download.run} />
+        </Notice>
+      )}
+    </View>
+  );
 }

@@ -1,5 +1,74 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { IconButton } from '@/components/Shared/Button';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { usePageInsets } from '@/lib/hooks/usePageInsets';
+import { useTheme } from '@/lib/hooks/useTheme';
+import { useVoiceCapture } from '@/lib/hooks/voice/useVoiceCapture';
 import type { Trip } from '@/types/trip';
+import { LivePanel } from './LivePanel';
+import { QuestionSheet } from './QuestionSheet';
+import { SavedCard } from './SavedCard';
+import { SentenceField } from './SentenceField';
+import { SpeechHelpSheet } from './SpeechHelpSheet';
+import { DOCK_HEIGHT, useStyles } from './style';
+import { TalkButton } from './TalkButton';
+import { WaitingBanner } from './WaitingBanner';
 
-export function VoiceCapture(_props: { trip: Trip }) {
-  return null;
+export function VoiceCapture({ trip }: { trip: Trip }) {
+  const styles = useStyles();
+  const { page } = useTheme();
+  const navigation = useAppNavigation();
+  const { tabBar } = usePageInsets();
+  const { talk, waiting, question, typing } = useVoiceCapture(trip.id);
+  const dockTop = tabBar + DOCK_HEIGHT;
+  const [oldest] = waiting;
+
+  return (
+    <View style={styles.overlay}>
+      <LinearGradient
+        colors={[`${page}00`, `${page}e6`]}
+        locations={[0, 0.5]}
+        style={[styles.fade, { height: dockTop + 16 }]}
+      />
+      <KeyboardStickyView
+        enabled={typing.isShown}
+        offset={{ opened: dockTop - 4 }}
+        style={[styles.stack, { bottom: dockTop }]}
+      >
+        <View style={talk.hold ? styles.hidden : styles.resting}>
+          <SavedCard trip={trip} />
+          {oldest && question.phase === 'closed' && (
+            <WaitingBanner
+              oldest={oldest}
+              count={waiting.length}
+              onPress={() => question.open({ entryId: oldest.id, problem: null })}
+            />
+          )}
+          {typing.isShown && <SentenceField typing={typing} />}
+        </View>
+        {talk.hold && <LivePanel hold={talk.hold} level={talk.level} onCancel={talk.cancel} />}
+      </KeyboardStickyView>
+      <View style={[styles.dock, { bottom: tabBar }]}>
+        <IconButton
+          kind="plain"
+          label={typing.isShown ? 'Hide the keyboard' : 'Use the keyboard'}
+          icon={typing.isShown ? 'chevron-down' : 'keypad-outline'}
+          onPress={() => typing.show(!typing.isShown)}
+          style={styles.side}
+        />
+        <TalkButton talk={talk} />
+        <IconButton
+          kind="plain"
+          label="Add expense"
+          icon="add"
+          onPress={() => navigation.navigate('Expense', { tripId: trip.id })}
+          style={styles.side}
+        />
+      </View>
+      <QuestionSheet trip={trip} control={question} />
+      <SpeechHelpSheet control={talk.help} onType={() => typing.show(true)} />
+    </View>
+  );
 }

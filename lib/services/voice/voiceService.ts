@@ -1,3 +1,141 @@
+import { newEntry, withCurrency, withoutDeleted } from '@/lib/domain/entry/answers';
+import { expenseIdOf, expensesOf, habitsOf, problemsOf } from '@/lib/domain/entry/expenses';
+import { messageOf, Refusal } from '@/lib/domain/errors';
 import type { Core } from '@/lib/services/core';
+import type { ExpenseService } from '@/lib/services/expenses';
+import { requireTrip } from '@/lib/storage/queries/trips';
+import { learnedCategories } from '@/lib/storage/queries/voice';
+import type { Reader } from '@/lib/storage/reader';
+import type { CurrencyCode, Id, Moment } from '@/types/basics';
+import type { Entry } from '@/types/entry';
+import type { Expense } from '@/types/expense';
+import { readContext, settleCurrency } from './context';
+import { createWaitingEntries } from './waitingEntries';
 
-export const createVoiceService = (_core: Core, _parts?: object) => ({});
+/** Null when the sentence is in the ledger. Otherwise it waits, with a `problem` if a write failed. */
+export type Logged = { entryId: Id; problem: string | null } | null;
+
+// The vocabulary is large, and the trip picker has no need of it.
+const loadLanguage = async () => (await import('./language')).language;
+
+const readSurroundings = async (ledger: Reader, tripId: Id) => ({
+  trip: await requireTrip(ledger, tripId),
+  people: await ledger.list('people', tripId),
+  categories: await ledger.list('categories'),
+  paymentMethods: await ledger.list('paymentMethods'),
+});
+
+export function createVoiceService(core: Core, { expenses }: { expenses: ExpenseService }) {
+  const { repository, clock, newId } = core;
+  const waiting = createWaitingEntries(core);
+  let learned: Map<string, Id> | null = null;
+  let rereading: Promise<unknown> = Promise.resolve();
+
+  const whereabouts = async () => (await loadLanguage()).whereaboutsIn(clock.timeZone());
+
+  async function contextAt(tripId: Id, moment: Moment) {
+    const here = await whereabouts();
+    return repository.read(async (ledger) => ({
+      ...(await readContext(ledger, tripId, moment, here)),
+      learnedCategories: (learned ??= await learnedCategories(ledger)),
+      country: here.country,
+    }));
+  }
+
+  async function store(entry: Entry) {
+    const surroundings = await repository.read((ledger) => readSurroundings(ledger, entry.tripId));
+    const inputs = expensesOf(entry, surroundings);
+    if (inputs.length === 0 || withoutDeleted(entry, surroundings) !== entry) {
+      throw new Refusal(Object.values(problemsOf(entry.answers))[0] ?? 'Something that it names has been deleted.');
+    }
+    const { tripId, heard, asked } = entry;
+    const here = await whereabouts();
+    const habits = habitsOf(entry, surroundings.trip);
+    for (const [index, input] of inputs.entries()) {
+      await expenses.add(tripId, input, {
+        id: expenseIdOf(entry, index),
+        transcript: heard.transcript,
+        isCategoryChosen: asked.includes('category') && heard.item !== null,
+        async alongside(ledger) {
+          if (Object.keys(habits).length > 0) await ledger.update('trips', [{ ...habits, id: tripId }]);
+          if (entry.country !== here.country) return;
+          await settleCurrency(ledger, { ...input, tripId }, here, asked.includes('currency'));
+        },
+      });
+    }
+  }
+
+  async function keep(entry: Entry, problem: string | null): Promise<Logged> {
+    const unkept = await waiting.add(entry).then(
+      () => null,
+      () => 'This device’s storage is failing, so answer before you close the app.',
+    );
+    return { entryId: entry.id, problem: problem ?? unkept };
+  }
+
+  /** Saves a sentence that leaves no doubt, and keeps any other until its questions are answered. */
+  async function log(tripId: Id, transcript: string, { isCutOff = false } = {}): Promise<Logged> {
+    const moment = clock.now();
+    const { country, ...context } = await contextAt(tripId, moment);
+    const heard = (await loadLanguage()).parse(transcript, context);
+    if (heard.problem) throw new Refusal(heard.problem);
+    const entry = newEntry({ id: newId(), tripId, moment, country, heard, isCutOff });
+    if (entry.asked.length > 0) return keep(entry, null);
+    return store(entry).then(
+      () => null,
+      (error: unknown) => keep(entry, `Not saved. ${messageOf(error)}`),
+    );
+  }
+
+  async function reread(id: Id, currency: CurrencyCode) {
+    const entry = waiting.find(id);
+    if (!entry) return;
+    const result = (await loadLanguage()).parse(entry.heard.transcript, {
+      ...(await contextAt(entry.tripId, entry.moment)),
+      homeCurrency: currency,
+      usedCurrencies: [currency],
+      currencyByDay: {},
+      localCurrencies: [currency],
+      moved: false,
+    });
+    await waiting.revise(id, (latest) => withCurrency(latest, currency, result));
+  }
+
+  async function settleAfterForm(expense: Expense) {
+    const here = await whereabouts();
+    await repository.write((ledger) => settleCurrency(ledger, expense, here, false));
+  }
+
+  repository.subscribe(({ tables }) => {
+    if (tables.has('itemCategories')) learned = null;
+  });
+
+  // If this fails, the currency is asked for once more.
+  expenses.onAdded((expense) => {
+    if (expense.source === 'manual') settleAfterForm(expense).catch(() => undefined);
+  });
+
+  return {
+    log,
+    waiting,
+
+    /** Words for the recogniser to favour. Asking also readies the parser for the first sentence. */
+    hints: async (tripId: Id) => (await loadLanguage()).speechHints(await contextAt(tripId, clock.now())),
+
+    chooseCurrency(id: Id, currency: CurrencyCode): Promise<void> {
+      const chosen = rereading.then(() => reread(id, currency));
+      rereading = chosen.catch(() => undefined);
+      return chosen;
+    },
+
+    /** Saves a waiting entry as answered. If that fails, it goes on waiting. */
+    async save(id: Id): Promise<void> {
+      await rereading;
+      const entry = waiting.find(id);
+      if (!entry) return;
+      await store(entry);
+      // The next launch drops an entry whose expense exists.
+      await waiting.drop(id).catch(() => undefined);
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { AppText } from '@/components/Shared/AppText';
+import { Button } from '@/components/Shared/Button';
+import { transcriptOf, type Hold } from '@/lib/domain/hold/hold';
+import { useStyles } from './style';
+
+const BARS = 23;
+const RISE = 40;
+
+// Tallest in the middle and uneven, like a voice.
+const REACHES = Array.from({ length: BARS }, (_, index) => {
+  const arch = Math.sin(((index + 1) / (BARS + 1)) * Math.PI);
+  return 36 * arch * (index % 2 === 1 ? 1 : 0.6);
+});
+
+function Bar({ level, reach }: { level: SharedValue<number>; reach: number }) {
+  const height = useAnimatedStyle(() => ({ height: 4 + level.get() * reach }));
+  return <Animated.View style={[useStyles().bar, height]} />;
+}
+
+function instructionFor({ phase, isOff, isLatched, recogniser }: Hold): string {
+  if (isOff) return 'Let go to cancel';
+  if (phase !== 'held') return 'One moment…';
+  if (recogniser === 'ended') return `No longer listening. ${isLatched ? 'Tap' : 'Let go'} to finish`;
+  return isLatched ? 'Tap again to finish' : 'Let go to log it, or slide off to cancel';
+}
+
+interface Props {
+  hold: Hold;
+  level: SharedValue<number>;
+  onCancel: () => void;
+}
+
+export function LivePanel({ hold, level, onCancel }: Props) {
+  const styles = useStyles();
+  const words = transcriptOf(hold);
+  const shown = useSharedValue(0);
+  useEffect(() => shown.set(withTiming(1, { duration: 160 })), [shown]);
+  const rise = useAnimatedStyle(() => ({
+    opacity: shown.get(),
+    transform: [{ translateY: (1 - shown.get()) * RISE }],
+  }));
+
+  return (
+    <Animated.View style={[styles.float, styles.panel, rise]}>
+      <View style={styles.liveWords}>
+        <AppText isCentered tone={words && !hold.isOff ? 'text' : 'secondary'} style={styles.liveText}>
+          {words || (hold.recogniser === 'starting' ? 'Starting…' : 'Listening…')}
+        </AppText>
+      </View>
+      <View style={styles.meter} testID="level-meter" aria-hidden>
+        {REACHES.map((reach, index) => (
+          <Bar key={index} level={level} reach={reach} />
+        ))}
+      </View>
+      <AppText variant="caption" tone={hold.isOff ? 'bad' : 'secondary'} isCentered>
+        {instructionFor(hold)}
+      </AppText>
+      {hold.isLatched && <Button kind="quiet" label="Cancel" onPress={onCancel} />}
+    </Animated.View>
+  );
+}

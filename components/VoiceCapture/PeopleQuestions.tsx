@@ -1,0 +1,73 @@
+import { Chip, ChipRow } from '@/components/Shared/Chip';
+import { Field } from '@/components/Shared/Field';
+import { likeliestFirst, withAnswers } from '@/lib/domain/entry/answers';
+import { isAsked } from '@/lib/domain/parse/reading';
+import { useHasFund } from '@/lib/hooks/queries/trips';
+import type { Asking } from '@/lib/hooks/voice/useQuestion';
+import type { Id } from '@/types/basics';
+import { FUND, type Person } from '@/types/people';
+import type { Trip } from '@/types/trip';
+
+interface Props extends Asking {
+  trip: Trip;
+  people: Person[];
+}
+
+const toggled = (ids: Id[], id: Id) => (ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id]);
+
+function SharersQuestion({ entry, revise, people }: Props) {
+  const sharedBy = entry.answers.sharedBy ?? [];
+  return (
+    <Field label="Shared by" hint={sharedBy.length === 0 ? 'With nobody chosen, it stays unassigned.' : null}>
+      <ChipRow>
+        {likeliestFirst(people, entry.heard.sharedBy.options.flat()).map(({ id, name }) => (
+          <Chip
+            key={id}
+            role="checkbox"
+            label={name}
+            aria-checked={sharedBy.includes(id)}
+            onPress={() =>
+              revise((latest) => withAnswers(latest, { sharedBy: toggled(latest.answers.sharedBy ?? [], id) }))
+            }
+          />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}
+
+function PayerQuestion({ entry, revise, trip, people }: Props) {
+  const { payer, asksWhatIPaidMeans } = entry.heard;
+  const fund = useHasFund(trip.id) || payer.options.includes(FUND) ? [{ id: FUND, name: 'The fund' }] : [];
+  const payers =
+    asksWhatIPaidMeans && trip.mePersonId
+      ? [...fund, { id: trip.mePersonId, name: 'My own money' }]
+      : [...likeliestFirst([...people, ...fund], payer.options), { id: null, name: 'Nobody' }];
+  return (
+    <Field
+      label={asksWhatIPaidMeans ? '“I paid” means' : 'Paid by'}
+      hint={asksWhatIPaidMeans ? 'This trip remembers your answer.' : null}
+    >
+      <ChipRow>
+        {payers.map(({ id, name }) => (
+          <Chip
+            key={String(id)}
+            label={name}
+            isSelected={id === entry.answers.payerId}
+            onPress={() => revise((latest) => withAnswers(latest, { payerId: id }))}
+          />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}
+
+export function PeopleQuestions(props: Props) {
+  const { sharedBy, payer } = props.entry.heard;
+  return (
+    <>
+      {isAsked(sharedBy) && <SharersQuestion {...props} />}
+      {isAsked(payer) && <PayerQuestion {...props} />}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useEffect, useRef, useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { AppText } from '@/components/Shared/AppText';
+import { IconButton } from '@/components/Shared/Button';
+import { useTheme } from '@/lib/hooks/useTheme';
+import type { Typing } from '@/lib/hooks/voice/useVoiceCapture';
+import { useStyles } from './style';
+
+export function SentenceField({ typing }: { typing: Typing }) {
+  const styles = useStyles();
+  const colors = useTheme();
+  const input = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const { sentence, problem, isAskedFor } = typing;
+
+  useEffect(() => {
+    if (isAskedFor) input.current?.focus();
+  }, [isAskedFor]);
+
+  return (
+    <View style={[styles.float, styles.typed, isFocused && styles.typedFocused]}>
+      <View style={styles.row}>
+        <TextInput
+          ref={input}
+          aria-label="Type a sentence"
+          aria-invalid={problem !== null}
+          placeholder="Type it: tea 3 euros cash"
+          placeholderTextColor={colors.secondary}
+          selectionColor={colors.accent}
+          keyboardAppearance={colors.scheme}
+          enterKeyHint="done"
+          autoComplete="off"
+          value={sentence}
+          onChangeText={typing.change}
+          onSubmitEditing={typing.submit}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.grow, styles.typedInput]}
+        />
+        <IconButton kind={sentence ? 'primary' : 'quiet'} label="Log it" icon="arrow-up" onPress={typing.submit} />
+      </View>
+      {problem && (
+        <AppText variant="caption" tone="bad" role="alert" aria-live="polite" style={styles.typedProblem}>
+          {problem}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { Pressable, type GestureResponderEvent } from 'react-native';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Icon } from '@/components/Shared/Icon';
+import type { Talk } from '@/lib/hooks/voice/useTalk';
+import { TALK_SIZE, useStyles } from './style';
+
+/** From the button's centre. A thumb drifts while its owner walks and talks. */
+const SLIDE_OFF = TALK_SIZE;
+const ANY_DISTANCE = 10_000;
+
+/** A finger or a mouse is the gesture's business. What is left comes from a keyboard or a screen reader. */
+function isFromPointer({ nativeEvent }: GestureResponderEvent) {
+  return 'touches' in nativeEvent || Boolean((nativeEvent as { detail?: number }).detail);
+}
+
+export function TalkButton({ talk }: { talk: Talk }) {
+  const styles = useStyles();
+  const { hold, level } = talk;
+  const isHeld = hold?.phase === 'held';
+
+  const gesture = Gesture.LongPress()
+    .withTestId('talk')
+    .runOnJS(true)
+    .minDuration(0)
+    .maxDistance(ANY_DISTANCE)
+    .shouldCancelWhenOutside(false)
+    .onBegin(({ pointerType }) => pointerType !== PointerType.KEY && talk.press())
+    .onTouchesMove(({ allTouches: [touch] }) => {
+      if (touch) talk.slide(Math.hypot(touch.x - TALK_SIZE / 2, touch.y - TALK_SIZE / 2) > SLIDE_OFF);
+    })
+    .onFinalize(({ pointerType }, isByUser) => pointerType !== PointerType.KEY && talk.lift(isByUser));
+
+  const swell = useAnimatedStyle(() => ({
+    transform: [{ scale: withTiming(isHeld ? 1.1 + level.get() * 0.1 : 1, { duration: 120 }) }],
+  }));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Pressable
+        role="button"
+        aria-label="Hold to talk"
+        accessibilityHint={
+          isHeld ? 'Listening. Activate again to finish.' : 'Activate, say an expense, then activate again.'
+        }
+        onAccessibilityTap={talk.toggle}
+        onPress={(event) => !isFromPointer(event) && talk.toggle()}
+        style={styles.talkTarget}
+      >
+        <Animated.View style={[styles.talk, hold?.isOff && styles.talkOff, swell]}>
+          <Icon name={hold?.isOff ? 'close' : isHeld && hold.isLatched ? 'stop' : 'mic'} size={34} tone="onAccent" />
+        </Animated.View>
+      </Pressable>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,81 @@
+import { StyleSheet } from 'react-native';
+import { FONTS, RADIUS, SIZE } from '@/lib/constants/theme';
+import { themedStyles } from '@/lib/hooks/useTheme';
+
+export const TALK_SIZE = 78;
+
+/** The row of buttons, from the top of the tab bar. */
+export const DOCK_HEIGHT = TALK_SIZE + 2 * SIZE.gap;
+
+export const useStyles = themedStyles((colors) => ({
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+  dock: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: DOCK_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 24,
+    pointerEvents: 'box-none',
+  },
+  side: { width: 52, height: 52, backgroundColor: colors.raised, boxShadow: colors.shadow },
+  talk: {
+    width: TALK_SIZE,
+    height: TALK_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accent,
+    boxShadow: `0 0 0 6px ${colors.accentEdge}, 0 6px 28px ${colors.accent}99`,
+  },
+  talkTarget: { borderRadius: RADIUS.pill },
+  talkOff: { backgroundColor: colors.bad, boxShadow: `0 0 0 6px ${colors.badTint}` },
+  stack: {
+    position: 'absolute',
+    left: SIZE.gutter,
+    right: SIZE.gutter,
+    gap: 8,
+    paddingBottom: 4,
+    pointerEvents: 'box-none',
+  },
+  resting: { gap: 8, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
+  float: {
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.accentEdge,
+    backgroundColor: colors.raised,
+    boxShadow: colors.shadow,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  grow: { flex: 1, minWidth: 0 },
+  panel: { gap: 14, padding: 20, borderRadius: RADIUS.sheet },
+  liveWords: { minHeight: 72, maxHeight: 216, justifyContent: 'flex-end', overflow: 'hidden' },
+  liveText: { fontFamily: FONTS.medium, fontSize: 28, lineHeight: 36, letterSpacing: -0.6 },
+  meter: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 5, height: 40 },
+  bar: { width: 4, borderRadius: RADIUS.pill, backgroundColor: colors.accent },
+  typed: { paddingLeft: 18, paddingRight: 4, borderRadius: RADIUS.bar },
+  typedFocused: { borderColor: colors.accent },
+  typedInput: {
+    minHeight: 50,
+    color: colors.text,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  typedProblem: { paddingBottom: 12, paddingRight: 14 },
+  banner: { minHeight: SIZE.touch, paddingHorizontal: 16, paddingVertical: 8, borderColor: colors.warning },
+  card: { gap: 4, paddingTop: 10, paddingBottom: 6, paddingLeft: 14, paddingRight: 6 },
+  cardActions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
+  summary: { gap: 12 },
+  summaryLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
+  shrink: { flexShrink: 1 },
+  group: { gap: 6 },
+  examples: { gap: 8, paddingTop: 18 },
+  lesson: { marginBottom: 4 },
+  example: { paddingVertical: 10 },
+}));

@@ -1,0 +1,26 @@
+import Big from 'big.js';
+import { foldText } from '@/lib/domain/text';
+import type { Expense } from '@/types/expense';
+import type { ParseResult } from '@/types/parse';
+
+const MOST_MATCHES = 3;
+const SHORTEST_WORD = 3;
+
+const wordsOf = (text: string) =>
+  foldText(text)
+    .split(/[\s,.]+/)
+    .filter((word) => word.length >= SHORTEST_WORD)
+    .map((word) => word.replace(/s$/, ''));
+
+/** The expenses that a refund is likeliest for: those that it names, or else the latest that are large enough. */
+export function refundMatches({ item, amount, currency }: ParseResult, newestFirst: Expense[]): Expense[] {
+  const named = new Set(wordsOf(item ?? ''));
+  const byName = newestFirst
+    .map((expense) => ({ expense, shared: wordsOf(expense.item).filter((word) => named.has(word)).length }))
+    .filter(({ shared }) => shared > 0)
+    .sort((a, b) => b.shared - a.shared)
+    .map(({ expense }) => expense);
+  const refunded = new Big(amount.value ?? amount.options[0] ?? 0).abs();
+  const byAmount = newestFirst.filter((expense) => expense.currency === currency.value && refunded.lte(expense.amount));
+  return (byName.length > 0 ? byName : byAmount).slice(0, MOST_MATCHES);
+}

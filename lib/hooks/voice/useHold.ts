@@ -1,0 +1,57 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
+import type { Hold, HoldEvent, HoldOutcome } from '@/lib/domain/hold/hold';
+import { runHolds } from '@/lib/services/voice/holdRunner';
+import type { Id } from '@/types/basics';
+import { useServices } from '../useServices';
+
+const LEVEL_EASE_MS = 90;
+
+/** The hold's state machine, running for as long as the screen is there. */
+export function useHold(tripId: Id, onOutcome: (outcome: HoldOutcome) => void) {
+  const { doors, voice } = useServices();
+  const [hold, setHold] = useState<Hold | null>(null);
+  const level = useSharedValue(0);
+  const hints = useRef<string[]>([]);
+  const runner = useRef<(event: HoldEvent) => void>(null);
+  const send = useCallback((event: HoldEvent) => runner.current?.(event), []);
+
+  // Read ahead of the hold, which cannot wait for them. Recognition works without.
+  const refreshHints = useCallback(() => {
+    voice.hints(tripId).then(
+      (words) => (hints.current = words),
+      () => undefined,
+    );
+  }, [voice, tripId]);
+
+  const finish = useEffectEvent((outcome: HoldOutcome) => {
+    level.set(0);
+    onOutcome(outcome);
+  });
+  const takeHints = useEffectEvent(() => {
+    refreshHints();
+    return hints.current;
+  });
+
+  useEffect(() => {
+    runner.current = runHolds(doors.speech, {
+      hints: () => takeHints(),
+      onChange: setHold,
+      onLevel: (value) => level.set(withTiming(value, { duration: LEVEL_EASE_MS })),
+      onOutcome: (outcome) => finish(outcome),
+    });
+    const leaving = AppState.addEventListener('change', (state) => state !== 'active' && send({ type: 'interrupt' }));
+    return () => leaving.remove();
+  }, [doors.speech, level, send]);
+
+  useFocusEffect(
+    useCallback(() => {
+      refreshHints();
+      return () => send({ type: 'interrupt' });
+    }, [refreshHints, send]),
+  );
+
+  return { hold, level, send };
+}

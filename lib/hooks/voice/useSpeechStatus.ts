@@ -1,0 +1,53 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import type { SpeechDoor, SpeechStatus } from '@/types/speech';
+import { useAction } from '../useAction';
+import { useServices } from '../useServices';
+import { useToast } from '../useToast';
+
+const PATIENCE_MS = 4000;
+const DOWNLOAD_CHECK_MS = 3000;
+
+/** A recogniser that fails or does not answer cannot be trusted to stay on the device. */
+const statusOf = (speech: SpeechDoor) =>
+  new Promise<SpeechStatus>((resolve) => {
+    const timer = setTimeout(resolve, PATIENCE_MS, 'unavailable');
+    speech
+      .status()
+      .then(resolve, () => resolve('unavailable'))
+      .finally(() => clearTimeout(timer));
+  });
+
+/** Whether the user can talk. `status` is undefined until the device has answered. */
+export function useSpeechStatus() {
+  const { speech } = useServices().doors;
+  const toast = useToast();
+  const { data: status, refetch } = useQuery({
+    queryKey: ['speechStatus'],
+    queryFn: () => statusOf(speech),
+    refetchOnMount: 'always',
+    refetchInterval: ({ state }) => state.data === 'downloading' && DOWNLOAD_CHECK_MS,
+  });
+  const recheck = async () => (await refetch()).data ?? 'unavailable';
+
+  // The user comes back from the system's settings.
+  useEffect(() => {
+    const foreground = AppState.addEventListener('change', (state) => state === 'active' && void refetch());
+    return () => foreground.remove();
+  }, [refetch]);
+
+  const download = useAction(
+    async () => {
+      await speech.downloadModel();
+      const isThere = ['ready', 'needsPermission'].includes(await recheck());
+      toast({ message: isThere ? 'Speech now works offline.' : 'The download will finish in the background.' });
+      // Asked now, so that no question comes up during the first hold.
+      if (isThere) speech.requestPermission().then(recheck, recheck);
+    },
+    { failure: 'The speech model was not downloaded.' },
+  );
+
+  const canTalk = status === undefined || status === 'ready' || status === 'needsPermission';
+  return { status, canTalk, recheck, download };
+}

@@ -1,0 +1,84 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { messageOf, Refusal } from '@/lib/domain/errors';
+import type { Id } from '@/types/basics';
+import { useAction } from '../useAction';
+import { useServices } from '../useServices';
+import { useSheet } from '../useSheet';
+import { useToast } from '../useToast';
+import { useTalk } from './useTalk';
+
+export interface Question {
+  entryId: Id;
+  problem: string | null;
+}
+
+function useWaitingEntries(tripId: Id) {
+  const { waiting } = useServices().voice;
+  const toast = useToast();
+  useEffect(() => {
+    waiting.load().catch((error: unknown) => {
+      toast({ message: `Unfinished entries could not be read. ${messageOf(error)}`, isError: true });
+    });
+  }, [waiting, toast]);
+  return useSyncExternalStore(waiting.subscribe, waiting.all).filter((entry) => entry.tripId === tripId);
+}
+
+export function useVoiceCapture(tripId: Id) {
+  const { voice, doors } = useServices();
+  const waiting = useWaitingEntries(tripId);
+  const question = useSheet<Question>();
+  const [sentence, setSentence] = useState('');
+  const [problem, setProblem] = useState<string | null>(null);
+  const [wantsKeyboard, setWantsKeyboard] = useState<boolean | null>(null);
+  const isFree = useRef(true);
+
+  async function log(transcript: string, isCutOff = false) {
+    try {
+      const unfinished = await voice.log(tripId, transcript, { isCutOff });
+      if (!unfinished) return;
+      doors.haptics.warning();
+      // Otherwise the user has moved on, and the dock's banner leads back to it.
+      if (isFree.current) question.open(unfinished);
+    } catch (error) {
+      // The words go to the field, from where they can be mended or tried again.
+      setSentence((typed) => [transcript, typed].filter(Boolean).join(' '));
+      setProblem(error instanceof Refusal ? error.message : `Not saved. ${messageOf(error)}`);
+      setWantsKeyboard(true);
+    }
+  }
+
+  const talk = useTalk(tripId, (transcript, isCutOff) => void log(transcript, isCutOff));
+  const isFocused = useIsFocused();
+  useLayoutEffect(() => {
+    isFree.current = isFocused && talk.hold === null && question.phase !== 'open';
+  });
+
+  const submit = useAction(async () => {
+    if (sentence.trim() === '') return setProblem('Type what you bought, its price and how you paid.');
+    setSentence('');
+    await log(sentence);
+  });
+
+  const isTyping = wantsKeyboard ?? !talk.canTalk;
+
+  return {
+    talk,
+    waiting,
+    question,
+    typing: {
+      isShown: isTyping,
+      isAskedFor: wantsKeyboard === true,
+      show: setWantsKeyboard,
+      sentence,
+      problem,
+      change(text: string) {
+        setSentence(text);
+        setProblem(null);
+      },
+      submit: () => void submit.run(),
+    },
+  };
+}
+
+export type Typing = ReturnType<typeof useVoiceCapture>['typing'];

@@ -1,0 +1,59 @@
+import { recentChoices } from '@/lib/storage/queries/expenses';
+import { requireTrip, tripHasFund } from '@/lib/storage/queries/trips';
+import { lastCurrencyByDay } from '@/lib/storage/queries/voice';
+import type { Reader } from '@/lib/storage/reader';
+import type { Writer } from '@/lib/storage/writer';
+import type { CurrencyCode, Id, Moment } from '@/types/basics';
+import type { Expense } from '@/types/expense';
+import type { ParseContext } from '@/types/parse';
+
+export interface Whereabouts {
+  country: string | null;
+  localCurrencies: CurrencyCode[];
+}
+
+export type TripContext = Omit<ParseContext, 'learnedCategories'>;
+
+/** What the trip already answers. No query here grows with the number of expenses. */
+export async function readContext(ledger: Reader, tripId: Id, now: Moment, here: Whereabouts): Promise<TripContext> {
+  const trip = await requireTrip(ledger, tripId);
+  const [recent, currencyByDay, categories, paymentMethods, people, hasFund] = await Promise.all([
+    recentChoices(ledger, tripId, now.occurredAt),
+    lastCurrencyByDay(ledger, tripId, now.day),
+    ledger.list('categories'),
+    ledger.list('paymentMethods'),
+    ledger.list('people', tripId),
+    tripHasFund(ledger, tripId),
+  ]);
+  const existing = (id: Id | null, list: { id: Id }[]) => list.find((each) => each.id === id)?.id ?? null;
+  return {
+    ...recent,
+    today: now.day,
+    homeCurrency: trip.homeCurrency,
+    currencyByDay,
+    localCurrencies: here.localCurrencies,
+    moved: recent.usedCurrencies.length === 0 || (here.country !== null && here.country !== trip.currencySettledIn),
+    categories,
+    paymentMethods,
+    usualPaymentMethodId: existing(trip.usualPaymentMethodId, paymentMethods),
+    people,
+    mePersonId: existing(trip.mePersonId, people),
+    tripStart: trip.startDate,
+    hasFund,
+    iPaidMeans: trip.iPaidMeans,
+  };
+}
+
+/** The question of the default currency closes with a trip's first entry, an answer, or an entry in local money. */
+export async function settleCurrency(
+  ledger: Writer,
+  { tripId, currency }: Pick<Expense, 'tripId' | 'currency'>,
+  { country, localCurrencies }: Whereabouts,
+  wasAnswered: boolean,
+): Promise<void> {
+  const trip = await ledger.get('trips', tripId);
+  if (!trip || country === null || country === trip.currencySettledIn) return;
+  if (trip.currencySettledIn === null || wasAnswered || localCurrencies.includes(currency)) {
+    await ledger.update('trips', [{ id: tripId, currencySettledIn: country }], { background: true });
+  }
+}

@@ -1,0 +1,12 @@
+import { countryOfZone, localCurrenciesOf } from '@/lib/domain/localCurrency';
+import { parse } from '@/lib/domain/parse/parse';
+import { speechHints } from '@/lib/domain/parse/speechHints';
+import type { Whereabouts } from './context';
+
+function whereaboutsIn(timeZone: string): Whereabouts {
+  const country = countryOfZone(timeZone);
+  return { country, localCurrencies: country === null ? [] : localCurrenciesOf(country) };
+}
+
+/** Everything that brings large tables with it, gathered so that it loads in one piece. */
+export const language = { parse, speechHints, whereaboutsIn };
