@@ -15,3 +15,6 @@ export const countOfStamp = (stamp: Stamp): number => parseInt(stamp.slice(0, CO
 
 /** A background write extends the user's last stamp, so that any other edit by a user still beats it. */
 export const backgroundStamp = (current: Stamp, now: Stamp): Stamp => `${current.split('+')[0]}+${now}`;
+
+/** For stamps from elsewhere. A leading digit leaves the count thousands of years of room to rise. */
+export const STAMP_PATTERN = /^(\d[0-9a-z]{9}-[\w.-]{1,20})?(\+\d[0-9a-z]{9}-[\w.-]{1,20})?$/;

@@ -1,3 +1,57 @@
-export type CloudFolder = object;
+import { requireOptionalNativeModule } from 'expo';
+import type { CloudEntry, CloudFolder, TransferProblem } from '@/types/sync';
 
-export const cloudFolder: CloudFolder = {};
+interface NativeEntry {
+  name: string;
+  size: number;
+  isDownloaded: boolean;
+  isUploaded: boolean;
+  errorCode?: number;
+  errorMessage?: string;
+}
+
+/** modules/icloud-folder. Android has no such module. */
+interface NativeFolder {
+  isEntitled: boolean;
+  account(known: string | null): Promise<string | null>;
+  list(account: string): Promise<NativeEntry[]>;
+  download(account: string, name: string): Promise<void>;
+  read(account: string, name: string): Promise<Uint8Array>;
+  write(account: string, name: string, bytes: Uint8Array): Promise<void>;
+  remove(account: string, name: string): Promise<void>;
+}
+
+// NSUbiquitousFileNotUploadedDueToQuotaError and NSUbiquitousFileUbiquityServerNotAvailable.
+const KNOWN_ERRORS: Record<number, TransferProblem> = { 4354: { kind: 'full' }, 4355: { kind: 'offline' } };
+
+// A file that has not been downloaded is listed under its own name, or as ".name.icloud".
+const PLACEHOLDER = /^\.(.+)\.icloud$/;
+
+function toEntry({ name, size, isDownloaded, isUploaded, errorCode = 0, errorMessage }: NativeEntry): CloudEntry {
+  const awaited = PLACEHOLDER.exec(name)?.[1];
+  const isHere = isDownloaded && awaited === undefined;
+  return {
+    name: awaited ?? name,
+    size: isHere ? size : null,
+    isUploaded: isUploaded || !isHere,
+    problem: KNOWN_ERRORS[errorCode] ?? (errorMessage ? { kind: 'failed', reason: errorMessage } : null),
+  };
+}
+
+const native = requireOptionalNativeModule<NativeFolder>('ICloudFolder');
+
+export const cloudFolder: CloudFolder = {
+  isSupported: native?.isEntitled ?? false,
+  async open(knownAccount) {
+    const account = await native?.account(knownAccount);
+    if (!native || !account) return null;
+    return {
+      account,
+      list: async () => (await native.list(account)).map(toEntry),
+      download: (name) => native.download(account, name),
+      read: (name) => native.read(account, name),
+      write: (name, bytes) => native.write(account, name, bytes),
+      remove: (name) => native.remove(account, name),
+    };
+  },
+};

@@ -31,6 +31,8 @@ export interface Writer extends Reader {
   remove(kind: Kind, ids: Id[]): Promise<void>;
   /** Writes records with the stamps that they came with. */
   store<K extends Kind>(kind: K, records: Stamped<K>[]): Promise<void>;
+  /** Takes in deletions made elsewhere, of records that this device may never have had. */
+  bury(kind: Kind, ids: Id[], scope: string): Promise<void>;
   /** Writes to a table that is not one of the kinds, such as the rate cache. */
   execute(table: string, sql: string, params?: SqlValue[]): Promise<void>;
 }
@@ -74,6 +76,7 @@ export function createWriter(database: Database, { now, count, tag }: WriterSetu
   const stamp = stampAt(count, tag);
   const change: Change = { tables: new Set(), scopes: new Set() };
   let latestCount = count;
+  let isUsersChange = false;
 
   async function store<K extends Kind>(kind: K, records: Stamped<K>[]) {
     if (records.length === 0) return;
@@ -89,12 +92,30 @@ export function createWriter(database: Database, { now, count, tag }: WriterSetu
     await database.query(upsertSql(kind), [JSON.stringify(rows)]);
   }
 
+  async function erase(kind: Kind, ids: Id[]) {
+    if (ids.length === 0) return;
+    const params = [JSON.stringify(ids)];
+    if (kind === 'categories') {
+      // Left to the cascade, the budgets would go without their trips being marked as changed.
+      const budgets = await reader.find('budgets', `WHERE categoryId ${IN_LIST}`, params);
+      for (const { tripId } of budgets) change.scopes.add(tripId);
+    }
+    const removed = await database.query<{ id: Id; tripId?: Id }>(
+      `DELETE FROM ${kind} WHERE id ${IN_LIST} RETURNING id${fieldsOf(kind).includes('tripId') ? ', tripId' : ''}`,
+      params,
+    );
+    for (const record of removed) change.scopes.add(scopeOf(kind, record));
+    // A deletion cascades.
+    if (removed.length > 0) KINDS.forEach((each) => change.tables.add(each));
+  }
+
   const writer: Writer = {
     ...reader,
     now,
     store,
 
     put(kind, records) {
+      isUsersChange ||= records.length > 0;
       const stamps = stampGroups(Object.keys(tableOf(kind).groups), () => stamp);
       return store(
         kind,
@@ -116,18 +137,25 @@ export function createWriter(database: Database, { now, count, tag }: WriterSetu
         );
         return [{ ...after, ...(isDated && { updatedAt: now }), stamps: { ...before.stamps, ...stamps } }];
       });
+      isUsersChange ||= !background && edited.length > 0;
       await store(kind, edited);
     },
 
-    async remove(kind, ids) {
+    remove(kind, ids) {
+      isUsersChange ||= ids.length > 0;
+      return erase(kind, ids);
+    },
+
+    async bury(kind, ids, scope) {
       if (ids.length === 0) return;
-      const removed = await database.query<{ id: Id; tripId?: Id }>(
-        `DELETE FROM ${kind} WHERE id ${IN_LIST} RETURNING id${fieldsOf(kind).includes('tripId') ? ', tripId' : ''}`,
-        [JSON.stringify(ids)],
+      await erase(kind, ids);
+      const marked = await database.query(
+        'INSERT OR IGNORE INTO deletions SELECT ?, value, ? FROM json_each(?) RETURNING 1',
+        [kind, scope, JSON.stringify(ids)],
       );
-      for (const record of removed) change.scopes.add(scopeOf(kind, record));
-      // A deletion cascades.
-      if (removed.length > 0) KINDS.forEach((each) => change.tables.add(each));
+      if (marked.length === 0) return;
+      change.tables.add('deletions');
+      change.scopes.add(scope);
     },
 
     async execute(table, sql, params) {
@@ -139,10 +167,12 @@ export function createWriter(database: Database, { now, count, tag }: WriterSetu
   /** Marks what changed, in the same transaction: the marks are the sync queue. */
   async function finish() {
     if (change.scopes.size > 0) {
+      // A save counts as one change, however many scopes it touches.
       await database.query(
-        `INSERT INTO scopeVersions (scope, version) SELECT value, CAST(? AS INTEGER) FROM json_each(?) WHERE true
-         ON CONFLICT (scope) DO UPDATE SET version = excluded.version, changes = changes + 1`,
-        [latestCount, JSON.stringify([...change.scopes])],
+        `INSERT INTO scopeVersions (scope, version, changes)
+         SELECT value, CAST(? AS INTEGER), ? AND key = 0 FROM json_each(?) WHERE true
+         ON CONFLICT (scope) DO UPDATE SET version = excluded.version, changes = changes + excluded.changes`,
+        [latestCount, Number(isUsersChange), JSON.stringify([...change.scopes])],
       );
     }
     return { change, latestCount };

@@ -1,6 +1,11 @@
+// A marker is for good: a record stored under its id would be deleted again by the next merge.
 const markDeletions = (kind: string, scope: string) => `
 CREATE TRIGGER ${kind}Deleted AFTER DELETE ON ${kind} BEGIN
   INSERT INTO deletions VALUES ('${kind}', old.id, ${scope}) ON CONFLICT DO NOTHING;
+END;
+CREATE TRIGGER ${kind}StayDeleted BEFORE INSERT ON ${kind}
+WHEN EXISTS (SELECT 1 FROM deletions WHERE kind = '${kind}' AND id = new.id) BEGIN
+  SELECT RAISE(ABORT, 'This has been deleted.');
 END;`;
 
 export const SYNC = `
@@ -8,8 +13,18 @@ export const SYNC = `
 CREATE TABLE scopeVersions (
   scope TEXT PRIMARY KEY,
   version INTEGER NOT NULL,
-  changes INTEGER NOT NULL DEFAULT 1
+  -- The version that iCloud is known to hold, and the user's changes since.
+  uploadedVersion INTEGER NOT NULL DEFAULT 0,
+  changes INTEGER NOT NULL
 ) STRICT;
+
+-- Snapshots whose every fact this device has. One with a version is exactly its own state at that version.
+CREATE TABLE heldStates (
+  subject TEXT NOT NULL,
+  state TEXT NOT NULL,
+  version INTEGER,
+  PRIMARY KEY (subject, state)
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE deletions (
   kind TEXT NOT NULL,
@@ -17,6 +32,7 @@ CREATE TABLE deletions (
   scope TEXT NOT NULL,
   PRIMARY KEY (kind, id)
 ) STRICT, WITHOUT ROWID;
+CREATE INDEX deletionsByScope ON deletions (scope, kind);
 ${markDeletions('trips', 'old.id')}
 ${['categories', 'paymentMethods'].map((kind) => markDeletions(kind, "'lists'")).join('')}
 ${['people', 'budgets', 'exchanges', 'handovers', 'expenses', 'photos'].map((kind) => markDeletions(kind, 'old.tripId')).join('')}

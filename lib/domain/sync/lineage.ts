@@ -1,0 +1,15 @@
+import type { Id } from '@/types/basics';
+
+// A deleted id is never used again. What takes its place gets an id that every device works out alike.
+
+const SUCCESSOR = /-r(\d+)$/;
+
+const generationOf = (id: Id) => Number(SUCCESSOR.exec(id)?.[1] ?? 0);
+
+/** A trip and the "Recovered" trips that follow it share this, and so share one snapshot. */
+export const originOf = (id: Id): Id => id.replace(SUCCESSOR, '');
+
+export const successorOf = (id: Id): Id => `${originOf(id)}-r${generationOf(id) + 1}`;
+
+/** Added to every id of a deleted trip that a backup brings back, for the first time, the second, and so on. */
+export const copySuffix = (tripId: Id, copy: number): string => `b${generationOf(tripId)}x${copy}`;

@@ -1,0 +1,15 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { FilePicker } from '@/types/sync';
+
+export const filePicker: FilePicker = {
+  async pick() {
+    const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
+    if (!asset?.file) return null;
+    const { file, uri } = asset;
+    return {
+      size: file.size,
+      read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
+      close: () => URL.revokeObjectURL(uri),
+    };
+  },
+};

@@ -1,0 +1,102 @@
+import { strToU8, Zip, ZipPassThrough } from 'fflate';
+import * as z from 'zod/mini';
+import { Refusal } from '@/lib/domain/errors';
+import { BadFile, decodeOr, megabytes, SYNC_LIMITS } from '@/lib/domain/sync/faults';
+import type { PhotoFolder } from '@/lib/services/photos/photoFolder';
+import { allPhotoFiles } from '@/lib/storage/queries/syncRecords';
+import { listSubjects } from '@/lib/storage/queries/syncState';
+import { LISTS_SCOPE } from '@/lib/storage/records';
+import type { Repository } from '@/lib/storage/repository';
+import type { PickedFile } from '@/types/sync';
+import { pace } from './pace';
+import { gzip, lengthOfAll } from './packing';
+import { readSigned, readSnapshot, SIGNATURE, writeSnapshot, type Snapshot } from './snapshot';
+import { openZip } from './zipReader';
+
+const MANIFEST = 'backup.json';
+
+const manifestSchema = z.object({ snapshots: z.array(z.string()), photos: z.array(z.string()) });
+
+// More than the two headers and the manifest's line that each file in the zip brings.
+const ENTRY_OVERHEAD = 500;
+
+async function settledSnapshot(repository: Repository, id: string): Promise<Uint8Array[]> {
+  const subject = (await repository.read(listSubjects)).find((each) => each.id === id);
+  return subject ? ((await writeSnapshot(repository, subject)) ?? settledSnapshot(repository, id)) : [];
+}
+
+/** Writes nothing that `readBackup` would refuse. Gives the number of photos whose files are not on this device. */
+export async function writeBackup({ repository, photoFiles }: PhotoFolder, append: (piece: Uint8Array) => void) {
+  const manifest: z.infer<typeof manifestSchema> = { snapshots: [], photos: [] };
+  const used = { backupBytes: 0, backupFiles: 0, textBytes: 0 };
+  const zip = new Zip((error, piece) => {
+    if (error) throw error;
+    append(piece);
+  });
+
+  function add(path: string, bytes: Uint8Array) {
+    used.backupBytes += bytes.length + ENTRY_OVERHEAD;
+    used.backupFiles++;
+    const isOver = (Object.keys(used) as (keyof typeof used)[]).some((limit) => used[limit] > SYNC_LIMITS[limit]);
+    if (isOver || bytes.length > SYNC_LIMITS.fileBytes) {
+      throw new Refusal(
+        `Your trips are too large for one backup, which holds ${megabytes(SYNC_LIMITS.backupBytes)} ` +
+          `with ${megabytes(SYNC_LIMITS.textBytes)} of records. Export old trips and delete them to make room.`,
+      );
+    }
+    const entry = new ZipPassThrough(path);
+    // Fixed, because a zip cannot hold the date of a phone whose clock has fallen back to 1970.
+    entry.mtime = '2026-01-02';
+    zip.add(entry);
+    entry.push(bytes, true);
+  }
+
+  // The lists go last, so that they have every category that a trip came to use meanwhile.
+  const tripIds = (await repository.read(listSubjects)).map(({ id }) => id).filter((id) => id !== LISTS_SCOPE);
+  for (const id of [...tripIds, LISTS_SCOPE]) {
+    const lines = await settledSnapshot(repository, id);
+    if (lines.length === 0) continue;
+    used.textBytes += lengthOfAll(lines);
+    add(`${id}.snapshot`, await gzip(lines));
+    manifest.snapshots.unshift(`${id}.snapshot`);
+  }
+  const fileNames = new Set((await repository.read(allPhotoFiles)).map(({ fileName }) => fileName));
+  for (const fileName of fileNames) {
+    const bytes = await photoFiles.read(fileName);
+    if (!bytes) continue;
+    add(`photos/${fileName}`, bytes);
+    manifest.photos.push(fileName);
+    await pace();
+  }
+  add(MANIFEST, strToU8(JSON.stringify({ ...SIGNATURE, ...manifest })));
+  zip.end();
+  return { photosLeftOut: fileNames.size - manifest.photos.length };
+}
+
+export interface Backup {
+  snapshots: Snapshot[];
+  /** Null when the backup was made without that file. */
+  readPhoto(fileName: string): Promise<Uint8Array | null>;
+}
+
+/** Checks every byte that a restore would use, so that a bad file changes nothing. */
+export async function readBackup(file: PickedFile): Promise<Backup> {
+  const zip = await openZip(file);
+  if (!zip.has(MANIFEST)) throw new BadFile('foreign');
+  const signed = readSigned(await zip.read(MANIFEST));
+  const manifest = decodeOr('damaged', () => manifestSchema.parse(signed));
+  const names = [...manifest.snapshots, ...manifest.photos];
+  const size = names.reduce((sum, name) => sum + zip.sizeOf(name), 0);
+  if (size > SYNC_LIMITS.backupBytes || names.length > SYNC_LIMITS.backupFiles) throw new BadFile('tooLarge');
+
+  const snapshots = [];
+  let room = SYNC_LIMITS.textBytes;
+  for (const name of manifest.snapshots) {
+    const snapshot = await readSnapshot(await zip.read(name), room);
+    room -= snapshot.textBytes;
+    snapshots.push(snapshot);
+  }
+  const photos = new Set(manifest.photos);
+  for (const name of photos) await zip.read(name);
+  return { snapshots, readPhoto: async (fileName) => (photos.has(fileName) ? zip.read(fileName) : null) };
+}

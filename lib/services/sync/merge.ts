@@ -1,0 +1,140 @@
+import { LIMITS } from '@/lib/constants/limits';
+import { successorOf } from '@/lib/domain/sync/lineage';
+import { mergeRecord, numberNamesakes } from '@/lib/domain/sync/merge';
+import { newTrip } from '@/lib/services/trips';
+import {
+  CHILD_KINDS,
+  deletedAmong,
+  expensesNaming,
+  expensesUsing,
+  idsInScopes,
+  kindsOf,
+  livingId,
+  stampedByIds,
+} from '@/lib/storage/queries/syncRecords';
+import { LISTS_SCOPE, tableOf, type Kind, type Stamped } from '@/lib/storage/records';
+import type { Repository } from '@/lib/storage/repository';
+import type { Writer } from '@/lib/storage/writer';
+import type { Id } from '@/types/basics';
+import type { Trip } from '@/types/trip';
+import { mendLinks, orphansAmong, spareMethodId } from './links';
+import { pace, PAGE_SIZE, pagesOf } from './pace';
+import type { Snapshot } from './snapshot';
+
+/** Makes sure of the trip that takes what was added to `deleted` elsewhere. Having no stamps, it loses to any edit. */
+async function recoverInto(ledger: Writer, id: Id, { startDate, homeCurrency }: Trip) {
+  if (await ledger.get('trips', id)) return;
+  const trip = newTrip(id, { name: 'Recovered', startDate, endDate: null, homeCurrency }, ledger.now);
+  await ledger.store('trips', [{ ...trip, stamps: {} }]);
+}
+
+/** The deleting device's own markers have taken all that it knew of, so what is left is new to it. */
+async function rescueContents(ledger: Writer, trip: Trip, going: Id[]) {
+  let tripId = trip.id;
+  while (going.includes(tripId)) tripId = await livingId(ledger, 'trips', successorOf(tripId));
+  for (const kind of CHILD_KINDS.filter((each) => each !== 'budgets')) {
+    const records = await stampedByIds(ledger, kind, await idsInScopes(ledger, kind, [trip.id]));
+    if (records.length === 0) continue;
+    await recoverInto(ledger, tripId, trip);
+    await ledger.store(kind, records.map((record) => ({ ...record, tripId })));
+  }
+}
+
+async function expensesLinkedTo(ledger: Writer, kind: Kind, ids: Id[], tripId: Id) {
+  if (kind === 'people') return expensesNaming(ledger, tripId, ids, PAGE_SIZE);
+  if (kind === 'categories') return expensesUsing(ledger, 'categoryId', ids, PAGE_SIZE);
+  return kind === 'paymentMethods' ? expensesUsing(ledger, 'paymentMethodId', ids, PAGE_SIZE) : [];
+}
+
+/** One step towards deleting these records: a page of expenses let go of them, or else they go. True when done. */
+async function applyDeletions(ledger: Writer, subject: string, kind: Kind, candidates: Id[]): Promise<boolean> {
+  const known = await deletedAmong(ledger, kind, candidates);
+  const ids = candidates.filter((id) => !known.has(id));
+  if (ids.length === 0) return true;
+  const tripId = await livingId(ledger, 'trips', subject);
+  const going = { [kind]: ids };
+  const linked = await expensesLinkedTo(ledger, kind, ids, tripId);
+  await mendLinks(ledger, 'expenses', linked, going);
+  if (linked.length === PAGE_SIZE) return false;
+
+  if (kind === 'paymentMethods') await spareMethodId(ledger, ids);
+  if (kind === 'people') await mendLinks(ledger, 'handovers', await ledger.list('handovers', tripId), going);
+  if (kind === 'people' || kind === 'paymentMethods') await mendLinks(ledger, 'trips', await ledger.list('trips'), going);
+  const trip = kind === 'trips' && ids.includes(tripId) && (await ledger.get('trips', tripId));
+  if (trip) await rescueContents(ledger, trip, ids);
+  await ledger.bury(kind, ids, subject);
+  return true;
+}
+
+async function mergePage<K extends Kind>(ledger: Writer, snapshot: Snapshot, kind: K, page: Stamped<K>[]) {
+  const { subject } = snapshot;
+  const deleted = await deletedAmong(ledger, kind, page.map(({ id }) => id));
+  const undeleted = page.filter(({ id }) => !deleted.has(id));
+  if (undeleted.length === 0) return;
+  const tripId = await livingId(ledger, 'trips', subject);
+  const orphans = await orphansAmong(ledger, kind, undeleted, tripId);
+  await ledger.bury(kind, orphans, subject);
+
+  const incoming = undeleted
+    .filter(({ id }) => !orphans.includes(id))
+    .map((record) => ('tripId' in record ? { ...record, tripId } : record));
+  const stored = await stampedByIds(ledger, kind, incoming.map(({ id }) => id));
+  const storedById = new Map(stored.map((record) => [record.id, record]));
+  const changed = incoming.flatMap((record) => {
+    const local = storedById.get(record.id);
+    const merged = local ? mergeRecord<Stamped<K>>(tableOf(kind).groups, local, record) : record;
+    return merged === local ? [] : [merged];
+  });
+  const [trip] = snapshot.records.trips;
+  if (trip && trip.id !== tripId && changed.length > 0) await recoverInto(ledger, tripId, trip);
+  await ledger.store(kind, changed);
+  return changed;
+}
+
+/** Two devices can each add an "Anna". Both stay, since only the user knows whether they are one person. */
+async function tellNamesakesApart(ledger: Writer, subject: string) {
+  const rename = async (kind: 'people' | 'categories' | 'paymentMethods', limit: number, tripId?: Id) =>
+    ledger.update(kind, numberNamesakes(await ledger.list(kind, tripId), limit), { background: true });
+  if (subject !== LISTS_SCOPE) return rename('people', LIMITS.personName, await livingId(ledger, 'trips', subject));
+  await rename('categories', LIMITS.listName);
+  await rename('paymentMethods', LIMITS.listName);
+}
+
+/**
+ * Merges in many small transactions. Each leaves the ledger whole, so the user can save, or the app be killed,
+ * between any two, and merging again finishes the job.
+ */
+export async function mergeSnapshot(repository: Repository, snapshot: Snapshot): Promise<void> {
+  const { subject, records, deleted } = snapshot;
+  const kinds = kindsOf(subject);
+
+  async function applyAllDeletions() {
+    for (const kind of [...kinds].reverse()) {
+      for (const ids of pagesOf(deleted[kind])) {
+        do await pace();
+        while (!(await repository.write((ledger) => applyDeletions(ledger, subject, kind, ids))));
+      }
+    }
+  }
+
+  async function mergeKinds(ledger: Writer, pages: [Kind, Stamped<Kind>[]][]) {
+    const changes = [];
+    for (const [kind, page] of pages) changes.push([kind, (await mergePage(ledger, snapshot, kind, page)) ?? []] as const);
+    for (const [kind, changed] of changes) await mendLinks(ledger, kind, changed);
+  }
+
+  // A trip's deletions go first, to tell what is new from what was deleted with it. In the lists they go last,
+  // so that the expenses of a deleted payment method can move to one that was added in its place.
+  if (subject !== LISTS_SCOPE) await applyAllDeletions();
+  // A trip names its people and they name it, so they come together.
+  const together: Kind[] = ['trips', 'people'];
+  await repository.write((ledger) => mergeKinds(ledger, together.map((kind) => [kind, records[kind]])));
+  for (const kind of kinds.filter((each) => !together.includes(each))) {
+    for (const page of pagesOf<Stamped<Kind>>(records[kind])) {
+      await repository.write((ledger) => mergeKinds(ledger, [[kind, page]]));
+      await pace();
+    }
+  }
+  if (subject === LISTS_SCOPE) await applyAllDeletions();
+  await repository.write((ledger) => tellNamesakesApart(ledger, subject));
+}

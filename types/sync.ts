@@ -1,0 +1,67 @@
+import type { Instant } from './basics';
+
+/** Why iCloud cannot move a file. */
+export type TransferProblem = { kind: 'full' | 'offline' } | { kind: 'failed'; reason: string };
+
+export interface CloudEntry {
+  name: string;
+  /** Null until the file is on this device. */
+  size: number | null;
+  isUploaded: boolean;
+  problem: TransferProblem | null;
+}
+
+/** One account's iCloud folder. Names are bare file names. Every call fails once the account has changed. */
+export interface AccountFolder {
+  /** Stands for the account, and says nothing about it. */
+  account: string;
+  list(): Promise<CloudEntry[]>;
+  /** Asks for the file, without waiting for it. */
+  download(name: string): Promise<void>;
+  read(name: string): Promise<Uint8Array>;
+  /** Writes on this device, offline too. The system uploads when it can. */
+  write(name: string, bytes: Uint8Array): Promise<void>;
+  /** Does nothing when the file is absent. */
+  remove(name: string): Promise<void>;
+}
+
+export interface CloudFolder {
+  /** False on Android, in a browser and in a build without iCloud. */
+  isSupported: boolean;
+  /** Null when signed out. The folder's `account` is `knownAccount` for as long as that one is signed in. */
+  open(knownAccount: string | null): Promise<AccountFolder | null>;
+}
+
+/** Read in pieces, since a backup can be larger than the memory. */
+export interface PickedFile {
+  size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+  close(): void;
+}
+
+export interface FilePicker {
+  /** Null when the user backs out. */
+  pick(): Promise<PickedFile | null>;
+}
+
+export type FileFault = 'damaged' | 'tooLarge' | 'foreign' | 'newer';
+
+export interface SetAsideFile {
+  name: string;
+  fault: FileFault;
+}
+
+export type SyncStatus =
+  | { state: 'deviceOnly' | 'checking' | 'signedOut' | 'accountChanged' }
+  | {
+      state: 'upToDate' | 'waiting' | 'receiving' | 'setAside' | TransferProblem['kind'];
+      /** When everything was last up to date. */
+      syncedAt: Instant | null;
+      changesWaiting: number;
+      photosWaiting: number;
+      /** Snapshots and photos that have yet to reach this device. */
+      filesComing: number;
+      setAside: SetAsideFile[];
+      /** Why it failed. */
+      reason: string | null;
+    };
