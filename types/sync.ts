@@ -65,3 +65,12 @@ export type SyncStatus =
       /** Why it failed. */
       reason: string | null;
     };
+
+/** What a backup added to this device. */
+export interface Restored {
+  trips: number;
+  expenses: number;
+  photos: number;
+  /** In the backup but deleted since, which is final. */
+  expensesLeftDeleted: number;
+}

@@ -1,8 +1,8 @@
 import type { Core } from '@/lib/services/core';
 import type { ShareDoor } from '@/types/doors';
 import type { PhotoFiles } from '@/types/photoDoors';
-import type { FilePicker } from '@/types/sync';
-import type { AskToBringBack, Restored } from './restore';
+import type { FilePicker, Restored } from '@/types/sync';
+import type { AskToBringBack } from './restore';
 
 interface BackupParts {
   filePicker: FilePicker;

@@ -70,7 +70,7 @@ async function mergePage<K extends Kind>(ledger: Writer, snapshot: Snapshot, kin
   const { subject } = snapshot;
   const deleted = await deletedAmong(ledger, kind, page.map(({ id }) => id));
   const undeleted = page.filter(({ id }) => !deleted.has(id));
-  if (undeleted.length === 0) return;
+  if (undeleted.length === 0) return [];
   const tripId = await livingId(ledger, 'trips', subject);
   const orphans = await orphansAmong(ledger, kind, undeleted, tripId);
   await ledger.bury(kind, orphans, subject);
@@ -119,13 +119,14 @@ export async function mergeSnapshot(repository: Repository, snapshot: Snapshot):
 
   async function mergeKinds(ledger: Writer, pages: [Kind, Stamped<Kind>[]][]) {
     const changes = [];
-    for (const [kind, page] of pages) changes.push([kind, (await mergePage(ledger, snapshot, kind, page)) ?? []] as const);
+    for (const [kind, page] of pages) changes.push([kind, await mergePage(ledger, snapshot, kind, page)] as const);
     for (const [kind, changed] of changes) await mendLinks(ledger, kind, changed);
   }
 
-  // A trip's deletions go first, to tell what is new from what was deleted with it. In the lists they go last,
-  // so that the expenses of a deleted payment method can move to one that was added in its place.
-  if (subject !== LISTS_SCOPE) await applyAllDeletions();
+  // Deletions go last, when the edits that led up to them leave little to mend. But a deleted trip has to go
+  // before the trip that follows it comes.
+  const isTripDeleted = deleted.trips.length > 0;
+  if (isTripDeleted) await applyAllDeletions();
   // A trip names its people and they name it, so they come together.
   const together: Kind[] = ['trips', 'people'];
   await repository.write((ledger) => mergeKinds(ledger, together.map((kind) => [kind, records[kind]])));
@@ -135,6 +136,6 @@ export async function mergeSnapshot(repository: Repository, snapshot: Snapshot):
       await pace();
     }
   }
-  if (subject === LISTS_SCOPE) await applyAllDeletions();
+  if (!isTripDeleted) await applyAllDeletions();
   await repository.write((ledger) => tellNamesakesApart(ledger, subject));
 }

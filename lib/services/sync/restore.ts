@@ -5,20 +5,11 @@ import type { Reader } from '@/lib/storage/reader';
 import { KINDS, type Kind } from '@/lib/storage/records';
 import type { Id } from '@/types/basics';
 import { FUND, OUTSIDE } from '@/types/people';
-import type { PickedFile } from '@/types/sync';
+import type { PickedFile, Restored } from '@/types/sync';
 import { readBackup } from './backupFile';
 import { mergeSnapshot } from './merge';
 import { pagesOf } from './pace';
 import type { Snapshot } from './snapshot';
-
-export interface Restored {
-  trips: number;
-  /** Those that this device did not have. */
-  expenses: number;
-  photos: number;
-  /** In the backup but deleted since, which is final. */
-  expensesLeftDeleted: number;
-}
 
 /** Is given the names of the trips that were deleted since the backup, and answers whether to bring them back. */
 export type AskToBringBack = (tripNames: string[]) => Promise<boolean>;

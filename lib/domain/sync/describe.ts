@@ -1,0 +1,73 @@
+import { formatDayFrom, momentAt, timeOf } from '@/lib/domain/days';
+import { countOf, joinWithAnd } from '@/lib/domain/text';
+import type { Instant, Moment } from '@/types/basics';
+import type { FileFault, Restored, SetAsideFile, SyncStatus } from '@/types/sync';
+import { megabytes, SYNC_LIMITS } from './faults';
+
+const counted = (counts: Record<string, number>) =>
+  joinWithAnd(Object.entries(counts).flatMap(([noun, count]) => (count > 0 ? countOf(count, noun) : [])));
+
+const sentences = (...parts: (string | false | null)[]) => parts.filter(Boolean).join(' ');
+
+function when(instant: Instant, now: Moment): string {
+  const moment = momentAt(instant, now.utcOffset);
+  return `${formatDayFrom(moment.day, now.day)} at ${timeOf(moment)}`;
+}
+
+const WITHOUT_A_FOLDER = {
+  deviceOnly: {
+    title: 'On this device only',
+    detail: 'Your trips are not copied anywhere. Keep a backup file in case this device is lost or cleared.',
+  },
+  checking: { title: 'Checking iCloud…', detail: '' },
+  signedOut: {
+    title: 'Signed out of iCloud',
+    detail: 'Your trips are on this device only. To sync, sign in to iCloud and turn on iCloud Drive for this app.',
+  },
+  accountChanged: {
+    title: 'The iCloud account has changed',
+    detail: 'Sync is paused. Nothing is sent to this account, or taken from it, until you agree.',
+  },
+};
+
+export function describeStatus(status: SyncStatus, now: Moment): { title: string; detail: string } {
+  if (!('syncedAt' in status)) return WITHOUT_A_FOLDER[status.state];
+  const unsent = counted({ change: status.changesWaiting, photo: status.photosWaiting });
+  const waiting = unsent && `${unsent} waiting.`;
+  const last = status.syncedAt && `Last up to date: ${when(status.syncedAt, now)}.`;
+  const [title = '', ...detail] = {
+    upToDate: ['Up to date', status.syncedAt && when(status.syncedAt, now)],
+    waiting: [`${unsent} waiting`, 'Stored on this device, and on the way to iCloud.', last],
+    receiving: [`${countOf(status.filesComing, 'file')} still to come`, 'From iCloud, or from your other devices.', last],
+    setAside: ['Not everything could be read', last],
+    offline: ['Offline', waiting, 'Sync resumes when you are back online.', last],
+    full: ['iCloud storage is full', waiting, 'Free some space in iCloud, and sync resumes.', last],
+    failed: ['Sync failed', status.reason, waiting, 'It will try again.', last],
+  }[status.state] as [string, ...(string | null)[]];
+  return { title, detail: sentences(...detail) };
+}
+
+const CAUSES: Record<FileFault, string> = {
+  damaged: 'damaged or incomplete',
+  foreign: 'not made by this app',
+  tooLarge: `too large (the limit is ${megabytes(SYNC_LIMITS.fileBytes)}, or ${megabytes(SYNC_LIMITS.textBytes)} unpacked)`,
+  newer: 'made by a newer version of the app, so update this one',
+};
+
+/** A sentence a cause. Empty when there are none. */
+export function describeSetAside(files: SetAsideFile[]): string {
+  return sentences(
+    ...Object.entries(CAUSES).map(([fault, cause]) => {
+      const { length } = files.filter((file) => file.fault === fault);
+      return length > 0 && `${countOf(length, 'iCloud file')} set aside: ${cause}.`;
+    }),
+  );
+}
+
+export function describeRestored({ trips, expenses, photos, expensesLeftDeleted }: Restored): string {
+  const added = counted({ trip: trips, expense: expenses, photo: photos });
+  return sentences(
+    added ? `Restored ${added}.` : 'The backup has been merged. It added no trips, expenses or photos.',
+    expensesLeftDeleted > 0 && `Left out: ${countOf(expensesLeftDeleted, 'expense')} that you have deleted since.`,
+  );
+}

@@ -1,0 +1,57 @@
+import { afterEach, expect, test, vi } from 'vitest';
+import * as rules from '@/lib/domain/sync/merge';
+import { simulateMany } from '@/test/sync/simulation';
+import * as links from './links';
+import * as merge from './merge';
+
+const { mergeSnapshot } = merge;
+const { mergeRecord } = rules;
+
+const mergingOnly = (change) =>
+  vi.spyOn(merge, 'mergeSnapshot').mockImplementation((repository, snapshot) => mergeSnapshot(repository, change(snapshot)));
+
+afterEach(() => vi.restoreAllMocks());
+
+test.each([
+  [
+    'keeps the older edit',
+    /lost: an edit/,
+    () =>
+      vi.spyOn(rules, 'mergeRecord').mockImplementation((groups, local, incoming) => {
+        const isOlder = 'amount' in local && incoming.stamps.money < local.stamps.money;
+        return isOlder ? incoming : local.stamps.money < incoming.stamps.money ? local : mergeRecord(groups, local, incoming);
+      }),
+  ],
+  [
+    'takes an amount apart from its currency',
+    /torn/,
+    () =>
+      vi.spyOn(rules, 'mergeRecord').mockImplementation((groups, local, incoming) => {
+        const merged = mergeRecord(groups, local, incoming);
+        return merged !== local && 'currency' in local ? { ...merged, currency: local.currency } : merged;
+      }),
+  ],
+  [
+    'ignores deleted expenses',
+    /returned|diverged|never stop/,
+    () => mergingOnly((snapshot) => ({ ...snapshot, deleted: { ...snapshot.deleted, expenses: [] } })),
+  ],
+  [
+    'drops photos',
+    /lost|diverged|never stop/,
+    () => mergingOnly((snapshot) => ({ ...snapshot, records: { ...snapshot.records, photos: [] } })),
+  ],
+  [
+    'leaves links to removed people',
+    /dangling/,
+    () => {
+      const { mendLinks } = links;
+      vi.spyOn(links, 'mendLinks').mockImplementation(async (ledger, kind, records, going) => {
+        if (!going?.people) await mendLinks(ledger, kind, records, going);
+      });
+    },
+  ],
+])('the simulation catches a merge that %s', async (_, complaint, breakMerge) => {
+  breakMerge();
+  await expect(simulateMany(50)).rejects.toThrow(complaint);
+});

@@ -1,0 +1,125 @@
+import { expenseInput, TODAY, tripInput } from '@/test/support/core';
+
+export const currencyFor = (amount) => ['EUR', 'USD', 'JPY'][amount % 3];
+
+/** What the users were told, kept apart from the engine's own markers and stamps. */
+export const createHistory = () => ({ added: new Map(), deleted: new Set(), replacedAmounts: new Set(), amounts: 100 });
+
+/** Things that a user does on one device, each with its weight. One gives way when it has nothing to work on. */
+export function userActions(device, random, history) {
+  const { repository, newId } = device;
+  const any = async (kind, tripId?) => random.pick(await device.list(kind, tripId));
+  const on = (kind, act) => async () => {
+    const record = await any(kind);
+    if (record) await act(record);
+  };
+  const note = (kind, record) => history.added.set(record.id, { kind, ...record });
+  const money = () => ({ amount: String(++history.amounts), currency: currencyFor(history.amounts) });
+
+  async function choices(tripId) {
+    const people = await device.list('people', tripId);
+    return {
+      categoryId: (await any('categories')).id,
+      paymentMethodId: (await any('paymentMethods')).id,
+      payerId: random.pick(people)?.id ?? null,
+      shares: Object.fromEntries(people.filter(() => random.chance(0.7)).map(({ id }) => [id, '1'])),
+    };
+  }
+
+  /** Notes as deleted all that the device could see go. */
+  async function deleting(job) {
+    const ids = async () => {
+      const kinds = ['trips', 'people', 'handovers', 'expenses', 'photos', 'categories', 'paymentMethods'];
+      return (await Promise.all(kinds.map((kind) => device.list(kind)))).flat().map(({ id }) => id);
+    };
+    const before = await ids();
+    await job();
+    const after = new Set(await ids());
+    for (const id of before) if (!after.has(id)) history.deleted.add(id);
+  }
+
+  const removeFromList = (kind, field) =>
+    on(kind, async ({ id }) => {
+      const spare = (await device.list(kind)).find((other) => other.id !== id);
+      if (id === 'other' || !spare) return;
+      await deleting(() =>
+        repository.write(async (ledger) => {
+          const using = (await ledger.list('expenses')).filter((expense) => expense[field] === id);
+          const moved = using.map((expense) => ({ id: expense.id, [field]: spare.id }));
+          await ledger.update('expenses', moved, { background: true });
+          const trips = (await ledger.list('trips')).filter((trip) => trip.usualPaymentMethodId === id);
+          await ledger.update('trips', trips.map((trip) => ({ id: trip.id, usualPaymentMethodId: null })));
+          await ledger.remove(kind, [id]);
+        }),
+      );
+    });
+
+  const put = (kind, record) => repository.write((ledger) => ledger.put(kind, [record]));
+
+  const addTrip = async () => note('trips', await device.trips.add(tripInput()));
+
+  const addExpense = on('trips', async ({ id: tripId }) => {
+    const id = newId();
+    const input = expenseInput({ item: `item-${id}`, ...money(), ...(await choices(tripId)) });
+    note('expenses', await device.expenses.add(tripId, input, { id }));
+  });
+
+  const editMoney = on('expenses', async ({ id, amount }) => {
+    await device.expenses.edit(id, { ...money(), paymentMethodId: (await any('paymentMethods')).id });
+    history.replacedAmounts.add(amount);
+  });
+
+  const editRest = on('expenses', async ({ id, tripId }) => {
+    const { categoryId, payerId, shares } = await choices(tripId);
+    await repository.write((ledger) => ledger.update('expenses', [random.pick([{ id, categoryId }, { id, payerId, shares }])]));
+  });
+
+  const fetchRate = on('expenses', ({ id, amount }) => {
+    const conversion = { rate: '2', convertedAmount: String(amount * 2), rateStatus: 'ok', rateSource: 'provider' };
+    return repository.write((ledger) => ledger.update('expenses', [{ id, ...conversion }], { background: true }));
+  });
+
+  const addPerson = on('trips', async ({ id }) => {
+    const names = (await device.list('people', id)).map(({ name }) => name);
+    const name = random.pick(['Anna', 'Ben', 'Chidi']);
+    if (!names.includes(name)) note('people', (await device.people.add(id, [name]))[0]);
+  });
+
+  const addHandover = on('people', async ({ id, tripId }) => {
+    const [handover] = await device.handovers.add(tripId, [{ fromId: id, toId: 'fund', day: TODAY, note: '', ...money() }]);
+    note('handovers', handover);
+  });
+
+  const editTrip = on('trips', async ({ id }) => {
+    const { payerId, paymentMethodId } = await choices(id);
+    await device.trips.edit(id, { mePersonId: payerId, usualPayerId: payerId, usualPaymentMethodId: paymentMethodId });
+  });
+
+  const setBudget = on('trips', async ({ id: tripId }) => {
+    const { id: categoryId } = await any('categories');
+    await put('budgets', { id: `${tripId}.${categoryId}`, tripId, categoryId, amount: random.pick([null, '50', '80']) });
+  });
+
+  const listEntry = () => ({ id: newId(), name: `List ${random.below(4)}`, sortOrder: 9 });
+
+  return [
+    [1, addTrip],
+    [12, async () => ((await any('trips')) ? addExpense() : addTrip())],
+    [7, editMoney],
+    [4, editRest],
+    [3, fetchRate],
+    [5, on('expenses', async (expense) => note('photos', { id: await device.addPhoto(expense), expenseId: expense.id }))],
+    [7, addPerson],
+    [4, addHandover],
+    [2, editTrip],
+    [2, setBudget],
+    [2, () => put('categories', { ...listEntry(), icon: 'gift', color: '#123456' })],
+    [1, () => put('paymentMethods', { ...listEntry(), aliases: [] })],
+    [3, on('expenses', ({ id }) => deleting(() => device.expenses.remove(id)))],
+    [1, on('photos', ({ id }) => deleting(() => repository.write((ledger) => ledger.remove('photos', [id]))))],
+    [3, on('people', ({ id }) => deleting(() => device.people.remove(id)))],
+    [1, on('trips', ({ id }) => deleting(() => device.trips.remove(id)))],
+    [3, removeFromList('categories', 'categoryId')],
+    [3, removeFromList('paymentMethods', 'paymentMethodId')],
+  ];
+}

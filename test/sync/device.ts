@@ -1,0 +1,89 @@
+import { gunzipSync } from 'node:zlib';
+import { createHandoverService } from '@/lib/services/people/handoverService';
+import { createPeopleService } from '@/lib/services/people/peopleService';
+import { sweepPhotoFiles, withPhotoFiles } from '@/lib/services/photos/photoFolder';
+import { createBackupService } from '@/lib/services/sync/backupService';
+import { createSyncService } from '@/lib/services/sync/syncService';
+import { KINDS } from '@/lib/storage/records';
+import { createTestCore } from '@/test/support/core';
+import { createTestPhotoFiles } from '@/test/support/photoFiles';
+
+export const photoBytes = (id) => new Uint8Array(Buffer.from(`picture ${id}`));
+
+export const pickedFile = (bytes) => ({
+  size: bytes.length,
+  read: async (offset, length) => bytes.subarray(offset, offset + length),
+  close() {},
+});
+
+/** The real services over real SQLite, with this replica as their iCloud. */
+export async function createDevice(replica?, { photoFiles = createTestPhotoFiles(), forSync = (core) => core, ...setup } = {}) {
+  const core = await createTestCore(setup);
+  const { repository, newId } = core;
+  const folder = { repository, photoFiles };
+  const connectivity = { isOnline: async () => replica.isOnline, onChanceToRetry: () => () => {} };
+
+  return {
+    ...core,
+    replica,
+    photoFiles,
+    people: createPeopleService(core),
+    handovers: createHandoverService(core),
+    sync: createSyncService(forSync(core), { cloudFolder: replica?.door, connectivity, photoFiles }),
+    list: (kind, tripId?) => repository.read((ledger) => ledger.list(kind, tripId)),
+    sweep: () => sweepPhotoFiles(folder),
+
+    async addPhoto({ id: expenseId, tripId }, id = newId(), bytes = photoBytes(id)) {
+      const fileName = `${id}.jpg`;
+      await withPhotoFiles(folder, [fileName], async () => {
+        await photoFiles.write(fileName, bytes);
+        await repository.write((ledger) =>
+          ledger.put('photos', [
+            { id, tripId, expenseId, fileName, position: 0, takenAt: ledger.now, lat: null, lng: null },
+          ]),
+        );
+      });
+      return id;
+    },
+
+    async backUp() {
+      const pieces = [];
+      const share = { shareFile: ({ content }) => content((piece) => pieces.push(piece)) };
+      await createBackupService(core, { photoFiles, share }).save();
+      return Buffer.concat(pieces);
+    },
+
+    restore(file, ask = async () => Promise.reject(new Error('Nothing should be asked'))) {
+      const filePicker = { pick: async () => (file instanceof Uint8Array ? pickedFile(file) : file) };
+      return createBackupService(core, { photoFiles, filePicker }).restore(ask);
+    },
+
+    /** Everything that devices must agree on. */
+    async contents() {
+      await sweepPhotoFiles(folder);
+      const records = {};
+      for (const kind of KINDS) records[kind] = await repository.read((ledger) => ledger.find(kind, 'ORDER BY id'));
+      const files = [...photoFiles.files].map(([name, bytes]) => [name, Buffer.from(bytes).toString('latin1')]);
+      return { ...records, files: Object.fromEntries(files.sort()) };
+    },
+  };
+}
+
+/** Syncs over a good connection until nothing moves any more. Gives each device's status. */
+export async function settle(cloud, devices) {
+  for (let round = 0; round < 25; round++) {
+    const statuses = [];
+    let isQuiet = true;
+    for (const device of devices) {
+      cloud.flush();
+      statuses.push(await device.sync.syncNow());
+      isQuiet &&= device.replica.transfers.length === 0;
+    }
+    if (isQuiet && statuses.every(({ state }) => state !== 'waiting')) return statuses;
+  }
+  throw new Error('The devices never stop syncing');
+}
+
+/** All that the server holds, as text. */
+export const cloudText = ({ server }) =>
+  [...server].map(([name, bytes]) => (name.endsWith('.snapshot') ? gunzipSync(bytes) : Buffer.from(bytes))).join('\n');

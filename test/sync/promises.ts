@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { foldText } from '@/lib/domain/text';
+import { currencyFor } from './actions';
+import { photoBytes } from './device';
+
+/** Holds on any device at any moment. */
+export function assertWhole(contents) {
+  const has = (kind, id, tripId?) => contents[kind].some((each) => each.id === id && each.tripId === tripId);
+  const isParty = (id, tripId) => id === null || id === 'fund' || has('people', id, tripId);
+  for (const { id, tripId, categoryId, paymentMethodId, payerId, shares, ...money } of contents.expenses) {
+    assert(has('trips', tripId), `dangling: ${id} has no trip`);
+    assert(has('categories', categoryId) && has('paymentMethods', paymentMethodId), `dangling: ${id} in the lists`);
+    assert([payerId, ...Object.keys(shares)].every((each) => isParty(each, tripId)), `dangling: ${id} names someone gone`);
+    assert.equal(money.currency, currencyFor(money.amount), `torn: ${id} has another edit's currency`);
+    if (money.rate) assert.equal(+money.convertedAmount, money.amount * money.rate, `torn: ${id} has another rate`);
+  }
+  for (const { id, tripId, fromId } of contents.handovers) assert(isParty(fromId, tripId), `dangling: handover ${id}`);
+  for (const { id, tripId, expenseId } of contents.photos) assert(has('expenses', expenseId, tripId), `dangling: ${id}`);
+  for (const { id, mePersonId, usualPayerId } of contents.trips) {
+    assert(isParty(mePersonId, id) && isParty(usualPayerId, id), `dangling: trip ${id}`);
+  }
+  assert(contents.paymentMethods.length > 0, 'no payment method is left');
+}
+
+/** Holds once the devices have caught up. */
+export function assertKept(contents, { added, deleted, replacedAmounts }) {
+  const { files, ...kinds } = contents;
+  const present = new Set(Object.values(kinds).flatMap((records) => records.map(({ id }) => id)));
+  for (const id of deleted) assert(!present.has(id), `returned: ${id}`);
+  for (const [id, { kind, expenseId }] of added) {
+    assert(present.has(id) || deleted.has(id) || deleted.has(expenseId), `lost: ${id} of ${kind}`);
+  }
+  for (const { id, amount } of contents.expenses) assert(!replacedAmounts.has(amount), `lost: an edit of ${id}`);
+  const pictures = contents.photos.map(({ id, fileName }) => [fileName, Buffer.from(photoBytes(id)).toString()]);
+  assert.deepEqual(files, Object.fromEntries(pictures), 'lost: the photo files are not those of the photos');
+  const names = contents.people.map(({ tripId, name }) => `${tripId} ${foldText(name)}`);
+  assert.equal(new Set(names).size, names.length, 'two people share a name');
+}
+
+export function assertNoTrace(text, { added, deleted }) {
+  for (const [id, { expenseId }] of added) {
+    if (!deleted.has(id) && !deleted.has(expenseId)) continue;
+    assert(!text.includes(`item-${id}`) && !text.includes(`picture ${id}`), `left in iCloud: ${id}`);
+  }
+}
