@@ -31,7 +31,11 @@ export function BackupRows() {
       {(error || outcome) && (
         <View style={styles.notice} aria-live="polite">
           <Notice tone="bad" message={error} />
-          <Notice {...outcome} message={outcome?.message} icon={outcome?.tone === 'good' ? 'checkmark-circle-outline' : undefined} />
+          <Notice
+            {...outcome}
+            message={outcome?.message}
+            icon={outcome?.tone === 'good' ? 'checkmark-circle-outline' : undefined}
+          />
         </View>
       )}
       <Sheet

@@ -48,7 +48,10 @@ export function userActions(device, random, history) {
           const moved = using.map((expense) => ({ id: expense.id, [field]: spare.id }));
           await ledger.update('expenses', moved, { background: true });
           const trips = (await ledger.list('trips')).filter((trip) => trip.usualPaymentMethodId === id);
-          await ledger.update('trips', trips.map((trip) => ({ id: trip.id, usualPaymentMethodId: null })));
+          await ledger.update(
+            'trips',
+            trips.map((trip) => ({ id: trip.id, usualPaymentMethodId: null })),
+          );
           await ledger.remove(kind, [id]);
         }),
       );
@@ -71,7 +74,14 @@ export function userActions(device, random, history) {
 
   const editRest = on('expenses', async ({ id, tripId }) => {
     const { categoryId, payerId, shares } = await choices(tripId);
-    await repository.write((ledger) => ledger.update('expenses', [random.pick([{ id, categoryId }, { id, payerId, shares }])]));
+    await repository.write((ledger) =>
+      ledger.update('expenses', [
+        random.pick([
+          { id, categoryId },
+          { id, payerId, shares },
+        ]),
+      ]),
+    );
   });
 
   const fetchRate = on('expenses', ({ id, amount }) => {
@@ -86,7 +96,9 @@ export function userActions(device, random, history) {
   });
 
   const addHandover = on('people', async ({ id, tripId }) => {
-    const [handover] = await device.handovers.add(tripId, [{ fromId: id, toId: 'fund', day: TODAY, note: '', ...money() }]);
+    const [handover] = await device.handovers.add(tripId, [
+      { fromId: id, toId: 'fund', day: TODAY, note: '', ...money() },
+    ]);
     note('handovers', handover);
   });
 
@@ -97,7 +109,12 @@ export function userActions(device, random, history) {
 
   const setBudget = on('trips', async ({ id: tripId }) => {
     const { id: categoryId } = await any('categories');
-    await put('budgets', { id: `${tripId}.${categoryId}`, tripId, categoryId, amount: random.pick([null, '50', '80']) });
+    await put('budgets', {
+      id: `${tripId}.${categoryId}`,
+      tripId,
+      categoryId,
+      amount: random.pick([null, '50', '80']),
+    });
   });
 
   const listEntry = () => ({ id: newId(), name: `List ${random.below(4)}`, sortOrder: 9 });
@@ -108,7 +125,10 @@ export function userActions(device, random, history) {
     [7, editMoney],
     [4, editRest],
     [3, fetchRate],
-    [5, on('expenses', async (expense) => note('photos', { id: await device.addPhoto(expense), expenseId: expense.id }))],
+    [
+      5,
+      on('expenses', async (expense) => note('photos', { id: await device.addPhoto(expense), expenseId: expense.id })),
+    ],
     [7, addPerson],
     [4, addHandover],
     [2, editTrip],

@@ -17,7 +17,10 @@ export const pickedFile = (bytes) => ({
 });
 
 /** The real services over real SQLite, with this replica as their iCloud. */
-export async function createDevice(replica?, { photoFiles = createTestPhotoFiles(), forSync = (core) => core, ...setup } = {}) {
+export async function createDevice(
+  replica?,
+  { photoFiles = createTestPhotoFiles(), forSync = (core) => core, ...setup } = {},
+) {
   const core = await createTestCore(setup);
   const { repository, newId } = core;
   const folder = { repository, photoFiles };

@@ -10,12 +10,16 @@ export function assertWhole(contents) {
   for (const { id, tripId, categoryId, paymentMethodId, payerId, shares, ...money } of contents.expenses) {
     assert(has('trips', tripId), `dangling: ${id} has no trip`);
     assert(has('categories', categoryId) && has('paymentMethods', paymentMethodId), `dangling: ${id} in the lists`);
-    assert([payerId, ...Object.keys(shares)].every((each) => isParty(each, tripId)), `dangling: ${id} names someone gone`);
+    assert(
+      [payerId, ...Object.keys(shares)].every((each) => isParty(each, tripId)),
+      `dangling: ${id} names someone gone`,
+    );
     assert.equal(money.currency, currencyFor(money.amount), `torn: ${id} has another edit's currency`);
     if (money.rate) assert.equal(+money.convertedAmount, money.amount * money.rate, `torn: ${id} has another rate`);
   }
   for (const { id, tripId, fromId } of contents.handovers) assert(isParty(fromId, tripId), `dangling: handover ${id}`);
-  for (const { id, tripId, expenseId } of contents.photos) assert(has('expenses', expenseId, tripId), `dangling: ${id}`);
+  for (const { id, tripId, expenseId } of contents.photos)
+    assert(has('expenses', expenseId, tripId), `dangling: ${id}`);
   for (const { id, mePersonId, usualPayerId } of contents.trips) {
     assert(isParty(mePersonId, id) && isParty(usualPayerId, id), `dangling: trip ${id}`);
   }

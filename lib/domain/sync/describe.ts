@@ -38,7 +38,11 @@ export function describeStatus(status: SyncStatus, now: Moment): { title: string
   const [title = '', ...detail] = {
     upToDate: ['Up to date', status.syncedAt && when(status.syncedAt, now)],
     waiting: [`${unsent} waiting`, 'Stored on this device, and on the way to iCloud.', last],
-    receiving: [`${countOf(status.filesComing, 'file')} still to come`, 'From iCloud, or from your other devices.', last],
+    receiving: [
+      `${countOf(status.filesComing, 'file')} still to come`,
+      'From iCloud, or from your other devices.',
+      last,
+    ],
     setAside: ['Not everything could be read', last],
     offline: ['Offline', waiting, 'Sync resumes when you are back online.', last],
     full: ['iCloud storage is full', waiting, 'Free some space in iCloud, and sync resumes.', last],

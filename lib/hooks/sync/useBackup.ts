@@ -32,7 +32,9 @@ export function useBackup() {
     async () => {
       setLatest('restoring');
       setOutcome(null);
-      const restored = await backup.restore((tripNames) => new Promise((answer) => question.open({ tripNames, answer })));
+      const restored = await backup.restore(
+        (tripNames) => new Promise((answer) => question.open({ tripNames, answer })),
+      );
       if (restored) setOutcome({ message: describeRestored(restored), tone: 'good' });
     },
     { failure: 'The restore did not finish. Restoring the same file again completes it.', isInline: true },

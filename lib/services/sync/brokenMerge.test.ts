@@ -8,7 +8,9 @@ const { mergeSnapshot } = merge;
 const { mergeRecord } = rules;
 
 const mergingOnly = (change) =>
-  vi.spyOn(merge, 'mergeSnapshot').mockImplementation((repository, snapshot) => mergeSnapshot(repository, change(snapshot)));
+  vi
+    .spyOn(merge, 'mergeSnapshot')
+    .mockImplementation((repository, snapshot) => mergeSnapshot(repository, change(snapshot)));
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -19,12 +21,16 @@ test.each([
     () =>
       vi.spyOn(rules, 'mergeRecord').mockImplementation((groups, local, incoming) => {
         const isOlder = 'amount' in local && incoming.stamps.money < local.stamps.money;
-        return isOlder ? incoming : local.stamps.money < incoming.stamps.money ? local : mergeRecord(groups, local, incoming);
+        return isOlder
+          ? incoming
+          : local.stamps.money < incoming.stamps.money
+            ? local
+            : mergeRecord(groups, local, incoming);
       }),
   ],
   [
     'takes an amount apart from its currency',
-    /torn/,
+    /torn|never stop/,
     () =>
       vi.spyOn(rules, 'mergeRecord').mockImplementation((groups, local, incoming) => {
         const merged = mergeRecord(groups, local, incoming);

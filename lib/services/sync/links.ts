@@ -54,8 +54,7 @@ export async function spareMethodId(ledger: Writer, going: Id[]): Promise<Id> {
   const left = (await ledger.list('paymentMethods')).map(({ id }) => id).filter((id) => !going.includes(id));
   const spare = left.find((id) => id !== CASH_METHOD_ID) ?? left[0];
   if (spare) return spare;
-  let id = await livingId(ledger, 'paymentMethods', 'unnamed');
-  while (going.includes(id)) id = await livingId(ledger, 'paymentMethods', successorOf(id));
+  const id = await livingId(ledger, 'paymentMethods', 'unnamed', going);
   await storeMethods(ledger, [id]);
   return id;
 }
@@ -93,7 +92,7 @@ async function mendHandovers(ledger: Writer, handovers: Handover[], { people: go
     for (const side of ['fromId', 'toId'] as const) {
       const [gone] = await gonePeople(ledger, [handover[side]], going);
       if (!gone) continue;
-      const id = await livingId(ledger, 'people', successorOf(gone));
+      const id = await livingId(ledger, 'people', successorOf(gone), going);
       if (!(await ledger.get('people', id))) {
         const { tripId } = handover;
         await standIn(ledger, 'people', [
@@ -108,7 +107,12 @@ async function mendHandovers(ledger: Writer, handovers: Handover[], { people: go
 async function mendTrips(ledger: Writer, trips: Trip[], going: Going) {
   for (const { id, mePersonId, usualPayerId, usualPaymentMethodId: methodId } of trips) {
     const people = await gonePeople(ledger, [mePersonId, usualPayerId], going.people ?? []);
-    const methods = await goneFromList(ledger, 'paymentMethods', methodId ? [methodId] : [], going.paymentMethods ?? []);
+    const methods = await goneFromList(
+      ledger,
+      'paymentMethods',
+      methodId ? [methodId] : [],
+      going.paymentMethods ?? [],
+    );
     const patch = {
       id,
       ...(mePersonId && people.includes(mePersonId) && { mePersonId: null }),
@@ -123,18 +127,28 @@ const MENDERS = { trips: mendTrips, handovers: mendHandovers, expenses: mendExpe
 
 /** For records that are stored already. */
 export async function mendLinks<K extends Kind>(ledger: Writer, kind: K, records: RecordOf<K>[], going: Going = {}) {
-  if (kind in MENDERS && records.length > 0) await MENDERS[kind as keyof typeof MENDERS](ledger, records as never, going);
+  if (kind in MENDERS && records.length > 0)
+    await MENDERS[kind as keyof typeof MENDERS](ledger, records as never, going);
 }
 
 /** The ids of those that go with something deleted: a photo with its expense, a budget with its trip or category. */
-export async function orphansAmong<K extends Kind>(ledger: Writer, kind: K, records: RecordOf<K>[], tripId: Id) {
+export async function orphansAmong(ledger: Writer, kind: Kind, records: { id: Id }[], tripId: Id) {
   if (kind === 'photos') {
     const photos = records as Photo[];
-    const stored = await storedAmong(ledger, 'expenses', photos.map(({ expenseId }) => expenseId));
+    const stored = await storedAmong(
+      ledger,
+      'expenses',
+      photos.map(({ expenseId }) => expenseId),
+    );
     return photos.filter(({ expenseId }) => !stored.has(expenseId)).map(({ id }) => id);
   }
   if (kind !== 'budgets') return [];
   const budgets = records as Budget[];
-  const gone = await goneFromList(ledger, 'categories', budgets.map(({ categoryId }) => categoryId), []);
+  const gone = await goneFromList(
+    ledger,
+    'categories',
+    budgets.map(({ categoryId }) => categoryId),
+    [],
+  );
   return budgets.filter((budget) => budget.tripId !== tripId || gone.has(budget.categoryId)).map(({ id }) => id);
 }

@@ -1,5 +1,4 @@
 import { LIMITS } from '@/lib/constants/limits';
-import { successorOf } from '@/lib/domain/sync/lineage';
 import { mergeRecord, numberNamesakes } from '@/lib/domain/sync/merge';
 import { newTrip } from '@/lib/services/trips';
 import {
@@ -28,16 +27,16 @@ async function recoverInto(ledger: Writer, id: Id, { startDate, homeCurrency }: 
   await ledger.store('trips', [{ ...trip, stamps: {} }]);
 }
 
+async function moveContents<K extends Kind>(ledger: Writer, kind: K, from: Trip, tripId: Id) {
+  const records = await stampedByIds(ledger, kind, await idsInScopes(ledger, kind, [from.id]));
+  if (records.length > 0) await recoverInto(ledger, tripId, from);
+  await ledger.store(kind, records.map((record) => ({ ...record, tripId })));
+}
+
 /** The deleting device's own markers have taken all that it knew of, so what is left is new to it. */
 async function rescueContents(ledger: Writer, trip: Trip, going: Id[]) {
-  let tripId = trip.id;
-  while (going.includes(tripId)) tripId = await livingId(ledger, 'trips', successorOf(tripId));
-  for (const kind of CHILD_KINDS.filter((each) => each !== 'budgets')) {
-    const records = await stampedByIds(ledger, kind, await idsInScopes(ledger, kind, [trip.id]));
-    if (records.length === 0) continue;
-    await recoverInto(ledger, tripId, trip);
-    await ledger.store(kind, records.map((record) => ({ ...record, tripId })));
-  }
+  const tripId = await livingId(ledger, 'trips', trip.id, going);
+  for (const kind of CHILD_KINDS) if (kind !== 'budgets') await moveContents(ledger, kind, trip, tripId);
 }
 
 async function expensesLinkedTo(ledger: Writer, kind: Kind, ids: Id[], tripId: Id) {
@@ -59,7 +58,8 @@ async function applyDeletions(ledger: Writer, subject: string, kind: Kind, candi
 
   if (kind === 'paymentMethods') await spareMethodId(ledger, ids);
   if (kind === 'people') await mendLinks(ledger, 'handovers', await ledger.list('handovers', tripId), going);
-  if (kind === 'people' || kind === 'paymentMethods') await mendLinks(ledger, 'trips', await ledger.list('trips'), going);
+  if (kind === 'people' || kind === 'paymentMethods')
+    await mendLinks(ledger, 'trips', await ledger.list('trips'), going);
   const trip = kind === 'trips' && ids.includes(tripId) && (await ledger.get('trips', tripId));
   if (trip) await rescueContents(ledger, trip, ids);
   await ledger.bury(kind, ids, subject);
@@ -68,7 +68,11 @@ async function applyDeletions(ledger: Writer, subject: string, kind: Kind, candi
 
 async function mergePage<K extends Kind>(ledger: Writer, snapshot: Snapshot, kind: K, page: Stamped<K>[]) {
   const { subject } = snapshot;
-  const deleted = await deletedAmong(ledger, kind, page.map(({ id }) => id));
+  const deleted = await deletedAmong(
+    ledger,
+    kind,
+    page.map(({ id }) => id),
+  );
   const undeleted = page.filter(({ id }) => !deleted.has(id));
   if (undeleted.length === 0) return [];
   const tripId = await livingId(ledger, 'trips', subject);
@@ -78,7 +82,11 @@ async function mergePage<K extends Kind>(ledger: Writer, snapshot: Snapshot, kin
   const incoming = undeleted
     .filter(({ id }) => !orphans.includes(id))
     .map((record) => ('tripId' in record ? { ...record, tripId } : record));
-  const stored = await stampedByIds(ledger, kind, incoming.map(({ id }) => id));
+  const stored = await stampedByIds(
+    ledger,
+    kind,
+    incoming.map(({ id }) => id),
+  );
   const storedById = new Map(stored.map((record) => [record.id, record]));
   const changed = incoming.flatMap((record) => {
     const local = storedById.get(record.id);
@@ -93,11 +101,14 @@ async function mergePage<K extends Kind>(ledger: Writer, snapshot: Snapshot, kin
 
 /** Two devices can each add an "Anna". Both stay, since only the user knows whether they are one person. */
 async function tellNamesakesApart(ledger: Writer, subject: string) {
-  const rename = async (kind: 'people' | 'categories' | 'paymentMethods', limit: number, tripId?: Id) =>
-    ledger.update(kind, numberNamesakes(await ledger.list(kind, tripId), limit), { background: true });
-  if (subject !== LISTS_SCOPE) return rename('people', LIMITS.personName, await livingId(ledger, 'trips', subject));
-  await rename('categories', LIMITS.listName);
-  await rename('paymentMethods', LIMITS.listName);
+  const options = { background: true };
+  if (subject === LISTS_SCOPE) {
+    await ledger.update('categories', numberNamesakes(await ledger.list('categories'), LIMITS.listName), options);
+    await ledger.update('paymentMethods', numberNamesakes(await ledger.list('paymentMethods'), LIMITS.listName), options);
+  } else {
+    const people = await ledger.list('people', await livingId(ledger, 'trips', subject));
+    await ledger.update('people', numberNamesakes(people, LIMITS.personName), options);
+  }
 }
 
 /**
@@ -117,10 +128,11 @@ export async function mergeSnapshot(repository: Repository, snapshot: Snapshot):
     }
   }
 
-  async function mergeKinds(ledger: Writer, pages: [Kind, Stamped<Kind>[]][]) {
-    const changes = [];
-    for (const [kind, page] of pages) changes.push([kind, await mergePage(ledger, snapshot, kind, page)] as const);
-    for (const [kind, changed] of changes) await mendLinks(ledger, kind, changed);
+  async function mergeKind<K extends Kind>(kind: K) {
+    for (const page of pagesOf(records[kind])) {
+      await repository.write(async (ledger) => mendLinks(ledger, kind, await mergePage(ledger, snapshot, kind, page)));
+      await pace();
+    }
   }
 
   // Deletions go last, when the edits that led up to them leave little to mend. But a deleted trip has to go
@@ -128,14 +140,12 @@ export async function mergeSnapshot(repository: Repository, snapshot: Snapshot):
   const isTripDeleted = deleted.trips.length > 0;
   if (isTripDeleted) await applyAllDeletions();
   // A trip names its people and they name it, so they come together.
-  const together: Kind[] = ['trips', 'people'];
-  await repository.write((ledger) => mergeKinds(ledger, together.map((kind) => [kind, records[kind]])));
-  for (const kind of kinds.filter((each) => !together.includes(each))) {
-    for (const page of pagesOf<Stamped<Kind>>(records[kind])) {
-      await repository.write((ledger) => mergeKinds(ledger, [[kind, page]]));
-      await pace();
-    }
-  }
+  await repository.write(async (ledger) => {
+    const trips = await mergePage(ledger, snapshot, 'trips', records.trips);
+    await mergePage(ledger, snapshot, 'people', records.people);
+    await mendLinks(ledger, 'trips', trips);
+  });
+  for (const kind of kinds) if (kind !== 'trips' && kind !== 'people') await mergeKind(kind);
   if (!isTripDeleted) await applyAllDeletions();
   await repository.write((ledger) => tellNamesakesApart(ledger, subject));
 }

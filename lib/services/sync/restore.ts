@@ -68,10 +68,17 @@ export async function restoreBackup(folder: PhotoFolder, file: PickedFile, ask: 
     const [trip] = original.records.trips;
     const snapshot = trip && suffix ? copyOf(original, trip.id, suffix) : original;
     const among = (query: typeof storedAmong, kind: Kind) =>
-      repository.read((ledger) => query(ledger, kind, snapshot.records[kind].map(({ id }) => id)));
+      repository.read((ledger) =>
+        query(
+          ledger,
+          kind,
+          snapshot.records[kind].map(({ id }) => id),
+        ),
+      );
     const had = { trips: await among(storedAmong, 'trips'), expenses: await among(storedAmong, 'expenses') };
     await mergeSnapshot(repository, snapshot);
-    for (const kind of ['trips', 'expenses'] as const) restored[kind] += (await among(storedAmong, kind)).size - had[kind].size;
+    for (const kind of ['trips', 'expenses'] as const)
+      restored[kind] += (await among(storedAmong, kind)).size - had[kind].size;
     restored.expensesLeftDeleted += (await among(deletedAmong, 'expenses')).size;
 
     const photoIds = await among(storedAmong, 'photos');
@@ -79,14 +86,18 @@ export async function restoreBackup(folder: PhotoFolder, file: PickedFile, ask: 
       .map(({ id, fileName }) => ({ id: id + suffix, from: fileName, to: fileNameWith(suffix, fileName) }))
       .filter(({ id, to }) => photoIds.has(id) && !filesHere.has(to));
     for (const page of pagesOf(lacking, PHOTOS_AT_ONCE)) {
-      await withPhotoFiles(folder, page.map(({ to }) => to), async () => {
-        for (const { from, to } of page) {
-          const bytes = await backup.readPhoto(from);
-          if (!bytes) continue;
-          await photoFiles.write(to, bytes);
-          restored.photos++;
-        }
-      });
+      await withPhotoFiles(
+        folder,
+        page.map(({ to }) => to),
+        async () => {
+          for (const { from, to } of page) {
+            const bytes = await backup.readPhoto(from);
+            if (!bytes) continue;
+            await photoFiles.write(to, bytes);
+            restored.photos++;
+          }
+        },
+      );
     }
   }
   return restored;

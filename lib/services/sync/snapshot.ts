@@ -8,7 +8,16 @@ import { originOf } from '@/lib/domain/sync/lineage';
 import { SCHEMA_VERSION } from '@/lib/storage/migrations/migrate';
 import { deletedInScopes, idsInScopes, kindsOf, stampedByIds } from '@/lib/storage/queries/syncRecords';
 import { isUnchanged, type Subject } from '@/lib/storage/queries/syncState';
-import { fieldsOf, KINDS, LISTS_SCOPE, scopeOf, tableOf, validate, type Kind, type Stamped } from '@/lib/storage/records';
+import {
+  fieldsOf,
+  KINDS,
+  LISTS_SCOPE,
+  scopeOf,
+  tableOf,
+  validate,
+  type Kind,
+  type Stamped,
+} from '@/lib/storage/records';
 import type { Repository } from '@/lib/storage/repository';
 import type { Id } from '@/types/basics';
 import { pace, pagesOf } from './pace';
@@ -38,7 +47,10 @@ const lineOf = (value: object) => strToU8(`${JSON.stringify(value)}\n`);
 
 function inFixedOrder<K extends Kind>(kind: K, record: Stamped<K>) {
   const stamps = Object.keys(tableOf(kind).groups).map((group) => [group, record.stamps[group] || undefined]);
-  return { ...Object.fromEntries(fieldsOf(kind).map((field) => [field, record[field as 'id']])), stamps: Object.fromEntries(stamps) };
+  return {
+    ...Object.fromEntries(fieldsOf(kind).map((field) => [field, record[field as 'id']])),
+    stamps: Object.fromEntries(stamps),
+  };
 }
 
 /**
@@ -48,10 +60,10 @@ function inFixedOrder<K extends Kind>(kind: K, record: Stamped<K>) {
 export async function writeSnapshot(repository: Repository, subject: Subject): Promise<Uint8Array[] | null> {
   const lines = [lineOf({ ...SIGNATURE, subject: subject.id })];
   for (const kind of kindsOf(subject.id)) {
-    const [ids, deleted] = await repository.read(async (ledger) => [
-      await idsInScopes(ledger, kind, subject.scopes),
-      await deletedInScopes(ledger, kind, subject.scopes),
-    ] as const);
+    const [ids, deleted] = await repository.read(
+      async (ledger) =>
+        [await idsInScopes(ledger, kind, subject.scopes), await deletedInScopes(ledger, kind, subject.scopes)] as const,
+    );
     lines.push(...pagesOf(deleted, 5000).map((page) => lineOf({ kind, deleted: page })));
     for (const page of pagesOf(ids)) {
       const records = await repository.read(
@@ -68,16 +80,19 @@ export async function writeSnapshot(repository: Repository, subject: Subject): P
 const pageSchema = z.object({
   kind: z.enum(KINDS),
   deleted: z._default(z.array(idField), []),
-  records: z._default(z.array(z.looseObject({ stamps: z.record(z.string(), z.string().check(z.regex(STAMP_PATTERN))) })), []),
+  records: z._default(
+    z.array(z.looseObject({ stamps: z.record(z.string(), z.string().check(z.regex(STAMP_PATTERN))) })),
+    [],
+  ),
 });
 
 function addPage({ subject, records, deleted }: Snapshot, line: Uint8Array) {
   const page = pageSchema.parse(JSON.parse(strFromU8(line)));
   if (!kindsOf(subject).includes(page.kind)) throw new BadFile('damaged');
   for (const id of page.deleted) deleted[page.kind].push(id);
-  for (const candidate of page.records) {
-    (records[page.kind] as Stamped<Kind>[]).push({ ...validate(page.kind, candidate), stamps: candidate.stamps });
-  }
+  const addRecords = <K extends Kind>(kind: K) =>
+    page.records.forEach((record) => records[kind].push({ ...validate(kind, record), stamps: record.stamps }));
+  addRecords(page.kind);
 }
 
 /** What the store would otherwise refuse halfway through the merge. */
@@ -99,7 +114,10 @@ function isCoherent({ subject, records, deleted }: Snapshot): boolean {
 const emptyByKind = () => Object.fromEntries(KINDS.map((kind) => [kind, []])) as Record<Kind, never[]>;
 
 /** Checks all of it, so that a bad file is refused before it has changed anything. */
-export async function readSnapshot(packed: Uint8Array, maxTextBytes: number = SYNC_LIMITS.textBytes): Promise<Snapshot> {
+export async function readSnapshot(
+  packed: Uint8Array,
+  maxTextBytes: number = SYNC_LIMITS.textBytes,
+): Promise<Snapshot> {
   const text = await unpack(packed, 'gzip', maxTextBytes);
   let start = 0;
   function nextLine() {

@@ -66,7 +66,9 @@ async function publish(round: Round, subject: Subject): Promise<boolean> {
     await repository.write((ledger) => holdState(ledger, own));
     state = own.state;
   }
-  const unlisted = held.map((each) => each.state).filter((each) => each !== state && !files.some((file) => file.state === each));
+  const unlisted = held
+    .map((each) => each.state)
+    .filter((each) => each !== state && !files.some((file) => file.state === each));
   if (unlisted.length > 0) await repository.write((ledger) => dropStates(ledger, id, unlisted));
 
   // Devices keep the first by name of equal files, so that two never delete each other's.

@@ -28,7 +28,7 @@ async function readDirectory(file: PickedFile): Promise<Uint8Array> {
 function listEntries(directory: Uint8Array) {
   const view = viewOf(directory);
   const entries = [];
-  for (let at = 0; at < directory.length; ) {
+  for (let at = 0; at < directory.length;) {
     const short = (offset: number) => view.getUint16(at + offset, true);
     const long = (offset: number) => view.getUint32(at + offset, true);
     if (long(0) !== DIRECTORY_ENTRY.signature) throw new BadFile('damaged');

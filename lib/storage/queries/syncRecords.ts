@@ -31,9 +31,10 @@ export const isDeleted = async (ledger: Reader, kind: Kind, id: Id): Promise<boo
 export const storedAmong = async (ledger: Reader, kind: Kind, ids: Id[]): Promise<Set<Id>> =>
   new Set(await selectIds(ledger, `${kind} WHERE id ${IN_LIST}`, [JSON.stringify(ids)]));
 
-/** The id itself, or else the first of its successors, that has not been deleted. */
-export async function livingId(ledger: Reader, kind: Kind, id: Id): Promise<Id> {
-  return (await isDeleted(ledger, kind, id)) ? livingId(ledger, kind, successorOf(id)) : id;
+/** The id itself, or else the first of its successors, that is neither deleted nor about to be. */
+export async function livingId(ledger: Reader, kind: Kind, id: Id, going: Id[] = []): Promise<Id> {
+  const isGone = going.includes(id) || (await isDeleted(ledger, kind, id));
+  return isGone ? livingId(ledger, kind, successorOf(id), going) : id;
 }
 
 export const stampedByIds = <K extends Kind>(ledger: Reader, kind: K, ids: Id[]): Promise<Stamped<K>[]> =>

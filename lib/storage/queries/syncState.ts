@@ -39,10 +39,11 @@ export async function listSubjects(ledger: Reader): Promise<Subject[]> {
 }
 
 export async function isUnchanged(ledger: Reader, { id, version }: Subject): Promise<boolean> {
-  const later = await ledger.select(
-    "SELECT 1 FROM scopeVersions WHERE (scope = ? OR scope GLOB ?) AND version > ?",
-    [id, `${id}-r[0-9]*`, version],
-  );
+  const later = await ledger.select('SELECT 1 FROM scopeVersions WHERE (scope = ? OR scope GLOB ?) AND version > ?', [
+    id,
+    `${id}-r[0-9]*`,
+    version,
+  ]);
   return later.length === 0;
 }
 
