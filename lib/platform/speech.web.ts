@@ -36,10 +36,13 @@ const FAULTS: Record<string, SpeechFault | undefined> = {
   'language-not-supported': 'unavailable',
 };
 
-const recognitionClass = () => {
+function recognitionClass(): RecognitionClass | undefined {
   const browser = globalThis as { SpeechRecognition?: RecognitionClass; webkitSpeechRecognition?: RecognitionClass };
-  return browser.SpeechRecognition ?? browser.webkitSpeechRecognition;
-};
+  const found = browser.SpeechRecognition ?? browser.webkitSpeechRecognition;
+  // Chromium without the browser around it, such as its headless shell, kills a page that calls its `available`.
+  const isBareChromium = navigator.vendor === 'Google Inc.' && !('chrome' in browser);
+  return isBareChromium && String(found?.available).includes('[native code]') ? undefined : found;
+}
 
 const queryFor = (locale: string): ModelQuery => ({ langs: [locale], processLocally: true });
 

@@ -1,0 +1,117 @@
+import { expect, expectAccessible, test } from './support/app';
+import { button, createTrip, expenseRow, field, openTab, openTrip } from './support/ledger';
+import { installSpeech } from './support/speech';
+
+const sheet = (page) => page.getByRole('dialog');
+const choice = (page, name) => sheet(page).getByRole('button', { name });
+
+async function enter(page, sentence) {
+  await field(page, 'Type a sentence').fill(sentence);
+  await field(page, 'Type a sentence').press('Enter');
+}
+
+test.use({ timezoneId: 'UTC' });
+test.beforeEach(async ({ page }) => {
+  await installSpeech(page, { availability: 'unavailable' });
+  await createTrip(page);
+});
+
+test('a bad amount is named beside its field, and what was typed stays', async ({ page }) => {
+  await enter(page, 'taxi card');
+  for (const [typed, problem] of [
+    ['', 'Enter an amount'],
+    ['abc', 'Enter a number'],
+    ['0', 'more than zero'],
+  ]) {
+    await field(page, 'Amount').fill(typed);
+    await button(page, 'Save').click();
+    await expect(sheet(page).getByRole('alert')).toContainText(problem);
+    await expect(field(page, 'Amount')).toHaveValue(typed);
+  }
+  await field(page, 'Amount').fill(' 12,5 ');
+  await page.keyboard.press('Enter');
+  await expect(expenseRow(page, 'Taxi')).toContainText('€12.50');
+});
+
+test('closing the sheet or the app keeps entries, and Discard drops one', async ({ page }) => {
+  await enter(page, 'taxi card');
+  await field(page, 'Amount').fill('12');
+  await button(page, 'Close').click();
+  await enter(page, 'ferry cash');
+  await button(page, 'Close').click();
+
+  await page.reload();
+  await openTrip(page);
+  await button(page, '2 entries to finish').click();
+  await expect(field(page, 'Amount')).toHaveValue('12');
+  await button(page, 'Save').click();
+  await button(page, '1 entry to finish').click();
+  await button(page, 'Discard').click();
+
+  await page.reload();
+  await openTrip(page);
+  await expect(expenseRow(page, 'Taxi')).toBeVisible();
+  await expect(page.getByText(/ferry|to finish/i)).toHaveCount(0);
+});
+
+test('payment and category are asked once', async ({ page }) => {
+  await enter(page, 'zorblat 5 euros');
+  await expect(choice(page, 'Other')).toHaveAttribute('aria-pressed', 'true');
+  await expect(field(page, 'Amount')).toHaveCount(0);
+  await choice(page, 'Card').click();
+  await choice(page, 'Shopping').click();
+  await page.getByRole('checkbox', { name: /usual/ }).click();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+
+  await enter(page, 'zorblat 6 euros');
+  await expect(page.getByTestId('saved-card')).toContainText(/€6\.00.*Shopping · Card/);
+});
+
+test('any currency can be chosen, and the number follows it', async ({ page }) => {
+  await enter(page, 'lunch eight fifty pesos cash');
+  await choice(page, 'Another currency').click();
+  await field(page, 'Search currencies').fill('MXN');
+  await page.keyboard.press('Enter');
+  await expect(sheet(page)).toContainText('850.00');
+  await button(page, 'Save').click();
+  await expect(expenseRow(page, 'Lunch')).toContainText('850.00');
+});
+
+test('two prices can both be kept, and Undo takes both back', async ({ page }) => {
+  await enter(page, 'lunch 6 dollars and 2,000 riel cash');
+  await choice(page, 'Keep both').click();
+  await button(page, 'Save').click();
+  await expect(expenseRow(page, 'Lunch')).toHaveCount(2);
+  await button(page, 'Undo').click();
+  await expect(expenseRow(page, 'Lunch')).toHaveCount(0);
+});
+
+test('a refund leads to the expense to reduce', async ({ page }) => {
+  await enter(page, 'hotel 200 euros card');
+  await expect(expenseRow(page, 'Hotel')).toBeVisible();
+  await enter(page, 'hotel refund 20 euros');
+  await expect(sheet(page)).toContainText('A refund is not an expense');
+  await expect(field(page, 'Amount')).toHaveValue('');
+  await choice(page, 'Reduce Hotel').click();
+  await expect(field(page, 'Item')).toHaveValue('Hotel');
+});
+
+test('a name that fits nobody asks who shared it', async ({ page }) => {
+  await openTab(page, 'People');
+  await button(page, 'Add person').click();
+  for (const name of ['Ana', 'Ben']) {
+    await field(page, 'Name').fill(name);
+    await page.keyboard.press('Enter');
+    await expect(field(page, 'Name')).toHaveValue('');
+  }
+  await page.reload();
+  await openTrip(page);
+  await enter(page, 'dinner 60 euros card split between Ana and Xavier');
+  await expect(sheet(page).getByRole('checkbox', { name: 'Ana' })).toBeChecked();
+  await sheet(page).getByRole('checkbox', { name: 'Ben' }).click();
+  await expect(sheet(page)).toContainText('for Ana and Ben');
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('saved-card').getByRole('checkbox', { checked: true })).toHaveCount(2);
+});

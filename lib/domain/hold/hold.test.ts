@@ -1,0 +1,127 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { rankEnglishLocales } from './englishLocales';
+import { stepHold } from './hold';
+
+const press = { type: 'press', at: 0 };
+const release = { type: 'release', at: 900 };
+const [start, end, timeout, interrupt] = ['start', 'end', 'timeout', 'interrupt'].map((type) => ({ type }));
+const partial = (text) => ({ type: 'result', text, isFinal: false });
+const final = (text) => ({ type: 'result', text, isFinal: true });
+const error = (fault) => ({ type: 'error', fault });
+const slide = (isOff) => ({ type: 'slide', isOff });
+const toggle = (at) => ({ type: 'toggle', at });
+const heard = (transcript, isCutOff = false) => ({ type: 'heard', transcript, isCutOff });
+const missed = { type: 'missed' };
+const cancelled = { type: 'cancelled' };
+
+const COMMANDS = ['listen', 'stop', 'abort'];
+
+function run(events) {
+  let hold = null;
+  const effects = events.flatMap((event) => {
+    const [next, ...caused] = stepHold(hold, event);
+    hold = next;
+    return caused;
+  });
+  return {
+    hold,
+    commands: effects.map(({ type }) => type).filter((type) => COMMANDS.includes(type)),
+    outcomes: effects.filter(({ type }) => type !== 'wait' && !COMMANDS.includes(type)),
+  };
+}
+
+const tea = partial('tea 3 euros');
+const sequences = {
+  'a final replaces its partials': [[start, partial('tee'), release, timeout, final('tea 3'), end], heard('tea 3')],
+  'several finals are joined': [
+    [start, final('tea'), final(' 3 euros'), partial('cash'), release, timeout, end],
+    heard('tea 3 euros cash'),
+  ],
+  'an empty final leaves a good partial': [[start, tea, release, timeout, final(' '), end], heard('tea 3 euros')],
+  'a client error and no final after release': [
+    [start, tea, release, timeout, error('broken'), end],
+    heard('tea 3 euros'),
+  ],
+  'no-speech after good partials': [[start, tea, release, timeout, error('silence'), end], heard('tea 3 euros')],
+  'no-speech while still held': [[start, tea, error('silence'), end, release, timeout], heard('tea 3 euros')],
+  'end never arrives': [[start, tea, release, timeout, timeout], heard('tea 3 euros')],
+  'end arrives after the watchdog': [
+    [start, tea, release, timeout, timeout, final('tea 3 euros'), end],
+    heard('tea 3 euros'),
+  ],
+  'the last word comes after release': [
+    [start, tea, release, partial('tea 3 euros 50'), timeout, end],
+    heard('tea 3 euros 50'),
+  ],
+  'late events of the hold before, ahead of start': [
+    [final('taxi 9'), error('broken'), end, start, tea, release, timeout, end],
+    heard('tea 3 euros'),
+  ],
+  'a late end of the hold before, after start': [
+    [start, end, tea, release, timeout, final('tea 3 euros cash'), end],
+    heard('tea 3 euros cash'),
+  ],
+  'a call stops the recogniser': [[start, tea, error('broken'), end, release], heard('tea 3 euros', true)],
+  'a call takes the touch': [[start, tea, interrupt, end], heard('tea 3 euros', true)],
+  'a call comes before any word': [[start, error('broken'), end, release], missed],
+  'the app is left after release': [[start, tea, release, interrupt, timeout, end], heard('tea 3 euros')],
+  'the hold reaches its limit': [[start, tea, timeout, release], heard('tea 3 euros', true)],
+  'nothing is said': [[start, release, timeout, error('silence'), end], missed],
+  'under half a second': [[start, tea, { type: 'release', at: 499 }, end], missed],
+  'exactly half a second': [[start, tea, { type: 'release', at: 500 }, end], heard('tea 3 euros')],
+  'sliding off': [[start, tea, slide(true), release, final('tea 3 euros'), end], cancelled],
+  'sliding off and back': [[start, tea, slide(true), slide(false), release, end], heard('tea 3 euros')],
+  'permission is gone': [[error('denied'), end, release], { type: 'blocked', obstacle: 'denied' }],
+};
+
+test.each(Object.entries(sequences))('%s', (_, [events, outcome]) => {
+  expect(run([press, ...events])).toMatchObject({ hold: null, outcomes: [outcome] });
+});
+
+test('the microphone stays open for a moment after release', () => {
+  expect(run([press, start, release]).commands).toEqual(['listen']);
+  expect(run([press, start, release, timeout]).commands).toEqual(['listen', 'stop']);
+});
+
+test('a start that arrives after release is aborted', () => {
+  expect(run([press, release, start, tea, end])).toEqual({
+    hold: null,
+    commands: ['listen', 'abort', 'abort'],
+    outcomes: [missed],
+  });
+});
+
+test('a tap starts it and a second tap stops it', () => {
+  expect(run([toggle(0), start, tea, toggle(3000), timeout, end]).outcomes).toEqual([heard('tea 3 euros')]);
+});
+
+test('a second tap that comes as press, release and click stops it once', () => {
+  const events = [toggle(0), start, tea, { type: 'press', at: 899 }, release, toggle(901), timeout, end];
+  expect(run(events)).toMatchObject({ hold: null, outcomes: [heard('tea 3 euros')] });
+});
+
+test('the next hold starts at once, and unfinished words of the last are confirmed', () => {
+  const next = [{ type: 'press', at: 1000 }, end, start, final('bus 2'), { type: 'release', at: 2000 }, end];
+  expect(run([press, start, tea, release, ...next]).outcomes).toEqual([heard('tea 3 euros', true), heard('bus 2')]);
+});
+
+test('whatever happens, each hold has one outcome and timeouts end it', () => {
+  const anyEvent = fc.oneof(
+    fc.record({ type: fc.constantFrom('press', 'release', 'toggle'), at: fc.nat(3000) }),
+    fc.constantFrom(start, end, timeout, interrupt, tea, final('cash'), final(''), slide(true), slide(false)),
+    fc.constantFrom('silence', 'broken', 'denied').map(error),
+  );
+  fc.assert(
+    fc.property(fc.array(anyEvent, { maxLength: 40, size: 'max' }), (events) => {
+      const { hold, commands, outcomes } = run([...events, timeout, timeout]);
+      expect(hold).toBeNull();
+      expect(outcomes).toHaveLength(commands.filter((command) => command === 'listen').length);
+    }),
+  );
+});
+
+test('the user’s own English comes first, and other languages are left out', () => {
+  const offered = ['de-DE', 'en-AU', 'en-GB', 'en-IN', 'en-US'];
+  expect(rankEnglishLocales(offered, ['hi-IN', 'en-IN'])).toEqual(['en-IN', 'en-US', 'en-GB', 'en-AU']);
+});

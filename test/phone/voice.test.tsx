@@ -1,0 +1,205 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { ExpoSpeechRecognitionModule as native } from 'expo-speech-recognition';
+import { AccessibilityInfo, Linking, Platform } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { hasOnDeviceModel } from '@/modules/on-device-speech/onDeviceSpeech';
+import { createTrip, fill, openTrip, press, save } from './ledger';
+import { renderApp } from './renderApp';
+
+const isIos = Platform.OS === 'ios';
+const permission = (status, canAskAgain) => ({ status, granted: status === 'granted', canAskAgain, expires: 'never' });
+const offer = (installedLocales, locales = ['de-DE', 'en-GB', 'en-US']) => {
+  native.getSupportedLocales.mockResolvedValue({ locales, installedLocales: isIos ? locales : installedLocales });
+  hasOnDeviceModel.mockImplementation((locale) => isIos && installedLocales.includes(locale));
+};
+
+const emit = (name, event) => act(async () => native.emit(name, event));
+const words = (transcript, isFinal = false) =>
+  emit('result', { isFinal, results: [{ transcript, confidence: 0, segments: [] }] });
+const touch = (callback, ...args) => act(async () => void getByGestureTestId('talk').handlers[callback](...args));
+const putDown = () => touch('onBegin', { pointerType: 0 });
+const lift = (isByUser = true) => touch('onFinalize', { pointerType: 0 }, isByUser);
+const longEnough = () => act(() => new Promise((resolve) => setTimeout(resolve, 520)));
+const stopped = () => waitFor(() => expect(native.stop).toHaveBeenCalled());
+
+async function holdAndSpeak(sentence) {
+  native.stop.mockClear();
+  await putDown();
+  await emit('start');
+  await emit('volumechange', { value: 6 });
+  await words(sentence);
+  await longEnough();
+}
+
+async function say(sentence) {
+  await holdAndSpeak(sentence);
+  await lift();
+  await stopped();
+  await words(sentence, true);
+  await emit('end');
+}
+
+async function launch() {
+  await renderApp();
+  await createTrip();
+  await waitFor(() => expect(native.getSupportedLocales).toHaveBeenCalled());
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  native.getPermissionsAsync.mockResolvedValue(permission('granted', true));
+  offer(['en-US']);
+});
+
+test('hold, speak and let go saves on the device, with a haptic and an announcement', async () => {
+  await launch();
+  await say('lunch 15 euros card');
+  await screen.findByText('Lunch');
+  expect(notificationAsync).toHaveBeenCalledWith('success');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Saved Lunch, €15.00');
+
+  await say('taxi card');
+  expect(native.start).toHaveBeenLastCalledWith(
+    expect.objectContaining({
+      lang: 'en-US',
+      requiresOnDeviceRecognition: true,
+      continuous: true,
+      interimResults: true,
+      contextualStrings: expect.arrayContaining(['euros', 'debit']),
+    }),
+  );
+  await fill('Amount', '12');
+  await save();
+  await screen.findByText('Taxi');
+  await press('Undo');
+  await waitFor(() => expect(screen.queryByText('Taxi')).toBeNull());
+});
+
+test.each(['client', 'no-speech'])('the error %s in place of a final keeps the words', async (error) => {
+  await launch();
+  await holdAndSpeak('lunch 15 euros card');
+  await lift();
+  await stopped();
+  await emit('result', { isFinal: true, results: [] });
+  await emit('error', { error, message: '' });
+  await emit('end');
+  await screen.findByText('Lunch');
+});
+
+test('a recogniser that never ends is not waited for', async () => {
+  await launch();
+  await holdAndSpeak('lunch 15 euros card');
+  await lift();
+  await screen.findByText('Lunch');
+  expect(native.abort).toHaveBeenCalled();
+});
+
+test('after a call the price is confirmed, and the entry outlives the app', async () => {
+  await launch();
+  await holdAndSpeak('card lunch 15 euros');
+  await emit('error', { error: 'interrupted', message: '' });
+  await lift(false);
+  await screen.findByText(/Listening was cut off/);
+
+  screen.unmount();
+  await renderApp();
+  if (!screen.queryByRole('tab', { name: 'Expenses' })) await openTrip();
+  await press('1 entry to finish');
+  await save();
+  await screen.findByText('Lunch');
+});
+
+test('a quick tap catches nothing, and its late start is aborted', async () => {
+  await launch();
+  await putDown();
+  await lift();
+  await screen.findByText("Didn't catch that");
+  native.abort.mockClear();
+  await emit('start');
+  expect(native.abort).toHaveBeenCalledTimes(1);
+});
+
+test('sliding off cancels', async () => {
+  await launch();
+  await holdAndSpeak('lunch 15 euros card');
+  await touch('onTouchesMove', { allTouches: [{ x: 40, y: -120 }] });
+  await lift();
+  await screen.findByText('Cancelled');
+  expect(screen.queryByText('Lunch')).toBeNull();
+});
+
+test('a screen reader taps to start and taps to stop', async () => {
+  await launch();
+  const talk = () => screen.getByRole('button', { name: 'Hold to talk' });
+  const activate = () => act(async () => fireEvent(talk(), isIos ? 'accessibilityTap' : 'press', { nativeEvent: {} }));
+  await activate();
+  await emit('start');
+  await words('lunch 15 euros card', true);
+  await longEnough();
+  await activate();
+  await stopped();
+  await emit('end');
+  await screen.findByText('Lunch');
+});
+
+test('permission is asked for outside a hold, and a denial leads to Settings', async () => {
+  native.getPermissionsAsync.mockResolvedValue(permission('undetermined', true));
+  await launch();
+  await putDown();
+  expect(native.requestPermissionsAsync).not.toHaveBeenCalled();
+  native.requestPermissionsAsync.mockImplementationOnce(async () => {
+    native.getPermissionsAsync.mockResolvedValue(permission('denied', false));
+  });
+  await lift();
+  await press('Open Settings');
+  await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
+  expect(native.start).not.toHaveBeenCalled();
+
+  await fill('Type a sentence', 'lunch 15 euros card');
+  await press('Log it');
+  await screen.findByText('Lunch');
+});
+
+test('the English that has a model is the one used', async () => {
+  offer(['de-DE', 'en-GB']);
+  await launch();
+  await putDown();
+  await waitFor(() => expect(native.start).toHaveBeenCalledWith(expect.objectContaining({ lang: 'en-GB' })));
+  await lift();
+});
+
+test('without an English model nothing listens, and the way to get one is shown', async () => {
+  offer(['de-DE']);
+  await launch();
+  await putDown();
+  await lift();
+  await screen.findByText(isIos ? 'Turn on English dictation' : 'Download the speech model');
+  expect(native.start).not.toHaveBeenCalled();
+  if (isIos) return;
+  offer(['en-US']);
+  await press('Download');
+  await screen.findByText('Speech now works offline.');
+  expect(native.androidTriggerOfflineModelDownload).toHaveBeenCalledWith({ locale: 'en-US' });
+});
+
+test('a phone with no recogniser of its own says so', async () => {
+  offer([], []);
+  await launch();
+  await putDown();
+  await lift();
+  await screen.findByText('Talking is not available here');
+  expect(native.start).not.toHaveBeenCalled();
+});
+
+if (isIos) {
+  test('a model that has gone since the last check stops the hold before any audio', async () => {
+    await launch();
+    await say('lunch 15 euros card');
+    offer([]);
+    await putDown();
+    await lift();
+    await screen.findByText('Turn on English dictation');
+    expect(native.start).toHaveBeenCalledTimes(1);
+  });
+}
