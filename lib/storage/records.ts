@@ -40,7 +40,11 @@ export const LISTS_SCOPE = 'lists';
 
 export const tableOf = <K extends Kind>(kind: K) => DEFINITIONS[kind] as unknown as Table<RecordOf<K>>;
 
-export const fieldsOf = <K extends Kind>(kind: K) => ['id', ...Object.values(tableOf(kind).groups).flat()];
+const FIELDS = Object.fromEntries(
+  KINDS.map((kind) => [kind, ['id', ...Object.values(DEFINITIONS[kind].groups).flat()]]),
+) as Record<Kind, string[]>;
+
+export const fieldsOf = (kind: Kind): readonly string[] => FIELDS[kind];
 
 const codecsOf = (kind: Kind) => (DEFINITIONS[kind].codecs ?? {}) as Record<string, Codec<unknown>>;
 

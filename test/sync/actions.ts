@@ -1,3 +1,4 @@
+import { dropFormerHomeFigures } from '@/lib/storage/queries/rates';
 import { expenseInput, TODAY, tripInput } from '@/test/support/core';
 
 export const currencyFor = (amount) => ['EUR', 'USD', 'JPY'][amount % 3];
@@ -30,7 +31,8 @@ export function userActions(device, random, history) {
   async function deleting(job) {
     const ids = async () => {
       const kinds = ['trips', 'people', 'handovers', 'expenses', 'photos', 'categories', 'paymentMethods'];
-      return (await Promise.all(kinds.map((kind) => device.list(kind)))).flat().map(({ id }) => id);
+      const sql = kinds.map((kind) => `SELECT id FROM ${kind}`).join(' UNION ALL ');
+      return (await device.database.query(sql)).map(({ id }) => id);
     };
     const before = await ids();
     await job();
@@ -107,6 +109,13 @@ export function userActions(device, random, history) {
     await device.trips.edit(id, { mePersonId: payerId, usualPayerId: payerId, usualPaymentMethodId: paymentMethodId });
   });
 
+  const changeHome = on('trips', ({ id }) =>
+    repository.write(async (ledger) => {
+      await ledger.update('trips', [{ id, homeCurrency: random.pick(['EUR', 'USD', 'GBP']) }]);
+      await dropFormerHomeFigures(ledger, id);
+    }),
+  );
+
   const setBudget = on('trips', async ({ id: tripId }) => {
     const { id: categoryId } = await any('categories');
     await put('budgets', {
@@ -132,6 +141,7 @@ export function userActions(device, random, history) {
     [7, addPerson],
     [4, addHandover],
     [2, editTrip],
+    [1, changeHome],
     [2, setBudget],
     [2, () => put('categories', { ...listEntry(), icon: 'gift', color: '#123456' })],
     [1, () => put('paymentMethods', { ...listEntry(), aliases: [] })],

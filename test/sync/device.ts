@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { gunzipSync } from 'node:zlib';
 import { createHandoverService } from '@/lib/services/people/handoverService';
 import { createPeopleService } from '@/lib/services/people/peopleService';
@@ -5,8 +6,9 @@ import { sweepPhotoFiles, withPhotoFiles } from '@/lib/services/photos/photoFold
 import { createBackupService } from '@/lib/services/sync/backupService';
 import { createSyncService } from '@/lib/services/sync/syncService';
 import { KINDS } from '@/lib/storage/records';
-import { createTestCore } from '@/test/support/core';
+import { createTestCore, tripInput } from '@/test/support/core';
 import { createTestPhotoFiles } from '@/test/support/photoFiles';
+import { createCloud } from './cloud';
 
 export const photoBytes = (id) => new Uint8Array(Buffer.from(`picture ${id}`));
 
@@ -90,3 +92,18 @@ export async function settle(cloud, devices) {
 /** All that the server holds, as text. */
 export const cloudText = ({ server }) =>
   [...server].map(([name, bytes]) => (name.endsWith('.snapshot') ? gunzipSync(bytes) : Buffer.from(bytes))).join('\n');
+
+/** Two devices that share a trip. `meet` syncs them, checks that they agree, and gives what they hold. */
+export async function twoDevices() {
+  const cloud = createCloud();
+  const [phone, tablet] = [await createDevice(cloud.connect()), await createDevice(cloud.connect())];
+  async function meet() {
+    await settle(cloud, [phone, tablet]);
+    const contents = await phone.contents();
+    assert.deepEqual(await tablet.contents(), contents);
+    return contents;
+  }
+  const trip = await phone.trips.add(tripInput());
+  await meet();
+  return { cloud, phone, tablet, trip, meet };
+}

@@ -14,6 +14,7 @@ export function assertWhole(contents) {
       [payerId, ...Object.keys(shares)].every((each) => isParty(each, tripId)),
       `dangling: ${id} names someone gone`,
     );
+    assert.equal(money.homeCurrency, contents.trips.find((trip) => trip.id === tripId).homeCurrency, `torn: ${id}`);
     assert.equal(money.currency, currencyFor(money.amount), `torn: ${id} has another edit's currency`);
     if (money.rate) assert.equal(+money.convertedAmount, money.amount * money.rate, `torn: ${id} has another rate`);
   }

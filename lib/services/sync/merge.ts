@@ -1,6 +1,7 @@
 import { LIMITS } from '@/lib/constants/limits';
 import { mergeRecord, numberNamesakes } from '@/lib/domain/sync/merge';
 import { newTrip } from '@/lib/services/trips';
+import { dropFormerHomeFigures } from '@/lib/storage/queries/rates';
 import {
   CHILD_KINDS,
   deletedAmong,
@@ -27,10 +28,19 @@ async function recoverInto(ledger: Writer, id: Id, { startDate, homeCurrency }: 
   await ledger.store('trips', [{ ...trip, stamps: {} }]);
 }
 
+/** In the same transaction, so that no total ever adds up two home currencies. The rate service converts again. */
+async function keepToOneHomeCurrency(ledger: Writer, kind: Kind, stored: object[], tripId: Id) {
+  const homes = stored.flatMap((record) => ('homeCurrency' in record ? [record.homeCurrency] : []));
+  if (homes.length === 0) return;
+  const trip = await ledger.get('trips', tripId);
+  if (kind === 'trips' || homes.some((home) => home !== trip?.homeCurrency)) await dropFormerHomeFigures(ledger, tripId);
+}
+
 async function moveContents<K extends Kind>(ledger: Writer, kind: K, from: Trip, tripId: Id) {
   const records = await stampedByIds(ledger, kind, await idsInScopes(ledger, kind, [from.id]));
   if (records.length > 0) await recoverInto(ledger, tripId, from);
   await ledger.store(kind, records.map((record) => ({ ...record, tripId })));
+  await keepToOneHomeCurrency(ledger, kind, records, tripId);
 }
 
 /** The deleting device's own markers have taken all that it knew of, so what is left is new to it. */
@@ -96,6 +106,7 @@ async function mergePage<K extends Kind>(ledger: Writer, snapshot: Snapshot, kin
   const [trip] = snapshot.records.trips;
   if (trip && trip.id !== tripId && changed.length > 0) await recoverInto(ledger, tripId, trip);
   await ledger.store(kind, changed);
+  await keepToOneHomeCurrency(ledger, kind, changed, tripId);
   return changed;
 }
 
