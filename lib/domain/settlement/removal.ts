@@ -9,13 +9,13 @@ import type { ExpenseGroup } from './spending';
 const MOST_NAMED = 4;
 const MOST_RISES = 4;
 
-/** Settles the trip with and without the person, and compares. */
+/** Settles the trip with and without the person, and compares. It needs every expense's own shares. */
 export function removalEffect(money: TripMoney, personId: Id): RemovalEffect {
   const before = settle(money);
   const after = settle({ ...money, people: money.people.filter(({ id }) => id !== personId) });
   const shareBefore = (id: Id) => before.accounts.find(({ person }) => person.id === id)?.share ?? '0';
   const countIn = (groups: ExpenseGroup[]) => groups.reduce((sum, { count }) => sum + count, 0);
-  const shared = money.groups.filter(({ shares }) => personId in shares);
+  const shared = money.groups.filter(({ shares }) => shares?.[personId]);
   return {
     sharedCount: countIn(shared),
     paidCount: countIn(money.groups.filter(({ payerId }) => payerId === personId)),

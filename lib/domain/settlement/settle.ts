@@ -6,13 +6,14 @@ import type { Settlement } from '@/types/settlement';
 import { roundAccounts } from './accounts';
 import { fundByCurrency, listedSpending, realSpending, withRealSpending } from './fund';
 import { planFor } from './plan';
-import { addUpSpending, type ExpenseGroup } from './spending';
+import { addUpSpending, type ExpenseGroup, type SummedPart } from './spending';
 import { fromFine, roundToUnit, toFine, unitOf, type Fine } from './units';
 
 export interface TripMoney {
   homeCurrency: CurrencyCode;
   people: Person[];
   groups: ExpenseGroup[];
+  parts: SummedPart[];
   total: Total;
   /** In the order in which they were recorded. */
   handovers: Handover[];
@@ -27,7 +28,7 @@ const asDecimals = <Key extends string>(figures: Record<Key, Fine>) =>
   >;
 
 /** Shares, balances, the fund and the plan. Every screen and export shows this one result. */
-export function settle({ homeCurrency, people, groups, total, fund, ...money }: TripMoney): Settlement {
+export function settle({ homeCurrency, people, groups, parts, total, fund, ...money }: TripMoney): Settlement {
   const unit = unitOf(homeCurrency);
   const personIds = people.map(({ id }) => id);
   const parties = new Set([...personIds, FUND, OUTSIDE]);
@@ -36,7 +37,7 @@ export function settle({ homeCurrency, people, groups, total, fund, ...money }: 
   const transfers = handovers.flatMap(({ id, fromId, toId, settles, convertedAmount }) =>
     convertedAmount === null ? [] : [{ id, fromId, toId, settles, amount: toFine(convertedAmount) }],
   );
-  const spending = addUpSpending(groups, personIds);
+  const spending = addUpSpending(groups, parts, personIds);
   const byCurrency = fund ? fundByCurrency(handovers, fund.spent, fund.exchanges) : [];
   const unconvertedCount =
     (fund?.unconvertedCount ?? 0) + unconverted.filter(({ fromId, toId }) => fromId === FUND || toId === FUND).length;

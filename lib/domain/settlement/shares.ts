@@ -1,12 +1,15 @@
 import type { Decimal, Id } from '@/types/basics';
 import type { Shares } from '@/types/people';
-import { addUp, scaledBy, type Fine } from './units';
+import { addUp, type Fine } from './units';
 
-const WEIGHT_DIGITS = 30;
+/** Whole numbers in the same proportions. */
+function wholeWeights(weights: Decimal[]): bigint[] {
+  const split = weights.map((weight) => weight.split('.'));
+  const digits = Math.max(...split.map(([, fraction = '']) => fraction.length));
+  return split.map(([whole, fraction = '']) => BigInt(whole + fraction.padEnd(digits, '0')));
+}
 
-const scaledWeight = (weight: Decimal = '0') => scaledBy(weight, WEIGHT_DIGITS);
-
-/** Divides an amount by the sharers' weights, unrounded. The one definition of a share. */
+/** Divides an amount by the sharers' weights, unrounded. */
 export function splitAmong(amount: Fine, shares: Shares, sharerIds = Object.keys(shares)): [Id, Fine][] {
   const [first] = sharerIds;
   if (first === undefined) return [];
@@ -14,7 +17,7 @@ export function splitAmong(amount: Fine, shares: Shares, sharerIds = Object.keys
     const part = amount / BigInt(sharerIds.length);
     return sharerIds.map((id) => [id, part]);
   }
-  const weights = sharerIds.map((id) => scaledWeight(shares[id]));
+  const weights = wholeWeights(sharerIds.map((id) => shares[id] ?? '0'));
   const whole = addUp(weights);
   return sharerIds.map((id, index) => [id, (amount * (weights[index] ?? 0n)) / whole]);
 }

@@ -6,10 +6,22 @@ import type { Fine } from './units';
 /** Expenses that have the same payer and the same shares. */
 export interface ExpenseGroup {
   payerId: Id | null;
-  shares: Shares;
+  /** Null when they have sharers whose parts are given apart, as `SummedPart`s. */
+  shares: Shares | null;
   count: number;
   /** Their sum in the home currency, or null for those without a rate. */
   amount: Fine | null;
+}
+
+type Payer = 'person' | 'fund' | 'nobody';
+
+/** A person's part of many expenses at once: `weighted` ÷ `wholeWeight`. */
+export interface SummedPart {
+  personId: Id;
+  payer: Payer;
+  wholeWeight: number;
+  /** The sum of each amount times their weight in it. */
+  weighted: Fine;
 }
 
 /** Unrounded sums by person id, or by `FUND`. */
@@ -20,7 +32,7 @@ export const addTo = (sums: Sums, id: Id, amount: Fine) => sums.set(id, (sums.ge
 /** A trip's expenses, added up without rounding. */
 export interface Spending {
   /** Each person's shares, apart by who paid. */
-  shares: Record<'person' | 'fund' | 'nobody', Sums>;
+  shares: Record<Payer, Sums>;
   /** For expenses that can be settled. */
   paid: Sums;
   unassigned: { amount: Fine; count: number; paidByFund: Fine };
@@ -29,7 +41,7 @@ export interface Spending {
 }
 
 /** Someone who is no longer on the trip counts as neither payer nor sharer. */
-export function addUpSpending(groups: ExpenseGroup[], personIds: Id[]): Spending {
+export function addUpSpending(groups: ExpenseGroup[], parts: SummedPart[], personIds: Id[]): Spending {
   const known = new Set(personIds);
   const spending: Spending = {
     shares: { person: new Map(), fund: new Map(), nobody: new Map() },
@@ -39,23 +51,27 @@ export function addUpSpending(groups: ExpenseGroup[], personIds: Id[]): Spending
     lacking: { unassigned: 0, noPayer: 0, rateMissing: 0 },
   };
   const { lacking, unassigned, unsettled } = spending;
+  for (const { personId, payer, wholeWeight, weighted } of parts) {
+    addTo(spending.shares[payer], personId, weighted / BigInt(wholeWeight));
+  }
   for (const { payerId, shares, count, amount } of groups) {
-    const sharerIds = Object.keys(shares).filter((id) => known.has(id));
+    const sharerIds = Object.keys(shares ?? {}).filter((id) => known.has(id));
+    const isShared = shares === null || sharerIds.length > 0;
     const payer = payerId === FUND ? 'fund' : payerId !== null && known.has(payerId) ? 'person' : 'nobody';
     if (payer === 'nobody') lacking.noPayer += count;
-    if (sharerIds.length === 0) lacking.unassigned += count;
+    if (!isShared) lacking.unassigned += count;
     if (amount === null) {
       lacking.rateMissing += count;
       unsettled.count += count;
       continue;
     }
-    for (const [id, part] of splitAmong(amount, shares, sharerIds)) addTo(spending.shares[payer], id, part);
-    if (sharerIds.length === 0) {
+    for (const [id, part] of splitAmong(amount, shares ?? {}, sharerIds)) addTo(spending.shares[payer], id, part);
+    if (!isShared) {
       unassigned.amount += amount;
       unassigned.count += count;
       if (payer === 'fund') unassigned.paidByFund += amount;
     }
-    if (payerId !== null && payer !== 'nobody' && sharerIds.length > 0) {
+    if (payerId !== null && payer !== 'nobody' && isShared) {
       addTo(spending.paid, payerId, amount);
     } else {
       unsettled.amount += amount;

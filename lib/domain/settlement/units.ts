@@ -9,10 +9,7 @@ const FINE_DIGITS = 15;
 
 export const FINE_PER_THOUSANDTH = BigInt(1e12);
 
-export const scaledBy = (amount: Decimal, digits: number): bigint =>
-  BigInt(new Big(amount).times(`1e${digits}`).toFixed(0));
-
-export const toFine = (amount: Decimal): Fine => scaledBy(amount, FINE_DIGITS);
+export const toFine = (amount: Decimal): Fine => BigInt(new Big(amount).times(`1e${FINE_DIGITS}`).toFixed(0));
 
 export const fromFine = (amount: Fine): Decimal => new Big(`${amount}e-${FINE_DIGITS}`).toFixed();
 

@@ -1,4 +1,5 @@
 import { PRICED_COLUMNS, TRIP_CHILD_COLUMNS } from './columns';
+import { SHARE_TOTALS } from './shareTotals';
 
 export const PEOPLE = `
 CREATE TABLE people (${TRIP_CHILD_COLUMNS},
@@ -24,5 +25,5 @@ CREATE VIEW expenseShares AS
   SELECT expenses.tripId, expenses.id AS expenseId, share.key AS personId, share.value AS weight
   FROM expenses, json_each(expenses.shares) AS share;
 
-CREATE INDEX expensesFromFund ON expenses (tripId) WHERE payerId = 'fund';
-`;
+CREATE INDEX expensesFromFund ON expenses (tripId, currency, amount, convertedAmount, payerId) WHERE payerId = 'fund';
+${SHARE_TOTALS}`;
