@@ -1,0 +1,15 @@
+import { screen } from '@testing-library/react-native';
+import { addExpense, createTrip, openTrip } from './ledger';
+import { renderApp } from './renderApp';
+
+test('a new trip takes a manual expense, and still has it after a relaunch', async () => {
+  await renderApp();
+  await createTrip();
+  await addExpense({ item: 'Tram tickets', amount: '12,50' });
+  expect(await screen.findByRole('button', { name: /Tram tickets/ })).toHaveTextContent(/12\.50/);
+
+  screen.unmount();
+  await renderApp();
+  await openTrip();
+  expect(await screen.findByRole('button', { name: /Tram tickets/ })).toHaveTextContent(/12\.50/);
+});
