@@ -10,8 +10,17 @@ import { useServices } from './useServices';
 export type ListLine =
   { type: 'day'; key: Day; total: Total | undefined } | { type: 'expense'; key: Id; expense: ListedExpense };
 
-// The first day heading and the first expense show without scrolling.
-const TOP_LINES = 2;
+// The tab bar, the talk button and the card after a save cover this much of the list.
+const COVERED_BELOW = 330;
+const COVERED_ABOVE = 130;
+
+/** Scrolls no further from the top than it takes to show a line in the clear. */
+function reveal(list: FlashListRef<ListLine>, index: number) {
+  const { y = 0, height = 0 } = list.getLayout(index) ?? {};
+  const top = list.getFirstItemOffset() + y;
+  const offset = Math.min(top + height + COVERED_BELOW - list.getWindowSize().height, top - COVERED_ABOVE);
+  list.scrollToOffset({ offset: Math.max(0, offset), animated: false });
+}
 
 function toLines(pages: ExpensePage[]): ListLine[] {
   const lines: ListLine[] = [];
@@ -50,8 +59,8 @@ export function useExpenseList(tripId: Id, filter: ExpenseFilter, clearFilter: (
     const index = addedId.current ? (lines?.findIndex(({ key }) => key === addedId.current) ?? -1) : -1;
     if (index < 0) return;
     addedId.current = null;
-    if (index < TOP_LINES) listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    else void listRef.current?.scrollToIndex({ index, viewPosition: 0.4, animated: true });
+    // After the list has measured its new lines.
+    requestAnimationFrame(() => listRef.current && reveal(listRef.current, index));
   }, [lines]);
 
   function loadMore() {

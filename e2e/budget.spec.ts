@@ -1,0 +1,35 @@
+import { expect, test } from './support/app';
+import { addExpense, button, createTrip, field, openTab } from './support/ledger';
+
+const cards = (page) => page.getByRole('button').filter({ hasText: /remaining|Over budget|Set budget/ });
+
+async function setBudget(page, category, amount) {
+  await cards(page).filter({ hasText: category }).click();
+  await field(page, 'Amount').fill(amount);
+  await button(page, 'Save').click();
+}
+
+test('check 8: a category over budget is listed first, in red', async ({ page }) => {
+  await createTrip(page);
+  await addExpense(page, { item: 'Dinner', amount: '60', category: 'Food' });
+  await addExpense(page, { item: 'Tram', amount: '20', category: 'Transport' });
+  await openTab(page, 'Budget');
+  await setBudget(page, 'Transport', '100');
+  await expect(cards(page).first()).toContainText(/Transport.*€80\.00/);
+  await setBudget(page, 'Food', '50');
+  await expect(cards(page).first()).toContainText(/Food.*€60\.00 of €50\.00.*−€10\.00.*Over budget/);
+  await expect(cards(page).first().getByText('−€10.00')).toHaveCSS('color', 'rgb(255, 107, 134)');
+
+  await cards(page).first().click();
+  await button(page, 'No budget').click();
+  await expect(cards(page).first()).toContainText('Transport');
+});
+
+test('an unconverted expense is noted and spends no budget, with no connection', async ({ page, context }) => {
+  await createTrip(page);
+  await context.setOffline(true);
+  await addExpense(page, { item: 'Dinner', amount: '60', currency: 'USD', category: 'Food' });
+  await openTab(page, 'Budget');
+  await setBudget(page, 'Food', '50');
+  await expect(cards(page).first()).toContainText(/€0\.00 of €50\.00.*\+1 unconverted: 60\.00\sUSD/);
+});
