@@ -1,5 +1,6 @@
 import { expect, expectAccessible, test } from './support/app';
 import { button, createTrip, expenseRow, field, openTab, openTrip } from './support/ledger';
+import { addPeople } from './support/people';
 import { installSpeech } from './support/speech';
 
 const sheet = (page) => page.getByRole('dialog');
@@ -42,6 +43,11 @@ test('closing the sheet or the app keeps entries, and Discard drops one', async 
 
   await page.reload();
   await openTrip(page);
+  for (const heard of ['taxi card', 'ferry cash']) {
+    await button(page, '2 entries to finish').click();
+    await expect(sheet(page)).toContainText(heard);
+    await button(page, 'Close').click();
+  }
   await button(page, '2 entries to finish').click();
   await expect(field(page, 'Amount')).toHaveValue('12');
   await button(page, 'Save').click();
@@ -58,7 +64,7 @@ test('payment and category are asked once', async ({ page }) => {
   await enter(page, 'zorblat 5 euros');
   await expect(choice(page, 'Other')).toHaveAttribute('aria-pressed', 'true');
   await expect(field(page, 'Amount')).toHaveCount(0);
-  await choice(page, 'Card').click();
+  await button(page, 'Card').click();
   await choice(page, 'Shopping').click();
   await page.getByRole('checkbox', { name: /usual/ }).click();
   await expectAccessible(page);
@@ -98,15 +104,8 @@ test('a refund leads to the expense to reduce', async ({ page }) => {
 });
 
 test('a name that fits nobody asks who shared it', async ({ page }) => {
-  await openTab(page, 'People');
-  await button(page, 'Add person').click();
-  for (const name of ['Ana', 'Ben']) {
-    await field(page, 'Name').fill(name);
-    await page.keyboard.press('Enter');
-    await expect(field(page, 'Name')).toHaveValue('');
-  }
-  await page.reload();
-  await openTrip(page);
+  await addPeople(page, ['Ana', 'Ben']);
+  await openTab(page, 'Expenses');
   await enter(page, 'dinner 60 euros card split between Ana and Xavier');
   await expect(sheet(page).getByRole('checkbox', { name: 'Ana' })).toBeChecked();
   await sheet(page).getByRole('checkbox', { name: 'Ben' }).click();

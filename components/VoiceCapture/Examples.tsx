@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { Button } from '@/components/Shared/Button';
 import { Card } from '@/components/Shared/Card';
+import { Icon } from '@/components/Shared/Icon';
 import { Notice } from '@/components/Shared/Notice';
 import { EXAMPLE_SENTENCES } from '@/lib/constants/exampleSentences';
 import { usePeople } from '@/lib/hooks/queries/people';
@@ -16,20 +17,21 @@ export function Examples({ trip }: { trip: Trip }) {
   const { plain, backDated, shared } = EXAMPLE_SENTENCES;
   const sentences = [plain, backDated, ...(usePeople(trip.id)?.length ? [shared] : [])];
   return (
-    <View style={styles.examples}>
+    <View style={styles.empty}>
       <AppText variant="title" role="heading" aria-level={2} isCentered>
         No expenses yet
       </AppText>
       <AppText tone="secondary" isCentered style={styles.lesson}>
-        {canTalk
-          ? 'Hold the microphone, say what you spent, and let go.'
-          : 'Type what you spent, the way you would say it.'}
+        {canTalk ? 'Hold the button, say it, and let go.' : 'Type it the way you would say it.'}
       </AppText>
-      {sentences.map((sentence) => (
-        <Card key={sentence} style={styles.example}>
-          <AppText isCentered>{`“${sentence}”`}</AppText>
-        </Card>
-      ))}
+      <Card style={styles.examples}>
+        {sentences.map((sentence) => (
+          <View key={sentence} style={styles.row}>
+            <Icon name="chatbubble-outline" size={18} tone="accentText" />
+            <AppText style={styles.grow}>{`“${sentence}”`}</AppText>
+          </View>
+        ))}
+      </Card>
       {status === 'downloadable' && (
         <Notice icon="mic-outline" message="To talk, fetch the speech model before you travel. It then works offline.">
           <Button kind="quiet" label="Get the model" isBusy={download.isBusy} onPress={download.run} />

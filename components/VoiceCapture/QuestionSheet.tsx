@@ -62,7 +62,9 @@ function OpenQuestion({ control, question, trip, ...lists }: OpenProps) {
     () => control.close(),
   );
   if (!entry) return null;
-  const { asked, heard, isCutOff } = entry;
+  const { heard, isCutOff } = entry;
+  // A refund becomes an expense only if the user insists by giving an amount.
+  const asked = heard.isRefund && entry.answers.typedAmount === '' ? [] : entry.asked;
   const shared = { entry, problems, revise };
 
   const footer = (

@@ -9,6 +9,8 @@ import { TALK_SIZE, useStyles } from './style';
 const SLIDE_OFF = TALK_SIZE;
 const ANY_DISTANCE = 10_000;
 
+const isOff = ({ x, y }: { x: number; y: number }) => Math.hypot(x - TALK_SIZE / 2, y - TALK_SIZE / 2) > SLIDE_OFF;
+
 /** A finger or a mouse is the gesture's business. What is left comes from a keyboard or a screen reader. */
 function isFromPointer({ nativeEvent }: GestureResponderEvent) {
   return 'touches' in nativeEvent || Boolean((nativeEvent as { detail?: number }).detail);
@@ -26,10 +28,12 @@ export function TalkButton({ talk }: { talk: Talk }) {
     .maxDistance(ANY_DISTANCE)
     .shouldCancelWhenOutside(false)
     .onBegin(({ pointerType }) => pointerType !== PointerType.KEY && talk.press())
-    .onTouchesMove(({ allTouches: [touch] }) => {
-      if (touch) talk.slide(Math.hypot(touch.x - TALK_SIZE / 2, touch.y - TALK_SIZE / 2) > SLIDE_OFF);
-    })
-    .onFinalize(({ pointerType }, isByUser) => pointerType !== PointerType.KEY && talk.lift(isByUser));
+    .onTouchesMove(({ allTouches: [touch] }) => touch && talk.slide(isOff(touch)))
+    .onFinalize((touch, isByUser) => {
+      if (touch.pointerType === PointerType.KEY) return;
+      if (isByUser) talk.slide(isOff(touch));
+      talk.lift(isByUser);
+    });
 
   const swell = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(isHeld ? 1.1 + level.get() * 0.1 : 1, { duration: 120 }) }],

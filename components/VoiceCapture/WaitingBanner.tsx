@@ -5,7 +5,7 @@ import { countOf } from '@/lib/domain/text';
 import type { Entry } from '@/types/entry';
 import { useStyles } from './style';
 
-export function WaitingBanner({ oldest, count, onPress }: { oldest: Entry; count: number; onPress: () => void }) {
+export function WaitingBanner({ next, count, onPress }: { next: Entry; count: number; onPress: () => void }) {
   const styles = useStyles();
   const title = `${countOf(count, 'entry', 'entries')} to finish`;
   return (
@@ -13,7 +13,7 @@ export function WaitingBanner({ oldest, count, onPress }: { oldest: Entry; count
       <Icon name="help-circle" tone="warning" />
       <AppText variant="control" numberOfLines={1} style={styles.grow}>
         {title}
-        <AppText variant="caption">{`  “${oldest.heard.transcript}”`}</AppText>
+        <AppText variant="caption">{`  “${next.heard.transcript}”`}</AppText>
       </AppText>
       <Icon name="chevron-forward" size={16} tone="secondary" />
     </Tappable>

@@ -23,12 +23,11 @@ export function VoiceCapture({ trip }: { trip: Trip }) {
   const { tabBar } = usePageInsets();
   const { talk, waiting, question, typing } = useVoiceCapture(trip.id);
   const dockTop = tabBar + DOCK_HEIGHT;
-  const [oldest] = waiting;
 
   return (
     <View style={styles.overlay}>
       <LinearGradient
-        colors={[`${page}00`, `${page}e6`]}
+        colors={[`${page}00`, `${page}f5`]}
         locations={[0, 0.5]}
         style={[styles.fade, { height: dockTop + 16 }]}
       />
@@ -39,12 +38,8 @@ export function VoiceCapture({ trip }: { trip: Trip }) {
       >
         <View style={talk.hold ? styles.hidden : styles.resting}>
           <SavedCard trip={trip} />
-          {oldest && question.phase === 'closed' && (
-            <WaitingBanner
-              oldest={oldest}
-              count={waiting.length}
-              onPress={() => question.open({ entryId: oldest.id, problem: null })}
-            />
+          {waiting.next && question.phase === 'closed' && (
+            <WaitingBanner next={waiting.next} count={waiting.count} onPress={waiting.openNext} />
           )}
           {typing.isShown && <SentenceField typing={typing} />}
         </View>
@@ -54,7 +49,7 @@ export function VoiceCapture({ trip }: { trip: Trip }) {
         <IconButton
           kind="plain"
           label={typing.isShown ? 'Hide the keyboard' : 'Use the keyboard'}
-          icon={typing.isShown ? 'chevron-down' : 'keypad-outline'}
+          icon={typing.isShown ? 'chevron-down' : 'text-outline'}
           onPress={() => typing.show(!typing.isShown)}
           style={styles.side}
         />

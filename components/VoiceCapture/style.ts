@@ -5,7 +5,7 @@ import { themedStyles } from '@/lib/hooks/useTheme';
 export const TALK_SIZE = 78;
 
 /** The row of buttons, from the top of the tab bar. */
-export const DOCK_HEIGHT = TALK_SIZE + 2 * SIZE.gap;
+export const DOCK_HEIGHT = TALK_SIZE + 2 * SIZE.gutter;
 
 export const useStyles = themedStyles((colors) => ({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
@@ -69,13 +69,13 @@ export const useStyles = themedStyles((colors) => ({
   },
   typedProblem: { paddingBottom: 12, paddingRight: 14 },
   banner: { minHeight: SIZE.touch, paddingHorizontal: 16, paddingVertical: 8, borderColor: colors.warning },
-  card: { gap: 4, paddingTop: 10, paddingBottom: 6, paddingLeft: 14, paddingRight: 6 },
+  card: { gap: 6, paddingTop: 10, paddingBottom: 6, paddingLeft: 14, paddingRight: 6 },
   cardActions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
   summary: { gap: 12 },
   summaryLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
   shrink: { flexShrink: 1 },
   group: { gap: 6 },
-  examples: { gap: 8, paddingTop: 18 },
+  empty: { gap: 8, paddingTop: 18 },
   lesson: { marginBottom: 4 },
-  example: { paddingVertical: 10 },
+  examples: { gap: 14 },
 }));

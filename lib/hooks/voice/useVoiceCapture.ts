@@ -26,7 +26,8 @@ function useWaitingEntries(tripId: Id) {
 
 export function useVoiceCapture(tripId: Id) {
   const { voice, doors } = useServices();
-  const waiting = useWaitingEntries(tripId);
+  const entries = useWaitingEntries(tripId);
+  const [lastOpenedId, setLastOpenedId] = useState<Id | null>(null);
   const question = useSheet<Question>();
   const [sentence, setSentence] = useState('');
   const [problem, setProblem] = useState<string | null>(null);
@@ -60,12 +61,22 @@ export function useVoiceCapture(tripId: Id) {
     await log(sentence);
   });
 
+  // The banner takes the entries in turn, so that one put off does not hide the rest.
+  const next = entries[entries.findIndex(({ id }) => id === lastOpenedId) + 1] ?? entries[0];
   const isTyping = wantsKeyboard ?? !talk.canTalk;
 
   return {
     talk,
-    waiting,
     question,
+    waiting: {
+      next,
+      count: entries.length,
+      openNext() {
+        if (!next) return;
+        setLastOpenedId(next.id);
+        question.open({ entryId: next.id, problem: null });
+      },
+    },
     typing: {
       isShown: isTyping,
       isAskedFor: wantsKeyboard === true,
