@@ -10,13 +10,11 @@ import type { CurrencyCode, Id, Moment } from '@/types/basics';
 import type { Entry } from '@/types/entry';
 import type { Expense } from '@/types/expense';
 import { readContext, settleCurrency } from './context';
+import { loadLanguage } from './loadLanguage';
 import { createWaitingEntries } from './waitingEntries';
 
 /** Null when the sentence is in the ledger. Otherwise it waits, with a `problem` if a write failed. */
 export type Logged = { entryId: Id; problem: string | null } | null;
-
-// The vocabulary is large, and the trip picker has no need of it.
-const loadLanguage = async () => (await import('./language')).language;
 
 const readSurroundings = async (ledger: Reader, tripId: Id) => ({
   trip: await requireTrip(ledger, tripId),
