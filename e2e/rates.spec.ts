@@ -89,13 +89,16 @@ test('an estimate is marked, stays out of the total and fills in an own rate', a
   await addExpense(page, { item: 'Boat', amount: '100', currency: 'USD', day: '2026-07-02' });
   await expect(expenseRow(page, 'Boat')).toContainText(/≈\s€89\.06/);
 
-  await button(page, 'Set own USD rate').click();
+  await addExpense(page, { item: 'Noodles', amount: '45', currency: 'MOP' });
+
+  await button(page, 'Use own rate').click();
+  await page.getByRole('button', { name: 'US Dollar' }).click();
   await expect(field(page, 'USD for 1 EUR')).toHaveValue('1.1229');
   await field(page, 'USD for 1 EUR').fill(' 1,25 ');
   await expectAccessible(page);
   await button(page, 'Use this rate').click();
   await expect(page.getByText('€97.81').first()).toBeVisible();
-  await button(page, 'Undo').click();
+  await button(page, 'Take back').click();
   await expect(expenseRow(page, 'Boat')).toContainText('Rate missing');
   expect(rateServer.daysAsked()).not.toContain('2026-07-02');
 });

@@ -40,7 +40,7 @@ test('an exchange converts cash and leaves the card alone, until it is deleted',
   await field(page, 'I got').fill('7 400');
   await expectAccessible(page);
   await button(page, 'Save').click();
-  await expect(page.getByText('Your average rates')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByText('1 USD = 7.4 GTQ', { exact: true })).toBeVisible();
   await button(page, 'Back').click();
   await expect(expenseRow(page, 'Market')).toContainText('$50.00');

@@ -20,7 +20,7 @@ export function ExchangeRow({ exchange, home, isWaiting, onPress }: Props) {
     <ListRow
       leading={<IconTile icon="cash-outline" />}
       title={`${formatMoney(gotAmount, gotCurrency, home)} for ${formatMoney(gaveAmount, gaveCurrency, home)}`}
-      detail={`${formatDay(day)} · ${formatExchangeRate(exchange)}${waiting}`}
+      detail={`${formatDay(day)}\n${formatExchangeRate(exchange)}${waiting}`}
       onPress={onPress}
     />
   );

@@ -1,27 +1,46 @@
+import { View } from 'react-native';
+import { AppText } from '@/components/Shared/AppText';
 import { Button } from '@/components/Shared/Button';
-import { Notice } from '@/components/Shared/Notice';
-import { formatUnconverted } from '@/lib/domain/money/format';
+import { ListRow } from '@/components/Shared/ListRow';
+import { Sheet } from '@/components/Shared/Sheet';
+import { currencyOf } from '@/lib/constants/currencies';
+import { formatMoney, formatUnconverted } from '@/lib/domain/money/format';
 import { useUnconvertedRate } from '@/lib/hooks/rates/useUnconvertedRate';
 import { useSheet, type AnySheetControl } from '@/lib/hooks/useSheet';
+import { useTheme } from '@/lib/hooks/useTheme';
 import type { Money } from '@/types/basics';
 import type { Total } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 import { OwnRateSheet } from './OwnRateSheet';
+import { styles } from './style';
 
 export function UnconvertedNote({ trip, total }: { trip: Trip; total: Total }) {
+  const { warningTint } = useTheme();
+  const choosing = useSheet();
   const sheet = useSheet<Money>();
+  const [first, second] = total.unconverted;
   return (
     <>
-      <Notice tone="warning" message={formatUnconverted(total, trip.homeCurrency)}>
-        {total.unconverted.map((money) => (
-          <Button
-            key={money.currency}
-            kind="quiet"
-            label={`Set own ${money.currency} rate`}
-            onPress={() => sheet.open(money)}
-          />
-        ))}
-      </Notice>
+      {first && (
+        <View style={[styles.note, { backgroundColor: warningTint }]}>
+          <AppText variant="caption" tone="warning" style={styles.noteText}>
+            {formatUnconverted(total, trip.homeCurrency)}
+          </AppText>
+          <Button kind="quiet" label="Use own rate" onPress={() => (second ? choosing.open() : sheet.open(first))} />
+        </View>
+      )}
+      <Sheet control={choosing} title="Which currency?">
+        <View>
+          {total.unconverted.map((money) => (
+            <ListRow
+              key={money.currency}
+              title={currencyOf(money.currency).name}
+              value={formatMoney(money.amount, money.currency, trip.homeCurrency)}
+              onPress={() => choosing.close(() => sheet.open(money))}
+            />
+          ))}
+        </View>
+      </Sheet>
       {sheet.subject && (
         <UnconvertedRateSheet key={trip.homeCurrency} control={sheet} trip={trip} money={sheet.subject} />
       )}

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { NativeModules } from 'react-native';
 import { rowsOf } from '../support/rateServer';
+import { createTrip, fill, press, save } from './ledger';
 import { renderApp } from './renderApp';
 
 const sent = [];
@@ -15,26 +16,16 @@ beforeEach(() => {
 });
 
 async function saveDollarsOffline() {
-  const user = await renderApp();
-  const press = async (name) => user.press(await screen.findByRole('button', { name }));
-  const type = async (label, text) => user.paste(await screen.findByLabelText(label), text);
-  async function choose(label, code) {
-    await press(new RegExp(`^${label},`));
-    await type('Search currencies', code);
-    await press(new RegExp(`^${code} `));
-  }
-  await press('Create your first trip');
-  await type('Trip name', 'Lisbon');
-  await choose('Home currency', 'EUR');
-  await press('Save');
-  await press(/^Lisbon/);
+  await renderApp();
+  await createTrip();
   await press('Add expense');
-  await type('Item', 'Taxi');
-  await type('Amount', '20');
-  await choose('Currency', 'USD');
-  await press('Save');
-  await screen.findByRole('button', { name: 'Set own USD rate' });
-  return { press, type };
+  await fill('Item', 'Taxi');
+  await fill('Amount', '20');
+  await press(/^Currency,/);
+  await fill('Search currencies', 'USD');
+  await press(/^USD /);
+  await save();
+  await screen.findByRole('button', { name: 'Use own rate' });
 }
 
 test('an expense saved offline is converted when the phone joins a network', async () => {
@@ -49,19 +40,19 @@ test('an expense saved offline is converted when the phone joins a network', asy
 });
 
 test('with no connection, an exchange converts cash, and an own rate then takes its place', async () => {
-  const { press, type } = await saveDollarsOffline();
+  await saveDollarsOffline();
   await press('Trip options');
   await press(/Cash exchanges/);
   await press('Record an exchange');
-  await type('I gave', '90');
-  await type('I got', '100');
-  await press('Save');
+  await fill('I gave', '90');
+  await fill('I got', '100');
+  await save();
   await screen.findByText('1 EUR = 1.1111 USD', { exact: true });
   await press('Back');
   await press(/Taxi/);
   await screen.findByText(/average of this trip’s cash exchanges/);
   await press('Set own rate');
-  await type('USD for 1 EUR', '1.25');
+  await fill('USD for 1 EUR', '1.25');
   await press('Use this rate');
   await screen.findByText('Your own rate, as you typed it');
   expect(screen.getAllByText('€16.00')).not.toHaveLength(0);

@@ -23,7 +23,7 @@ export function useUnconvertedRate(
     async onSubmit(own: OwnRate) {
       if (own.source !== 'typed') return;
       const changed = await rates.setRateOfUnconverted(id, { currency, homeCurrency }, own.rate);
-      const action = { label: 'Undo', onPress: () => void undo.run(id, changed) };
+      const action = { label: 'Take back', onPress: () => void undo.run(id, changed) };
       sheet.close(() => toast({ message: `${currency} converted at your own rate`, action }));
     },
   };
