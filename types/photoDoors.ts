@@ -17,7 +17,7 @@ export interface PhotoFiles {
 
 export type PhotoSource = 'camera' | 'library';
 
-/** Gives a chosen picture as a JPEG of the stored size. Fails when it is not a picture. */
+/** Gives a chosen picture as a JPEG of the stored size. Throws a `Refusal` when it is not a picture. */
 export type PickedPhoto = () => Promise<Uint8Array>;
 
 export interface PhotoPicker {

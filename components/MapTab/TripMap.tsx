@@ -4,7 +4,7 @@ import { IconButton } from '@/components/Shared/Button';
 import { layOutPins } from '@/lib/domain/map/pins';
 import type { Stop } from '@/lib/domain/map/stops';
 import { zoomView } from '@/lib/domain/map/viewport';
-import type { Size } from '@/lib/domain/photoSize';
+import type { Size } from '@/types/geometry';
 import { useViewport } from '@/lib/hooks/places/useViewport';
 import { useSize } from '@/lib/hooks/useSize';
 import type { Coordinates } from '@/types/basics';

@@ -1,6 +1,6 @@
 import type { Pin, PinLayout } from '@/lib/domain/map/pins';
 import type { Viewport } from '@/lib/domain/map/viewport';
-import type { Size } from '@/lib/domain/photoSize';
+import type { Size } from '@/types/geometry';
 import type { Coordinates } from '@/types/basics';
 
 /** A map either shows the route, whose pins open, or lets the user choose a place. */

@@ -3,7 +3,8 @@ import { useAddPhoto } from '@/lib/hooks/photos/useAddPhoto';
 import type { Expense } from '@/types/expense';
 
 export function CameraButton({ expense }: { expense: Expense }) {
-  const add = useAddPhoto(expense.id);
+  // The strip may be out of sight, or on another screen.
+  const add = useAddPhoto(expense.id, { confirms: true });
   return (
     <IconButton
       label="Photograph receipt"

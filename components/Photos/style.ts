@@ -6,8 +6,8 @@ export const useStyles = themedStyles((colors) => ({
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   tiles: { gap: 8 },
   tile: {
-    width: 88,
-    height: 112,
+    width: 96,
+    height: 120,
     overflow: 'hidden',
     borderRadius: RADIUS.tile,
     borderWidth: 1,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from '@/lib/domain/photoSize';
+import type { Size } from '@/types/geometry';
 
 /** A view's size, and its `onLayout`. A hidden screen measures as nothing, which is ignored. */
 export function useSize() {

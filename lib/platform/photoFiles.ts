@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { withLongSide } from '@/lib/domain/photoSize';
+import { withLongSide } from '@/lib/domain/pictures';
 import type { PhotoFiles } from '@/types/photoDoors';
 import { withScaledJpeg } from './scaledJpeg';
 

@@ -1,5 +1,5 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
-import { JPEG_QUALITY, withLongSide } from '@/lib/domain/photoSize';
+import { JPEG_QUALITY, withLongSide } from '@/lib/domain/pictures';
 import type { PhotoFiles } from '@/types/photoDoors';
 import { scaledCanvas } from './scaledCanvas';
 

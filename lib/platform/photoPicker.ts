@@ -6,7 +6,7 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
-import { storedSize } from '@/lib/domain/photoSize';
+import { storedSize } from '@/lib/domain/pictures';
 import type { PhotoPicker, PickedPhoto } from '@/types/photoDoors';
 import { withScaledJpeg } from './scaledJpeg';
 

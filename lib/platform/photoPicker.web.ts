@@ -1,4 +1,4 @@
-import { JPEG_QUALITY, storedSize } from '@/lib/domain/photoSize';
+import { JPEG_QUALITY, storedSize } from '@/lib/domain/pictures';
 import type { PhotoPicker } from '@/types/photoDoors';
 import { scaledCanvas } from './scaledCanvas';
 

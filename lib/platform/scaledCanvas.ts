@@ -1,8 +1,8 @@
-import type { Fit } from '@/lib/domain/photoSize';
+import { refuseNonPicture, type Fit } from '@/lib/domain/pictures';
 
 /** For the browser's doors: a picture drawn upright and scaled. Fails when the file is not a picture. */
 export async function scaledCanvas(picture: Blob, fit: Fit): Promise<HTMLCanvasElement> {
-  const bitmap = await createImageBitmap(picture);
+  const bitmap = await createImageBitmap(picture).catch(refuseNonPicture);
   const canvas = Object.assign(document.createElement('canvas'), fit(bitmap));
   const context = canvas.getContext('2d');
   if (!context) throw new Error('This browser cannot draw the picture.');

@@ -1,5 +1,5 @@
 import { geoIdentity, geoMercator, geoPath, geoStream, type GeoPermissibleObjects } from 'd3-geo';
-import type { Size } from '../photoSize';
+import type { Size } from '@/types/geometry';
 import { shortWay, toScreen, type Point, type Viewport } from './viewport';
 
 type Line = [x: number, y: number][];

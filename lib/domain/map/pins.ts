@@ -1,4 +1,4 @@
-import type { Size } from '../photoSize';
+import type { Size } from '@/types/geometry';
 import { stopName, type Stop } from './stops';
 import { shortWay, toScreen, toWorld, type Point, type Viewport } from './viewport';
 

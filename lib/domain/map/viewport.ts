@@ -1,5 +1,5 @@
 import type { Coordinates } from '@/types/basics';
-import type { Size } from '../photoSize';
+import type { Size } from '@/types/geometry';
 
 /** On the Mercator world, a square of side 1 that repeats to the east and west; or, in pixels, on the screen. */
 export interface Point {
@@ -16,7 +16,9 @@ const RADIANS = Math.PI / 180;
 const EDGE_LATITUDE = 85.05;
 const EQUATOR_METRES = 40_075_017;
 const SCALES = { world: 200, neighbourhood: 2 ** 23, street: 2 ** 27 };
-const FIT_MARGIN = 68;
+// Room for a pin that is fanned out, and along the bottom for the map's buttons.
+const FIT_MARGIN = 76;
+const BUTTONS_HEIGHT = 44;
 
 export const clamp = (value: number, low: number, high: number): number => Math.min(high, Math.max(low, value));
 
@@ -61,9 +63,13 @@ export function fitView(places: Coordinates[], size: Size): Viewport {
   const { west, width } = narrowestSpan(points);
   const top = points.reduce((least, { y }) => Math.min(least, y), 1);
   const bottom = points.reduce((most, { y }) => Math.max(most, y), 0);
-  const room = (side: number) => Math.max(side - 2 * FIT_MARGIN, side / 3);
-  const scale = Math.min(room(size.width) / width, room(size.height) / (bottom - top), SCALES.neighbourhood);
-  return { x: west + width / 2, y: (top + bottom) / 2, scale };
+  const room = (side: number, taken = 0) => Math.max(side - taken - 2 * FIT_MARGIN, side / 4);
+  const scale = Math.min(
+    room(size.width) / width,
+    room(size.height, BUTTONS_HEIGHT) / (bottom - top),
+    SCALES.neighbourhood,
+  );
+  return { x: west + width / 2, y: (top + bottom + BUTTONS_HEIGHT / scale) / 2, scale };
 }
 
 export const panView = (view: Viewport, by: Point): Viewport => ({

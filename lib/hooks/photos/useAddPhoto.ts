@@ -1,5 +1,4 @@
 import { Linking } from 'react-native';
-import { countOf } from '@/lib/domain/text';
 import type { Id } from '@/types/basics';
 import type { PhotoSource } from '@/types/photoDoors';
 import { useAction } from '../useAction';
@@ -7,7 +6,7 @@ import { useServices } from '../useServices';
 import { useToast } from '../useToast';
 
 /** The work and its messages outlive the component, which may be gone when the camera closes. */
-export function useAddPhoto(expenseId: Id) {
+export function useAddPhoto(expenseId: Id, { confirms = false } = {}) {
   const { photos } = useServices();
   const toast = useToast();
   return useAction(
@@ -19,8 +18,8 @@ export function useAddPhoto(expenseId: Id) {
           isError: true,
           action: { label: 'Allow', onPress: () => void Linking.openSettings() },
         });
-      } else if (outcome > 0) {
-        toast({ message: `${countOf(outcome, 'photo')} added` });
+      } else if (outcome > 0 && confirms) {
+        toast({ message: 'Photo added' });
       }
     },
     { failure: 'No photo was added.' },

@@ -1,7 +1,7 @@
 import { useState, type WheelEvent } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { panView, zoomView, type Point, type Viewport } from '@/lib/domain/map/viewport';
-import type { Size } from '@/lib/domain/photoSize';
+import type { Size } from '@/types/geometry';
 
 const WHEEL_PIXELS_TO_DOUBLE = 240;
 

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { fitView, type Viewport } from '@/lib/domain/map/viewport';
-import type { Size } from '@/lib/domain/photoSize';
+import type { Size } from '@/types/geometry';
 import type { Coordinates } from '@/types/basics';
 
 /** A view fitted to the places until the user moves it, and fitted again when the places change. */

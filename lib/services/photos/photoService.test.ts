@@ -1,4 +1,5 @@
 import { expect, test, vi } from 'vitest';
+import { refuseNonPicture } from '@/lib/domain/pictures';
 import { photosOf } from '@/lib/storage/queries/photos';
 import { createTestCore, expenseInput, tripInput } from '@/test/support/core';
 import { createTestPhotoFiles } from '@/test/support/photoFiles';
@@ -69,7 +70,7 @@ test('a photo added after a removal comes last, at a position under five', async
 
 test('a file that is no image, or a full disk, is explained and changes nothing', async () => {
   const { add, counts, photoFiles } = await setUp();
-  await expect(add([picture, () => Promise.reject(new Error('decode'))])).rejects.toThrow('not an image');
+  await expect(add([picture, async () => refuseNonPicture('text')])).rejects.toThrow('not an image');
   const { write } = photoFiles;
   photoFiles.write = (...file) => write(...file).then(() => (photoFiles.isFull = true));
   await expect(add(pictures(2))).rejects.toThrow('Free some space');

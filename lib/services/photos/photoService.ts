@@ -24,12 +24,11 @@ export interface ShownPhoto extends Photo {
 const PICKING_FOR = 'pickingPhotoFor';
 
 const LIMIT = `Photo limit reached: an expense holds up to ${LIMITS.photosPerExpense} photos.`;
-const NOT_A_PICTURE = 'That file is not an image that can be read, so nothing was added.';
 const NOT_STORED = 'The photo could not be stored, so nothing was added. Free some space on this device and try again.';
 
-const refuseWith = (message: string) => (error: unknown) => {
-  throw error instanceof Refusal ? error : new Refusal(message, { cause: error });
-};
+function refuseAsNotStored(error: unknown): never {
+  throw error instanceof Refusal ? error : new Refusal(NOT_STORED, { cause: error });
+}
 
 async function roomOn(ledger: Reader, expenseId: Id, needed = 1) {
   const expense = await ledger.get('expenses', expenseId);
@@ -50,7 +49,7 @@ export function createPhotoService({ repository, clock, newId, settings }: Core,
     // One at a time: a camera's full picture takes a hundred megabytes to open.
     for (const read of picked) {
       const id = newId();
-      pictures.push({ id, fileName: `${id}.jpg`, bytes: await read().catch(refuseWith(NOT_A_PICTURE)) });
+      pictures.push({ id, fileName: `${id}.jpg`, bytes: await read().catch(refuseAsNotStored) });
     }
     const fileNames = pictures.map(({ fileName }) => fileName);
     await withPhotoFiles(folder, fileNames, async () => {
@@ -68,7 +67,7 @@ export function createPhotoService({ repository, clock, newId, settings }: Core,
           pictures.map(({ id, fileName }, index) => ({ ...shared, id, fileName, position: photos.length + index })),
         );
       });
-    }).catch(refuseWith(NOT_STORED));
+    }).catch(refuseAsNotStored);
     return pictures.map(({ id }) => id);
   }
 
@@ -89,7 +88,7 @@ export function createPhotoService({ repository, clock, newId, settings }: Core,
     /** Opens the camera or the library, and gives the number of photos added. */
     async add(expenseId: Id, source: PhotoSource): Promise<number | 'denied'> {
       const { room } = await repository.read((ledger) => roomOn(ledger, expenseId));
-      await settings.set(PICKING_FOR, expenseId).catch(refuseWith(NOT_STORED));
+      await settings.set(PICKING_FOR, expenseId).catch(refuseAsNotStored);
       const picked = await photoPicker.pick(source, room);
       if (picked === 'denied') return picked;
       if (picked.length === 0) return 0;

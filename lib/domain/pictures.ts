@@ -1,10 +1,13 @@
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/types/geometry';
+import { Refusal } from './errors';
 
 /** The size at which to keep a picture. It is never larger than the original. */
 export type Fit = (original: Size) => Size;
+
+/** For a failure to open a picture. One after that is the device's fault, such as a full disk. */
+export function refuseNonPicture(cause: unknown): never {
+  throw new Refusal('That file is not an image that can be read.', { cause });
+}
 
 export const JPEG_QUALITY = 0.8;
 
