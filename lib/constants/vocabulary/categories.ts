@@ -17,6 +17,10 @@ export const CATEGORY_GRAMMAR = {
   filing: `put, put it, put that, put this, put it down, file, file it, file that, file this, log, log it, log that, log this,
     mark, mark it, mark that, count, count it, count that, tag, tag it, add it, add that, save it, book it, record it, it goes,
     that goes, this goes`,
+  /** After these a name is a category, whatever follows. */
+  plainLeadIn: 'category, under',
+  owner: 'the, my, our',
+  closing: 'please, thanks',
   trailer: 'category, budget, expense',
   /** What comes after "of" is the thing bought. */
   containers: `bottle, glass, cup, mug, can, jar, jug, bag, sack, box, pack, packet, case, crate, carton, bowl, plate, piece,

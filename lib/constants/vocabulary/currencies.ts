@@ -21,7 +21,7 @@ export const FAMILIES: [Phrases, CurrencyCode[]][] = [
   ['riyal, riyals, rial, rials', ['SAR', 'QAR', 'OMR', 'YER', 'IRR']],
   ['lira, liras, lire', ['TRY', 'LBP', 'SYP']],
   ['¥', ['JPY', 'CNY']],
-  ['cfa, cfas, cfa franc, cfa francs, francs cfa, fcfa', ['XOF', 'XAF']],
+  ['cfa, cfas, cfa franc, cfa francs, francs cfa', ['XOF', 'XAF']],
   ['som, soms, soum, soums', ['UZS', 'KGS']],
   ['guilder, guilders, florin, florins', ['XCG', 'AWG']],
   ['dinar, dinars', ['MKD']],
@@ -193,6 +193,26 @@ export const MISHEARINGS: Record<CurrencyCode, Phrases> = {
   VND: 'dung, don, dawn, dongs, dom, done, down, donk',
   ZAR: 'ran, rant, rent, round, brand',
 };
+
+export const SOUNDS_LIKE_ONE: CurrencyCode = 'KRW';
+
+/** Offered first when the trip has none of a word's family. */
+export const MOST_VISITED: CurrencyCode[] = [
+  'USD',
+  'MXN',
+  'INR',
+  'CHF',
+  'KES',
+  'AED',
+  'DKK',
+  'SEK',
+  'NOK',
+  'PHP',
+  'COP',
+  'TZS',
+  'JOD',
+  'SAR',
+];
 
 /** Hundredths and thousandths. Each is a word for the currencies whose units or codes are listed. */
 export const SUBUNITS: { words: Phrases; per: number; of: string[] }[] = [

@@ -36,7 +36,15 @@ export const MONTHS: Record<number, Phrases> = {
 
 export const DAY_WORDS = {
   partOfDay: 'morning, afternoon, evening, night, lunchtime',
-  on: 'on, on the, back on, from',
+  on: 'on, on the',
+  from: 'from',
+  leadIn: 'on, on the, back on, from',
+  for: 'for',
+  the: 'the',
+  until: 'to, until, till, through',
+  weekAfter: 'next week',
+  /** After "for", these are what was booked, not when it was paid. */
+  bookable: 'today, tonight, last night',
   last: 'last, on last, this past, from last',
   thisWeek: 'this',
   weekBefore: 'last week',
@@ -45,7 +53,7 @@ export const DAY_WORDS = {
   /** Before the day that a booking is for. */
   bookedFor: `for, for the, for this, next, coming, until, till, through, to, every, due, by, starting, starts, leaving, leaves,
     departing, departs, arriving, arrives, returning, check in, checking in, check out, checking out, valid`,
-  bookedAfter: 'to, until, till, through, next week',
+
   /** With one of these earlier, "for the show on Friday" is a booking too. */
   booking: 'booked, booking, book, reserved, reservation, deposit, ticket, tickets, seats, prepaid, advance',
 };

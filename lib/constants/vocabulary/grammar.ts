@@ -13,6 +13,8 @@ export const PREPOSITIONS: Phrases = `for, to, at, from, in, on, near, with, wit
 
 export const CONJUNCTIONS: Phrases = 'and, &, plus, +, or, but, then, also, because, so';
 
+export const LINKS: Phrases = `${PREPOSITIONS},${CONJUNCTIONS}`;
+
 /** After one of these, "for" leads to the price: "got a coffee for three fifty". */
 export const BUYING_VERBS: Phrases = `paid, pay, paying, payed, spent, spend, bought, buy, got, get, had, have, took, take,
   grabbed, purchased, picked up, ordered, booked, rented, hired, caught, ate, drank, gave, give, sent, left, covered`;
@@ -28,7 +30,7 @@ export const FILLER: Phrases = `i, we, i've, we've, i'm, we're, i'd, it, it's, i
   log, add, record, note, enter, save, track, new expense, expense, entry for, can you, could you, need to, had to,
   want to, let's, ended up, spending, buying, getting, dropped, blew, forked out, shelled out, splurged, handed over,
   stopped, payment, method, payment method, as usual, as always, of course, this time, today's, lah, la, mate, na, po,
-  no, not, sorry, wait, oops, forgot, forgot to, i mean, all, both, quick one, one more, for that, each, too, as well`;
+  no, not, sorry, wait, oops, forgot, forgot to, i mean, scratch that, all, both, quick one, one more, for that, each, too, as well`;
 
 export const CORRECTIONS = {
   /** Always takes back what was said. */
@@ -40,6 +42,9 @@ export const CORRECTIONS = {
   /** May stand between a correction and the new value. */
   leadIn: `it, that, was, is, it's, its, that's, were, i, we, paid, pay, used, use, by, with, in, on, the, my, a, about,
     like, oh, only, just, cost, came to, put, say, said, more like, to, think, via, using`,
+  /** May open the corrected item. */
+  restart: `a, an, the, some, it was, it's, that was`,
+  confirmation: `yes, yeah, yep, so, that is, that's, that was`,
   denial: `not, instead of, rather than, wasn't, isn't`,
   /** What an order can come without. */
   leftOut: `sugar, milk, ice, tip, breakfast, cheese, meat, onion, onions, sauce, cream, egg, rice, drink, drinks, alcohol,

@@ -41,6 +41,11 @@ export const SCALES: Record<number, Phrases> = {
   1_000_000_000: 'billion',
 };
 
+/** A scale only when it touches its figure. */
+export const SUFFIX_SCALES: Phrases = 'm';
+/** A number even with no "a" before it. */
+export const BARE_SCALES: Phrases = 'thousand';
+
 export const FRACTIONS: Record<number, Phrases> = {
   0.25: 'a quarter of a, quarter of a, a quarter, quarter',
   0.5: 'half a, half an, half of a, a half, half, ½, 1/2',
@@ -88,16 +93,22 @@ export const MARKS = {
   /** May have a number for a name, or cost that much: "bus 42". */
   numberedThings: 'bus, tram, trolleybus, trolley, room, flight, locker, cabin, apartment, dorm, stall, no',
   partyBefore: 'for',
+  measureAfter: 'of',
   includedBefore: 'including, includes, included, incl, inclusive of, of which, including a, includes a, including the',
 };
+
+/** Up to this many, "for 12" may be a number of people. */
+export const LARGEST_PARTY = 30;
 
 /** The endings that prices have, as against a party of two who spent 45. */
 export const USUAL_CENTS = [50, 90, 95, 99];
 
 export const SUMS = {
-  each: `each, apiece, a piece, per, pp, a head, a person, a night, a day, a week, a month, an hour, a pop, a ticket, a kilo,
+  each: `each, each way, apiece, a piece, per, per person, per night, per day, per head, pp, a pint, a glass, a cup, a slice, a ride,
+    a head, a person, a night, a day, a week, a month, an hour, a pop, a ticket, a kilo,
     a liter, a litre, a gallon, a pound, a bottle, a bag, a box, a plate, a seat, a room, a bed, a pair, every, for each,
     / night, / person, / day, nightly, daily`,
+  eachAnywhere: 'each, apiece, per person, per night, per day, per head',
   unitPriceBefore: 'at, @',
   times: 'times, x, ×, *, multiplied by',
   twice: 'twice, double that',
@@ -105,9 +116,18 @@ export const SUMS = {
   minus: 'minus, less, off, discount, take away, voucher, coupon, change',
   percent: '%, percent, per cent',
   divided: 'divided by, half of, third of, quarter of, my share of, share of, my half, out of',
-  negative: 'minus, negative',
-  vagueBefore: 'couple, couple of, few, several, between, under, over, almost, nearly, less than, more than, at least',
-  vagueAfter: 'something, odd, and something, and change, and a bit, or something',
+  dividedAfter: 'divided by',
+  /** Charges that come on top of a price, or off it. */
+  extras: 'tip, tax, service, service charge, fee, surcharge, vat, change, deposit',
+  /** Leads to another price. */
+  another: 'and, plus, +',
+  unsureBefore: `minus, negative, couple, couple of, few, several, between, under, over, almost, nearly, less than, more than,
+    at least, point`,
+  unsureAfter: 'something, odd, and something, and change, and a bit, or something',
+  /** Part of a number that was not heard whole. */
+  unfinished: 'hundred, thousand, million, point',
+  /** Here "to" and "for" are no misheard digits. */
+  priceLeadIn: 'for, came to, comes to, up to, out to, it to, that to',
   range: 'or, to',
 };
 
@@ -127,5 +147,7 @@ export const MONEY_IN = {
   /** Money that only changes pocket. */
   moved: `withdrew, withdraw, withdrawal, withdrawn, took out, exchanged, changed, converted, lent, loaned, borrowed,
     from the atm, paid back, owe`,
+  /** May stand between the verb and the price. */
+  hedge: 'a, the, my, our, about, like',
   fee: 'fee, fees, charge, commission',
 };

@@ -1,5 +1,12 @@
 export const PEOPLE_WORDS = {
   me: 'me, myself, i',
+  i: 'i',
+  but: 'but',
+  /** What follows is a place or an object, whatever it is called. */
+  placeLeadIn: 'to, in, from, at, the',
+  priceLeadIn: 'for',
+  allOfAThing: 'all the, all our, all my, all of, all day, all night',
+  intoFund: 'to, into, for, in',
   /** Stands on its own, with no "for". */
   everyone: `everyone, everybody, every one, whole team, the whole team, our whole team, entire team, the entire team,
     whole group, the whole group, the entire group, entire group, the whole crew, the whole family, whole family, all of us,
@@ -9,7 +16,7 @@ export const PEOPLE_WORDS = {
   /** Everyone, if there are just that many. */
   pair: 'both of us, us both, the both of us',
   us: 'us',
-  owner: 'the, our, my, his, her, their, two, three',
+  owner: 'the, our, my, his, her, their',
   headcountBefore: 'all, the, all the',
   headcountAfter: 'of us',
   ways: 'ways, way',

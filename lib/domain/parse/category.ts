@@ -22,30 +22,30 @@ export function categoryTable({ categories }: ParseContext): PhraseTable<Id> {
   return table;
 }
 
+/** On its own, beside an item: "wine 22 euros card, shopping". "Food, drinks and ice" is a list. */
+function standsAlone(sentence: Sentence, { start, end, value }: Match<Id>): boolean {
+  if (start === 0) {
+    const next = sentence.keyword(end)?.value.categoryId;
+    return !sentence.runsOn(end) && next !== value && sentence.hasContent({ start: end, end: sentence.length });
+  }
+  const opensClause = !sentence.runsOn(start) || !sentence.isFree(start - 1);
+  const closesClause = !sentence.runsOn(end) || !sentence.isFree(end) || sentence.at(GRAMMAR.closing, end) > 0;
+  const isInList = sentence.isFree(start - 1) && sentence.isContent(end);
+  return opensClause && closesClause && !isInList && sentence.hasContent({ start: 0, end: start });
+}
+
 function givenAt(sentence: Sentence, index: number, names: PhraseTable<Id>): Match<Id> | null {
   const [own, seeded] = [sentence.match(names, index), sentence.match(seededNames(), index)];
   const name = own && own.end >= (seeded?.end ?? 0) ? own : seeded;
   if (!name) return null;
-  const trailer = sentence.next(GRAMMAR.trailer, name.end);
-  const end = name.end + trailer;
-  if (sentence.continuesAt(end) && !sentence.before('category, under', index)) return null;
-  const noun = sentence.skipBack('the, my, our', index);
-  const leadIn = noun - sentence.before(GRAMMAR.leadIn, noun);
-  const preposition = leadIn < noun ? leadIn : noun - sentence.before(PREPOSITIONS, noun);
-  const filing = sentence.before(GRAMMAR.filing, preposition);
-  if (filing || leadIn < noun || trailer) return { start: preposition - filing, end, value: name.value };
-  // On its own, beside an item: "wine 22 euros card, shopping".
-  const opensClause = sentence.gap(index) === 'pause' || !sentence.isFree(index - 1);
-  const closesClause =
-    sentence.gap(end) === 'pause' || (index > 0 && !sentence.isFree(end)) || sentence.at('please, thanks', end) > 0;
-  const isInList =
-    index === 0
-      ? sentence.tokens[end]?.lead.trim() === ',' && name.value === 'food'
-      : sentence.isFree(index - 1) && sentence.isContent(end);
-  const hasItem =
-    sentence.hasContent({ start: 0, end: index }) ||
-    (index === 0 && sentence.hasContent({ start: end, end: sentence.length }));
-  return opensClause && closesClause && hasItem && !isInList ? { start: index, end, value: name.value } : null;
+  const end = name.end + sentence.next(GRAMMAR.trailer, name.end);
+  if (sentence.continuesAt(end) && !sentence.before(GRAMMAR.plainLeadIn, index)) return null;
+  const noun = sentence.skipBack(GRAMMAR.owner, index);
+  const leadIn = sentence.before(GRAMMAR.leadIn, noun);
+  const start = noun - (leadIn || sentence.before(PREPOSITIONS, noun));
+  const filing = sentence.before(GRAMMAR.filing, start);
+  if (filing || leadIn || end > name.end) return { ...name, start: start - filing, end };
+  return standsAlone(sentence, name) ? name : null;
 }
 
 /** A category that is given as such. */
@@ -68,7 +68,8 @@ export function readCategory(
 ): Reading<Id> {
   const ids = context.categories.map(({ id }) => id);
   const learned = item === null ? undefined : context.learnedCategories.get(foldText(item));
-  const known = [given, learned, head?.isSure ? head.categoryId : null].find((id) => id && ids.includes(id));
+  const named = context.categories.find(({ name }) => item !== null && foldText(name) === foldText(item))?.id;
+  const known = [given, learned, named, head?.isSure ? head.categoryId : null].find((id) => id && ids.includes(id));
   if (known) return sure(known);
   return doubtful([head?.categoryId ?? OTHER_CATEGORY_ID, OTHER_CATEGORY_ID, ...ids].filter((id) => ids.includes(id)));
 }

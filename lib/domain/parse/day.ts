@@ -17,8 +17,9 @@ import type { Sentence } from './text/sentence';
 /** Days ago, or null for a day that is only part of the item. */
 type DayMention = Match<number | null>;
 
+const BOOKING_REACH = 5;
 const LONGEST_AGO = 366;
-/** An older date is more likely next year's booking than a forgotten expense. */
+/** An older date more likely describes the item than a forgotten expense. */
 const LONGEST_DATED = 14;
 
 const withoutPossessive = (word: string) => word.replace(/'s$/, '');
@@ -33,28 +34,30 @@ const months = numberTable(MONTHS);
 
 const isPossessive = (sentence: Sentence, index: number) => sentence.word(index).endsWith("'s");
 
-/** "Booked for Monday", "leaving on Friday", "tickets for the show on Friday". */
-function isBookedFor(sentence: Sentence, start: number, end: number): boolean {
-  const lead = start - sentence.before(DAY_WORDS.on, start);
-  if (sentence.before(DAY_WORDS.bookedFor, start) || sentence.before(DAY_WORDS.bookedFor, lead)) return true;
-  if (
-    sentence.next(DAY_WORDS.bookedAfter, end) &&
-    (WEEKDAYS.includes(sentence.word(end + 1)) || sentence.word(end) === 'next')
-  )
-    return true;
-  for (let index = lead - 1; index >= Math.max(1, lead - 5); index--) {
-    if (sentence.tokens[index]?.kind !== 'word') return false;
-    if (sentence.word(index) === 'for')
-      return sentence.before(DAY_WORDS.booking, index) > 0 || sentence.before(DAY_WORDS.booking, index - 1) > 0;
+/** "Tickets for the show on Friday". */
+function followsABooking(sentence: Sentence, end: number): boolean {
+  for (let index = end - 1; index >= end - BOOKING_REACH && sentence.tokens[index]?.kind === 'word'; index--) {
+    if (sentence.at(DAY_WORDS.for, index))
+      return [index, index - 1].some((at) => sentence.before(DAY_WORDS.booking, at));
   }
   return false;
+}
+
+/** "Booked for Monday", "leaving on Friday", "Friday to Sunday", "hotel from Friday". */
+function isBookedFor(sentence: Sentence, start: number, end: number): boolean {
+  const lead = start - sentence.before(DAY_WORDS.leadIn, start);
+  const opensARange = sentence.next(DAY_WORDS.until, end) > 0 && WEEKDAYS.includes(sentence.word(end + 1));
+  const opensAStay =
+    sentence.at(DAY_WORDS.from, lead) > 0 && sentence.keyword(lead - 1)?.value.categoryId === 'lodging';
+  const isAhead = sentence.before(DAY_WORDS.bookedFor, lead) > 0 || sentence.next(DAY_WORDS.weekAfter, end) > 0;
+  return isAhead || opensARange || opensAStay || followsABooking(sentence, lead);
 }
 
 function relativeAt(sentence: Sentence, start: number): DayMention | null {
   const named = sentence.match(relativeDays(), start);
   if (named) {
-    const isStay = sentence.before('for', start) > 0 && /night$|today/.test(sentence.word(named.end - 1));
-    return isStay ? { ...named, value: null } : named;
+    const isBooked = sentence.before(DAY_WORDS.for, start) > 0 && sentence.at(DAY_WORDS.bookable, start) > 0;
+    return isBooked ? { ...named, value: null } : named;
   }
   const count = smallAt(sentence, start) ?? articleAt(sentence, start);
   const span = count && sentence.match(spansAgo(), count.end);
@@ -70,7 +73,7 @@ function weekdayAt(sentence: Sentence, start: number, today: Day): DayMention | 
   const ago = (weekdayOf(today) - weekday + 7) % 7;
   const last = sentence.before(DAY_WORDS.last, start);
   if (last) return { start: start - last, end, value: ago || 7 };
-  const isIntroduced = sentence.before('on', start) > 0;
+  const isIntroduced = sentence.before(DAY_WORDS.on, start) > 0;
   const lendsItsName =
     sentence.at(NAMING_WEEKDAYS, start) > 0 &&
     sentence.continuesAt(end) &&
@@ -98,15 +101,15 @@ function dayOfMonthAt(sentence: Sentence, start: number): Match<number> | null {
 /** "June 8th" or "8th of June". */
 function dateAt(sentence: Sentence, start: number, today: Day): DayMention | null {
   const leading = sentence.match(months(), start);
-  const day = dayOfMonthAt(sentence, leading ? leading.end + sentence.at('the', leading.end) : start);
+  const day = dayOfMonthAt(sentence, leading ? leading.end + sentence.at(DAY_WORDS.the, leading.end) : start);
   const month = leading ?? (day && sentence.match(months(), day.end + sentence.at(DAY_WORDS.of, day.end)));
-  if (!day || !month || sentence.gap(Math.max(day.start, month.start)) === 'pause') return null;
+  if (!day || !month || !sentence.runsOn(Math.max(day.start, month.start))) return null;
   const end = Math.max(day.end, month.end);
   const monthAndDay = [month.value, day.value].map((part) => String(part).padStart(2, '0')).join('-');
   const year = Number(today.slice(0, 4));
   const date = `${monthAndDay <= today.slice(5) ? year : year - 1}-${monthAndDay}`;
   const isRecent = isDay(date) && daysBetween(date, today) <= LONGEST_DATED;
-  const isWhen = isRecent && sentence.before('on, on the', start) > 0 && !isBookedFor(sentence, start, end);
+  const isWhen = isRecent && sentence.before(DAY_WORDS.on, start) > 0 && !isBookedFor(sentence, start, end);
   return { start, end, value: isWhen ? daysBetween(date, today) : null };
 }
 
@@ -120,7 +123,7 @@ export function readDay(sentence: Sentence, today: Day): Day {
       return [];
     }
     const mention = {
-      start: start - sentence.before(DAY_WORDS.on, start),
+      start: start - sentence.before(DAY_WORDS.leadIn, start),
       end: end + (sentence.isInName(end) ? 0 : sentence.next(DAY_WORDS.partOfDay, end)),
       value,
     };

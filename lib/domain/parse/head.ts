@@ -1,7 +1,7 @@
 import { OTHER_CATEGORY_ID } from '@/lib/constants/seeds';
 import type { PriceRange } from '@/lib/constants/sizes';
 import { CATEGORY_GRAMMAR as GRAMMAR, CATEGORY_NAMES } from '@/lib/constants/vocabulary/categories';
-import { CONJUNCTIONS, PREPOSITIONS } from '@/lib/constants/vocabulary/grammar';
+import { LINKS } from '@/lib/constants/vocabulary/grammar';
 import type { Id } from '@/types/basics';
 import { keywordTable, stemOf, type Keyword } from './text/keywords';
 import { lazy, PhraseTable, type Match } from './text/phrases';
@@ -24,7 +24,6 @@ interface Part {
   keywords: Match<Keyword>[];
 }
 
-const LINKS = `${PREPOSITIONS},${CONJUNCTIONS}`;
 const LONGEST_KEYWORD = 6;
 const JOURNEY: Head = { categoryId: 'transport', range: 'any', isSure: false, isSeveral: false };
 

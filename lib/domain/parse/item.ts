@@ -1,14 +1,13 @@
 import { LIMITS } from '@/lib/constants/limits';
-import { ARTICLES, CONJUNCTIONS, CORRECTIONS, PREPOSITIONS } from '@/lib/constants/vocabulary/grammar';
+import { ARTICLES, CORRECTIONS, LINKS, PREPOSITIONS } from '@/lib/constants/vocabulary/grammar';
 import { tidyText } from '@/lib/domain/text';
 import { smallAt } from './money/numerals';
 import { ANY_CORRECTION } from './text/corrections';
 import type { Sentence } from './text/sentence';
-
-const LINKS = `${PREPOSITIONS},${CONJUNCTIONS}`;
+import type { Span } from './text/tokens';
 
 /** The runs of tokens that no other field claimed, as indexes. */
-export function leftoverRuns(sentence: Sentence): number[][] {
+function leftoverRuns(sentence: Sentence): number[][] {
   const runs: number[][] = [];
   const isLeft = (index: number) => sentence.isFree(index) || sentence.role(index) === 'detail';
   for (let index = 0; index < sentence.length; index++) {
@@ -34,35 +33,42 @@ function trimmed(sentence: Sentence, run: number[], isFirst: boolean): number[] 
   return run.filter((index) => index >= start && index <= (meaningful[meaningful.length - 1] ?? first));
 }
 
+/** "No" corrects the item only between two things or two counts, and not in "coffee no sugar". */
+function corrects(sentence: Sentence, { start, end }: Span, last: number, next: number): boolean {
+  if (end > start + 1 || sentence.at(CORRECTIONS.plain, start) || !sentence.runsOn(end)) return true;
+  if (smallAt(sentence, last) && smallAt(sentence, next)) return true;
+  return !!sentence.keyword(last) && !!sentence.keyword(next) && !sentence.at(CORRECTIONS.leftOut, next);
+}
+
+/** How many of the words survive a correction that goes on at `next`. */
+function survivors(sentence: Sentence, words: number[], next: number): number {
+  const echo = words.map((word) => sentence.word(word)).lastIndexOf(sentence.word(next));
+  if (echo >= 0) return echo;
+  const categoryAt = (index = -1) => sentence.keyword(index)?.value.categoryId;
+  const hasPlace = words.some((word) => sentence.at(PREPOSITIONS, word));
+  const isNewPlace = hasPlace && categoryAt(next) !== categoryAt(words[0]);
+  const isNewThing = categoryAt(next)
+    ? !isNewPlace
+    : smallAt(sentence, next) && !smallAt(sentence, words[words.length - 1] ?? -1);
+  return isNewThing ? 0 : words.length - 1;
+}
+
 /** "Train I mean bus" is a bus, and "train to Rome, sorry, Milan" a train to Milan. */
 function withoutRetracted(sentence: Sentence, words: number[]): number[] {
-  let kept: number[] = [];
+  const inItem = new Set(words);
+  const kept: number[] = [];
   let resumeAt = 0;
-  for (const index of words) {
-    if (index < resumeAt) continue;
-    const end = sentence.isInName(index) ? index : sentence.skip(ANY_CORRECTION, index);
-    const next = sentence.skip(`${ARTICLES}, it was, it's`, end);
+  for (const start of words) {
+    if (start < resumeAt) continue;
+    const end = sentence.isInName(start) ? start : sentence.skip(ANY_CORRECTION, start);
+    const next = sentence.skip(CORRECTIONS.restart, end);
     const last = kept[kept.length - 1];
-    if (end === index || last === undefined || !words.includes(next)) {
-      kept.push(index);
-      continue;
+    if (end > start && last !== undefined && inItem.has(next) && corrects(sentence, { start, end }, last, next)) {
+      kept.length = survivors(sentence, kept, next);
+      resumeAt = next;
+    } else {
+      kept.push(start);
     }
-    const isPlain = end > index + 1 || sentence.at(CORRECTIONS.plain, index) > 0 || sentence.gap(end) === 'pause';
-    const isRecount = smallAt(sentence, last) && smallAt(sentence, next);
-    const isThing = sentence.keyword(next) && !sentence.at(CORRECTIONS.leftOut, next);
-    if (!isPlain && !isRecount && !(isThing && sentence.keyword(last))) {
-      kept.push(index);
-      continue;
-    }
-    const echo = kept.map((word) => sentence.word(word)).lastIndexOf(sentence.word(next));
-    const restarts = !isRecount && (sentence.keyword(next) || smallAt(sentence, next));
-    const place = kept.map((word) => sentence.at(PREPOSITIONS, word) > 0).lastIndexOf(true);
-    const isNewPlace =
-      place >= 0 &&
-      sentence.keyword(last) &&
-      sentence.keyword(next)?.value.categoryId !== sentence.keyword(kept[0] ?? 0)?.value.categoryId;
-    kept = kept.slice(0, echo >= 0 ? echo : restarts && !isNewPlace ? 0 : -1);
-    resumeAt = next;
   }
   return kept;
 }

@@ -5,8 +5,9 @@ import { readDay } from './day';
 import { findHead } from './head';
 import { findItemWords, writeItem } from './item';
 import { readDirection } from './money/direction';
+import { hasStrayWord } from './money/looseCurrency';
 import { readMoney } from './money/money';
-import { findPrices, hasStrayWord } from './money/prices';
+import { findPrices } from './money/prices';
 import { findSum } from './money/sums';
 import { readPayment } from './payment';
 import { findPayments } from './paymentWords';
@@ -16,6 +17,7 @@ import { readSharers } from './people/sharers';
 import { isAsked } from './reading';
 import { Sentence } from './text/sentence';
 
+const LONGEST_BARE_ITEM = 6;
 const TOO_LONG = `That was too long: ${LIMITS.transcript.toLocaleString('en')} characters at most. Say one expense at a time.`;
 
 /** Each reader claims its words, so the order matters: the most distinctive phrases go first, and the item is the rest. */
@@ -26,7 +28,8 @@ function readFields(sentence: Sentence, context: ParseContext): Omit<ParseResult
   const sharedBy = readSharers(roster, day);
   const payer = readPayer(roster);
   const found = findPrices(sentence, context);
-  const payment = readPayment(sentence, paymentMentions, found.prices[0], context);
+  const [price] = found.prices;
+  const payment = readPayment(sentence, paymentMentions, price, context);
   const direction = readDirection(sentence, found.prices);
   const sum = findSum(sentence, found);
   const categoryNames = categoryTable(context);
@@ -35,12 +38,22 @@ function readFields(sentence: Sentence, context: ParseContext): Omit<ParseResult
   const itemWords = findItemWords(sentence);
   const { item, note } = writeItem(sentence, itemWords);
   const head = findHead(sentence, itemWords, categoryNames);
-  const category = readCategory(givenCategory, item, head, context);
+  // A keyword proves little in talk that has no money in it.
+  const isOverheard = !price && paymentMentions.length === 0 && itemWords.length > LONGEST_BARE_ITEM;
+  const category = readCategory(givenCategory, item, head && { ...head, isSure: head.isSure && !isOverheard }, context);
 
   const sharers = sharedBy.value?.length ?? 0;
   const isBulk = found.counts.length > 0 || sharers > 1 || head?.isSeveral === true;
   const purchase = { range: head?.range ?? 'any', isBulk };
-  const facts = { ...found, sum, direction, purchase, sharers, day, hasStrayWord: hasStrayWord(sentence, found) };
+  const facts = {
+    ...found,
+    sum,
+    direction,
+    purchase,
+    sharers,
+    day,
+    hasStrayWord: price !== undefined && hasStrayWord(sentence, price),
+  };
   return {
     item,
     note,

@@ -13,7 +13,7 @@ export const FOOD: KeywordGroups = [
       doordash, deliveroo, grubhub, just eat, glovo, rappi, swiggy, zomato, foodpanda, grab food, grabfood, gofood, wolt,
       talabat, mcdonald's, maccas, burger king, kfc, wendy's, taco bell, chipotle, chick-fil-a, five guys, in-n-out,
       shake shack, popeyes, domino's, pizza hut, papa john's, little caesars, panera, panda express, olive garden, denny's,
-      ihop, waffle house, cracker barrel, applebee's, chili's, arby's, whataburger, dairy queen, nando's, wagamama, wetherspoons,
+      ihop, waffle house, cracker barrel, applebee's,  arby's, whataburger, dairy queen, nando's, wagamama, wetherspoons,
       jollibee, chowking, mang inasal, pollo campero, yoshinoya, sukiya, ichiran, mos burger, lotteria, din tai fung, haidilao,
       hard rock cafe, tgi friday's, ruby tuesday, java house, subway sandwich`,
   },
@@ -75,7 +75,7 @@ export const FOOD: KeywordGroups = [
   },
   {
     range: 'groceries',
-    words: `food, street food, groceries, grocery store, grocery shopping, food shopping, food shop, food supplies, supermarket,
+    words: `food, street food, groceries, grocery store, grocery shopping, food shopping, food shop, food supplies, supermarket, cash and carry, six pack, quarter pounder,
       minimart, mini mart, convenience store, corner shop, bakery, boulangerie, panaderia, patisserie, deli, butcher, cafe,
       coffee shop, tea house, food truck, food stall, vending machine, farmers market, snack, refreshments, treats, provisions,
       ingredients, produce, drink, beverage, water, bottled water, drinking water, water jug, water refill, ice, milk,

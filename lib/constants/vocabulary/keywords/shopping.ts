@@ -5,7 +5,7 @@ export const SHOPPING: KeywordGroups = [
     range: 'trinket',
     words: `postcard, post card, magnet, fridge magnet, keychain, key chain, keyring, key ring, sticker, badge, pin, bookmark, mug,
       snow globe, ornament, bracelet, bangle, anklet, beads, fan, incense, candle, greeting card, birthday card, thank you card,
-      christmas card, playing cards, gift card, memory card, sd card, card holder, lighter, box of matches, cigarettes, cigar, tobacco,
+      christmas card, playing cards, deck of cards, card reader, roses, gift card, memory card, sd card, card holder, lighter, box of matches, cigarettes, cigar, tobacco,
       vape, newspaper, magazine, map, pen, pencil, marker, crayon, chalk, eraser, sharpener, ruler, glue, glue stick, scissors, tape,
       duct tape, notebook, journal, envelope, folder, balloon, bubbles, toothbrush, toothpaste, floss, mouthwash, soap, shampoo,
       conditioner, shower gel, body wash, face wash, deodorant, razor, shaving cream, comb, hairbrush, hair ties, lotion,

@@ -1,3 +1,5 @@
+import { currencyOf } from '@/lib/constants/currencies';
+import { MOST_VISITED } from '@/lib/constants/vocabulary/currencies';
 import type { CurrencyCode, Day } from '@/types/basics';
 import type { ParseContext, Reading } from '@/types/parse';
 import { doubtful, sure, unique } from '../reading';
@@ -21,8 +23,14 @@ export function spokenCurrency(word: CurrencyWord, context: ParseContext, fits: 
   if (word.isContested) return doubtful(unique([...candidates, ...word.codes]).slice(0, MOST_OPTIONS));
   if (first === undefined) {
     const meaning = word.usual ?? (word.codes.length === 1 ? word.codes[0] : undefined);
-    if (meaning) return sure(meaning);
-    return word.codes.length > 0 ? fittingFirst(word.codes, fits) : doubtful([...word.soundsLike, ...onTrip]);
+    // Shops in Mexico write "$" too.
+    const sharesSign = onTrip.filter(
+      (code) => word.isSign && word.usual && currencyOf(code).localSymbol === currencyOf(word.usual).localSymbol,
+    );
+    if (meaning) return sharesSign.length > 0 ? fittingFirst([...sharesSign, meaning], fits) : sure(meaning);
+    return word.codes.length > 0
+      ? fittingFirst([...MOST_VISITED.filter((code) => word.codes.includes(code)), ...word.codes], fits)
+      : doubtful([...word.soundsLike, ...onTrip]);
   }
   const local = candidates.filter((code) => localCurrencies.includes(code));
   const isOpen = !usedCurrencies.includes(first) || (moved && local.length > 0);

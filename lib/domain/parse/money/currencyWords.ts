@@ -1,27 +1,17 @@
-import { distance } from 'fastest-levenshtein';
-import { currencyOf } from '@/lib/constants/currencies';
-import {
-  EVERYDAY_WORDS,
-  LOCAL_MONEY,
-  NICKNAMES,
-  PLACE_LEAD_IN,
-  UNITLESS,
-  WORDLIKE_CODES,
-} from '@/lib/constants/vocabulary/currencies';
-import { MARKS } from '@/lib/constants/vocabulary/numbers';
+import { EVERYDAY_WORDS, PLACE_LEAD_IN, UNITLESS, WORDLIKE_CODES } from '@/lib/constants/vocabulary/currencies';
 import type { CurrencyCode } from '@/types/basics';
 import type { ParseContext } from '@/types/parse';
 import { unique } from '../reading';
-import { listOf } from '../text/phrases';
 import type { Sentence } from '../text/sentence';
 import type { Span } from '../text/tokens';
-import { currencyTable, qualifierTable, unitOf, type CurrencyMeaning } from './currencyTable';
+import { currencyTable, qualifierTable, type CurrencyMeaning } from './currencyTable';
 
 export interface CurrencyWord extends Span, CurrencyMeaning {
   /** Firm is always money. Everyday ("pound") is money by a price. A guess ("bot", "Q") yields to any other price. */
   certainty: 'firm' | 'everyday' | 'guess';
   /** The sentence names two currencies for one price. */
   isContested?: boolean;
+  isSign?: boolean;
 }
 
 export const tripCurrencies = ({ usedCurrencies, localCurrencies, homeCurrency }: ParseContext): CurrencyCode[] =>
@@ -46,7 +36,7 @@ function unitAt(sentence: Sentence, start: number): CurrencyWord | null {
   const match = sentence.match(currencyTable(), start);
   if (!match) return null;
   const { end, value } = match;
-  const found = { ...value, start, end };
+  const found = { ...value, start, end, isSign: sentence.tokens[start]?.kind === 'sign' };
   if (value.codes.length === 0) return { ...found, certainty: 'guess' };
   if (end - start > 1) return { ...found, certainty: 'firm' };
   const { text = '', word = '' } = sentence.tokens[start] ?? {};
@@ -89,64 +79,4 @@ export function currencyWordAt(sentence: Sentence, start: number): CurrencyWord 
   }
   if (!plain || (sentence.keyword(start)?.end ?? 0) > plain.end) return null;
   return plain;
-}
-
-/** A word's consonants, with those that sound alike made one. */
-const skeletonOf = (word: string): string =>
-  word
-    .replace(/c(?=[eiy])|z/g, 's')
-    .replace(/qu|[cq]/g, 'k')
-    .replace(/(?!^)[aeiouyhw]/g, '')
-    .replace(/(.)\1+/g, '$1');
-
-function soundsAlike(said: string, unit: string, isKnownWord: boolean): boolean {
-  const [a, b] = [skeletonOf(said), skeletonOf(unit)];
-  if (a === b) return true;
-  return !isKnownWord && ((b.length > 4 && distance(a, b) <= 1) || (said.length > 3 && distance(said, unit) <= 1));
-}
-
-/** One or two words that trail the price and sound like a currency of the trip: "25 cat sales". */
-function misheardAt(sentence: Sentence, start: number, context: ParseContext): CurrencyWord | null {
-  if (!sentence.isContent(start) || sentence.at(MARKS.unitAfter, start)) return null;
-  const end = sentence.continuesAt(start + 1) ? start + 2 : start + 1;
-  const isKnownWord = sentence.keyword(start) !== undefined;
-  if (sentence.continuesAt(end) || (isKnownWord && !sentence.hasContent({ start: 0, end: start - 1 }))) return null;
-  const said = sentence.word(start) + (end > start + 1 ? sentence.word(start + 1) : '');
-  const soundsLike = tripCurrencies(context).filter((code) => {
-    const { singular, plural } = currencyOf(code);
-    const names = [
-      unitOf(singular),
-      unitOf(plural),
-      ...listOf(NICKNAMES[code] ?? '').filter(({ length }) => length > 4),
-    ];
-    return names.some((name) => soundsAlike(said, name, isKnownWord));
-  });
-  return soundsLike.length > 0 ? { start, end, codes: [], soundsLike, certainty: 'guess' } : null;
-}
-
-/** What names the currency directly after a number. */
-export function currencyAfter(sentence: Sentence, start: number, context: ParseContext): CurrencyWord | null {
-  const word = currencyWordAt(sentence, start);
-  if (sentence.gap(start) === 'pause') return word?.certainty === 'firm' ? word : null;
-  if (word?.certainty === 'guess') {
-    const isOrdinary = sentence.isGlue(start) || sentence.at(MARKS.unitAfter, start) > 0;
-    const leadsOn = sentence.isFree(word.end) && sentence.gap(word.end) !== 'pause' && sentence.isGlue(start);
-    return isOrdinary && (leadsOn || !isOnTrip(word, context)) ? null : word;
-  }
-  if (word)
-    return sentence.at(MARKS.unitAfter, start) && !isOnTrip(word, context)
-      ? null
-      : (withQualifierAt(sentence, word, word.end) ?? word);
-  const local = sentence.at(LOCAL_MONEY, start);
-  if (local) return exactly(context.localCurrencies.slice(0, 1), { start, end: start + local });
-  // "20 Canadian", with no unit.
-  const qualifier = sentence.isFree(start) ? sentence.match(qualifierTable(), start) : null;
-  if (qualifier && !sentence.continuesAt(qualifier.end) && !sentence.isInName(start)) {
-    return {
-      ...exactly([], qualifier, 'guess'),
-      soundsLike: qualifier.value,
-      usual: sentence.at(UNITLESS, start) ? qualifier.value[0] : undefined,
-    };
-  }
-  return misheardAt(sentence, start, context);
 }

@@ -1,4 +1,3 @@
-import { ARTICLES } from '@/lib/constants/vocabulary/grammar';
 import { MONEY_IN } from '@/lib/constants/vocabulary/numbers';
 import type { Sentence } from '../text/sentence';
 import type { Span } from '../text/tokens';
@@ -11,7 +10,7 @@ function isBesidePrice(sentence: Sentence, { start, end }: Span): boolean {
   while (sentence.role(next) === 'payment') next++;
   const comesBack =
     sentence.next(MONEY_IN.afterPrice, next) > 0 && !sentence.at(MONEY_IN.journey, next) && !sentence.isInName(next);
-  return comesBack || sentence.before(MONEY_IN.beforePrice, sentence.skipBack(`${ARTICLES}, about, like`, start)) > 0;
+  return comesBack || sentence.before(MONEY_IN.beforePrice, sentence.skipBack(MONEY_IN.hedge, start)) > 0;
 }
 
 export function readDirection(sentence: Sentence, prices: Span[]): Direction {

@@ -1,4 +1,4 @@
-import { MARKS, SUMS } from '@/lib/constants/vocabulary/numbers';
+import { LARGEST_PARTY, MARKS, SUMS } from '@/lib/constants/vocabulary/numbers';
 import { ANY_CORRECTION } from '../text/corrections';
 import type { Sentence } from '../text/sentence';
 import { countsSomething, isWhole } from './numerals';
@@ -13,150 +13,143 @@ export interface SortedNumbers {
 
 type NumberRole = 'price' | 'count' | 'name';
 
-const LARGEST_COUNT_OF_A_SINGULAR = 10;
-const LARGEST_PARTY = 30;
+/** Dictation drops plural endings, so up to this many "2 coffee" is a count. */
+const FEW = 10;
+/** How many numbers on each side are weighed, so that a sentence of hundreds takes linear time. */
+const NEIGHBOURS = 4;
 
-/** Marked as a time, a label or a part of a word. */
-function isName(sentence: Sentence, { start, end, value, form }: Quantity): boolean {
-  const touches = (index: number, neighbour: number) =>
-    ['none', 'hyphen'].includes(sentence.gap(index)) &&
-    sentence.isContent(neighbour) &&
-    !sentence.at(SUMS.times, neighbour);
-  const isHour = value.lt(25) && (isWhole(value) || form !== 'plain' || value.mod(1).lt(0.6));
-  const runsOn = sentence.gap(start) !== 'pause';
-  return (
-    touches(start, start - 1) ||
-    touches(end, end) ||
-    (form === 'code' && sentence.continuesAt(end)) ||
-    (isHour && (sentence.next(MARKS.timeAfter, end) > 0 || (runsOn && sentence.before(MARKS.timeBefore, start) > 0))) ||
-    (runsOn &&
-      isWhole(value) &&
-      value.lt(1000) &&
-      sentence.before(MARKS.labelBefore, start) > 0 &&
-      !endsAName(sentence, start))
-  );
+const isFew = ({ value }: Quantity) => isWhole(value) && value.lte(FEW);
+const isTheWordOne = ({ value, isSpelled }: Quantity) => isSpelled && value.eq(1);
+
+/** "At 7", "7:30 pm". */
+function isTime(sentence: Sentence, { start, end, value, form }: Quantity): boolean {
+  const fitsAClock = value.lt(25) && (form !== 'plain' || value.mod(1).lt(0.6));
+  return fitsAClock && (sentence.next(MARKS.timeAfter, end) > 0 || sentence.directlyAfter(MARKS.timeBefore, start));
 }
 
-/** The label word closes the name of a thing, so the number is its price: "zip line 40", "beach day 25". */
-const endsAName = (sentence: Sentence, start: number) => sentence.isInName(start - 1);
+/** "A4", "3-day", "9/11 museum". */
+function isPartOfAWord(sentence: Sentence, { start, end, form }: Quantity): boolean {
+  const touches = (gapAt: number, word: number) =>
+    ['none', 'hyphen'].includes(sentence.gap(gapAt)) && sentence.isContent(word) && !sentence.at(SUMS.times, word);
+  return touches(start, start - 1) || touches(end, end) || (form === 'code' && sentence.continuesAt(end));
+}
 
-/** A number with no currency, in a sentence that has another number. */
-function roleBeside(sentence: Sentence, number: Quantity, others: Quantity[]): NumberRole {
+/** "Gate 5" and "size 42", but not "zip line 40". */
+const isLabel = (sentence: Sentence, { start, value }: Quantity) =>
+  isWhole(value) && value.lt(1000) && sentence.directlyAfter(MARKS.labelBefore, start) && !sentence.isInName(start - 1);
+
+/** "Plus 5", "5 tip", "5 each", the 15 of "15 or 16". */
+function isInASum(sentence: Sentence, { start, end }: Quantity, others: Quantity[]): boolean {
+  const opensARange = sentence.at(SUMS.range, end) > 0 && others.some((other) => other.start === end + 1);
+  const isOperand = sentence.before(SUMS.plus, start) > 0 || sentence.before(SUMS.minus, start) > 0;
+  return opensARange || isOperand || sentence.at(SUMS.each, end) > 0 || sentence.next(SUMS.extras, end) > 0;
+}
+
+/** "Dinner for 4", but not "3 beers for 12". */
+function isParty(sentence: Sentence, { start, value }: Quantity, others: Quantity[]): boolean {
+  const isPrice = (other: Quantity) =>
+    other.currency || (other.value.gt(value) && !countsSomething(sentence, other.end));
+  return sentence.before(MARKS.partyBefore, start) > 0 && value.lte(LARGEST_PARTY) && others.some(isPrice);
+}
+
+/** Followed by a thing, and placed as a count is. */
+function isCount(sentence: Sentence, number: Quantity, others: Quantity[]): boolean {
+  const { start, end, value } = number;
+  if (!sentence.continuesAt(end)) return false;
+  const carrier = others.find(({ currency }) => currency);
+  const followsAThing = sentence.runsOn(start) && sentence.isContent(start - 1);
+  if (countsSomething(sentence, end)) {
+    // "Pizza 14 drinks 9" is two prices, where "2 beers 3 cokes" is two counts.
+    const continuesAList = others.some((other) => other.end === start - 1 && !other.currency);
+    return !followsAThing || continuesAList || (carrier !== undefined && value.lt(carrier.value));
+  }
+  if (followsAThing) return false;
+  if (value.eq(1)) return true;
+  if (carrier) return start < carrier.start && (isFew(number) || value.lt(carrier.value));
+  return isFew(number) && others.every((other) => other.start > start && !sentence.continuesAt(other.end));
+}
+
+/** "Bus 42 2 euros" and "iPhone 15 case 20 euros", but not "pizza 14 salad 9 euros". */
+function endsAName(sentence: Sentence, { start, end }: Quantity, carrier: Quantity): boolean {
+  if (!sentence.runsOn(start) || !sentence.isContent(start - 1)) return false;
+  if (sentence.before(MARKS.numberedThings, start)) return true;
+  const [before, after] = [sentence.keyword(start - 1)?.value, sentence.keyword(end)?.value];
+  const listsPurchases = before?.range === 'meal' || (before?.strength === 'head' && after?.strength === 'head');
+  return start < carrier.start && (sentence.continuesAt(end) || carrier.start === end) && !listsPurchases;
+}
+
+/** A number with no currency and no mark, in a sentence that has other numbers. When in doubt it is a price. */
+function roleAmong(sentence: Sentence, number: Quantity, others: Quantity[]): NumberRole {
   const { start, end, value, form } = number;
   const carrier = others.find(({ currency }) => currency);
-  const follows = (index: number) => others.some((other) => other.start === index);
   if (form === 'code' || (form === 'clock' && (carrier || sentence.continuesAt(end)))) return 'name';
-  if (!isWhole(value)) return 'price';
-  const isArithmetic =
-    sentence.before(SUMS.plus, start) || sentence.at(SUMS.each, end) || sentence.before(SUMS.minus, start);
-  if (isArithmetic || (sentence.at(SUMS.range, end) && follows(end + 1))) return 'price';
+  if (!isWhole(value) || isInASum(sentence, number, others) || sentence.at(ANY_CORRECTION, end)) return 'price';
+  const isFactor =
+    sentence.before(SUMS.times, start) > 0 && !others.some((other) => other.end === start - 1 && !other.currency);
   if (
+    isFactor ||
     sentence.at(SUMS.times, end) ||
-    (sentence.before(SUMS.times, start) && !others.some((other) => other.start === start - 2))
+    isParty(sentence, number, others) ||
+    isCount(sentence, number, others)
   )
     return 'count';
-  if (
-    sentence.before(MARKS.partyBefore, start) &&
-    value.lte(LARGEST_PARTY) &&
-    others.some((other) => other.currency || other.value.gt(value)) &&
-    !isForAThing(sentence, number, others)
-  )
-    return 'count';
-  const followsThing = sentence.gap(start) !== 'pause' && sentence.isContent(start - 1);
-  if (sentence.continuesAt(end) && !sentence.at(ANY_CORRECTION, end)) {
-    const isPlural = countsSomething(sentence, end);
-    if (!followsThing)
-      return isPlural ||
-        value.lte(LARGEST_COUNT_OF_A_SINGULAR) ||
-        (carrier && start < carrier.start && value.lt(carrier.value))
-        ? 'count'
-        : 'price';
-    if (carrier && isPlural && value.lt(carrier.value)) return 'count';
-  }
-  if (number.isSpelled && value.eq(1) && !sentence.at(ANY_CORRECTION, end)) return 'name';
-  if (!carrier || !followsThing || sentence.at(ANY_CORRECTION, end)) return 'price';
-  if (sentence.before(MARKS.numberedThings, start)) return 'name';
-  // "iPhone 15 case", unlike "pizza 14 salad 9 euros" or a number left over after the price.
-  const leadsToPrice = start < carrier.start && (sentence.continuesAt(end) || carrier.start === end);
-  return leadsToPrice && sentence.keyword(start - 1)?.value.range !== 'meal' && !listsPrices(sentence, number)
-    ? 'name'
-    : 'price';
+  return isTheWordOne(number) || (carrier && endsAName(sentence, number, carrier)) ? 'name' : 'price';
 }
 
-/** The "for" follows a count, so it leads to the price: "3 beers for 12". */
-const isForAThing = (sentence: Sentence, { start }: Quantity, others: Quantity[]) =>
-  others.every((other) => !other.currency && other.start < start && countsSomething(sentence, other.end));
-
-const listsPrices = (sentence: Sentence, { start, end }: Quantity) =>
-  sentence.keyword(start - 1)?.value.strength === 'head' &&
-  sentence.keyword(end)?.value.categoryId === sentence.keyword(start - 1)?.value.categoryId &&
-  sentence.keyword(end)?.value.categoryId !== 'shopping';
-
-/** The only number is the price, though it is asked for when it reads as a count too: "2 coffee", "dinner for 4". */
+/** The only number is the price, but a question when it reads as a count too: "2 coffee", "dinner for 4". */
 function alone(sentence: Sentence, number: Quantity): Quantity {
-  const { start, end, value } = number;
-  const isSmall = isWhole(value) && value.lte(LARGEST_COUNT_OF_A_SINGULAR);
-  const mayCount =
+  const { start, end, value, form } = number;
+  const mayBeNoPrice =
+    isTheWordOne(number) ||
+    isLabel(sentence, number) ||
     (isWhole(value) && countsSomething(sentence, end)) ||
-    (isSmall && (sentence.continuesAt(end) || sentence.before(MARKS.partyBefore, start) > 0)) ||
-    (number.form === 'clock' && sentence.continuesAt(end)) ||
-    (number.isSpelled && value.eq(1));
-  return mayCount ? { ...number, rivals: number.rivals ?? [] } : number;
+    (isFew(number) && sentence.before(MARKS.partyBefore, start) > 0) ||
+    ((isFew(number) || form === 'clock') && sentence.continuesAt(end));
+  return mayBeNoPrice ? { ...number, rivals: number.rivals ?? [] } : number;
 }
 
-/** "2 pounds of apples" and "bus N7" hold no currency when the sentence has a surer one. */
+/** "2 pounds of apples" and "bus N7" are no prices when the sentence has a surer one. */
 function withoutFalseCurrencies(sentence: Sentence, quantities: Quantity[]): Quantity[] {
-  const isShaky = ({ currency, end }: Quantity) =>
-    currency?.certainty === 'guess' ||
-    (currency?.certainty === 'everyday' &&
-      (sentence.continuesAt(end) || sentence.next('of', end) > 0) &&
-      !sentence.at(ANY_CORRECTION, end));
-  if (quantities.every((quantity) => !quantity.currency || isShaky(quantity))) return quantities;
-  return quantities.filter(
-    (quantity) =>
-      !isShaky(quantity) ||
-      sentence.at(ANY_CORRECTION, quantity.end) ||
-      sentence.at(SUMS.plus, quantity.end) ||
-      sentence.next('and', quantity.end),
-  );
+  const isShaky = ({ currency, end }: Quantity) => {
+    const isMeasure = sentence.continuesAt(end) || sentence.next(MARKS.measureAfter, end) > 0;
+    const isWeak = currency?.certainty === 'guess' || (currency?.certainty === 'everyday' && isMeasure);
+    return isWeak && !sentence.at(ANY_CORRECTION, end) && !sentence.at(SUMS.another, end);
+  };
+  const hasSurePrice = quantities.some((quantity) => quantity.currency && !isShaky(quantity));
+  return hasSurePrice ? quantities.filter((quantity) => !isShaky(quantity)) : quantities;
+}
+
+/** The role that the words around a number plainly give it. */
+function markedRole(sentence: Sentence, number: Quantity, isOnly: boolean): NumberRole | null {
+  const { start, end, currency } = number;
+  if (!isOnly && sentence.before(MARKS.includedBefore, start) && !sentence.before(SUMS.plus, start)) return 'name';
+  if (currency) return null;
+  if (sentence.at(SUMS.percent, end)) return 'name';
+  if (sentence.next(MARKS.unitAfter, end) && !(isOnly && sentence.isInName(end))) return 'count';
+  if (isOnly && isFew(number) && !sentence.isContent(start - 1) && countsSomething(sentence, end)) return 'count';
+  return isTime(sentence, number) || isPartOfAWord(sentence, number) || (!isOnly && isLabel(sentence, number))
+    ? 'name'
+    : null;
 }
 
 export function sortNumbers(sentence: Sentence, found: Quantity[]): SortedNumbers {
-  const counts: Quantity[] = [];
-  const open = withoutFalseCurrencies(sentence, found).filter((number) => {
-    if (
-      sentence.before(MARKS.includedBefore, number.start) &&
-      found.length > 1 &&
-      !sentence.before(SUMS.plus, number.start)
-    )
-      return false;
-    if (number.currency) return true;
-    if (sentence.next(MARKS.unitAfter, number.end) && !(sentence.isInName(number.end) && found.length === 1)) {
-      if (!sentence.at(SUMS.percent, number.end)) counts.push(number);
-      return false;
-    }
-    const isFewOfAThing =
-      number.value.lte(LARGEST_COUNT_OF_A_SINGULAR) && isWhole(number.value) && !sentence.isContent(number.start - 1);
-    if (found.length === 1 && isFewOfAThing && countsSomething(sentence, number.end)) return false;
-    return !isName(sentence, number);
+  const numbers = withoutFalseCurrencies(sentence, found);
+  const roles = new Map(numbers.map((number) => [number, markedRole(sentence, number, found.length === 1)]));
+  const open = numbers.filter((number) => roles.get(number) === null);
+  open.forEach((number, index) => {
+    const others = open
+      .slice(Math.max(0, index - NEIGHBOURS), index + NEIGHBOURS + 1)
+      .filter((other) => other !== number);
+    roles.set(number, number.currency || others.length === 0 ? 'price' : roleAmong(sentence, number, others));
   });
-  const prices = open.filter((number, index) => {
-    if (number.currency || open.length === 1) return true;
-    // A sentence of hundreds of numbers must not take quadratic time.
-    const neighbours = open.slice(Math.max(0, index - 4), index + 5).filter((other) => other !== number);
-    const role = roleBeside(sentence, number, neighbours);
-    if (role === 'count') counts.push(number);
-    return role === 'price';
-  });
-  // A number corrected into a count was a count: "2, no, 3 coffees".
+  const counts = numbers.filter((number) => roles.get(number) === 'count');
+  const countStarts = new Set(counts.map(({ start }) => start));
+  // A number that is corrected into a count was a count: "2, no, 3 coffees".
   const isRecounted = ({ end, currency }: Quantity) =>
-    !currency && counts.some(({ start }) => start > end && start === sentence.skip(ANY_CORRECTION, end));
-  const [only] = prices;
+    !currency && sentence.at(ANY_CORRECTION, end) > 0 && countStarts.has(sentence.skip(ANY_CORRECTION, end));
+  const prices = open.filter((number) => roles.get(number) === 'price' && !isRecounted(number));
   return {
-    prices:
-      only && open.length === 1 && !only.currency
-        ? [alone(sentence, only)]
-        : prices.filter((price) => !isRecounted(price)),
+    prices: prices.map((price) => (open.length === 1 && !price.currency ? alone(sentence, price) : price)),
     counts,
   };
 }

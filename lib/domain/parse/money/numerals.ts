@@ -25,7 +25,7 @@ const fractions = numberTable(words.FRACTIONS);
 
 export const isWhole = (value: Big): boolean => value.eq(value.round(0));
 
-const joins = (sentence: Sentence, index: number) => sentence.isFree(index) && sentence.gap(index) !== 'pause';
+const joins = (sentence: Sentence, index: number) => sentence.isFree(index) && sentence.runsOn(index);
 
 /** Followed by what it counts: "3 nights", "12 bottles", "2 iced coffees". */
 export function countsSomething(sentence: Sentence, end: number): boolean {
@@ -92,8 +92,7 @@ function withDecimals(sentence: Sentence, numeral: Numeral): Numeral {
 }
 
 function scaleAt(sentence: Sentence, index: number) {
-  // A lone "m" is metres unless it touches its figure.
-  const isApart = sentence.word(index) === 'm' && sentence.gap(index) !== 'none';
+  const isApart = sentence.at(words.SUFFIX_SCALES, index) > 0 && sentence.gap(index) !== 'none';
   return joins(sentence, index) && !isApart ? sentence.match(scales(), index) : null;
 }
 
@@ -102,7 +101,7 @@ function impliedAt(sentence: Sentence, start: number): Numeral | null {
   const fraction = sentence.match(fractions(), start);
   const end = fraction?.end ?? start + sentence.at(words.ONE, start);
   const isScaleWord = sentence.word(end).length > 3 && sentence.match(scales(), end) !== null;
-  const isBareSlang = end === start && sentence.word(end) !== 'thousand';
+  const isBareSlang = end === start && !sentence.at(words.BARE_SCALES, end);
   // "Point five", though not in "meeting point 5".
   const isBelowOne =
     sentence.at(words.POINT, start) && !sentence.isInName(start) && smallAt(sentence, start + 1)?.isSpelled;
@@ -130,7 +129,7 @@ function restAfter(sentence: Sentence, head: Numeral, scale: number): Numeral {
   const start = head.end + and;
   const rest = sentence.isInName(start) ? null : numeralAt(sentence, start, scale);
   if (!rest || rest.value.gte(scale) || countsSomething(sentence, rest.end)) return head;
-  if (!rest.isSpelled && (sentence.gap(start) === 'pause' || rest.value.lt(10))) return head;
+  if (!rest.isSpelled && (!sentence.runsOn(start) || rest.value.lt(10))) return head;
   const whole = { ...plus(head, rest.value, rest.end), rivals: rest.rivals?.map((rival) => head.value.plus(rival)) };
   // In much of the world "two thousand five" is 2,500.
   const isShorthand = !and && rest.value.lt(10) && rest.end === start + 1 && scale !== 100_000;

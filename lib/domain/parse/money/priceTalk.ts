@@ -1,10 +1,9 @@
+import type Big from 'big.js';
 import { BUYING_VERBS } from '@/lib/constants/vocabulary/grammar';
-import { MARKS, SPOKEN_ZERO, USUAL_CENTS } from '@/lib/constants/vocabulary/numbers';
+import { LARGEST_PARTY, MARKS, SPOKEN_ZERO, USUAL_CENTS } from '@/lib/constants/vocabulary/numbers';
 import type { Sentence } from '../text/sentence';
 import { currencyWordAt } from './currencyWords';
 import { countsSomething, isWhole, numeralAt, smallAt, type Numeral } from './numerals';
-
-const LARGEST_PARTY = 30;
 
 /** The second half of a price: "fifty", "oh five", "05". */
 export function centsAt(sentence: Sentence, start: number): Numeral | null {
@@ -30,26 +29,38 @@ function spacedThousands(sentence: Sentence, first: Numeral): Numeral | null {
   return { ...first, value, end, rivals: mayBeTwo ? [last] : undefined };
 }
 
+/** What else two numbers side by side may be, when they do not sound like one price. */
+function rivalsOfPair(sentence: Sentence, units: Numeral, cents: Numeral): Big[] | undefined {
+  // "One thousand two fifty".
+  const last = units.value.mod(1000);
+  if (units.value.gte(1000)) return [units.value.minus(last).plus(last.times(100)).plus(cents.value)];
+  if (USUAL_CENTS.includes(cents.value.toNumber()) && sentence.gap(cents.start) !== 'hyphen') return undefined;
+  if (units.value.eq(cents.value)) return [units.value];
+  // Dictation joins the digits of a price, so it leaves odd ones apart mostly when they are two numbers.
+  const isOdd = units.value.gte(10) && !cents.value.mod(5).eq(0);
+  const isApart = !cents.isSpelled && (units.isSpelled || isOdd || sentence.gap(cents.start) === 'hyphen');
+  return isApart ? [cents.value, units.value] : undefined;
+}
+
 /** "Twelve fifty", and "one twenty five fifty". */
 function pair(sentence: Sentence, units: Numeral): Numeral | null {
   const cents = units.value.lt(10_000) ? centsAt(sentence, units.end) : null;
   if (!cents || countsSomething(sentence, cents.end)) return null;
+  // "Two 20 euro tickets".
+  const currency = currencyWordAt(sentence, cents.end);
+  if (currency && !sentence.isPlural(currency.end - 1) && countsSomething(sentence, currency.end)) {
+    return {
+      ...units,
+      value: units.value.times(cents.value),
+      end: cents.end,
+      rivals: [units.value.plus(cents.value.div(100))],
+    };
+  }
   const hundreds = { ...units, value: units.value.times(100).plus(cents.value), end: cents.end };
   const third =
     units.isSpelled && units.value.lt(10) && sentence.gap(cents.end) === 'space' && pair(sentence, hundreds);
   if (third) return { ...third, rivals: [] };
-  const isStutter = units.value.eq(cents.value) && !USUAL_CENTS.includes(cents.value.toNumber());
-  const isRange = !cents.isSpelled && sentence.gap(cents.start) === 'hyphen';
-  const currency = currencyWordAt(sentence, cents.end);
-  // "Two 20 euro tickets".
-  const isUnitPrice = currency && !sentence.isPlural(currency.end - 1) && countsSomething(sentence, currency.end);
-  const isMixed = units.isSpelled && !cents.isSpelled && !USUAL_CENTS.includes(cents.value.toNumber());
-  const rivals = isUnitPrice
-    ? [units.value.times(cents.value)]
-    : isStutter || isRange || isMixed
-      ? [cents.value, units.value]
-      : undefined;
-  return { ...hundreds, value: hundreds.value.div(100), form: 'pair', rivals };
+  return { ...hundreds, value: hundreds.value.div(100), form: 'pair', rivals: rivalsOfPair(sentence, units, cents) };
 }
 
 /** "Two fifty thousand". */
@@ -70,7 +81,7 @@ function bondOf(sentence: Sentence, first: Numeral, joined: Numeral): 'one' | 't
   const second = numeralAt(sentence, first.end);
   if (!second || sentence.word(first.end).startsWith('0')) return 'one';
   if (sentence.before(MARKS.labelBefore, first.start)) return 'two';
-  if (sentence.before(MARKS.numberedThings, first.start) && sentence.gap(first.start) !== 'pause') {
+  if (sentence.before(MARKS.numberedThings, first.start) && sentence.runsOn(first.start)) {
     if (first.isSpelled && second.isSpelled) return 'one';
     return first.value.gte(100) && currencyWordAt(sentence, second.end) ? 'two' : 'unclear';
   }
@@ -86,7 +97,7 @@ function bondOf(sentence: Sentence, first: Numeral, joined: Numeral): 'one' | 't
 /** A number together with the one that follows it, where the two are said as one price. */
 export function spokenNumberAt(sentence: Sentence, start: number): Numeral | null {
   const first = sentence.isInName(start) ? null : numeralAt(sentence, start);
-  if (!first || first.form !== 'plain' || !isWhole(first.value) || sentence.gap(first.end) === 'pause') return first;
+  if (!first || first.form !== 'plain' || !isWhole(first.value) || !sentence.runsOn(first.end)) return first;
   const joined = spacedThousands(sentence, first) ?? pair(sentence, first) ?? hundredsOfThousands(sentence, first);
   if (!joined) return first;
   if (sentence.next(MARKS.timeAfter, joined.end)) return joined;

@@ -1,12 +1,14 @@
 import Big from 'big.js';
-import { NOTE_CURRENCIES } from '@/lib/constants/vocabulary/currencies';
+import { NOTE_CURRENCIES, SOUNDS_LIKE_ONE } from '@/lib/constants/vocabulary/currencies';
+import { PREPOSITIONS } from '@/lib/constants/vocabulary/grammar';
 import { AND, HOMOPHONES, MARKS, NOTES } from '@/lib/constants/vocabulary/numbers';
 import type { ParseContext } from '@/types/parse';
 import { unique } from '../reading';
 import { numberTable } from '../text/phrases';
 import type { Sentence } from '../text/sentence';
 import { subunitTable } from './currencyTable';
-import { currencyAfter, currencyWordAt, exactly, isOnTrip, withQualifierAt, type CurrencyWord } from './currencyWords';
+import { currencyAfter } from './currencyAfter';
+import { currencyWordAt, exactly, isOnTrip, tripCurrencies, withQualifierAt, type CurrencyWord } from './currencyWords';
 import { articleAt, countsSomething, isWhole, numeralAt, withFraction, type Numeral } from './numerals';
 import { centsAt, spokenNumberAt } from './priceTalk';
 
@@ -19,8 +21,7 @@ const notes = numberTable(NOTES);
 export const homophones = numberTable(HOMOPHONES);
 
 function subunitAt(sentence: Sentence, index: number): (CurrencyWord & { per: number }) | null {
-  const match =
-    sentence.isFree(index) && sentence.gap(index) !== 'pause' ? sentence.match(subunitTable(), index) : null;
+  const match = sentence.isFree(index) && sentence.runsOn(index) ? sentence.match(subunitTable(), index) : null;
   return match && !sentence.isInName(index)
     ? { ...exactly(match.value.codes, match), per: match.value.per ?? 100 }
     : null;
@@ -39,26 +40,26 @@ function withSmallChange(sentence: Sentence, price: Quantity): Quantity {
   const sum = { ...price, form: 'plain' as const, value: price.value.plus(change.value.div(subunit?.per ?? 100)) };
   if (subunit) return { ...sum, end: subunit.end };
   const isSeparate =
-    sentence.gap(start) === 'pause' || countsSomething(sentence, change.end) || currencyWordAt(sentence, change.end);
+    !sentence.runsOn(start) || countsSomething(sentence, change.end) || currencyWordAt(sentence, change.end);
   if (!cents || isSeparate || sentence.next(MARKS.timeAfter, change.end)) return price;
   // "40 euros 10 tip" and "40 euros and 10 for the driver" may be two sums.
   const isUnclear = start > price.end || sentence.continuesAt(change.end);
   return { ...sum, end: change.end, rivals: isUnclear ? [price.value, price.value.plus(change.value)] : price.rivals };
 }
 
-/** "Five thousand one", where the last word is the currency. */
+/** "Five thousand one", where the last word is the currency. Written as 5001, it is a question. */
 function withoutMisheardEnd(sentence: Sentence, numeral: Numeral, context: ParseContext): Quantity | null {
-  const last = numeral.end - 1;
-  const word = last > numeral.start && numeral.value.mod(100).eq(1) ? currencyWordAt(sentence, last) : null;
-  if (!word || !isOnTrip(word, context)) return null;
-  return { ...numeral, value: numeral.value.minus(1), rivals: undefined, currency: word };
+  const { start, end, value } = numeral;
+  if (value.lt(100) || !value.mod(100).eq(1) || !tripCurrencies(context).includes(SOUNDS_LIKE_ONE)) return null;
+  const currency = end > start + 1 ? currencyWordAt(sentence, end - 1) : null;
+  return { ...numeral, value: value.minus(1), rivals: currency ? undefined : [value], currency };
 }
 
 /** A sign before the number and a word after it: "$20 US", "$500 pesos". */
 function agreed(sentence: Sentence, before: CurrencyWord, after: CurrencyWord): CurrencyWord {
   const shared = after.codes.filter((code) => before.codes.includes(code));
   if (shared.length > 0) return { ...after, codes: shared, certainty: 'firm' };
-  if (sentence.word(before.start) === '$' || before.certainty !== 'firm') return after;
+  if ((before.isSign && before.usual === 'USD') || before.certainty !== 'firm') return after;
   return { ...after, codes: unique([...after.codes, ...before.codes]), isContested: true };
 }
 
@@ -68,7 +69,7 @@ function startsAnotherPrice(sentence: Sentence, word: CurrencyWord): boolean {
     isSignOrCode &&
     sentence.gap(word.start) !== 'none' &&
     sentence.tokens[word.end]?.kind === 'figure' &&
-    sentence.gap(word.end) !== 'pause'
+    sentence.runsOn(word.end)
   );
 }
 
@@ -101,14 +102,15 @@ function currencyFirstAt(sentence: Sentence, start: number, context: ParseContex
     sentence.isInName(start) && sentence.keyword(start)?.start !== start ? null : currencyWordAt(sentence, start);
   if (!word) return null;
   const isAbbreviation = sentence.word(start).length <= 3 && sentence.tokens[word.end]?.lead.startsWith('.');
-  const numeral = sentence.gap(word.end) !== 'pause' || isAbbreviation ? spokenNumberAt(sentence, word.end) : null;
+  const numeral = sentence.runsOn(word.end) || isAbbreviation ? spokenNumberAt(sentence, word.end) : null;
   if (!numeral || sentence.gap(start) === 'hyphen') return null;
   const isGlued = sentence.gap(word.end) === 'none';
   if (word.certainty === 'firm' || (word.certainty === 'everyday' && (isGlued || isOnTrip(word, context)))) {
     return priced(sentence, numeral, word, context);
   }
   const isShort = sentence.word(start).length <= 3 && !sentence.isGlue(start) && !sentence.keyword(start);
-  const isSign = word.certainty === 'everyday' || (isShort && (isGlued || isOnTrip(word, context)));
+  const isPlace = sentence.isCapitalised(start) && sentence.before(PREPOSITIONS, start) > 0;
+  const isSign = (word.certainty === 'everyday' && !isPlace) || (isShort && (isGlued || isOnTrip(word, context)));
   if (!isSign || numeralAt(sentence, start) || currencyAfter(sentence, numeral.end, context)) return null;
   const guess: CurrencyWord = {
     ...word,
@@ -129,16 +131,18 @@ function numberlessAt(sentence: Sentence, start: number, context: ParseContext):
   const numeral = homophone
     ? { ...plain, ...homophone, value: new Big(homophone.value), rivals: [] }
     : articleAt(sentence, start);
-  const word = numeral && sentence.gap(numeral.end) !== 'pause' ? currencyWordAt(sentence, numeral.end) : null;
-  if (!numeral || !word || word.certainty === 'guess' || sentence.tokens[word.start]?.kind !== 'word') return null;
-  const follower = spokenNumberAt(sentence, word.end);
-  if (follower && (homophone || !centsAt(sentence, word.end))) return null;
-  if (!follower && (sentence.continuesAt(word.end) || sentence.word(word.end) === 'of') && word.certainty !== 'firm')
-    return null;
+  const word = numeral && sentence.runsOn(numeral.end) ? currencyWordAt(sentence, numeral.end) : null;
+  if (!numeral || !word || word.certainty === 'guess' || word.isSign) return null;
+  // In "for euros 15" the number is still to come.
+  if (spokenNumberAt(sentence, word.end) && (homophone || !centsAt(sentence, word.end))) return null;
   const price = priced(sentence, numeral, null, context);
-  return sentence.continuesAt(price.end) && !homophone
-    ? { ...price, rivals: [], currency: { ...word, certainty: 'guess' } }
-    : price;
+  const leadsOn = sentence.continuesAt(price.end) || sentence.next(MARKS.measureAfter, price.end) > 0;
+  if (!leadsOn) return price;
+  // "A pound of coffee" is no price, and "a euro adapter" is one only if nothing else is.
+  if (word.certainty === 'everyday' && price.end === word.end) return null;
+  return homophone || price.end > word.end
+    ? price
+    : { ...price, rivals: [], currency: { ...word, certainty: 'guess' } };
 }
 
 export function findQuantities(sentence: Sentence, context: ParseContext): Quantity[] {

@@ -1,6 +1,6 @@
 import type Big from 'big.js';
-import { ARTICLES } from '@/lib/constants/vocabulary/grammar';
-import { SUMS } from '@/lib/constants/vocabulary/numbers';
+import { ARTICLES, type Phrases } from '@/lib/constants/vocabulary/grammar';
+import { MARKS, SUMS } from '@/lib/constants/vocabulary/numbers';
 import type { Sentence } from '../text/sentence';
 import { numeralAt } from './numerals';
 import type { Prices } from './prices';
@@ -16,67 +16,65 @@ function after(sentence: Sentence, { end }: Quantity): number {
   return index;
 }
 
+const outsideNames = (sentence: Sentence, phrases: Phrases) =>
+  sentence.findAll(phrases).filter(({ start }) => !sentence.isInName(start));
+
+/** "3 tickets 12 euros each", "3 nights at 40", "2 times 350". */
 function multiplication(sentence: Sentence, price: Quantity, { counts }: Prices): Sum | null {
+  if (sentence.findAll(SUMS.twice).length > 0) return (first) => first.times(2);
   const next = after(sentence, price);
   const each = sentence.isInName(next) ? 0 : sentence.at(SUMS.each, next);
-  const isTimed =
+  const countsBefore = counts.filter(({ start, value }) => start < price.start && value.gt(1));
+  const hasSign =
     sentence.at(SUMS.times, next) > 0 ||
-    (sentence.before(SUMS.times, price.start) > 0 && counts.some(({ end }) => end === price.start - 1));
-  const isUnitPrice =
-    counts.some(({ start, value }) => start < price.start && value.gt(1)) &&
-    sentence.before(SUMS.unitPriceBefore, price.start) > 0;
-  const isCountedAfter = counts.some(({ start, end }) => start === next && sentence.at(SUMS.times, end));
-  const eachElsewhere = sentence
-    .findAll('each, apiece, per')
-    .some(
-      ({ end }) => sentence.word(end) !== 'other' && sentence.word(end) !== 'cent' && sentence.word(end) !== 'diem',
-    );
-  if (sentence.findAll(SUMS.twice).length > 0) return (first) => first.times(2);
-  if (!each && !isTimed && !isUnitPrice && !isCountedAfter && !eachElsewhere) return null;
-  if (each) sentence.claim({ start: next, end: next + each + (sentence.word(next) === 'per' ? 1 : 0) }, 'price');
-  return (first, others, sharers) => {
+    counts.some(({ start, end }) => sentence.at(SUMS.times, end) > 0 && (start === next || end === price.start - 1));
+  const isUnitPrice = countsBefore.length > 0 && sentence.before(SUMS.unitPriceBefore, price.start) > 0;
+  if (!each && !hasSign && !isUnitPrice && outsideNames(sentence, SUMS.eachAnywhere).length === 0) return null;
+  sentence.claim({ start: next, end: next + each }, 'price');
+  return (first, [factor], sharers) => {
     if (counts.length > 0) return counts.reduce((total, { value }) => total.times(value), first);
-    return first.times(isTimed && others[0] ? others[0] : Math.max(1, sharers));
+    return first.times(hasSign && factor ? factor : Math.max(1, sharers));
   };
 }
 
+/** "Plus 10%", "20% off". */
 function percentage(sentence: Sentence, price: Quantity): Sum | null {
-  const sign = sentence.findAll(SUMS.percent)[0];
+  const [sign] = sentence.findAll(SUMS.percent);
   const rate = sign && numeralAt(sentence, sign.start - 1);
   if (!sign || !rate) return null;
   const lead = sentence.skipBack(ARTICLES, rate.start);
   const isLess = sentence.at(SUMS.minus, sign.end) > 0 || sentence.before(SUMS.minus, lead) > 0;
-  if (rate.start < price.start && !isLess) return null;
-  if (sentence.before('including, includes, incl', lead)) return null;
+  if (sentence.before(MARKS.includedBefore, lead) || (rate.start < price.start && !isLess)) return null;
   return (first) => first.plus(first.times(rate.value).div(isLess ? -100 : 100));
 }
 
+/** "40 euros plus 5 tip", "40 euros and a tip", "20 less 5". */
 function addition(sentence: Sentence, price: Quantity, { prices }: Prices): Sum | null {
-  const second = prices[1];
-  const between = (phrases: string) =>
-    sentence
-      .findAll(phrases)
-      .some(
-        ({ start }) => start >= price.end && !sentence.isInName(start) && (second || start === after(sentence, price)),
-      );
-  if (between(SUMS.minus)) return (first, others) => others.reduce((total, other) => total.minus(other), first);
-  const addsTip = second && sentence.findAll('tip, tax, service, fee').some(({ start }) => start >= price.end);
-  const addsLater = sentence.findAll('plus, +').some(({ start }) => start >= price.end);
-  if (between(SUMS.plus) || addsTip || addsLater)
-    return (first, others) => others.reduce((total, other) => total.plus(other), first);
-  return null;
+  const follows = (phrases: Phrases) => outsideNames(sentence, phrases).filter(({ start }) => start >= price.end);
+  const applies = (phrases: Phrases) =>
+    follows(phrases).some(({ start }) => prices.length > 1 || start === after(sentence, price));
+  if (applies(SUMS.minus)) return (first, others) => others.reduce((total, other) => total.minus(other), first);
+  const extras = follows(SUMS.extras);
+  if (!applies(SUMS.plus) && !(extras.length > 0 && (prices.length > 1 || follows(SUMS.plus).length > 0))) return null;
+  for (const words of [...extras, ...follows(SUMS.plus)]) sentence.claim(words, 'price');
+  return (first, others) => others.reduce((total, other) => total.plus(other), first);
+}
+
+/** "Half of 40 euros": the part is not worked out, only asked for. */
+function share(sentence: Sentence, price: Quantity): Sum | null {
+  const lead = sentence.skipBack(ARTICLES, price.start);
+  return sentence.before(SUMS.divided, lead) || sentence.at(SUMS.dividedAfter, after(sentence, price))
+    ? (first) => first
+    : null;
 }
 
 export function findSum(sentence: Sentence, found: Prices): Sum | null {
   const [price] = found.prices;
   if (!price) return null;
-  const isShare =
-    sentence.before(SUMS.divided, sentence.skipBack(ARTICLES, price.start)) ||
-    sentence.at('divided by', after(sentence, price));
   return (
     multiplication(sentence, price, found) ??
     percentage(sentence, price) ??
     addition(sentence, price, found) ??
-    (isShare ? (first) => first : null)
+    share(sentence, price)
   );
 }

@@ -15,117 +15,104 @@ interface Payer extends Span {
   isIPaid?: boolean;
 }
 
+/** "From the fund", "the kitty paid", but not "20 euros into the fund". */
 function fundAt({ sentence, context }: Roster, start: number): Payer | null {
-  const lead = sentence.at(WORDS.fundLeadIn, start) || sentence.at(WORDS.paidBy, start);
-  const noun = start + lead + sentence.at('the, our', start + lead);
-  const length = sentence.at(WORDS.fund, noun);
-  if (!length || sentence.isInName(noun)) return null;
-  const end = noun + length;
-  const paid = sentence.next(WORDS.paid, end);
-  const standsAlone =
-    !sentence.isFree(start - 1) ||
-    sentence.gap(start) === 'pause' ||
-    length > 1 ||
-    sentence.tokens[start - 1]?.kind === 'figure';
-  const isPayer =
-    lead > 0 ||
-    paid > 0 ||
-    (standsAlone && start > 0 && !sentence.before('to, into, for, to the, into the, for the', start));
+  const lead = sentence.at(WORDS.paidBy, start) || sentence.at(WORDS.fundLeadIn, start);
+  const noun = sentence.skip(ARTICLES, start + lead);
+  const end = noun + sentence.at(WORDS.fund, noun);
+  if (end === noun || sentence.isInName(noun)) return null;
+  const isAside = start > 0 && (!sentence.isContent(start - 1) || !sentence.runsOn(start) || end > noun + 1);
+  const isReceiver = sentence.before(WORDS.intoFund, sentence.skipBack(ARTICLES, start)) > 0;
+  const isPayer = lead > 0 || sentence.next(WORDS.paid, end) > 0 || (isAside && !isReceiver);
   return isPayer ? { start, end, ids: context.hasFund ? [FUND] : [] } : null;
 }
 
 /** "Paid by A", and the "by A" of "paid in cash by A". */
 function paidByAt(roster: Roster, start: number): Payer | null {
   const { sentence } = roster;
-  const lead = sentence.at(WORDS.paidBy, start);
-  const index = start + (lead || sentence.at(WORDS.by, start));
-  if (index === start) return null;
-  const names = roster.listAt(index);
+  const paidBy = sentence.at(WORDS.paidBy, start);
+  const next = start + (paidBy || sentence.at(WORDS.by, start));
+  if (next === start) return null;
+  const names = roster.listAt(next);
   const [first] = names;
-  if (first && (lead || first.isExact)) {
+  if (first && (paidBy || first.isExact)) {
     // A second payer makes it a question, but a name that merely follows belongs to another clause.
-    const payers = names.length > 1 && sentence.at(WORDS.and, first.end) ? names : [first];
-    return { start, end: payers[payers.length - 1]?.end ?? first.end, ids: payers.flatMap(({ ids }) => ids) };
+    const payers = sentence.at(WORDS.and, first.end) ? names : [first];
+    return { start, end: (payers[payers.length - 1] ?? first).end, ids: payers.flatMap(({ ids }) => ids) };
   }
-  const object = sentence.skip(ARTICLES, index);
+  const object = sentence.skip(ARTICLES, next);
+  const isMethod = sentence.role(object) === 'payment' || sentence.role(next - 1) === 'payment' || roster.ownerAt(next);
+  return paidBy && !isMethod ? { start, end: sentence.isContent(object) ? object + 1 : next, ids: [] } : null;
+}
+
+/** "I've paid", "my own money". */
+function meAt({ sentence, context }: Roster, start: number): Payer | null {
+  const iPaid = sentence.at(WORDS.iPaid, start);
+  const end = start + (iPaid || sentence.at(WORDS.ownMoney, start));
+  return context.mePersonId && end > start ? { start, end, ids: [context.mePersonId], isIPaid: iPaid > 0 } : null;
+}
+
+/** "A's card", "A's treat". */
+function purseAt(roster: Roster, start: number): Payer | null {
+  const owner = roster.ownerAt(start);
+  if (!owner) return null;
+  const purse = roster.sentence.next(WORDS.purse, owner.end);
+  return purse || (owner.isExact && roster.sentence.role(owner.end) === 'payment')
+    ? { ...owner, end: owner.end + purse }
+    : null;
+}
+
+/** "A paid", "A bought", "I paid". */
+function subjectAt(roster: Roster, start: number): Payer | null {
+  const { sentence } = roster;
+  const name = roster.nameAt(start);
   if (
-    !lead ||
-    sentence.role(object) === 'payment' ||
-    sentence.role(index - 1) === 'payment' ||
-    roster.nameAt(index, "'s")
+    !name ||
+    (name.isMe
+      ? !sentence.at(WORDS.i, start) || name.ids.length === 0
+      : sentence.directlyAfter(WORDS.placeLeadIn, start))
   )
     return null;
-  return { start, end: sentence.isContent(object) ? object + 1 : index, ids: [] };
+  // In "gift from A paid by B" the payer is still to come.
+  const isPassive =
+    sentence.at(WORDS.paidBy, name.end) > 0 && sentence.role(sentence.skip(ARTICLES, name.end + 2)) !== 'payment';
+  const paid = isPassive ? 0 : sentence.next(WORDS.paid, name.end);
+  const pays = paid > 0 || (!name.isMe && sentence.next(WORDS.bought, name.end) > 0);
+  return pays ? { start, end: name.end + paid, ids: name.ids, isIPaid: name.isMe } : null;
 }
 
-/** "A paid", "A's card". */
-function subjectAt(roster: Roster, start: number): Payer | null {
+/** "Zed paid for lunch" names a payer who is not on the trip, where "Samosas paid cash" names the item. */
+function strangerPaidAt(roster: Roster, start: number): Payer | null {
+  const { sentence } = roster;
+  const opensClause = !sentence.runsOn(start) || (!sentence.isContent(start - 1) && !sentence.isGlue(start - 1));
+  const end = start + 1 + sentence.next(WORDS.paid, start + 1);
+  if (!opensClause || end === start + 1 || !sentence.isCapitalised(start) || !roster.strangerAt(start)) return null;
+  const hasOtherItem = sentence.tokens.some((_, index) => sentence.isFree(index) && sentence.keyword(index));
+  return hasOtherItem ? { start, end, ids: [] } : null;
+}
+
+function payerAt(roster: Roster, start: number): Payer | null {
   const { sentence, context } = roster;
-  const me = context.mePersonId ? [context.mePersonId] : [];
-  const ownMoney = sentence.at(WORDS.ownMoney, start);
-  const iPaid = sentence.at(WORDS.iPaid, start);
-  if (ownMoney || iPaid)
-    return me.length > 0 ? { start, end: start + (ownMoney || iPaid), ids: me, isIPaid: iPaid > 0 } : null;
-  const owner = roster.nameAt(start, "'s");
-  if (owner) {
-    const purse = sentence.next(WORDS.purse, owner.end);
-    return purse || (sentence.role(owner.end) === 'payment' && owner.isExact)
-      ? { ...owner, end: owner.end + purse }
-      : null;
-  }
-  const name = roster.nameAt(start);
-  if (!name) {
-    // "Zed paid for lunch" names a payer, where "samosas paid cash" names the item.
-    const stranger = sentence.isCapitalised(start) && !sentence.isContent(start - 1) ? roster.strangerAt(start) : null;
-    const next = start + 1 + sentence.next(WORDS.paid, start + 1);
-    const isPayer =
-      stranger &&
-      next > start + 1 &&
-      !sentence.before('at, to, in, from, the, for', start) &&
-      (sentence.word(next) === 'for' || start > 0 || sentence.hasContent({ start: next + 2, end: sentence.length })) &&
-      !sentence.at('by, with, in', next);
-    return isPayer ? { start, end: next, ids: [] } : null;
-  }
-  const paid =
-    sentence.at(WORDS.paidBy, name.end) && sentence.role(name.end + 2) !== 'payment'
-      ? 0
-      : sentence.next(WORDS.paid, name.end);
-  const verb = paid || (name.isMe ? 0 : sentence.next(WORDS.bought, name.end));
-  const isObject = sentence.before('to, at, from, in, the', start) > 0 && sentence.gap(start) !== 'pause' && !name.isMe;
-  if (!verb || isObject || (name.isMe && (me.length === 0 || sentence.word(start) === 'me'))) return null;
-  return {
-    start,
-    end: name.end + (paid && sentence.isFree(name.end + verb - 1) ? verb : 0),
-    ids: name.ids,
-    isIPaid: name.isMe,
-  };
-}
-
-/** The "no, Sarah" of "Tom paid, no, Sarah". */
-function withCorrection(roster: Roster, payer: Payer): Payer {
-  const next = roster.sentence.skip(ANY_CORRECTION, payer.end);
-  const name = next > payer.end && roster.sentence.word(next) !== 'i' ? roster.nameAt(next) : null;
-  return name ? { start: payer.start, end: name.end, ids: name.ids } : payer;
+  const readers = context.people.length > 0 ? [fundAt, paidByAt, meAt, purseAt, subjectAt, strangerPaidAt] : [fundAt];
+  const payer = readers.reduce<Payer | null>((found, read) => found ?? read(roster, start), null);
+  if (!payer) return null;
+  // "Tom paid, no, Sarah".
+  const next = sentence.skip(ANY_CORRECTION, payer.end);
+  const other = next > payer.end && !sentence.at(WORDS.i, next) ? roster.nameAt(next) : null;
+  return other ? { start, end: other.end, ids: other.ids } : payer;
 }
 
 export function readPayer(roster: Roster): Pick<ParseResult, 'payer' | 'asksWhatIPaidMeans'> {
   const { sentence, context } = roster;
   const { people, hasFund, iPaidMeans } = context;
-  const found =
-    people.length === 0 && !hasFund
-      ? []
-      : sentence.scan((index) => {
-          const payer =
-            fundAt(roster, index) ?? (people.length > 0 ? (paidByAt(roster, index) ?? subjectAt(roster, index)) : null);
-          return payer && withCorrection(roster, payer);
-        });
+  const found = people.length > 0 || hasFund ? sentence.scan((index) => payerAt(roster, index)) : [];
   for (const payer of found) sentence.claim(payer, 'people');
-  const all = standing(sentence, found);
+  const said = standing(sentence, found);
   // "I paid from the fund" and "I paid with Tom's card" say whose money it was.
-  const explicit = all.filter(({ isIPaid, ids }) => !isIPaid || ids.length === 0);
-  const payers = explicit.length > 0 ? explicit : all;
+  const explicit = said.filter(({ isIPaid }) => !isIPaid);
+  const payers = explicit.length > 0 ? explicit : said;
   const ids = unique(payers.flatMap((payer) => payer.ids));
-  if (payers.length > 0 && explicit.length === 0 && hasFund && iPaidMeans !== 'me') {
+  if (payers.length > explicit.length && hasFund && iPaidMeans !== 'me') {
     return {
       payer: iPaidMeans === 'fund' ? sure(FUND) : doubtful([FUND, ...ids]),
       asksWhatIPaidMeans: iPaidMeans === null,

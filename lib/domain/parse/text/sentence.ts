@@ -14,7 +14,7 @@ import { tokenize, type Span, type Token } from './tokens';
 /** The field that a word was read as. A `detail` is a number that is no price and stays in the item. */
 export type Role = 'price' | 'payment' | 'day' | 'people' | 'category' | 'correction' | 'detail';
 
-export const GLUE: Phrases = [ARTICLES, BUYING_VERBS, CONJUNCTIONS, FILLER, PREPOSITIONS].join(',');
+const GLUE: Phrases = [ARTICLES, BUYING_VERBS, CONJUNCTIONS, FILLER, PREPOSITIONS].join(',');
 
 const LONGEST_PHRASE = 5;
 
@@ -89,6 +89,11 @@ export class Sentence {
       if (table.match(this.tokens, start, end)?.end === end) return end - start;
     }
     return 0;
+  }
+
+  /** One of the phrases ends just before here, with no pause after it. */
+  directlyAfter(phrases: Phrases, index: number): boolean {
+    return this.runsOn(index) && this.before(phrases, index) > 0;
   }
 
   /** Where the phrases that follow each other from here end. */

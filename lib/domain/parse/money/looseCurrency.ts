@@ -1,0 +1,50 @@
+import { CURRENCY_LEAD_IN } from '@/lib/constants/vocabulary/currencies';
+import type { ParseContext } from '@/types/parse';
+import { unique } from '../reading';
+import { correctionBefore, standing } from '../text/corrections';
+import type { Sentence } from '../text/sentence';
+import { localMoneyAt } from './currencyAfter';
+import { currencyWordAt, type CurrencyWord } from './currencyWords';
+import type { Quantity } from './quantities';
+
+/** A currency said apart from any number: "in euros", "no, dollars". */
+function looseCurrencyAt(sentence: Sentence, start: number): CurrencyWord | null {
+  const word = sentence.isInName(start) || sentence.gap(start) === 'hyphen' ? null : currencyWordAt(sentence, start);
+  if (!word || word.certainty === 'guess') return null;
+  const isIntroduced = sentence.before(CURRENCY_LEAD_IN, start) > 0;
+  const describesAThing = sentence.continuesAt(word.end);
+  if (word.certainty === 'firm')
+    return isIntroduced || !describesAThing || sentence.isPlural(word.end - 1) ? word : null;
+  const role = sentence.role(start - 1);
+  const followsMoney = role === 'price' || role === 'payment' || correctionBefore(sentence, start) !== null;
+  // "In Cordoba" is a place.
+  return !describesAThing && (followsMoney || (isIntroduced && !sentence.isCapitalised(start))) ? word : null;
+}
+
+/** "$20, in Canadian dollars" narrows the currency, and "20 euros, in dollars" contests it. */
+function combined(known: CurrencyWord, word: CurrencyWord): CurrencyWord {
+  const shared = word.codes.filter((code) => known.codes.includes(code) || known.soundsLike.includes(code));
+  if (shared.length > 0) return { ...word, codes: shared, isContested: known.isContested };
+  return { ...word, codes: unique([...known.codes, ...word.codes]), isContested: true };
+}
+
+/** The currency of the first price, wherever in the sentence it is said. */
+export function findCurrency(sentence: Sentence, prices: Quantity[], context: ParseContext): CurrencyWord | null {
+  const words = sentence.scan((index) => localMoneyAt(sentence, index, context) ?? looseCurrencyAt(sentence, index));
+  for (const word of words) sentence.claim(word, 'price');
+  const price = prices.find(({ currency }) => currency);
+  if (price?.currency) words.push({ ...price.currency, start: price.start, end: price.end });
+  const said = standing(
+    sentence,
+    words.sort((a, b) => a.start - b.start),
+  );
+  return said.length > 0 ? said.reduce(combined) : null;
+}
+
+/** A sign that nothing explains, or the "blorp" of "taxi 200 blorp cash". */
+export function hasStrayWord(sentence: Sentence, { start, end }: Quantity): boolean {
+  const isShort = !sentence.continuesAt(end + 1) || (sentence.isUnknown(end + 1) && !sentence.continuesAt(end + 2));
+  const isStranded =
+    sentence.runsOn(end) && sentence.isUnknown(end) && isShort && sentence.hasContent({ start: 0, end: start });
+  return isStranded || sentence.tokens.some(({ text }, index) => sentence.isFree(index) && /\p{Sc}/u.test(text));
+}
