@@ -4,6 +4,9 @@ export type Phrases = string;
 export const HESITATIONS: Phrases = `um, umm, ummm, uh, uhh, uhm, er, erm, eh, ah, ahh, hmm, hm, mm, mmm, you know,
   let me see, let me think, let's see`;
 
+/** A full stop after these ends no sentence. */
+export const ABBREVIATIONS = ['st', 'mt', 'mr', 'mrs', 'dr'];
+
 export const ARTICLES: Phrases = 'a, an, the, some, my, our, this, that, his, her, their, your';
 
 /** What follows one of these describes the item, so the head of the phrase is before it. */

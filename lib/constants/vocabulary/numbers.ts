@@ -121,6 +121,10 @@ export const SUMS = {
   extras: 'tip, tax, service, service charge, fee, surcharge, vat, change, deposit',
   /** Leads to another price. */
   another: 'and, plus, +',
+};
+
+/** Words beside a price that make it a question. */
+export const DOUBTS = {
   unsureBefore: `minus, negative, couple, couple of, few, several, between, under, over, almost, nearly, less than, more than,
     at least, point`,
   unsureAfter: 'something, odd, and something, and change, and a bit, or something',

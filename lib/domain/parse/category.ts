@@ -8,7 +8,7 @@ import type { Head } from './head';
 import { doubtful, sure } from './reading';
 import { standing } from './text/corrections';
 import { stemOf } from './text/keywords';
-import { lazy, PhraseTable, type Match } from './text/phrases';
+import { lazy, PhraseTable, rebuiltOnChange, type Match } from './text/phrases';
 import type { Sentence } from './text/sentence';
 
 const seededNames = lazy(() =>
@@ -16,11 +16,14 @@ const seededNames = lazy(() =>
 );
 
 /** The categories' names as the user has them. */
-export function categoryTable({ categories }: ParseContext): PhraseTable<Id> {
-  const table = new PhraseTable<Id>((word) => (word === '&' ? 'and' : stemOf(word)));
-  for (const { id, name } of categories) table.update(name, () => id);
-  return table;
-}
+export const categoryTable = rebuiltOnChange(
+  (categories: ParseContext['categories']) => categories.map(({ id, name }) => id + name).join('\n'),
+  (categories) => {
+    const table = new PhraseTable<Id>((word) => (word === '&' ? 'and' : stemOf(word)));
+    for (const { id, name } of categories) table.update(name, () => id);
+    return table;
+  },
+);
 
 /** On its own, beside an item: "wine 22 euros card, shopping". "Food, drinks and ice" is a list. */
 function standsAlone(sentence: Sentence, { start, end, value }: Match<Id>): boolean {
@@ -35,7 +38,8 @@ function standsAlone(sentence: Sentence, { start, end, value }: Match<Id>): bool
 }
 
 function givenAt(sentence: Sentence, index: number, names: PhraseTable<Id>): Match<Id> | null {
-  const [own, seeded] = [sentence.match(names, index), sentence.match(seededNames(), index)];
+  const own = sentence.match(names, index);
+  const seeded = sentence.match(seededNames(), index);
   const name = own && own.end >= (seeded?.end ?? 0) ? own : seeded;
   if (!name) return null;
   const end = name.end + sentence.next(GRAMMAR.trailer, name.end);
@@ -67,9 +71,9 @@ export function readCategory(
   context: ParseContext,
 ): Reading<Id> {
   const ids = context.categories.map(({ id }) => id);
-  const learned = item === null ? undefined : context.learnedCategories.get(foldText(item));
-  const named = context.categories.find(({ name }) => item !== null && foldText(name) === foldText(item))?.id;
-  const known = [given, learned, named, head?.isSure ? head.categoryId : null].find((id) => id && ids.includes(id));
+  const learned =
+    item === null || context.learnedCategories.size === 0 ? null : context.learnedCategories.get(foldText(item));
+  const known = [given, learned, head?.isSure ? head.categoryId : null].find((id) => id && ids.includes(id));
   if (known) return sure(known);
   return doubtful([head?.categoryId ?? OTHER_CATEGORY_ID, OTHER_CATEGORY_ID, ...ids].filter((id) => ids.includes(id)));
 }

@@ -11,7 +11,7 @@ import type { Day } from '@/types/basics';
 import { currencyWordAt } from './money/currencyWords';
 import { articleAt, smallAt } from './money/numerals';
 import { standing } from './text/corrections';
-import { lazy, numberTable, PhraseTable, type Match } from './text/phrases';
+import { lazy, listOf, numberTable, PhraseTable, type Match } from './text/phrases';
 import type { Sentence } from './text/sentence';
 
 /** Days ago, or null for a day that is only part of the item. */
@@ -29,6 +29,13 @@ const relativeDays = lazy(() =>
     new PhraseTable<number>(withoutPossessive),
   ),
 );
+const DAY_NAMES = [...Object.values(RELATIVE_DAYS), ...WEEKDAYS].flatMap(listOf);
+const ANY_DAY = [
+  ...DAY_NAMES,
+  ...DAY_NAMES.map((name) => `${name}'s`),
+  ...Object.values(SPANS_AGO),
+  ...Object.values(MONTHS),
+].join();
 const spansAgo = numberTable(SPANS_AGO);
 const months = numberTable(MONTHS);
 
@@ -114,6 +121,7 @@ function dateAt(sentence: Sentence, start: number, today: Day): DayMention | nul
 }
 
 export function readDay(sentence: Sentence, today: Day): Day {
+  if (!sentence.mayHave(ANY_DAY)) return today;
   const mentions = sentence.scan(
     (index) => relativeAt(sentence, index) ?? weekdayAt(sentence, index, today) ?? dateAt(sentence, index, today),
   );

@@ -33,7 +33,9 @@ const containers = lazy(() => new PhraseTable<true>(stemOf).add(GRAMMAR.containe
 function keywordAt(sentence: Sentence, start: number, limit: number, names: PhraseTable<Id>): Match<Keyword> | null {
   const shipped = sentence.isGlue(start) ? null : keywordTable().match(sentence.tokens, start, limit);
   const own = names.match(sentence.tokens, start, limit);
-  if (!own || own.value === OTHER_CATEGORY_ID || own.value === shipped?.value.categoryId) return shipped;
+  // "The other thing" is not Other.
+  const isAdjective = own?.value === OTHER_CATEGORY_ID && own.end < limit;
+  if (!own || isAdjective || own.value === shipped?.value.categoryId) return shipped;
   return own.end >= (shipped?.end ?? 0)
     ? { ...own, value: { categoryId: own.value, range: 'any', strength: 'head' } }
     : shipped;

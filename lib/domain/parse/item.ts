@@ -6,13 +6,15 @@ import { ANY_CORRECTION } from './text/corrections';
 import type { Sentence } from './text/sentence';
 import type { Span } from './text/tokens';
 
+const isLeft = (sentence: Sentence, index: number) => sentence.isFree(index) || sentence.role(index) === 'detail';
+
 /** The runs of tokens that no other field claimed, as indexes. */
 function leftoverRuns(sentence: Sentence): number[][] {
   const runs: number[][] = [];
-  const isLeft = (index: number) => sentence.isFree(index) || sentence.role(index) === 'detail';
+
   for (let index = 0; index < sentence.length; index++) {
-    if (!isLeft(index)) continue;
-    if (!isLeft(index - 1)) runs.push([]);
+    if (!isLeft(sentence, index)) continue;
+    if (!isLeft(sentence, index - 1)) runs.push([]);
     runs[runs.length - 1]?.push(index);
   }
   return runs;
@@ -77,7 +79,7 @@ function withoutRetracted(sentence: Sentence, words: number[]): number[] {
 export function findItemWords(sentence: Sentence): number[] {
   const words: number[] = [];
   for (const run of leftoverRuns(sentence)) words.push(...trimmed(sentence, run, words.length === 0));
-  return withoutRetracted(sentence, words);
+  return sentence.mayHave(ANY_CORRECTION) ? withoutRetracted(sentence, words) : words;
 }
 
 export function writeItem(sentence: Sentence, words: number[]): { item: string | null; note: string } {

@@ -1,5 +1,5 @@
 import { LIMITS } from '@/lib/constants/limits';
-import type { AskedField, ParseContext, ParseResult, Reading } from '@/types/parse';
+import type { AskedField, ParseContext, ParseResult } from '@/types/parse';
 import { categoryTable, findGivenCategory, readCategory } from './category';
 import { readDay } from './day';
 import { findHead } from './head';
@@ -20,69 +20,68 @@ import { Sentence } from './text/sentence';
 const LONGEST_BARE_ITEM = 6;
 const TOO_LONG = `That was too long: ${LIMITS.transcript.toLocaleString('en')} characters at most. Say one expense at a time.`;
 
-/** Each reader claims its words, so the order matters: the most distinctive phrases go first, and the item is the rest. */
-function readFields(sentence: Sentence, context: ParseContext): Omit<ParseResult, 'transcript' | 'problem' | 'ask'> {
+function askedFields({ amount, currency, payment, category, sharedBy, payer }: ParseResult): AskedField[] {
+  const ask: AskedField[] = [];
+  if (isAsked(amount)) ask.push('amount');
+  if (isAsked(currency)) ask.push('currency');
+  if (isAsked(payment)) ask.push('payment');
+  if (isAsked(category)) ask.push('category');
+  if (isAsked(sharedBy) || isAsked(payer)) ask.push('people');
+  return ask;
+}
+
+/**
+ * Reads one spoken expense. It is pure and never throws.
+ * Each reader claims its words, so the most distinctive phrases go first, and the item is what is left.
+ */
+export function parse(transcript: string, context: ParseContext): ParseResult {
+  const problem = transcript.length > LIMITS.transcript ? TOO_LONG : null;
+  const sentence = new Sentence(problem ? '' : transcript);
+
   const paymentMentions = findPayments(sentence, context);
   const day = readDay(sentence, context.today);
   const roster = new Roster(sentence, context);
   const sharedBy = readSharers(roster, day);
-  const payer = readPayer(roster);
+  const { payer, asksWhatIPaidMeans } = readPayer(roster);
   const found = findPrices(sentence, context);
   const [price] = found.prices;
   const payment = readPayment(sentence, paymentMentions, price, context);
   const direction = readDirection(sentence, found.prices);
   const sum = findSum(sentence, found);
-  const categoryNames = categoryTable(context);
+  const categoryNames = categoryTable(context.categories);
   const givenCategory = findGivenCategory(sentence, categoryNames);
 
   const itemWords = findItemWords(sentence);
   const { item, note } = writeItem(sentence, itemWords);
-  const head = findHead(sentence, itemWords, categoryNames);
-  // A keyword proves little in talk that has no money in it.
+  // A keyword proves nothing in long talk that has no money in it.
   const isOverheard = !price && paymentMentions.length === 0 && itemWords.length > LONGEST_BARE_ITEM;
-  const category = readCategory(givenCategory, item, head && { ...head, isSure: head.isSure && !isOverheard }, context);
+  const head = isOverheard ? null : findHead(sentence, itemWords, categoryNames);
+  const category = readCategory(givenCategory, item, head, context);
 
+  // The money comes last, since what a number means and whether it is absurd depend on what was bought.
   const sharers = sharedBy.value?.length ?? 0;
-  const isBulk = found.counts.length > 0 || sharers > 1 || head?.isSeveral === true;
-  const purchase = { range: head?.range ?? 'any', isBulk };
-  const facts = {
-    ...found,
-    sum,
-    direction,
-    purchase,
-    sharers,
-    day,
-    hasStrayWord: price !== undefined && hasStrayWord(sentence, price),
-  };
-  return {
+  const purchase = { range: head?.range ?? 'any', isBulk: found.counts.length > 0 || sharers > 1 || !!head?.isSeveral };
+  const facts = { found, sum, direction, purchase, sharers, day, hasStrayWord: hasStrayWord(sentence, found) };
+  const { amount, currency, prices } = readMoney(facts, context);
+
+  const isRefund = direction === 'in';
+  const result: ParseResult = {
+    transcript,
+    problem,
     item,
     note,
     day,
+    amount,
+    currency,
     payment,
     category,
     sharedBy,
-    ...payer,
-    ...readMoney(facts, context),
-    isRefund: direction === 'in',
+    payer,
+    ask: [],
+    prices,
+    isRefund,
+    asksWhatIPaidMeans,
   };
-}
-
-/** Reads one spoken expense. It is pure and never throws. */
-export function parse(transcript: string, context: ParseContext): ParseResult {
-  const problem = transcript.length > LIMITS.transcript ? TOO_LONG : null;
-  const fields = readFields(new Sentence(problem ? '' : transcript), context);
-  const { amount, currency, payment, category, sharedBy, payer } = fields;
-  const readings: [AskedField, Reading<unknown>][] = [
-    ['amount', amount],
-    ['currency', currency],
-    ['payment', payment],
-    ['category', category],
-    ['people', isAsked(sharedBy) ? sharedBy : payer],
-  ];
-  return {
-    transcript,
-    problem,
-    ...fields,
-    ask: readings.filter(([, reading]) => isAsked(reading)).map(([field]) => field),
-  };
+  result.ask = askedFields(result);
+  return result;
 }

@@ -57,6 +57,7 @@ function senseOf(sentence: Sentence, mention: Span, price: Span | undefined): Se
 
 /** The mentions that are payments. The others are given back to the item. */
 function paymentsAmong(sentence: Sentence, found: PaymentMention[], price: Span | undefined): PaymentMention[] {
+  if (found.length === 1 && found[0] && senseOf(sentence, found[0], price) !== 'item') return standing(sentence, found);
   const senses = new Map(found.map((mention) => [mention, senseOf(sentence, mention, price)]));
   const candidates = standing(
     sentence,
@@ -88,13 +89,14 @@ export function readPayment(
 ): Reading<Id> {
   const { paymentMethods, usualPaymentMethodId, lastPaymentMethodId } = context;
   const allIds = paymentMethods.map(({ id }) => id);
-  const existing = (ids: (Id | null)[]) => ids.filter((id): id is Id => id !== null && allIds.includes(id));
+
   const payments = paymentsAmong(sentence, found, price).filter((mention) => !isRefused(sentence, mention));
-  const named = unique(payments.flatMap(({ methodIds }) => methodIds));
-  const [only] = existing(named);
-  if (only && named.length === 1 && payments.some(({ source }) => source !== 'guess')) return sure(only);
+  const named = unique(payments.reduce<Id[]>((ids, { methodIds }) => ids.concat(methodIds), []));
+  const only = named.length === 1 && payments.some(({ source }) => source !== 'guess') ? named[0] : undefined;
+  if (only && allIds.includes(only)) return sure(only);
   // A payment word that may belong to the item is a doubt, which the usual method must not hide.
-  const [usual] = existing([usualPaymentMethodId]);
-  if (usual && found.length === 0) return sure(usual);
-  return doubtful(existing([...named, usualPaymentMethodId, lastPaymentMethodId, ...allIds]));
+  if (found.length === 0 && usualPaymentMethodId && allIds.includes(usualPaymentMethodId))
+    return sure(usualPaymentMethodId);
+  const likeliest = [...named, usualPaymentMethodId, lastPaymentMethodId, ...allIds];
+  return doubtful(likeliest.filter((id): id is Id => id !== null && allIds.includes(id)));
 }

@@ -4,7 +4,7 @@ import type { Id } from '@/types/basics';
 import type { ParseContext } from '@/types/parse';
 import { currencyWordAt } from './money/currencyWords';
 import { unique } from './reading';
-import { lazy, PhraseTable } from './text/phrases';
+import { lazy, PhraseTable, rebuiltOnChange } from './text/phrases';
 import type { Sentence } from './text/sentence';
 import type { Span } from './text/tokens';
 
@@ -25,18 +25,27 @@ const everydayTable = lazy(() => {
   return table;
 });
 
-function ownTable({ paymentMethods }: ParseContext): PhraseTable<Id[]> {
-  const table = new PhraseTable<Id[]>();
-  for (const { id, name, aliases } of paymentMethods) {
-    for (const phrase of [name, ...aliases]) table.update(phrase, (known = []) => unique([...known, id]));
-  }
-  return table;
-}
+const ownTable = rebuiltOnChange(
+  (methods: ParseContext['paymentMethods']) =>
+    methods.map(({ id, name, aliases }) => `${id}${name},${aliases}`).join('\n'),
+  (methods) => {
+    const table = new PhraseTable<Id[]>();
+    for (const { id, name, aliases } of methods) {
+      for (const phrase of [name, ...aliases]) table.update(phrase, (known = []) => unique([...known, id]));
+    }
+    return table;
+  },
+);
 
 function mentionAt(sentence: Sentence, start: number, own: PhraseTable<Id[]>): PaymentMention | null {
   const named = sentence.match(own, start);
   const everyday = sentence.match(everydayTable(), start);
-  const asEveryday = everyday && { start, end: everyday.end, ...everyday.value };
+  const asEveryday = everyday && {
+    start,
+    end: everyday.end,
+    methodIds: everyday.value.methodIds,
+    source: everyday.value.source,
+  };
   if (!named) return asEveryday;
   const end = Math.max(named.end, everyday?.end ?? 0);
   const asOwn: PaymentMention = { start, end, methodIds: named.value, source: 'own' };
@@ -72,7 +81,7 @@ function startOf(sentence: Sentence, { start, methodIds }: PaymentMention): numb
 
 /** Claims every word that may be a payment. Which of them are is settled once the price is known. */
 export function findPayments(sentence: Sentence, context: ParseContext): PaymentMention[] {
-  const own = ownTable(context);
+  const own = ownTable(context.paymentMethods);
   const mentions: PaymentMention[] = [];
   for (const mention of sentence.scan((index) => mentionAt(sentence, index, own))) {
     if (isInsideAThing(sentence, mention)) continue;
@@ -81,9 +90,10 @@ export function findPayments(sentence: Sentence, context: ParseContext): Payment
     if (both) mentions.pop();
     mentions.push(both ?? mention);
   }
-  return mentions.map((mention) => {
-    const span = { start: startOf(sentence, mention), end: mention.end + sentence.next(GRAMMAR.trailer, mention.end) };
-    sentence.claim(span, 'payment');
-    return { ...mention, ...span };
-  });
+  for (const mention of mentions) {
+    mention.start = startOf(sentence, mention);
+    mention.end += sentence.next(GRAMMAR.trailer, mention.end);
+    sentence.claim(mention, 'payment');
+  }
+  return mentions;
 }

@@ -2,7 +2,7 @@ import type { Reading } from '@/types/parse';
 
 const ASK_BELOW = 0.7;
 
-export const unique = <Value>(values: Value[]): Value[] => [...new Set(values)];
+export const unique = <Value>(values: Value[]): Value[] => (values.length < 2 ? values : [...new Set(values)]);
 
 export const sure = <Value>(value: Value | null): Reading<Value> => ({
   value,

@@ -7,7 +7,15 @@ import type { ParseContext } from '@/types/parse';
 import { listOf } from '../text/phrases';
 import type { Sentence } from '../text/sentence';
 import { qualifierTable, unitOf } from './currencyTable';
-import { currencyWordAt, exactly, isOnTrip, tripCurrencies, withQualifierAt, type CurrencyWord } from './currencyWords';
+import {
+  currencyWordAt,
+  exactly,
+  guessed,
+  isOnTrip,
+  tripCurrencies,
+  withQualifierAt,
+  type CurrencyWord,
+} from './currencyWords';
 
 /** A word's consonants, with those that sound alike made one. */
 const skeletonOf = (word: string): string =>
@@ -39,7 +47,7 @@ function misheardAt(sentence: Sentence, start: number, context: ParseContext): C
     ];
     return names.some((name) => soundsAlike(said, name, isKnownWord));
   });
-  return soundsLike.length > 0 ? { start, end, codes: [], soundsLike, certainty: 'guess' } : null;
+  return soundsLike.length > 0 ? guessed(soundsLike, { start, end }) : null;
 }
 
 export function localMoneyAt(
@@ -57,13 +65,13 @@ function unitlessAt(sentence: Sentence, start: number): CurrencyWord | null {
     sentence.isFree(start) && !sentence.isInName(start) ? sentence.match(qualifierTable(), start) : null;
   if (!qualifier || sentence.continuesAt(qualifier.end)) return null;
   const usual = sentence.at(UNITLESS, start) ? qualifier.value[0] : undefined;
-  return { ...exactly([], qualifier, 'guess'), soundsLike: qualifier.value, usual };
+  return guessed(qualifier.value, qualifier, usual);
 }
 
 /** Whether a word that may be a currency is better read as itself: "40 km", "20 all in", "2 gyros". */
 function isOrdinaryUse(sentence: Sentence, word: CurrencyWord, context: ParseContext): boolean {
   const { start, end, certainty } = word;
-  if (sentence.at(MARKS.unitAfter, start) && !isOnTrip(word, context)) return true;
+  if (sentence.at(MARKS.unitAfter, start) >= end - start && !isOnTrip(word, context)) return true;
   if (certainty !== 'guess') return false;
   if (sentence.isGlue(start))
     return !isOnTrip(word, context) || sentence.continuesAt(end) || sentence.at(ARTICLES, end) > 0;

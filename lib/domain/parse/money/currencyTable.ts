@@ -13,8 +13,6 @@ export interface CurrencyMeaning {
   soundsLike: CurrencyCode[];
   /** What it means on a trip that has none of them. */
   usual?: CurrencyCode;
-  /** For a subunit, how many make one unit. */
-  per?: number;
 }
 
 export const unitOf = (name: string): string => name.slice(name.lastIndexOf(' ') + 1).toLowerCase();
@@ -50,8 +48,8 @@ export const currencyTable = lazy(() => {
 
 export const subunitTable = lazy(() =>
   words.SUBUNITS.reduce(
-    (table, { words: phrases, per, of }) => table.add(phrases, { codes: of.flatMap(codesOfUnit), soundsLike: [], per }),
-    new PhraseTable<CurrencyMeaning>(),
+    (table, { words: phrases, per, of }) => table.add(phrases, { codes: of.flatMap(codesOfUnit), per }),
+    new PhraseTable<{ codes: CurrencyCode[]; per: number }>(),
   ),
 );
 

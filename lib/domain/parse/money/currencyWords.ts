@@ -10,8 +10,8 @@ export interface CurrencyWord extends Span, CurrencyMeaning {
   /** Firm is always money. Everyday ("pound") is money by a price. A guess ("bot", "Q") yields to any other price. */
   certainty: 'firm' | 'everyday' | 'guess';
   /** The sentence names two currencies for one price. */
-  isContested?: boolean;
-  isSign?: boolean;
+  isContested: boolean;
+  isSign: boolean;
 }
 
 export const tripCurrencies = ({ usedCurrencies, localCurrencies, homeCurrency }: ParseContext): CurrencyCode[] =>
@@ -20,29 +20,33 @@ export const tripCurrencies = ({ usedCurrencies, localCurrencies, homeCurrency }
 export const isOnTrip = ({ codes, soundsLike }: CurrencyMeaning, context: ParseContext): boolean =>
   tripCurrencies(context).some((code) => codes.includes(code) || soundsLike.includes(code));
 
-export const exactly = (
-  codes: CurrencyCode[],
-  span: Span,
-  certainty: CurrencyWord['certainty'] = 'firm',
-): CurrencyWord => ({
-  start: span.start,
-  end: span.end,
-  codes,
-  soundsLike: [],
-  certainty,
-});
+function wordOf(
+  { start, end }: Span,
+  { codes, soundsLike, usual }: CurrencyMeaning,
+  certainty: CurrencyWord['certainty'],
+  isSign = false,
+): CurrencyWord {
+  return { start, end, codes, soundsLike, usual, certainty, isSign, isContested: false };
+}
+
+export const exactly = (codes: CurrencyCode[], span: Span): CurrencyWord =>
+  wordOf(span, { codes, soundsLike: [] }, 'firm');
+
+/** The span may be a mishearing of these currencies, or an ordinary word. */
+export const guessed = (soundsLike: CurrencyCode[], span: Span, usual?: CurrencyCode): CurrencyWord =>
+  wordOf(span, { codes: [], soundsLike, usual }, 'guess');
 
 function unitAt(sentence: Sentence, start: number): CurrencyWord | null {
   const match = sentence.match(currencyTable(), start);
-  if (!match) return null;
-  const { end, value } = match;
-  const found = { ...value, start, end, isSign: sentence.tokens[start]?.kind === 'sign' };
-  if (value.codes.length === 0) return { ...found, certainty: 'guess' };
-  if (end - start > 1) return { ...found, certainty: 'firm' };
-  const { text = '', word = '' } = sentence.tokens[start] ?? {};
-  const isWordlike = /^[a-z]$/.test(word) || (sentence.at(WORDLIKE_CODES, start) > 0 && text !== value.codes[0]);
-  if (isWordlike) return { ...found, codes: [], soundsLike: [...value.codes, ...value.soundsLike], certainty: 'guess' };
-  return { ...found, certainty: sentence.at(EVERYDAY_WORDS, start) ? 'everyday' : 'firm' };
+  const token = sentence.tokens[start];
+  if (!match || !token) return null;
+  const { codes, soundsLike } = match.value;
+  const isOneWord = match.end === start + 1;
+  const isWordlike =
+    isOneWord && (/^[a-z]$/.test(token.word) || (sentence.at(WORDLIKE_CODES, start) > 0 && token.text !== codes[0]));
+  if (codes.length === 0 || isWordlike) return guessed([...codes, ...soundsLike], match);
+  const certainty = isOneWord && sentence.at(EVERYDAY_WORDS, start) ? 'everyday' : 'firm';
+  return wordOf(match, match.value, certainty, token.kind === 'sign');
 }
 
 const narrowed = (unit: CurrencyWord, to: CurrencyCode[]) =>
@@ -59,24 +63,26 @@ export function withQualifierAt(sentence: Sentence, unit: CurrencyWord, index: n
   return { ...unit, codes: unique([...codes, ...unit.codes]), end: index, isContested: true };
 }
 
+/** "Kenyan shillings", "US $". "Mexican dollars" is a question. */
+function qualifiedAt(sentence: Sentence, start: number): CurrencyWord | null {
+  const qualifier = sentence.match(qualifierTable(), start);
+  const unit = qualifier && unitAt(sentence, qualifier.end);
+  if (!qualifier || !unit) return null;
+  // In "flight to Australia $500" the country belongs to the item.
+  if (sentence.before(PLACE_LEAD_IN, start) || (unit.isSign && !sentence.at(UNITLESS, start))) return null;
+  const span = { start, end: unit.end };
+  const codes = narrowed(unit, qualifier.value);
+  if (codes.length > 0) return exactly(codes, span);
+  return unit.certainty === 'firm' && !unit.isSign
+    ? { ...exactly([...qualifier.value, ...unit.codes], span), isContested: true }
+    : null;
+}
+
 /** A currency's name, code or sign, with its country if that is said. */
 export function currencyWordAt(sentence: Sentence, start: number): CurrencyWord | null {
   if (!sentence.isFree(start)) return null;
-  const qualifier = sentence.match(qualifierTable(), start);
-  const qualified = qualifier && unitAt(sentence, qualifier.end);
   const plain = unitAt(sentence, start);
-  // In "flight to Australia $500" the country belongs to the item.
-  const isPlace =
-    sentence.before(PLACE_LEAD_IN, start) > 0 ||
-    (qualifier && sentence.tokens[qualifier.end]?.kind === 'sign' && !sentence.at(UNITLESS, start));
-  if (qualifier && qualified && !isPlace && qualified.end > (plain?.end ?? 0)) {
-    const span = { start, end: qualified.end };
-    const codes = narrowed(qualified, qualifier.value);
-    if (codes.length > 0) return exactly(codes, span);
-    if (qualified.certainty === 'firm' && sentence.tokens[qualifier.end]?.kind === 'word') {
-      return { ...exactly([...qualifier.value, ...qualified.codes], span), isContested: true };
-    }
-  }
-  if (!plain || (sentence.keyword(start)?.end ?? 0) > plain.end) return null;
-  return plain;
+  const qualified = qualifiedAt(sentence, start);
+  if (qualified && qualified.end > (plain?.end ?? 0)) return qualified;
+  return plain && (sentence.keyword(start)?.end ?? 0) <= plain.end ? plain : null;
 }

@@ -5,6 +5,14 @@ import type { Span } from '../text/tokens';
 /** Whether the money was spent, came in, or only changed pocket, as at a cash machine. */
 export type Direction = 'spent' | 'in' | 'moved';
 
+const ANY_DIRECTION = [
+  MONEY_IN.anywhere,
+  MONEY_IN.beforePrice,
+  MONEY_IN.verbs,
+  MONEY_IN.afterPrice,
+  MONEY_IN.moved,
+].join();
+
 function isBesidePrice(sentence: Sentence, { start, end }: Span): boolean {
   let next = end;
   while (sentence.role(next) === 'payment') next++;
@@ -14,6 +22,7 @@ function isBesidePrice(sentence: Sentence, { start, end }: Span): boolean {
 }
 
 export function readDirection(sentence: Sentence, prices: Span[]): Direction {
+  if (!sentence.mayHave(ANY_DIRECTION)) return 'spent';
   const says = (phrases: string) =>
     sentence.tokens.some((_, index) => !sentence.isInName(index) && sentence.at(phrases, index) > 0);
   if (says(MONEY_IN.anywhere) || says(MONEY_IN.verbs) || prices.some((price) => isBesidePrice(sentence, price)))

@@ -33,6 +33,7 @@ export function findCurrency(sentence: Sentence, prices: Quantity[], context: Pa
   const words = sentence.scan((index) => localMoneyAt(sentence, index, context) ?? looseCurrencyAt(sentence, index));
   for (const word of words) sentence.claim(word, 'price');
   const price = prices.find(({ currency }) => currency);
+  if (words.length === 0) return price?.currency ?? null;
   if (price?.currency) words.push({ ...price.currency, start: price.start, end: price.end });
   const said = standing(
     sentence,
@@ -42,7 +43,12 @@ export function findCurrency(sentence: Sentence, prices: Quantity[], context: Pa
 }
 
 /** A sign that nothing explains, or the "blorp" of "taxi 200 blorp cash". */
-export function hasStrayWord(sentence: Sentence, { start, end }: Quantity): boolean {
+export function hasStrayWord(
+  sentence: Sentence,
+  { prices, currency }: { prices: Quantity[]; currency: CurrencyWord | null },
+): boolean {
+  if (currency || !prices[0]) return false;
+  const { start, end } = prices[0];
   const isShort = !sentence.continuesAt(end + 1) || (sentence.isUnknown(end + 1) && !sentence.continuesAt(end + 2));
   const isStranded =
     sentence.runsOn(end) && sentence.isUnknown(end) && isShort && sentence.hasContent({ start: 0, end: start });

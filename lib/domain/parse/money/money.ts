@@ -7,13 +7,15 @@ import { doubtful, isAsked, sure, unique, unknown } from '../reading';
 import { assumedCurrency, defaultCurrency, spokenCurrency } from './currency';
 import { tripCurrencies, type CurrencyWord } from './currencyWords';
 import type { Direction } from './direction';
+import { isWhole } from './numerals';
 import type { Prices } from './prices';
 import type { Quantity } from './quantities';
 import { hasWholePrices, isAbsurd, isPlausible, valuesIn, type Purchase } from './size';
 import type { Sum } from './sums';
 
 /** All that the sentence has told about its money. */
-export interface MoneyFacts extends Prices {
+export interface MoneyFacts {
+  found: Prices;
   sum: Sum | null;
   direction: Direction;
   /** An unexplained word stands where the currency would. */
@@ -46,44 +48,50 @@ function storable(values: Big[], currency: CurrencyCode): Decimal[] {
   return unique(rounded.filter((amount) => Number(amount) > 0 && !isTooLarge(amount)));
 }
 
+/** Every value that the first price may have, in the best currency and in the others that the user may yet choose. */
+function readingsOf(price: Quantity, values: Big[], { options }: Reading<CurrencyCode>, purchase: Purchase): Big[] {
+  const elsewhere = options.length > 1 ? options.flatMap((option) => valuesIn(price, option, purchase)) : [];
+  return values.concat(price.rivals ?? [], elsewhere);
+}
+
 function readAmount(facts: MoneyFacts, currency: Reading<CurrencyCode>, context: ParseContext): Reading<Decimal> {
-  const code = currency.value ?? context.homeCurrency;
-  const { prices, sum, purchase, direction, sharers } = facts;
-  const [price, ...others] = prices;
+  const { found, sum, purchase, direction, sharers } = facts;
+  const [price] = found.prices;
   if (!price) return unknown();
+  const code = currency.value ?? context.homeCurrency;
   const values = valuesIn(price, code, purchase);
   const [value] = values;
-  const otherValues = others.slice(0, MOST_OPTIONS).map((other) => valuesIn(other, code, purchase)[0]);
-  // The user may yet choose another currency, in which "eight fifty" is another number.
-  const elsewhere = currency.options.flatMap((option) => valuesIn(price, option, purchase));
-  const isWrongSize = isAbsurd(value, code, purchase) || decimalsOf(value.toFixed()) > currencyOf(code).digits;
+  const amount = value.toFixed();
+  const readings = readingsOf(price, values, currency, purchase);
+  const isWrongSize =
+    isAbsurd(value, code, purchase) || (!isWhole(value) && decimalsOf(amount) > currencyOf(code).digits);
+  // When the size is what casts doubt on the default currency, the amount may be the wrong one instead.
   const isMisfit =
-    !facts.currency &&
     isAsked(currency) &&
+    !found.currency &&
     !context.moved &&
     !isPlausible(price, defaultCurrency(facts.day, context), purchase);
-  const readings = [...values, ...(price.rivals ?? []), ...elsewhere];
+  const isAlone =
+    found.prices.length === 1 &&
+    !sum &&
+    !price.rivals &&
+    readings.every((reading) => reading === value || reading.eq(value));
+  if (isAlone && !isWrongSize && !isMisfit && direction === 'spent') return sure(amount);
+
+  const others = found.prices.slice(1, MOST_OPTIONS).map((other) => valuesIn(other, code, purchase)[0]);
+  const total = sum ? [sum(value, others, sharers)] : [];
   const plausible = readings.filter((reading) => !isAbsurd(reading, code, purchase));
-  const options = storable(
-    [
-      ...(sum ? [sum(value, otherValues, sharers)] : []),
-      ...plausible,
-      ...(isWrongSize ? repairsOf(value, code, purchase) : []),
-      ...readings,
-      ...otherValues,
-    ],
-    code,
-  );
-  if (direction === 'in') return unknown(options);
-  const isDoubtful = sum || price.rivals || others.length > 0 || isWrongSize || isMisfit || direction === 'moved';
-  return isDoubtful || options.length !== 1 ? doubtful(options) : sure(options[0] ?? null);
+  const repairs = isWrongSize ? repairsOf(value, code, purchase) : [];
+  const options = storable([...total, ...plausible, ...repairs, ...readings, ...others], code);
+  return direction === 'in' ? unknown(options) : doubtful(options);
 }
 
 /** Each price of a sentence that has several, unless they are the parts of one sum. */
 function separatePrices(facts: MoneyFacts, context: ParseContext): Money[] {
-  if (facts.prices.length < 2 || facts.sum || facts.direction !== 'spent') return [];
-  return facts.prices.flatMap((price) => {
-    const currency = currencyFor(price, price.currency ?? facts.currency, facts, context).value ?? context.homeCurrency;
+  if (facts.found.prices.length < 2 || facts.sum || facts.direction !== 'spent') return [];
+  return facts.found.prices.flatMap((price) => {
+    const currency =
+      currencyFor(price, price.currency ?? facts.found.currency, facts, context).value ?? context.homeCurrency;
     return storable([valuesIn(price, currency, facts.purchase)[0]], currency).map((amount) => ({ amount, currency }));
   });
 }
@@ -92,7 +100,7 @@ export function readMoney(
   facts: MoneyFacts,
   context: ParseContext,
 ): Pick<ParseResult, 'amount' | 'currency' | 'prices'> {
-  const currency = currencyFor(facts.prices[0], facts.currency, facts, context);
+  const currency = currencyFor(facts.found.prices[0], facts.found.currency, facts, context);
   return {
     currency,
     amount: readAmount(facts, currency, context),

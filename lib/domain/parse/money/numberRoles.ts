@@ -1,4 +1,4 @@
-import { LARGEST_PARTY, MARKS, SUMS } from '@/lib/constants/vocabulary/numbers';
+import { DOUBTS, LARGEST_PARTY, MARKS, SUMS } from '@/lib/constants/vocabulary/numbers';
 import { ANY_CORRECTION } from '../text/corrections';
 import type { Sentence } from '../text/sentence';
 import { countsSomething, isWhole } from './numerals';
@@ -40,7 +40,7 @@ const isLabel = (sentence: Sentence, { start, value }: Quantity) =>
 
 /** "Plus 5", "5 tip", "5 each", the 15 of "15 or 16". */
 function isInASum(sentence: Sentence, { start, end }: Quantity, others: Quantity[]): boolean {
-  const opensARange = sentence.at(SUMS.range, end) > 0 && others.some((other) => other.start === end + 1);
+  const opensARange = sentence.at(DOUBTS.range, end) > 0 && others.some((other) => other.start === end + 1);
   const isOperand = sentence.before(SUMS.plus, start) > 0 || sentence.before(SUMS.minus, start) > 0;
   return opensARange || isOperand || sentence.at(SUMS.each, end) > 0 || sentence.next(SUMS.extras, end) > 0;
 }
@@ -133,6 +133,7 @@ function markedRole(sentence: Sentence, number: Quantity, isOnly: boolean): Numb
 }
 
 export function sortNumbers(sentence: Sentence, found: Quantity[]): SortedNumbers {
+  if (found.length === 1 && found[0]?.currency) return { prices: found, counts: [] };
   const numbers = withoutFalseCurrencies(sentence, found);
   const roles = new Map(numbers.map((number) => [number, markedRole(sentence, number, found.length === 1)]));
   const open = numbers.filter((number) => roles.get(number) === null);

@@ -19,11 +19,31 @@ export interface Numeral extends Span {
   rivals?: Big[];
 }
 
+const FIRST_WORDS = [
+  ...Object.values(words.SMALL_NUMBERS),
+  ...Object.values(words.FRACTIONS),
+  words.ONE,
+  words.HUNDRED,
+  words.BARE_SCALES,
+  words.POINT,
+].join();
+
 const smallNumbers = numberTable(words.SMALL_NUMBERS);
 const scales = numberTable(words.SCALES);
 const fractions = numberTable(words.FRACTIONS);
 
-export const isWhole = (value: Big): boolean => value.eq(value.round(0));
+export function numeralOf(
+  start: number,
+  end: number,
+  value: Big.BigSource,
+  isSpelled: boolean,
+  form: Numeral['form'] = 'plain',
+): Numeral {
+  return { start, end, value: new Big(value), form, isSpelled, rivals: undefined };
+}
+
+/** `c` holds the digits and `e` the place of the first. */
+export const isWhole = (value: Big): boolean => value.c.length <= value.e + 1;
 
 const joins = (sentence: Sentence, index: number) => sentence.isFree(index) && sentence.runsOn(index);
 
@@ -39,15 +59,18 @@ export function countsSomething(sentence: Sentence, end: number): boolean {
 }
 
 function figureAt(sentence: Sentence, start: number): Numeral | null {
-  const { kind, word: figure = '' } = sentence.tokens[start] ?? {};
-  if (kind !== 'figure') return null;
-  const found = { start, end: start + 1, isSpelled: false };
-  if (/^\d+$/.test(figure)) return { ...found, value: new Big(figure), form: 'plain' };
-  if (/^\d+:\d\d$/.test(figure)) return { ...found, value: new Big(figure.replace(':', '.')), form: 'clock' };
+  const token = sentence.tokens[start];
+  if (token?.kind !== 'figure') return null;
+  const { word: figure } = token;
+  const end = start + 1;
+  if (/^\d+(\.\d\d?)?$/.test(figure)) return numeralOf(start, end, figure, false);
+  if (/^[1-9]\d{0,2},\d{3}$/.test(figure)) return numeralOf(start, end, figure.replace(',', ''), false, 'grouped');
+  if (/^[1-9]\d{0,2}\.\d{3}$/.test(figure)) return numeralOf(start, end, figure, false, 'dotted');
+  if (/^\d+:\d\d$/.test(figure)) return numeralOf(start, end, figure.replace(':', '.'), false, 'clock');
   const { amount } = readNumber(figure, { mark: '.', allowZero: true });
-  if (amount === undefined) return { ...found, value: new Big(0), form: 'code', rivals: [] };
-  const mark = /^[1-9]\d{0,2}([.,])\d{3}$/.exec(figure)?.[1];
-  return { ...found, value: new Big(amount), form: mark === '.' ? 'dotted' : mark === ',' ? 'grouped' : 'plain' };
+  return amount === undefined
+    ? { ...numeralOf(start, end, 0, false, 'code'), rivals: [] }
+    : numeralOf(start, end, amount, false);
 }
 
 /** A figure, or the words for 0 to 99. */
@@ -57,8 +80,7 @@ export function smallAt(sentence: Sentence, start: number): Numeral | null {
   if (!first) return figureAt(sentence, start);
   const second = first.value >= 20 && joins(sentence, first.end) ? sentence.match(smallNumbers(), first.end) : null;
   const ones = second && second.value > 0 && second.value < 10 && !sentence.isInName(second.start) ? second : null;
-  const value = new Big(first.value + (ones?.value ?? 0));
-  return { start, end: (ones ?? first).end, value, form: 'plain', isSpelled: true };
+  return numeralOf(start, (ones ?? first).end, first.value + (ones?.value ?? 0), true);
 }
 
 const plus = (numeral: Numeral, value: Big.BigSource, end: number): Numeral => ({
@@ -105,9 +127,9 @@ function impliedAt(sentence: Sentence, start: number): Numeral | null {
   // "Point five", though not in "meeting point 5".
   const isBelowOne =
     sentence.at(words.POINT, start) && !sentence.isInName(start) && smallAt(sentence, start + 1)?.isSpelled;
-  if (isBelowOne) return { start, end: start, value: new Big(0), form: 'plain', isSpelled: true };
+  if (isBelowOne) return numeralOf(start, start, 0, true);
   const leadsToScale = sentence.at(words.HUNDRED, end) || (isScaleWord && !isBareSlang && !sentence.isInName(end));
-  return leadsToScale ? { start, end, value: new Big(fraction?.value ?? 1), form: 'plain', isSpelled: true } : null;
+  return leadsToScale ? numeralOf(start, end, fraction?.value ?? 1, true) : null;
 }
 
 /** What stands before a scale word: "two and a half", "fifteen hundred", "a hundred and twenty". */
@@ -138,7 +160,8 @@ function restAfter(sentence: Sentence, head: Numeral, scale: number): Numeral {
 
 /** One number, in digits, words or both. Its scale words are all under `below`. */
 export function numeralAt(sentence: Sentence, start: number, below = Infinity): Numeral | null {
-  const group = sentence.isFree(start) ? groupAt(sentence, start) : null;
+  const mayBeNumber = sentence.tokens[start]?.kind === 'figure' || sentence.at(FIRST_WORDS, start) > 0;
+  const group = mayBeNumber && sentence.isFree(start) ? groupAt(sentence, start) : null;
   if (!group) return null;
   const scale = group.end === start ? sentence.match(scales(), start) : scaleAt(sentence, group.end);
   if (!scale) return group;
@@ -155,5 +178,5 @@ export function numeralAt(sentence: Sentence, start: number, below = Infinity): 
 export function articleAt(sentence: Sentence, start: number): Numeral | null {
   const fraction = sentence.match(fractions(), start);
   const end = fraction?.end ?? start + sentence.at(words.ONE, start);
-  return end > start ? { start, end, value: new Big(fraction?.value ?? 1), form: 'plain', isSpelled: true } : null;
+  return end > start ? numeralOf(start, end, fraction?.value ?? 1, true) : null;
 }

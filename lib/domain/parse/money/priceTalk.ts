@@ -98,6 +98,7 @@ function bondOf(sentence: Sentence, first: Numeral, joined: Numeral): 'one' | 't
 export function spokenNumberAt(sentence: Sentence, start: number): Numeral | null {
   const first = sentence.isInName(start) ? null : numeralAt(sentence, start);
   if (!first || first.form !== 'plain' || !isWhole(first.value) || !sentence.runsOn(first.end)) return first;
+  if (!smallAt(sentence, first.end + sentence.at(SPOKEN_ZERO, first.end))) return first;
   const joined = spacedThousands(sentence, first) ?? pair(sentence, first) ?? hundredsOfThousands(sentence, first);
   if (!joined) return first;
   if (sentence.next(MARKS.timeAfter, joined.end)) return joined;

@@ -1,6 +1,6 @@
 import type Big from 'big.js';
 import { CORRECTIONS } from '@/lib/constants/vocabulary/grammar';
-import { SUMS } from '@/lib/constants/vocabulary/numbers';
+import { DOUBTS } from '@/lib/constants/vocabulary/numbers';
 import type { ParseContext } from '@/types/parse';
 import { standing } from '../text/corrections';
 import type { Sentence } from '../text/sentence';
@@ -38,8 +38,8 @@ function withLostDigit(sentence: Sentence, price: Quantity): Quantity {
   const { start, value, currency } = price;
   const digit = sentence.isFree(start - 1) && sentence.runsOn(start) ? sentence.match(homophones(), start - 1) : null;
   if (!digit || currency?.start === start) return price;
-  if (sentence.at(SUMS.unfinished, start)) return questioned(price, value.times(digit.value));
-  const isGrammar = sentence.before(SUMS.priceLeadIn, start) > 0 || sentence.keyword(start - 1) !== undefined;
+  if (sentence.at(DOUBTS.unfinished, start)) return questioned(price, value.times(digit.value));
+  const isGrammar = sentence.before(DOUBTS.priceLeadIn, start) > 0 || sentence.keyword(start - 1) !== undefined;
   return !isGrammar && value.gte(10) && value.lt(100) ? questioned(price, value.div(100).plus(digit.value)) : price;
 }
 
@@ -49,8 +49,10 @@ function withQualifiers(sentence: Sentence, price: Quantity): Quantity {
   const hasMinusSign =
     sentence.gap(start) === 'dash' || (sentence.tokens[start]?.kind === 'sign' && sentence.gap(start + 1) === 'hyphen');
   const before =
-    sentence.runsOn(start) && !sentence.isInName(start - 1) ? sentence.before(SUMS.unsureBefore, start) : 0;
-  const after = sentence.isFree(end) ? sentence.next(SUMS.unsureAfter, end) || sentence.next(SUMS.unfinished, end) : 0;
+    sentence.runsOn(start) && !sentence.isInName(start - 1) ? sentence.before(DOUBTS.unsureBefore, start) : 0;
+  const after = sentence.isFree(end)
+    ? sentence.next(DOUBTS.unsureAfter, end) || sentence.next(DOUBTS.unfinished, end)
+    : 0;
   return hasMinusSign || before || after ? questioned({ ...price, start: start - before, end: end + after }) : price;
 }
 
@@ -70,6 +72,7 @@ function repeats(sentence: Sentence, price: Quantity, last: Quantity | undefined
 
 /** "Never mind", or a correction that nothing follows. */
 function isWithdrawn(sentence: Sentence): boolean {
+  if (!sentence.mayHave(CORRECTIONS.plain) && !sentence.mayHave(CORRECTIONS.withdrawal)) return false;
   const trailsOff = sentence.findAll(CORRECTIONS.plain).some(({ end }) => end === sentence.length);
   return trailsOff || sentence.findAll(CORRECTIONS.withdrawal).length > 0;
 }

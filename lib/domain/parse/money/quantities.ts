@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import { NOTE_CURRENCIES, SOUNDS_LIKE_ONE } from '@/lib/constants/vocabulary/currencies';
 import { PREPOSITIONS } from '@/lib/constants/vocabulary/grammar';
 import { AND, HOMOPHONES, MARKS, NOTES } from '@/lib/constants/vocabulary/numbers';
@@ -8,8 +7,16 @@ import { numberTable } from '../text/phrases';
 import type { Sentence } from '../text/sentence';
 import { subunitTable } from './currencyTable';
 import { currencyAfter } from './currencyAfter';
-import { currencyWordAt, exactly, isOnTrip, tripCurrencies, withQualifierAt, type CurrencyWord } from './currencyWords';
-import { articleAt, countsSomething, isWhole, numeralAt, withFraction, type Numeral } from './numerals';
+import {
+  currencyWordAt,
+  exactly,
+  guessed,
+  isOnTrip,
+  tripCurrencies,
+  withQualifierAt,
+  type CurrencyWord,
+} from './currencyWords';
+import { articleAt, countsSomething, isWhole, numeralAt, numeralOf, withFraction, type Numeral } from './numerals';
 import { centsAt, spokenNumberAt } from './priceTalk';
 
 /** A number, with the currency that is said beside it. */
@@ -20,16 +27,24 @@ export interface Quantity extends Numeral {
 const notes = numberTable(NOTES);
 export const homophones = numberTable(HOMOPHONES);
 
+function quantityOf(
+  numeral: Numeral,
+  currency: CurrencyWord | null,
+  start = numeral.start,
+  end = numeral.end,
+): Quantity {
+  const { value, form, isSpelled, rivals } = numeral;
+  return { start, end, value, form, isSpelled, rivals, currency };
+}
+
 function subunitAt(sentence: Sentence, index: number): (CurrencyWord & { per: number }) | null {
   const match = sentence.isFree(index) && sentence.runsOn(index) ? sentence.match(subunitTable(), index) : null;
-  return match && !sentence.isInName(index)
-    ? { ...exactly(match.value.codes, match), per: match.value.per ?? 100 }
-    : null;
+  return match && !sentence.isInName(index) ? { ...exactly(match.value.codes, match), per: match.value.per } : null;
 }
 
 /** The rest of "12 euros 50", "four dollars and five cents" or "a dollar and a half". */
 function withSmallChange(sentence: Sentence, price: Quantity): Quantity {
-  if (!isWhole(price.value) || price.form === 'pair') return price;
+  if (!sentence.isFree(price.end) || !isWhole(price.value) || price.form === 'pair') return price;
   const halved = withFraction(sentence, price);
   if (halved.end > price.end) return { ...price, ...halved };
   const start = price.end + sentence.at(AND, price.end);
@@ -50,7 +65,7 @@ function withSmallChange(sentence: Sentence, price: Quantity): Quantity {
 /** "Five thousand one", where the last word is the currency. Written as 5001, it is a question. */
 function withoutMisheardEnd(sentence: Sentence, numeral: Numeral, context: ParseContext): Quantity | null {
   const { start, end, value } = numeral;
-  if (value.lt(100) || !value.mod(100).eq(1) || !tripCurrencies(context).includes(SOUNDS_LIKE_ONE)) return null;
+  if (value.toNumber() % 100 !== 1 || value.lt(100) || !tripCurrencies(context).includes(SOUNDS_LIKE_ONE)) return null;
   const currency = end > start + 1 ? currencyWordAt(sentence, end - 1) : null;
   return { ...numeral, value: value.minus(1), rivals: currency ? undefined : [value], currency };
 }
@@ -88,12 +103,11 @@ function priced(sentence: Sentence, numeral: Numeral, before: CurrencyWord | nul
   if (after) {
     const currency = before ? agreed(sentence, before, after) : after;
     const first = before?.certainty === 'firm' ? start : numeral.start;
-    return withSmallChange(sentence, { ...numeral, start: first, end: after.end, currency });
+    return withSmallChange(sentence, quantityOf(numeral, currency, first, after.end));
   }
-  if (!before) return withoutMisheardEnd(sentence, numeral, context) ?? { ...numeral, currency: null };
+  if (!before) return withoutMisheardEnd(sentence, numeral, context) ?? quantityOf(numeral, null);
   const qualified = withQualifierAt(sentence, before, numeral.end);
-  const price = { ...numeral, start, end: qualified?.end ?? numeral.end, currency: qualified ?? before };
-  return withSmallChange(sentence, price);
+  return withSmallChange(sentence, quantityOf(numeral, qualified ?? before, start, qualified?.end));
 }
 
 /** "USD 25", "€15", "Rs. 500", "R120". */
@@ -112,30 +126,20 @@ function currencyFirstAt(sentence: Sentence, start: number, context: ParseContex
   const isPlace = sentence.isCapitalised(start) && sentence.before(PREPOSITIONS, start) > 0;
   const isSign = (word.certainty === 'everyday' && !isPlace) || (isShort && (isGlued || isOnTrip(word, context)));
   if (!isSign || numeralAt(sentence, start) || currencyAfter(sentence, numeral.end, context)) return null;
-  const guess: CurrencyWord = {
-    ...word,
-    codes: [],
-    soundsLike: [...word.codes, ...word.soundsLike],
-    usual: undefined,
-    certainty: 'guess',
-  };
-  return priced(sentence, numeral, guess, context);
+  return priced(sentence, numeral, guessed([...word.codes, ...word.soundsLike], word), context);
 }
 
 /** "A dollar fifty", "half a euro", "a fiver", and "for euros", where dictation wrote a word for the number. */
 function numberlessAt(sentence: Sentence, start: number, context: ParseContext): Quantity | null {
-  const plain = { form: 'plain', isSpelled: true } as const;
   const note = sentence.match(notes(), start);
-  if (note) return { ...plain, ...note, value: new Big(note.value), currency: exactly(NOTE_CURRENCIES, note) };
+  if (note) return quantityOf(numeralOf(start, note.end, note.value, true), exactly(NOTE_CURRENCIES, note));
   const homophone = sentence.match(homophones(), start);
-  const numeral = homophone
-    ? { ...plain, ...homophone, value: new Big(homophone.value), rivals: [] }
-    : articleAt(sentence, start);
+  const numeral = homophone ? numeralOf(start, homophone.end, homophone.value, true) : articleAt(sentence, start);
   const word = numeral && sentence.runsOn(numeral.end) ? currencyWordAt(sentence, numeral.end) : null;
   if (!numeral || !word || word.certainty === 'guess' || word.isSign) return null;
   // In "for euros 15" the number is still to come.
   if (spokenNumberAt(sentence, word.end) && (homophone || !centsAt(sentence, word.end))) return null;
-  const price = priced(sentence, numeral, null, context);
+  const price = priced(sentence, homophone ? { ...numeral, rivals: [] } : numeral, null, context);
   const leadsOn = sentence.continuesAt(price.end) || sentence.next(MARKS.measureAfter, price.end) > 0;
   if (!leadsOn) return price;
   // "A pound of coffee" is no price, and "a euro adapter" is one only if nothing else is.

@@ -1,6 +1,7 @@
 import type Big from 'big.js';
 import { currencyOf } from '@/lib/constants/currencies';
 import { PRICE_RANGES, ROUGH_UNITS_PER_DOLLAR, WHOLE_PRICES_FROM, type PriceRange } from '@/lib/constants/sizes';
+import { isTooLarge } from '@/lib/domain/money/decimal';
 import type { CurrencyCode } from '@/types/basics';
 import type { Numeral } from './numerals';
 
@@ -19,11 +20,10 @@ export const hasWholePrices = (currency: CurrencyCode): boolean =>
 export const areAtPar = (a: CurrencyCode, b: CurrencyCode): boolean =>
   ROUGH_UNITS_PER_DOLLAR[a] === ROUGH_UNITS_PER_DOLLAR[b];
 
-const inDollars = (value: Big, currency: CurrencyCode) =>
-  Number(value.toFixed()) / (ROUGH_UNITS_PER_DOLLAR[currency] ?? NaN);
+const inDollars = (value: Big, currency: CurrencyCode) => value.toNumber() / (ROUGH_UNITS_PER_DOLLAR[currency] ?? NaN);
 
-/** A currency missing from the table has no absurd amounts. */
 export function isAbsurd(value: Big, currency: CurrencyCode, { range, isBulk }: Purchase): boolean {
+  if (!ROUGH_UNITS_PER_DOLLAR[currency]) return value.eq(0) || isTooLarge(value.toFixed());
   const dollars = inDollars(value, currency);
   const { least, most } = PRICE_RANGES[range];
   return dollars < least || dollars > most * (isBulk ? BULK_FACTOR : 1);

@@ -9,6 +9,8 @@ import type { Quantity } from './quantities';
 /** Arithmetic that the speaker left undone. It works out the total from the values of the prices. */
 export type Sum = (first: Big, others: Big[], sharers: number) => Big;
 
+const ANY_SUM = Object.values(SUMS).join();
+
 /** Where the words after a price resume, past its payment method. */
 function after(sentence: Sentence, { end }: Quantity): number {
   let index = end;
@@ -70,7 +72,7 @@ function share(sentence: Sentence, price: Quantity): Sum | null {
 
 export function findSum(sentence: Sentence, found: Prices): Sum | null {
   const [price] = found.prices;
-  if (!price) return null;
+  if (!price || !sentence.mayHave(ANY_SUM)) return null;
   return (
     multiplication(sentence, price, found) ??
     percentage(sentence, price) ??

@@ -4,6 +4,7 @@ import type { ParseContext } from '@/types/parse';
 import { currencyWordAt } from '../money/currencyWords';
 import { smallAt } from '../money/numerals';
 import { ANY_CORRECTION } from '../text/corrections';
+import { rebuiltOnChange } from '../text/phrases';
 import type { Sentence } from '../text/sentence';
 import { tokenize, type Span } from '../text/tokens';
 import { isNear, spellingOf, type Spelling } from './nearNames';
@@ -28,6 +29,11 @@ function formsOf(name: string): Spelling[] {
   return [...new Set([parts.join(''), ...parts.filter(({ length }) => length > 1), ...pairs])].map(spellingOf);
 }
 
+const spellingsOf = rebuiltOnChange(
+  (people: ParseContext['people']) => people.map(({ id, name }) => id + name).join('\n'),
+  (people) => people.map(({ id, name }) => ({ id, forms: formsOf(name) })),
+);
+
 /** Matches what is said against the trip's people. */
 export class Roster {
   private readonly people: { id: Id; forms: Spelling[] }[];
@@ -36,7 +42,7 @@ export class Roster {
     readonly sentence: Sentence,
     readonly context: ParseContext,
   ) {
-    this.people = context.people.map(({ id, name }) => ({ id, forms: formsOf(name) }));
+    this.people = context.people.length > 0 ? spellingsOf(context.people) : [];
   }
 
   nameAt(start: number): Name | null {

@@ -106,6 +106,7 @@ export function readPayer(roster: Roster): Pick<ParseResult, 'payer' | 'asksWhat
   const { sentence, context } = roster;
   const { people, hasFund, iPaidMeans } = context;
   const found = people.length > 0 || hasFund ? sentence.scan((index) => payerAt(roster, index)) : [];
+  if (found.length === 0) return { payer: sure<Id>(null), asksWhatIPaidMeans: false };
   for (const payer of found) sentence.claim(payer, 'people');
   const said = standing(sentence, found);
   // "I paid from the fund" and "I paid with Tom's card" say whose money it was.

@@ -101,8 +101,9 @@ function groupAt(roster: Roster, start: number, everyone: Id[]): Group | null {
 
 export function readSharers(roster: Roster, day: Day): Reading<Id[]> {
   const { sentence, context } = roster;
+  if (context.people.length === 0) return sure<Id[]>(null);
   const everyone = everyoneOn(context.people, day, context.tripStart).map(({ id }) => id);
-  const found = context.people.length > 0 ? sentence.scan((index) => groupAt(roster, index, everyone)) : [];
+  const found = sentence.scan((index) => groupAt(roster, index, everyone));
   for (const group of found) sentence.claim(group, 'people');
   const groups = standing(sentence, found);
   if (groups.length === 0) return sure<Id[]>(null);

@@ -26,11 +26,12 @@ export const KEYWORDS_BY_CATEGORY: Record<Id, KeywordGroups> = {
 
 /** One key for a word, its plural and its possessive. It need not be a word itself. */
 export function stemOf(word: string): string {
-  const bare = word.replace(/'s$|'/g, '');
+  const bare = word.includes("'") ? word.replace(/'s$|'/g, '') : word;
   if (bare.length <= 3) return bare;
-  return bare.replace(/(ies|ie|y)$|(ss|ch|sh|x|o|bus)es$|([^s])s$/, (_, y, sibilant, last) =>
-    y ? 'y' : (sibilant ?? last),
-  );
+  if (bare.endsWith('ie')) return `${bare.slice(0, -2)}y`;
+  if (!bare.endsWith('s') || bare.endsWith('ss')) return bare;
+  if (bare.endsWith('ies')) return `${bare.slice(0, -3)}y`;
+  return bare.slice(0, /(ss|ch|sh|x|o|bus)es$/.test(bare) ? -2 : -1);
 }
 
 export const keywordTable = lazy(() => {

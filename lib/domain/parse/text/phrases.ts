@@ -14,24 +14,44 @@ export function lazy<Value>(build: () => Value): () => Value {
   return () => (built ??= build());
 }
 
+/** Builds again only when the source has changed. The user's lists rarely do between two sentences. */
+export function rebuiltOnChange<Source, Value>(
+  keyOf: (source: Source) => string,
+  build: (source: Source) => Value,
+): (source: Source) => Value {
+  let last: { key: string; value: Value } | undefined;
+  return (source) => {
+    const key = keyOf(source);
+    if (last?.key !== key) last = { key, value: build(source) };
+    return last.value;
+  };
+}
+
 export const listOf = (phrases: Phrases): string[] => phrases.split(',').map((phrase) => phrase.trim());
 
 /** Finds the longest known phrase at a place in a sentence. */
 export class PhraseTable<Value> {
-  private readonly root: Branch<Value> = {};
+  private readonly root: Branch<Value> = { value: undefined, next: undefined };
+  private readonly lastWords = new Set<string>();
 
-  constructor(private readonly keyOf: (word: string) => string = (word) => word) {}
+  constructor(private readonly keyOf?: (word: string) => string) {}
 
   /** `merge` receives what the phrase meant so far. */
   update(phrase: string, merge: (known: Value | undefined) => Value): void {
     let branch = this.root;
+    let key = '';
     for (const { word } of tokenize(phrase)) {
-      const key = this.keyOf(word);
-      const child = branch.next?.get(key) ?? {};
+      key = this.keyOf?.(word) ?? word;
+      const child = branch.next?.get(key) ?? { value: undefined, next: undefined };
       (branch.next ??= new Map()).set(key, child);
       branch = child;
     }
     branch.value = merge(branch.value);
+    this.lastWords.add(key);
+  }
+
+  mayEndWith(word: string): boolean {
+    return this.lastWords.has(this.keyOf?.(word) ?? word);
   }
 
   add(phrases: Phrases, value: Value): this {
@@ -45,7 +65,7 @@ export class PhraseTable<Value> {
     for (let index = start; branch?.next && index < limit; index++) {
       const token = tokens[index];
       if (!token || (index > start && token.gap === 'pause')) break;
-      branch = branch.next.get(this.keyOf(token.word));
+      branch = branch.next.get(this.keyOf?.(token.word) ?? token.word);
       if (branch?.value !== undefined) longest = { start, end: index + 1, value: branch.value };
     }
     return longest;
@@ -55,8 +75,8 @@ export class PhraseTable<Value> {
 const tables = new Map<Phrases, PhraseTable<true>>();
 
 export function tableOf(phrases: Phrases): PhraseTable<true> {
-  const table = tables.get(phrases) ?? new PhraseTable<true>().add(phrases, true);
-  tables.set(phrases, table);
+  let table = tables.get(phrases);
+  if (!table) tables.set(phrases, (table = new PhraseTable<true>().add(phrases, true)));
   return table;
 }
 

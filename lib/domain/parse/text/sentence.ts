@@ -74,7 +74,7 @@ export class Sentence {
 
   /** The number of tokens in the longest of the phrases that starts here, or 0. */
   at(phrases: Phrases, index: number): number {
-    return (this.match(tableOf(phrases), index)?.end ?? index) - index;
+    return (tableOf(phrases).match(this.tokens, index)?.end ?? index) - index;
   }
 
   /** Like `at`, but not across a pause. */
@@ -85,6 +85,7 @@ export class Sentence {
   /** The number of tokens in the longest of the phrases that ends just before here, or 0. */
   before(phrases: Phrases, end: number): number {
     const table = tableOf(phrases);
+    if (!table.mayEndWith(this.word(end - 1))) return 0;
     for (let start = Math.max(0, end - LONGEST_PHRASE); start < end; start++) {
       if (table.match(this.tokens, start, end)?.end === end) return end - start;
     }
@@ -123,7 +124,14 @@ export class Sentence {
 
   findAll(phrases: Phrases): Span[] {
     const table = tableOf(phrases);
-    return this.scan((index) => this.match(table, index));
+    return this.scan((index) => table.match(this.tokens, index));
+  }
+
+  /** A quick test that lets a reader pass over a sentence. It may be true when no whole phrase is there. */
+  mayHave(phrases: Phrases): boolean {
+    const table = tableOf(phrases);
+    for (const { word } of this.tokens) if (table.mayEndWith(word)) return true;
+    return false;
   }
 
   claim({ start, end }: Span, role: Role | undefined): void {

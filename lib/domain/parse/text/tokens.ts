@@ -1,3 +1,4 @@
+import { ABBREVIATIONS } from '@/lib/constants/vocabulary/grammar';
 import { foldText } from '@/lib/domain/text';
 
 export interface Token {
@@ -23,30 +24,34 @@ const SIGN = /[A-Za-z]{0,2}\p{Sc}|[Ss]\/(?=[. \d]|$)|\/[=-]|[%+&×@#*/½]/u;
 const WORD = /(?:\p{L}\.){2,}|\p{L}[\p{L}\p{M}]*(?:'\p{L}+)*/u;
 const TOKEN = new RegExp(`(${FIGURE.source})|(${SIGN.source})|${WORD.source}`, 'gu');
 
-function gapOf(lead: string): Token['gap'] {
+function gapOf(lead: string, previous: Token | undefined): Token['gap'] {
   if (lead === '') return 'none';
   if (lead === ' ') return 'space';
+  if (/^\. ?$/.test(lead) && ABBREVIATIONS.includes(previous?.word ?? '')) return 'space';
   if (/^[-‑–−]$/.test(lead)) return 'hyphen';
   if (/\s[-–−]$/.test(lead)) return 'dash';
   return /[,.;:!?()–—…\n-]/.test(lead) ? 'pause' : 'space';
 }
 
-// Folding is the dearest step, and plain English needs none of it.
-const fold = (text: string): string => (/^[ -~]*$/.test(text) ? text.toLowerCase() : foldText(text));
+// Normalising is the dearest step, and most sentences need none of it.
+const UNUSUAL = /[^ -~€£¥]/;
+
+const normalised = (transcript: string): string =>
+  transcript.replace(/[’‘ʻʼ]/g, "'").replace(/[\uff01-\uff5e\uffe0-\uffe6]/g, (wide) => wide.normalize('NFKC'));
 
 export function tokenize(transcript: string): Token[] {
-  const plain = transcript
-    .replace(/[’‘ʻʼ]/g, "'")
-    .replace(/[\uff01-\uff5e\uffe0-\uffe6]/g, (wide) => wide.normalize('NFKC'));
+  const isUsual = !UNUSUAL.test(transcript);
+  const plain = isUsual ? transcript : normalised(transcript);
   const tokens: Token[] = [];
   let position = 0;
-  for (const match of plain.matchAll(TOKEN)) {
-    const [text, figure, sign] = match;
+  for (let match = TOKEN.exec(plain); match; match = TOKEN.exec(plain)) {
+    const text = match[0];
     const lead = plain.slice(position, match.index);
-    const kind = figure ? 'figure' : sign ? 'sign' : 'word';
-    const word = kind === 'figure' ? text : fold(text.replace(/\./g, ''));
-    tokens.push({ text, word, kind, gap: gapOf(position === 0 ? ` ${lead}` : lead), lead });
-    position = match.index + text.length;
+    const kind = match[1] ? 'figure' : match[2] ? 'sign' : 'word';
+    const undotted = text.endsWith('.') ? text.replace(/\./g, '') : text;
+    const word = isUsual ? undotted.toLowerCase() : foldText(undotted);
+    tokens.push({ text, word, kind, gap: gapOf(position === 0 ? ` ${lead}` : lead, tokens[tokens.length - 1]), lead });
+    position = TOKEN.lastIndex;
   }
   return tokens;
 }
