@@ -136,7 +136,7 @@ export const USUAL_MEANINGS: Record<CurrencyCode, Phrases> = {
 /** Currencies only where they sit by the price. */
 export const EVERYDAY_WORDS: Phrases = `pound, pounds, real, won, sol, soles, rand, mark, marks, crown, crowns, dong, kip,
   som, lek, dram, drams, bob, colon, lei, tala, kina, pula, sterling, buck, gourd, gourds, cords, le, nt, ar, km, ft, db,
-  cf, rf, rm, fr, sh, bs, tl, kd, jd, cg, leone, guarani, quetzal, cordoba, afghani, balboa, kwanza, zig, taka, dobra`;
+  cf, rf, rm, fr, sh, bs, tl, kd, jd, leone, guarani, quetzal, cordoba, afghani, balboa, kwanza, zig, taka, dobra`;
 
 /** In lower case these are words, and a currency only on a trip that has it. So is a sign of one letter. */
 export const WORDLIKE_CODES: Phrases = 'all, top, try, cup, pen, mad, gel, mop, sos, bam, rub, cop, ron, gold';

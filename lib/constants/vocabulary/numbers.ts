@@ -82,7 +82,7 @@ export const MARKS = {
     piece, pieces, pc, pcs, pack, packs, packet, packets, box, boxes, bag, bags, sack, sacks, bottle, bottles, can, cans,
     cup, cups, glass, glasses, pint, pints, pair, pairs, set, sets, load, loads, roll, rolls, sheet, sheets, slice, slices,
     scoop, scoops, plate, plates, bowl, bowls, portion, portions, round, rounds, dozen, course, star, stars, seater,
-    kilo, kilos, kg, kgs, gram, grams, g, lb, lbs, oz, ounce, ounces, ton, tons, liter, liters, litre, litres, l, ml,
+    kilo, kilos, kg, kgs, gram, grams, g, lb, lbs, oz, ounce, ounces, ton, tons, liter, liters, litre, litres, l, ml, cl,
     gallon, gallons, km, kilometers, kilometres, mile, miles, meter, meters, metre, metres, foot, feet, inch, cm, mm,
     gb, gig, gigs, gigabyte, gigabytes, mb, cc, watt, volt, percent, per cent, %, st, nd, rd, th, more, extra, large, small`,
   timeAfter: `am, pm, o'clock, oclock, in the morning, in the evening, in the afternoon, at night`,
@@ -150,7 +150,7 @@ export const MONEY_IN = {
   journey: 'back to the, back to town, back home, back to hotel, back and forth',
   /** Money that only changes pocket. */
   moved: `withdrew, withdraw, withdrawal, withdrawn, took out, exchanged, changed, converted, lent, loaned, borrowed,
-    from the atm, paid back, owe`,
+    from the atm, paid back, owe, into the fund, to the fund, into the team fund, to the team fund, into the kitty`,
   /** May stand between the verb and the price. */
   hedge: 'a, the, my, our, about, like',
   fee: 'fee, fees, charge, commission',

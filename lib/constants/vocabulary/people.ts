@@ -24,7 +24,9 @@ export const PEOPLE_WORDS = {
     me alone, on my own, just mine, mine only`,
   only: 'just, only',
   except: `except, except for, but, but not, apart from, other than, besides, excluding, minus, without, not, not including,
-    bar, save for`,
+    bar, save for, not for`,
+  /** Means everyone else, even with no "everyone" before it. */
+  exceptAlone: 'except, except for, apart from, other than, excluding, not including, but not, without, minus, not for',
   and: 'and, &, plus, and also, and for',
   /** After a word for splitting, these must be followed by people. */
   splitAmong: 'between, among, amongst, across, by, for',
@@ -34,7 +36,7 @@ export const PEOPLE_WORDS = {
   for: 'for, just for, only for, between, among',
   with: 'with, together with, along with',
   paid: `paid, payed, pays, pay, just paid, has paid, have paid, already paid, is paying, will pay, covered, covers,
-    picked up the tab, picked up the bill, got the bill, footed the bill, fronted`,
+    picked up the tab, picked up the bill, got the bill, footed the bill, fronted, who paid`,
   /** Makes a named person the payer, though "I bought" is only filler. */
   bought:
     'bought, spent, got, booked, treated, treated us, purchased, picked up, put, used, gave, tipped, sent, wired, transferred',
@@ -42,7 +44,7 @@ export const PEOPLE_WORDS = {
   paidBy: 'paid by, payed by, paid for by, covered by, bought by, payer, payer is, payer was',
   by: 'by',
   /** After a possessive: "Tom's treat". */
-  purse: 'treat, shout, money, round',
+  purse: 'treat, shout, money, round, paying, paid',
   ownMoney: `my own money, own money, my money, out of pocket, out of my pocket, out of my own pocket, my own pocket,
     personal money, paid myself, paid it myself, paid personally`,
   fund: `fund, funds, team fund, team funds, group fund, trip fund, mission fund, common fund, shared fund, kitty, team kitty,

@@ -81,6 +81,10 @@ describe('currency', () => {
     });
   });
 
+  test('“came to” leads to a price, not to a place', () => {
+    expect(read('dinner came to Canadian $20 card').currency.value).toBe('CAD');
+  });
+
   test('an unexplained word after the amount is asked about', () => {
     expect(read('taxi 200 blorp cash', THAILAND).ask).toEqual(['currency']);
   });
@@ -225,6 +229,17 @@ describe('people', () => {
     expect(read('dinner for everyone 40 card yesterday', undefined, context).sharedBy.value).toEqual(['ana']);
   });
 
+  test.each(['dinner 80 cash except Ben', 'dinner for everyone 80 cash, except Ben', 'dinner without Ben 80 cash'])(
+    '“%s” is shared by the others',
+    (say) => {
+      expect(read(say, TEAM)).toMatchObject({
+        item: 'Dinner',
+        sharedBy: { value: ['Ana', 'David Kim', 'David Ortiz'] },
+        ask: [],
+      });
+    },
+  );
+
   test('a name that fits two people offers both', () => {
     expect(read('lunch with David 20 cash', TEAM).sharedBy.options).toEqual([
       ['Ana', 'David Kim'],
@@ -236,6 +251,7 @@ describe('people', () => {
   test.each([
     'taxi for Ben and the translator 10 cash',
     'Zed paid 20 cash for lunch',
+    "dinner 80 cash, Ben didn't eat",
     'Ana and Ben paid 20 cash for lunch',
     'lunch 20 cash split three ways',
   ])('“%s” asks', (say) => {

@@ -14,6 +14,7 @@ import { findPayments } from './paymentWords';
 import { Roster } from './people/names';
 import { readPayer } from './people/payer';
 import { readSharers } from './people/sharers';
+import { withStrayName } from './people/strayName';
 import { isAsked } from './reading';
 import { Sentence } from './text/sentence';
 
@@ -41,8 +42,9 @@ export function parse(transcript: string, context: ParseContext): ParseResult {
   const paymentMentions = findPayments(sentence, context);
   const day = readDay(sentence, context.today);
   const roster = new Roster(sentence, context);
-  const sharedBy = readSharers(roster, day);
+  const namedSharers = readSharers(roster, day);
   const { payer, asksWhatIPaidMeans } = readPayer(roster);
+  const sharedBy = withStrayName(roster, namedSharers);
   const found = findPrices(sentence, context);
   const [price] = found.prices;
   const payment = readPayment(sentence, paymentMentions, price, context);
@@ -85,3 +87,7 @@ export function parse(transcript: string, context: ParseContext): ParseResult {
   result.ask = askedFields(result);
   return result;
 }
+
+/** Builds the vocabulary's tables ahead of the first real sentence, which would otherwise wait for them. */
+export const warmUp = (context: ParseContext): void =>
+  void parse('two coffees for everyone yesterday, twelve euros and fifty cents by card', context);

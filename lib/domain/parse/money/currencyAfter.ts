@@ -71,7 +71,8 @@ function unitlessAt(sentence: Sentence, start: number): CurrencyWord | null {
 /** Whether a word that may be a currency is better read as itself: "40 km", "20 all in", "2 gyros". */
 function isOrdinaryUse(sentence: Sentence, word: CurrencyWord, context: ParseContext): boolean {
   const { start, end, certainty } = word;
-  if (sentence.at(MARKS.unitAfter, start) >= end - start && !isOnTrip(word, context)) return true;
+  if (certainty === 'firm') return false;
+  if (sentence.at(MARKS.unitAfter, start) && !isOnTrip(word, context)) return true;
   if (certainty !== 'guess') return false;
   if (sentence.isGlue(start))
     return !isOnTrip(word, context) || sentence.continuesAt(end) || sentence.at(ARTICLES, end) > 0;

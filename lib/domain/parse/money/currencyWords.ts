@@ -1,4 +1,5 @@
 import { EVERYDAY_WORDS, PLACE_LEAD_IN, UNITLESS, WORDLIKE_CODES } from '@/lib/constants/vocabulary/currencies';
+import { DOUBTS } from '@/lib/constants/vocabulary/numbers';
 import type { CurrencyCode } from '@/types/basics';
 import type { ParseContext } from '@/types/parse';
 import { unique } from '../reading';
@@ -42,8 +43,8 @@ function unitAt(sentence: Sentence, start: number): CurrencyWord | null {
   if (!match || !token) return null;
   const { codes, soundsLike } = match.value;
   const isOneWord = match.end === start + 1;
-  const isWordlike =
-    isOneWord && (/^[a-z]$/.test(token.word) || (sentence.at(WORDLIKE_CODES, start) > 0 && token.text !== codes[0]));
+  if (isOneWord && codes.includes(token.text)) return exactly([token.text], match);
+  const isWordlike = isOneWord && (/^[a-z]$/.test(token.word) || sentence.at(WORDLIKE_CODES, start) > 0);
   if (codes.length === 0 || isWordlike) return guessed([...codes, ...soundsLike], match);
   const certainty = isOneWord && sentence.at(EVERYDAY_WORDS, start) ? 'everyday' : 'firm';
   return wordOf(match, match.value, certainty, token.kind === 'sign');
@@ -69,7 +70,8 @@ function qualifiedAt(sentence: Sentence, start: number): CurrencyWord | null {
   const unit = qualifier && unitAt(sentence, qualifier.end);
   if (!qualifier || !unit) return null;
   // In "flight to Australia $500" the country belongs to the item.
-  if (sentence.before(PLACE_LEAD_IN, start) || (unit.isSign && !sentence.at(UNITLESS, start))) return null;
+  const isPlace = sentence.before(PLACE_LEAD_IN, start) > 0 && !sentence.before(DOUBTS.priceLeadIn, start);
+  if (isPlace || (unit.isSign && !sentence.at(UNITLESS, start))) return null;
   const span = { start, end: unit.end };
   const codes = narrowed(unit, qualifier.value);
   if (codes.length > 0) return exactly(codes, span);

@@ -49,7 +49,8 @@ const joins = (sentence: Sentence, index: number) => sentence.isFree(index) && s
 
 /** Followed by what it counts: "3 nights", "12 bottles", "2 iced coffees". */
 export function countsSomething(sentence: Sentence, end: number): boolean {
-  if (sentence.next(words.MARKS.unitAfter, end)) return currencyWordAt(sentence, end)?.certainty !== 'everyday';
+  if (sentence.next(words.MARKS.unitAfter, end))
+    return (currencyWordAt(sentence, end)?.certainty ?? 'guess') === 'guess';
   if (currencyWordAt(sentence, end) || sentence.match(subunitTable(), end)) return false;
   for (let index = end; index < end + 3 && sentence.continuesAt(index); index++) {
     if (sentence.match(smallNumbers(), index) || currencyWordAt(sentence, index)?.certainty === 'firm') return false;

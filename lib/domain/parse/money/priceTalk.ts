@@ -101,7 +101,7 @@ export function spokenNumberAt(sentence: Sentence, start: number): Numeral | nul
   if (!smallAt(sentence, first.end + sentence.at(SPOKEN_ZERO, first.end))) return first;
   const joined = spacedThousands(sentence, first) ?? pair(sentence, first) ?? hundredsOfThousands(sentence, first);
   if (!joined) return first;
-  if (sentence.next(MARKS.timeAfter, joined.end)) return joined;
+  if (sentence.next(MARKS.timeAfter, joined.end)) return { ...joined, rivals: [first.value] };
   const bond = bondOf(sentence, first, joined);
   if (bond === 'two') return first;
   const second = numeralAt(sentence, first.end);

@@ -8,7 +8,7 @@ import { standing } from '../text/corrections';
 import type { Sentence } from '../text/sentence';
 import type { Span } from '../text/tokens';
 import { isSomeone, type Roster } from './names';
-import { groupOfNames, teamAt, type Group } from './team';
+import { exceptionAt, groupOfNames, teamAt, type Group } from './team';
 
 /** "For", "with", "split evenly between". */
 interface LeadIn extends Span {
@@ -96,7 +96,9 @@ function groupAt(roster: Roster, start: number, everyone: Id[]): Group | null {
   const team = teamAt(roster, start, everyone, false);
   // "Everyone paid 10 euros" is no shared expense.
   if (team) return { ...team, isSure: team.isSure && !(start === 0 && roster.paysAt(team.end)) };
-  return bareNamesAt(roster, start) ?? unnamedSplitAt(sentence, start, everyone);
+  return (
+    exceptionAt(roster, start, everyone) ?? bareNamesAt(roster, start) ?? unnamedSplitAt(sentence, start, everyone)
+  );
 }
 
 export function readSharers(roster: Roster, day: Day): Reading<Id[]> {
@@ -105,7 +107,10 @@ export function readSharers(roster: Roster, day: Day): Reading<Id[]> {
   const everyone = everyoneOn(context.people, day, context.tripStart).map(({ id }) => id);
   const found = sentence.scan((index) => groupAt(roster, index, everyone));
   for (const group of found) sentence.claim(group, 'people');
-  const groups = standing(sentence, found);
+  const said = standing(sentence, found);
+  // In "for everyone, 200 cash, except Tom" the exception replaces the whole.
+  const isExcepted = said.some(({ hasExceptions }) => hasExceptions);
+  const groups = said.filter(({ options, isSure }) => !(isExcepted && isSure && options[0] === everyone));
   if (groups.length === 0) return sure<Id[]>(null);
   const sets = groups.flatMap(({ options }) => options).filter((ids) => ids.length > 0);
   const options = [...new Map(sets.map((ids) => [[...ids].sort().join(), ids])).values()];

@@ -10,6 +10,7 @@ export interface Group extends Span {
   /** The sets of people that it may mean, best first. */
   options: Id[][];
   isSure: boolean;
+  hasExceptions?: boolean;
 }
 
 const MOST_OPTIONS = 4;
@@ -66,7 +67,18 @@ function withExceptions(roster: Roster, team: Group): Group {
   const isSubject = mayBeClause && roster.paysAt(out.end);
   if (isSubject && sentence.at(WORDS.i, next)) return team;
   const options = out.options.map((ids) => (team.options[0] ?? []).filter((id) => !ids.includes(id)));
-  return { ...team, end: out.end, options, isSure: team.isSure && out.isSure && !isSubject };
+  return { ...team, end: out.end, options, hasExceptions: true, isSure: team.isSure && out.isSure && !isSubject };
+}
+
+/** "Except Tom", said apart from any "everyone". "Without sugar" excepts nobody. */
+export function exceptionAt(roster: Roster, start: number, everyone: Id[]): Group | null {
+  const { sentence } = roster;
+  const next = start + sentence.at(WORDS.exceptAlone, start);
+  const namesSomeone =
+    next > start && (roster.nameAt(next) || (sentence.isCapitalised(next) && roster.strangerAt(next)));
+  return namesSomeone && !sentence.at(WORDS.i, next)
+    ? withExceptions(roster, { start, end: start, options: [everyone], isSure: true })
+    : null;
 }
 
 /** The whole team, less anyone who is excepted. */
