@@ -16,8 +16,8 @@ export const location: LocationDoor = {
   },
 
   async ask() {
-    // A browser asks only when a position is wanted. Its time limit starts after the answer.
-    isAllowedThisVisit = await fix({ timeout: 0 }).then(
+    // A browser asks only when a position is wanted. Its time limit starts after the answer, but zero never asks.
+    isAllowedThisVisit = await fix({ timeout: 1000 }).then(
       () => true,
       (error: GeolocationPositionError) => error.code !== error.PERMISSION_DENIED,
     );
