@@ -11,6 +11,8 @@ const NEEDS_BABEL = [
 
 function project(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, options] = preset.transform['\\.[jt]sx?$'];
+  const script = [babel, { ...options, plugins: [join(__dirname, 'test/phone/importAsRequire.js')] }];
   return {
     ...preset,
     displayName: platform,
@@ -18,7 +20,7 @@ function project(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts', ...mocks],
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
     modulePathIgnorePatterns: ['<rootDir>/(dist|ios|android)/'],
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { ...preset.transform, '\\.[jt]sx?$': script, '\\.mjs$': script },
     transformIgnorePatterns: [`/node_modules/(?!${NEEDS_BABEL.join('|')})`, ...preset.transformIgnorePatterns.slice(1)],
   };
 }

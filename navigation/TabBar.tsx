@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { CommonActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -41,7 +42,7 @@ export function TabBar({ state: { routes, index }, navigation }: BottomTabBarPro
               role="tab"
               aria-label={name}
               aria-selected={position === index}
-              onPress={() => navigation.navigate({ name, params: undefined, merge: true })}
+              onPress={() => navigation.dispatch(CommonActions.navigate(name, undefined, { merge: true }))}
               style={styles.tab}
             >
               <Icon name={ICONS[name as keyof TripTabRoutes]} size={22} tone={tone} />
