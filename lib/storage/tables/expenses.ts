@@ -38,11 +38,13 @@ export const expenses: Table<Expense> = {
   }),
   groups: {
     origin: ['tripId', 'source', 'transcript', 'createdAt'],
-    // The payment method decides whether the trip's cash rate applies.
-    money: [...PRICED_GROUP, 'paymentMethodId'],
+    money: PRICED_GROUP,
+    // Apart from the rest: deleting a method or a category rewrites these on many expenses at once.
+    payment: ['paymentMethodId'],
+    category: ['categoryId'],
     people: ['payerId', 'shares', 'splitMode'],
     place: ['lat', 'lng', 'placeName'],
-    text: ['item', 'note', 'categoryId'],
+    text: ['item', 'note'],
     updated: ['updatedAt'],
   },
   codecs: { ...pricedCodecs, shares: sortedShares },
