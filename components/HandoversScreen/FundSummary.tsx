@@ -4,7 +4,7 @@ import { Section } from '@/components/Shared/Card';
 import { Headline, Stat } from '@/components/Shared/Headline';
 import { Notice } from '@/components/Shared/Notice';
 import { formatMoney } from '@/lib/domain/money/format';
-import { countOf } from '@/lib/domain/text';
+import { countOf, joinWithAnd } from '@/lib/domain/text';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import type { Decimal } from '@/types/basics';
 import type { FundAccount, FundCurrency } from '@/types/settlement';
@@ -36,6 +36,14 @@ export function FundSummary({ trip, fund }: { trip: Trip; fund: FundAccount }) {
   const difference =
     fund.rateDifference === '0' ? undefined : `With ${format(fund.rateDifference)} from rates and rounding`;
   const isOverdrawn = fund.left.startsWith('-');
+  const short = fund.byCurrency.filter(({ left }) => left.startsWith('-')).map(({ currency }) => currency);
+  const exchangeButton = (
+    <Button
+      kind="quiet"
+      label="Record an exchange"
+      onPress={() => navigation.navigate('Exchanges', { tripId: trip.id })}
+    />
+  );
   return (
     <>
       <Headline label="Left in the team fund" value={format(fund.left)} tone={isOverdrawn ? 'bad' : 'text'}>
@@ -47,11 +55,7 @@ export function FundSummary({ trip, fund }: { trip: Trip; fund: FundAccount }) {
           tone="warning"
           message={`These figures leave out ${countOf(fund.unconvertedCount, 'entry', 'entries')} without a rate. Wait for a connection, or record what you paid for the cash.`}
         >
-          <Button
-            kind="quiet"
-            label="Record an exchange"
-            onPress={() => navigation.navigate('Exchanges', { tripId: trip.id })}
-          />
+          {exchangeButton}
         </Notice>
       ) : (
         isOverdrawn && (
@@ -76,6 +80,13 @@ export function FundSummary({ trip, fund }: { trip: Trip; fund: FundAccount }) {
             <CurrencyRow key={envelope.currency} trip={trip} envelope={envelope} />
           ))}
         </Section>
+      )}
+      {short.length > 0 && !isOverdrawn && fund.unconvertedCount === 0 && (
+        <Notice
+          message={`The fund has paid out more ${joinWithAnd(short)} than it was handed. If it changed money, record that.`}
+        >
+          {exchangeButton}
+        </Notice>
       )}
     </>
   );

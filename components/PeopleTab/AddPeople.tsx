@@ -34,7 +34,7 @@ export function AddPeople({ tripId, isFirst }: { tripId: Id; isFirst: boolean })
   return (
     <>
       {!isFirst && (
-        <SectionHeading title="Each person’s share">
+        <SectionHeading title="Shares">
           <Button kind="quiet" {...button} />
         </SectionHeading>
       )}

@@ -10,23 +10,25 @@ interface Props {
   detail?: string;
   /** Under the figure. */
   aside?: string | null;
+  /** Ruled off from the rows that add up to it. */
+  isSum?: boolean;
   onPress?: () => void;
 }
 
 /** A line of an account, with its figure on the right. */
-export function FigureRow({ title, figure, tone, detail, aside, onPress }: Props) {
+export function FigureRow({ title, figure, tone, detail, aside, isSum, onPress }: Props) {
   const styles = useStyles();
   const lines = (
     <>
       <View style={styles.line}>
-        <AppText style={styles.shrinks}>{title}</AppText>
+        <AppText style={styles.words}>{title}</AppText>
         <AppText variant="amount" tone={tone} style={styles.figure}>
           {figure}
         </AppText>
       </View>
       {detail ? (
         <View style={styles.line}>
-          <AppText variant="caption" style={styles.shrinks}>
+          <AppText variant="caption" style={styles.words}>
             {detail}
           </AppText>
           {aside ? (
@@ -43,7 +45,7 @@ export function FigureRow({ title, figure, tone, detail, aside, onPress }: Props
       {lines}
     </Tappable>
   ) : (
-    <View accessible style={styles.figureRow}>
+    <View accessible style={[styles.figureRow, isSum && styles.sum]}>
       {lines}
     </View>
   );

@@ -27,10 +27,12 @@ function FigureLine({ name, figure, isMe }: { name: string; figure: string; isMe
   const styles = useStyles();
   return (
     <View style={styles.line}>
-      <AppText variant="name" style={styles.shrinks}>
-        {name}
-      </AppText>
-      {isMe && <Badge label="Me" />}
+      <View style={[styles.words, styles.named]}>
+        <AppText variant="name" style={styles.shrinks}>
+          {name}
+        </AppText>
+        {isMe && <Badge label="Me" />}
+      </View>
       <AppText variant="amount" style={styles.figure}>
         {figure}
       </AppText>

@@ -9,7 +9,7 @@ import { Screen } from '@/components/Shared/Screen';
 import { sumOf } from '@/lib/domain/money/decimal';
 import { formatMoney } from '@/lib/domain/money/format';
 import { planText } from '@/lib/domain/settlement/sharedText';
-import { describeGiftsLeft, describeProgress, peopleOf } from '@/lib/domain/settlement/wording';
+import { describeGiftsLeft, describeProgress, describeUnsettled, peopleOf } from '@/lib/domain/settlement/wording';
 import { useSettlement } from '@/lib/hooks/people/queries';
 import { useShareText } from '@/lib/hooks/people/useShareText';
 import type { Settlement } from '@/types/settlement';
@@ -30,7 +30,9 @@ function Plan({ trip, settlement }: { trip: Trip; settlement: Settlement }) {
         {notes}
         <EmptyState
           icon="checkmark-done-outline"
-          title={hasBalances ? 'Nobody owes anything' : 'Nothing to settle yet'}
+          title={
+            hasBalances && describeUnsettled(settlement) === null ? 'Nobody owes anything' : 'Nothing to settle yet'
+          }
           message="When expenses say who paid and who shared them, the payments that even things out appear here."
         />
       </>

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { HandoverRow } from '@/components/HandoversScreen/HandoverRow';
 import { balanceTone } from '@/components/PeopleTab/balanceTone';
 import { FigureRow } from '@/components/PeopleTab/FigureRow';
-import { UnsettledNote } from '@/components/PeopleTab/UnsettledNote';
 import { Section, SectionHeading } from '@/components/Shared/Card';
 import { Headline } from '@/components/Shared/Headline';
 import { Notice } from '@/components/Shared/Notice';
@@ -10,6 +9,7 @@ import { formatMoney } from '@/lib/domain/money/format';
 import {
   balanceTerms,
   describeUnconverted,
+  describeUnsettled,
   peopleOf,
   sizeOf,
   STANDING_WORDS,
@@ -17,16 +17,14 @@ import {
 } from '@/lib/domain/settlement/wording';
 import type { Handover } from '@/types/people';
 import type { Statement } from '@/types/settlement';
-import type { Trip } from '@/types/trip';
 import { useStyles } from './style';
 
 interface Props {
-  trip: Trip;
   statement: Statement;
   onEdit: (handover: Handover) => void;
 }
 
-export function StatementSummary({ trip, statement, onEdit }: Props) {
+export function StatementSummary({ statement, onEdit }: Props) {
   const styles = useStyles();
   const { settlement, account, handovers } = statement;
   const home = settlement.homeCurrency;
@@ -45,9 +43,10 @@ export function StatementSummary({ trip, statement, onEdit }: Props) {
               title={STANDING_WORDS[standingOf(account.balance)]}
               figure={formatMoney(sizeOf(account.balance), home)}
               tone={balanceTone(account.balance)}
+              isSum
             />
           </Section>
-          <UnsettledNote tripId={trip.id} settlement={settlement} />
+          <Notice message={describeUnsettled(settlement)} />
         </>
       )}
       {handovers.length > 0 && (

@@ -40,7 +40,7 @@ function StatementList({ trip, statement }: { trip: Trip; statement: Statement }
           paddingBottom: homeBar + SIZE.gutter,
           paddingHorizontal: SIZE.gutter,
         }}
-        ListHeaderComponent={<StatementSummary trip={trip} statement={statement} onEdit={editing.open} />}
+        ListHeaderComponent={<StatementSummary statement={statement} onEdit={editing.open} />}
         ListEmptyComponent={
           <AppText tone="secondary" style={styles.none}>
             None yet. Open an expense and tick them to give them a share.

@@ -46,12 +46,12 @@ function describeRises({ rises }: RemovalEffect, home: CurrencyCode): string[] {
     : [...sentences, `The share of ${countOf(others, 'other person', 'other people')} rises too.`];
 }
 
-/** The confirmation's text, a sentence for each thing that changes. */
+/** The confirmation's text, a paragraph for each thing that changes. */
 export function describeRemoval(effect: RemovalEffect, name: string, home: CurrencyCode): string[] {
   const { sharedCount, paidCount, handoverCount, unassignedCount, share } = effect;
   const sentences = [
     sharedCount > 0 && `${name} comes off ${countOf(sharedCount, 'expense')}, a share of ${formatMoney(share, home)}.`,
-    ...describeRises(effect, home),
+    effect.rises.length > 0 && describeRises(effect, home).join(' '),
     unassignedCount > 0 && `${countOf(unassignedCount, 'expense')} will be Unassigned.`,
     paidCount > 0 && `${countOf(paidCount, 'expense')} that ${name} paid will have no payer.`,
     handoverCount > 0 && `${countOf(handoverCount, 'record')} of money handed to or from ${name} will be deleted.`,

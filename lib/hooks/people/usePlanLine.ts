@@ -7,9 +7,9 @@ import { useHandoverUndo } from './useHandoverUndo';
 /** Marks an open line as paid, and a paid one as unpaid. */
 export function usePlanLine(tripId: Id, line: PlanLine) {
   const { handovers } = useServices();
-  const { offerToRemove, offerToRestore } = useHandoverUndo();
+  const { offerToRestore } = useHandoverUndo();
   return useAction(async () => {
-    if (line.handoverId === null) offerToRemove('Marked as paid.', [(await handovers.markPaid(tripId, line)).id]);
+    if (line.handoverId === null) await handovers.markPaid(tripId, line);
     else offerToRestore('Marked as unpaid.', await handovers.remove(line.handoverId));
   });
 }

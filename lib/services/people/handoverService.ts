@@ -99,7 +99,7 @@ export function createHandoverService({ repository, clock, newId }: Core) {
     restore,
     markPaid,
     remove,
-    /** Undoes `add` or `markPaid`. */
+    /** Undoes `add`. */
     discard: (ids: Id[]) => repository.write((ledger) => ledger.remove('handovers', ids)),
   };
 }

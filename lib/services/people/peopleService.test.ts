@@ -82,8 +82,7 @@ test('a removed person is named nowhere, and exact amounts become weights', asyn
   await team.hand('B', 'A', '1');
   expect(await removalText(team, 'C')).toEqual([
     'C comes off 2 expenses, a share of €35.00.',
-    'A rises to €21.00.',
-    'B rises to €42.00.',
+    'A rises to €21.00. B rises to €42.00.',
     '1 expense will be Unassigned.',
     '2 expenses that C paid will have no payer.',
     '1 record of money handed to or from C will be deleted.',
