@@ -65,7 +65,8 @@ test.describe('with speech on the device', () => {
 
     await holdAndSpeak(page, 'coffee 3 euros cash');
     await page.mouse.move(195, 300, { steps: 4 });
-    await talkButton(page).hover();
+    const { x, y } = await talkButton(page).boundingBox();
+    await page.mouse.move(x + 39, y + 39, { steps: 20 });
     await page.mouse.up();
     await expect(expenseRow(page, 'Coffee')).toBeVisible();
     await expect(expenseRow(page, 'Lunch')).toHaveCount(0);
@@ -118,6 +119,26 @@ test.describe('with speech on the device', () => {
     await field(page, 'Type a sentence').press('Enter');
     await expect(expenseRow(page, /^lunch$/i)).toContainText('€12.50');
     await expect(field(page, 'Type a sentence')).toHaveValue('');
+  });
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a finger holds it, and a tap does not leave it listening', async ({ page, context }) => {
+    await installSpeech(page);
+    await createTrip(page);
+    await talkButton(page).tap();
+    await expect(page.getByText("Didn't catch that")).toBeVisible();
+
+    const { x, y } = await talkButton(page).boundingBox();
+    const screen = await context.newCDPSession(page);
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 39, y: y + 39 }] });
+    await hear(page, 'lunch 15 euros card');
+    await page.waitForTimeout(1200);
+    await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await expect(expenseRow(page, 'Lunch')).toBeVisible();
+    expect(await page.evaluate('scriptedSpeech.started.length')).toBe(2);
   });
 });
 

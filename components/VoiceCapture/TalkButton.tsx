@@ -29,11 +29,7 @@ export function TalkButton({ talk }: { talk: Talk }) {
     .shouldCancelWhenOutside(false)
     .onBegin(({ pointerType }) => pointerType !== PointerType.KEY && talk.press())
     .onTouchesMove(({ allTouches: [touch] }) => touch && talk.slide(isOff(touch)))
-    .onFinalize((touch, isByUser) => {
-      if (touch.pointerType === PointerType.KEY) return;
-      if (isByUser) talk.slide(isOff(touch));
-      talk.lift(isByUser);
-    });
+    .onFinalize(({ pointerType }, isByUser) => pointerType !== PointerType.KEY && talk.lift(isByUser));
 
   const swell = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(isHeld ? 1.1 + level.get() * 0.1 : 1, { duration: 120 }) }],

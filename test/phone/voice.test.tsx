@@ -19,7 +19,7 @@ const words = (transcript, isFinal = false) =>
   emit('result', { isFinal, results: [{ transcript, confidence: 0, segments: [] }] });
 const touch = (callback, ...args) => act(async () => void getByGestureTestId('talk').handlers[callback](...args));
 const putDown = () => touch('onBegin', { pointerType: 0 });
-const lift = (isByUser = true, y = 40) => touch('onFinalize', { pointerType: 0, x: 40, y }, isByUser);
+const lift = (isByUser = true) => touch('onFinalize', { pointerType: 0 }, isByUser);
 const longEnough = () => act(() => new Promise((resolve) => setTimeout(resolve, 520)));
 const stopped = () => waitFor(() => expect(native.stop).toHaveBeenCalled());
 
@@ -125,7 +125,7 @@ test('sliding off cancels', async () => {
   await holdAndSpeak('lunch 15 euros card');
   await touch('onTouchesMove', { allTouches: [{ x: 40, y: -120 }] });
   await screen.findByText('Let go to cancel');
-  await lift(true, -120);
+  await lift();
   await screen.findByText('Cancelled');
   expect(screen.queryByText('Lunch')).toBeNull();
 });
