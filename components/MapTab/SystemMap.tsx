@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
 import { pinName, pinsInView } from '@/lib/domain/map/pins';
-import { fromRegion, fromWorld, toRegion, type Viewport } from '@/lib/domain/map/viewport';
+import { fromRegion, fromWorld, toRegion, type Point, type Viewport } from '@/lib/domain/map/viewport';
 import { useTheme } from '@/lib/hooks/useTheme';
 import type { Coordinates } from '@/types/basics';
 import { PinFace } from './PinFace';
@@ -14,11 +14,13 @@ const CENTRE = { x: 0.5, y: 0.5 };
 const READY_MARGIN = 150;
 
 const toLatLng = ({ lat, lng }: Coordinates) => ({ latitude: lat, longitude: lng });
+const onGlobe = (point: Point) => toLatLng(fromWorld(point));
 
 export function SystemMap({ layout, size, view, move, onOpenPin, chosen, onChoose }: SurfaceProps) {
   const colors = useTheme();
   const map = useRef<MapView>(null);
   const shown = useRef<Viewport>(view);
+  const pins = onOpenPin ? pinsInView(layout.pins, view, size, READY_MARGIN).map(({ pin }) => pin) : [];
 
   useEffect(() => {
     if (view === shown.current) return;
@@ -48,27 +50,37 @@ export function SystemMap({ layout, size, view, move, onOpenPin, chosen, onChoos
     >
       {onOpenPin && layout.route.length > 1 && (
         <Polyline
-          coordinates={layout.route.map((pin) => toLatLng(fromWorld(pin)))}
+          coordinates={layout.route.map(onGlobe)}
           // Apple's plain line goes the long way round at the date line.
           geodesic
           strokeColor={colors.accent}
           strokeWidth={3}
         />
       )}
-      {onOpenPin &&
-        pinsInView(layout.pins, view, size, READY_MARGIN).map(({ pin }) => (
-          <Marker
-            key={pin.stops[0].id}
-            coordinate={toLatLng(fromWorld(pin))}
-            anchor={CENTRE}
-            accessible
-            accessibilityRole="button"
-            accessibilityLabel={pinName(pin)}
-            onPress={() => onOpenPin(pin)}
-          >
-            <PinFace number={pin.stops[0].number} others={pin.stops.length - 1} />
-          </Marker>
-        ))}
+      {pins.map(
+        ({ movedFrom, ...pin }) =>
+          movedFrom && (
+            <Polyline
+              key={`tether-${pin.stops[0].id}`}
+              coordinates={[movedFrom, pin].map(onGlobe)}
+              geodesic
+              strokeColor={colors.secondary}
+            />
+          ),
+      )}
+      {pins.map((pin) => (
+        <Marker
+          key={pin.stops[0].id}
+          coordinate={onGlobe(pin)}
+          anchor={CENTRE}
+          accessible
+          accessibilityRole="button"
+          accessibilityLabel={pinName(pin)}
+          onPress={() => onOpenPin?.(pin)}
+        >
+          <PinFace number={pin.stops[0].number} others={pin.stops.length - 1} />
+        </Marker>
+      ))}
       {chosen && <Marker coordinate={toLatLng(chosen)} pinColor={colors.accent} />}
     </MapView>
   );

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as location from 'expo-location';
 import { Linking, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { animateToRegion } from 'react-native-maps';
 import * as mapSupport from '@/lib/platform/mapSupport';
@@ -121,7 +122,7 @@ test("denied, the map's notice leads to the phone's settings, and a pin can be s
     fireEvent(screen.getByTestId('system-map'), 'press', { nativeEvent: { coordinate, position: { x: 1, y: 1 } } });
   } else {
     await screen.findByLabelText(/^Scale/);
-    act(() => fireGestureHandler(getByGestureTestId('map-tap'), [{ x: 167.3, y: 216.6 }]));
+    act(() => fireGestureHandler(getByGestureTestId('map-tap'), [{ state: State.ACTIVE, x: 167.3, y: 216.6 }]));
   }
   expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue(/^38\.7\d*, -9\.1/);
   await press('Done');
