@@ -11,7 +11,6 @@ export const printer: Printer = {
     page.title = fileName;
     page.inert = true;
     page.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
-    page.sandbox.add('allow-same-origin', 'allow-modals');
     page.srcdoc = html;
     await new Promise((resolve) => {
       page.onload = resolve;
