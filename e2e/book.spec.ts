@@ -20,7 +20,7 @@ test('the book prints what was typed as text, with its receipts scaled down', as
   await button(page, 'Choose from library').click();
   const buffer = Buffer.from(picture.split(',')[1], 'base64');
   await (await chooser).setFiles({ name: 'receipt.jpg', mimeType: 'image/jpeg', buffer });
-  await expect(button(page, /^Photo 1/)).toBeVisible();
+  await expect(button(page, 'View photo 1')).toBeVisible();
   await button(page, 'Back').click();
   await openTab(page, 'People');
   const receipts = page.getByRole('checkbox', { name: 'Include 1 receipt photo' });
