@@ -1,11 +1,12 @@
 import { expect, expectAccessible, test } from './support/app';
 import { addExpense, button, createTrip, expenseRow, fillExpense, openTab, saveExpense } from './support/ledger';
-import { addTeam, makeBook, recordPrinting } from './support/sharing';
+import { addPeople } from './support/people';
+import { makeBook, recordPrinting } from './support/sharing';
 
 test('the book prints what was typed as text, with its receipts scaled down', async ({ page }) => {
   await recordPrinting(page);
   await createTrip(page);
-  await addTeam(page, ['Ana', 'Ben']);
+  await addPeople(page, ['Ana', 'Ben']);
   await openTab(page, 'Expenses');
   await addExpense(page, { item: 'Tip', amount: '2' });
   await fillExpense(page, { item: '<b>x</b>', amount: '30' });

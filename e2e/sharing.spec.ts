@@ -10,18 +10,19 @@ import {
   openTab,
   saveExpense,
 } from './support/ledger';
-import { addTeam, sharer, shareRow, TWELVE } from './support/sharing';
+import { addPeople, personRow } from './support/people';
+import { sharer, TWELVE } from './support/sharing';
 import { installSpeech, say } from './support/speech';
 
 async function startTeam(page, names = ['Ana', 'Ben', 'Cy']) {
   await createTrip(page);
-  await addTeam(page, names);
+  await addPeople(page, names);
   await openTab(page, 'Expenses');
 }
 
 async function expectShares(page, shares) {
   await openTab(page, 'People');
-  for (const [name, share] of Object.entries(shares)) await expect(shareRow(page, name)).toContainText(share);
+  for (const [name, share] of Object.entries(shares)) await expect(personRow(page, name)).toContainText(share);
   await openTab(page, 'Expenses');
 }
 

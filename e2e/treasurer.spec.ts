@@ -2,7 +2,6 @@ import { expect, isRateRequest, test } from './support/app';
 import {
   button,
   chooseCurrency,
-  chooseDay,
   chooseOption,
   createTrip,
   expenseRow,
@@ -11,7 +10,8 @@ import {
   openTab,
   saveExpense,
 } from './support/ledger';
-import { addTeam, makeBook, recordPrinting, shareRow, TWELVE } from './support/sharing';
+import { addPeople, editPerson, openHandovers, openPlan, personRow, recordMoney } from './support/people';
+import { makeBook, recordPrinting, TWELVE } from './support/sharing';
 import { installSpeech, say } from './support/speech';
 
 const LATE = ['Kofi', 'Lena'];
@@ -62,18 +62,9 @@ const figure = (text) => Number(text.replace('−', '-').replace(/[^\d.-]/g, '')
 const printed = (dollars) => dollars.toLocaleString('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 2 });
 const expectWithinACent = (text, exact) => expect(Math.abs(figure(text) - exact)).toBeLessThan(0.01);
 
-async function saveSheet(page) {
-  await button(page, 'Save').click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
 async function setUpTeam(page) {
-  await addTeam(page, TWELVE);
-  for (const name of LATE) {
-    await button(page, `Edit ${name}`).click();
-    await chooseDay(page, 'First day', '2026-06-04');
-    await saveSheet(page);
-  }
+  await addPeople(page, TWELVE);
+  for (const name of LATE) await editPerson(page, name, { first: '2026-06-04' });
   await button(page, 'Trip options').click();
   await page.getByRole('checkbox', { name: 'Share new expenses with everyone' }).click();
   await button(page, /^Usual payer/).click();
@@ -83,23 +74,16 @@ async function setUpTeam(page) {
   await field(page, 'I gave').fill('3000');
   await chooseCurrency(page, 'To currency', 'GTQ');
   await field(page, 'I got').fill('22,500');
-  await saveSheet(page);
+  await button(page, 'Save').click();
   await button(page, 'Back').click();
 }
 
 async function fillFund(page) {
-  await button(page, /^Money handed over/).click();
-  for (const givers of [EARLY, LATE]) {
-    await button(page, 'Record money').click();
-    await field(page, 'Amount').fill(String(contributionOf(givers[0])));
-    for (const name of givers) await page.getByRole('checkbox', { name }).check();
-    await saveSheet(page);
+  await openHandovers(page);
+  for (const from of [EARLY, LATE]) {
+    await recordMoney(page, { kind: 'Into the fund', amount: String(contributionOf(from[0])), from });
   }
-  await button(page, 'Record money').click();
-  await button(page, 'Gift to the fund').click();
-  await field(page, 'Amount').fill(String(GRANT));
-  await field(page, 'Given by').fill('Hope Church');
-  await saveSheet(page);
+  await recordMoney(page, { kind: 'Gift to the fund', amount: String(GRANT) });
   await button(page, 'Back').click();
 }
 
@@ -129,7 +113,7 @@ test('twelve people, ten days and a fund with a grant, from an empty app to the 
   }
 
   await openTab(page, 'People');
-  await button(page, /^Settle up/).click();
+  await openPlan(page);
   await button(page, /^Mark as paid: .*Kofi/).click();
   await expect(button(page, /^Mark as unpaid: .*Kofi/)).toBeVisible();
   await button(page, 'Back').click();
@@ -153,7 +137,7 @@ test('twelve people, ten days and a fund with a grant, from an empty app to the 
   for (const [index, name] of TWELVE.entries()) {
     const share = people[index][1];
     expectWithinACent(share, shareOf(name));
-    await expect(shareRow(page, name)).toContainText(`$${share}`);
+    await expect(personRow(page, name)).toContainText(`$${share}`);
     const [from, to, amount, status] = plan.find((line) => line.includes(name));
     expect([from, to]).toEqual(balanceOf(name) < 0 ? [name, 'Team fund'] : ['Team fund', name]);
     expectWithinACent(amount, Math.abs(balanceOf(name)));

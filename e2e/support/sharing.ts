@@ -1,25 +1,9 @@
-import { expect, type Page } from '@playwright/test';
-import { button, field, openTab } from './ledger';
+import type { Page } from '@playwright/test';
+import { button } from './ledger';
 
 export const TWELVE = 'Ana Ben Chloe David Esther Felix Grace Hannah Isaac Jisoo Kofi Lena'.split(' ');
 
 export const sharer = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
-
-/** Pastes the names into the People tab, and stays there. */
-export async function addTeam(page: Page, names: string[]) {
-  await openTab(page, 'People');
-  await button(page, 'Add person').click();
-  await field(page, 'Name').fill(names.join('\n'));
-  await field(page, 'Name').press('Enter');
-  await expect(button(page, `Edit ${names.at(-1)}`)).toBeVisible();
-  await button(page, 'Done').click();
-}
-
-/** A person's row on the People tab. */
-export const shareRow = (page: Page, name: string) =>
-  page
-    .getByRole('button', { name: new RegExp(`^${name}\\b.*\\d`) })
-    .filter({ has: page.getByText(name, { exact: true }) });
 
 /** Puts a recorder in the print dialog's place. Call it before the page loads. */
 export const recordPrinting = (page: Page) =>
