@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from './support/app';
-import { addExpense, button, createTrip, expenseRow, fillExpense, openTab, saveExpense } from './support/ledger';
+import { addExpense, button, createTrip, fillExpense, openTab, saveExpense } from './support/ledger';
 import { addPeople } from './support/people';
 import { makeBook, recordPrinting } from './support/sharing';
 
@@ -12,7 +12,7 @@ test('the book prints what was typed as text, with its receipts scaled down', as
   await fillExpense(page, { item: '<b>x</b>', amount: '30' });
   await button(page, 'Everyone').click();
   await saveExpense(page);
-  await expenseRow(page, '<b>x</b>').click();
+  await button(page, 'Edit').click();
   const picture = await page.evaluate(() =>
     Object.assign(document.createElement('canvas'), { width: 1500, height: 2000 }).toDataURL('image/jpeg'),
   );

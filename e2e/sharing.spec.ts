@@ -71,7 +71,7 @@ test('exact parts are saved only when they add up', async ({ page }) => {
   await field(page, 'Amount').fill('50');
   await saveExpense(page);
   await expectShares(page, { Ana: '€20.51', Ben: '€14.75', Cy: '€14.74' });
-  await expenseRow(page, 'Dinner').click();
+  await expenseRow(page, 'Dinner').press('Enter');
   await expect(field(page, 'Ben’s part')).toHaveValue('14.75');
 });
 

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { Chip, ChipRow } from '@/components/Shared/Chip';
-import { sharingInBrief } from '@/lib/domain/sharing/describe';
+import { sharersInBrief } from '@/lib/domain/sharing/describe';
 import { everyoneIds } from '@/lib/domain/sharing/everyone';
 import { isSharedByExactly } from '@/lib/domain/sharing/split';
 import { usePeople } from '@/lib/hooks/queries/people';
@@ -17,9 +17,9 @@ export function SharerChips({ trip, expense: saved }: { trip: Trip; expense: Exp
   const { shares, splitMode, day } = expense;
   const isEveryone = isSharedByExactly(shares, everyoneIds(trip, people, day));
   return (
-    <View>
+    <View style={styles.chips}>
       <AppText variant="caption" aria-live="polite">
-        {sharingInBrief(expense, people, 0)}
+        {sharersInBrief(shares, people, 0)}
       </AppText>
       {/* A tap cannot say what a person's exact part is. */}
       {splitMode !== 'amounts' && (
@@ -33,3 +33,5 @@ export function SharerChips({ trip, expense: saved }: { trip: Trip; expense: Exp
     </View>
   );
 }
+
+const styles = StyleSheet.create({ chips: { gap: 2, paddingTop: 6 } });

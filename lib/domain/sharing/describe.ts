@@ -26,11 +26,7 @@ export function sharersInFull(shares: Shares, people: Named[]): string {
 }
 
 /** "Everyone · Ana paid". */
-export const sharingInBrief = ({ shares, splitMode, payerId }: Sharing, people: Named[], mostNames?: number): string =>
-  [
-    sharersInBrief(shares, people, mostNames),
-    splitMode !== 'equal' && 'uneven',
-    payerId && `${partyName(payerId, people)} paid`,
-  ]
+export const sharingInBrief = ({ shares, splitMode, payerId }: Sharing, people: Named[]): string =>
+  [sharersInBrief(shares, people), splitMode !== 'equal' && 'uneven', payerId && `${partyName(payerId, people)} paid`]
     .filter(Boolean)
     .join(' · ');
