@@ -69,6 +69,7 @@ async function setUpTeam(page) {
   await page.getByRole('checkbox', { name: 'Share new expenses with everyone' }).click();
   await button(page, /^Usual payer/).click();
   await button(page, /^Team fund/).click();
+  await expect(button(page, /^Usual payer/)).toContainText('Team fund');
   await button(page, /^Cash exchanges/).click();
   await button(page, 'Record an exchange').click();
   await field(page, 'I gave').fill('3000');
@@ -113,6 +114,7 @@ test('twelve people, ten days and a fund with a grant, from an empty app to the 
   }
 
   await openTab(page, 'People');
+  await expect(personRow(page, 'Ben')).toContainText('$2,400.00');
   await openPlan(page);
   await button(page, /^Mark as paid: .*Kofi/).click();
   await expect(button(page, /^Mark as unpaid: .*Kofi/)).toBeVisible();

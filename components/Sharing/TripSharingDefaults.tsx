@@ -4,7 +4,7 @@ import { usePeople } from '@/lib/hooks/queries/people';
 import { useAction } from '@/lib/hooks/useAction';
 import { useServices } from '@/lib/hooks/useServices';
 import { useSheet } from '@/lib/hooks/useSheet';
-import type { TripChanges } from '@/lib/services/trips';
+import type { Id } from '@/types/basics';
 import type { Trip } from '@/types/trip';
 import { usePayerOptions } from './PayerPicker';
 
@@ -13,7 +13,9 @@ export function TripSharingDefaults({ trip }: { trip: Trip }) {
   const people = usePeople(trip.id);
   const payers = usePayerOptions(trip);
   const payerSheet = useSheet();
-  const edit = useAction((changes: TripChanges) => trips.edit(trip.id, changes));
+  // An action each, since one that is still running turns the next tap away.
+  const shareWithAll = useAction((shareWithEveryone: boolean) => trips.edit(trip.id, { shareWithEveryone }));
+  const setPayer = useAction((usualPayerId: Id | null) => trips.edit(trip.id, { usualPayerId }));
   if (!people?.length) return null;
   return (
     <>
@@ -22,7 +24,7 @@ export function TripSharingDefaults({ trip }: { trip: Trip }) {
         title="Share new expenses with everyone"
         detail="Unless you name the people"
         isChecked={trip.shareWithEveryone}
-        onChange={(shareWithEveryone) => edit.run({ shareWithEveryone })}
+        onChange={shareWithAll.run}
       />
       <ListRow
         icon="wallet-outline"
@@ -35,7 +37,7 @@ export function TripSharingDefaults({ trip }: { trip: Trip }) {
         title="Usual payer"
         options={payers}
         value={trip.usualPayerId}
-        onChange={(usualPayerId) => edit.run({ usualPayerId })}
+        onChange={setPayer.run}
       />
     </>
   );
