@@ -114,7 +114,7 @@ test('twelve people, ten days and a fund with a grant, from an empty app to the 
   }
 
   await openTab(page, 'People');
-  await expect(personRow(page, 'Ben')).toContainText('$2,400.00');
+  await expect(personRow(page, 'Ben')).toContainText(printed(contributionOf('Ben') + FLIGHTS.dollars));
   await openPlan(page);
   await button(page, /^Mark as paid: .*Kofi/).click();
   await expect(button(page, /^Mark as unpaid: .*Kofi/)).toBeVisible();
