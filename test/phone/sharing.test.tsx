@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addExpense, createTrip, fill, press, save } from './ledger';
 import { renderApp } from './renderApp';
 import { addPeople, openTab } from './team';
@@ -30,11 +30,12 @@ test('the form splits by exact parts, typed on a decimal keypad', async () => {
 
 test('a selection takes its sharers once the sheet has closed, and Undo takes them back', async () => {
   await addExpense({ item: 'Bus', amount: '12' });
+  await press('Dismiss');
   await press('Select all');
   await press('Set sharers');
   await press(/^Everyone/);
   await screen.findByText('Sharers set for 1 expense');
-  await screen.findByRole('button', { name: /Bus.*Everyone/ });
+  await waitFor(() => expect(screen.getByRole('button', { name: /^Bus/ })).toHaveTextContent(/Everyone/));
   await press('Undo');
-  await screen.findByRole('button', { name: /Bus.*Unassigned/ });
+  await waitFor(() => expect(screen.getByRole('button', { name: /^Bus/ })).toHaveTextContent(/Unassigned/));
 });

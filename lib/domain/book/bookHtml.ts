@@ -3,7 +3,7 @@ import type { Book, BookPictures } from '@/types/book';
 import { categoriesSection, expensesSection } from './expenses';
 import { storedDecimals } from './figures';
 import { fundSection, handoversSection } from './fund';
-import { markup } from './markup';
+import { markup, together } from './markup';
 import { peopleSection, planSection } from './people';
 import { missingReceiptsSection, receiptsSection } from './receipts';
 import { STYLESHEET } from './stylesheet';
@@ -17,9 +17,7 @@ export function bookHtml(book: Book, pictures: BookPictures, today: Day): string
     fundSection(book),
     handoversSection(book, decimals),
     expensesSection(book, decimals),
-    categoriesSection(book, decimals),
-    peopleSection(book),
-    planSection(book),
+    [categoriesSection(book, decimals), peopleSection(book), planSection(book)].map(together),
     receiptsSection(book, pictures),
     missingReceiptsSection(book),
   ];

@@ -20,6 +20,9 @@ export const markup = (parts: TemplateStringsArray, ...values: Content[]): Marku
 export const section = (title: string, ...body: Content[]): Markup =>
   markup`<section aria-label="${title}"><h2>${title}</h2>${body}</section>`;
 
+/** Moves to the next page rather than break across two, where it fits on one. */
+export const together = (content: Content): Markup => markup`<div class="together">${content}</div>`;
+
 export const subheading = (title: string): Markup => markup`<h3>${title}</h3>`;
 
 export const remark = (text: string | false | null): Content => text && markup`<p class="remark">${text}</p>`;

@@ -37,7 +37,7 @@ export function peopleSection({ settlement }: Book): Content {
     [
       ['Paid', 'paid'],
       ['Handed over', 'handedOver'],
-      ['Covered by gifts', 'covered'],
+      ['From gifts', 'covered'],
     ] as const
   ).filter(([, field]) => field === 'paid' || isUsed(field));
   const formula = [

@@ -2,7 +2,7 @@ import { formatDay } from '@/lib/domain/days';
 import { countOf } from '@/lib/domain/text';
 import type { Book, BookEntry, BookPictures } from '@/types/book';
 import { withCode } from './figures';
-import { markup, remark, section, type Content } from './markup';
+import { markup, remark, section, together, type Content } from './markup';
 import { table } from './table';
 
 const PICTURES_ACROSS = 2;
@@ -24,10 +24,8 @@ export function receiptsSection({ entries }: Book, pictures: BookPictures): Cont
     entry.photos.map((name, index) => receiptFigure(entry, index, pictures.get(name))),
   );
   // A block a row, since a page break is only reliably kept out of a block.
-  const rows = Array.from(
-    { length: Math.ceil(count / PICTURES_ACROSS) },
-    (_, row) =>
-      markup`<div class="together"><div class="pictures">${figures.slice(row * PICTURES_ACROSS, (row + 1) * PICTURES_ACROSS)}</div></div>`,
+  const rows = Array.from({ length: Math.ceil(count / PICTURES_ACROSS) }, (_, row) =>
+    together(markup`<div class="pictures">${figures.slice(row * PICTURES_ACROSS, (row + 1) * PICTURES_ACROSS)}</div>`),
   );
   return markup`<div class="new-page">${section('Receipts', rows)}</div>`;
 }

@@ -1,4 +1,4 @@
-import { markup, type Content, type Markup } from './markup';
+import { markup, together, type Content, type Markup } from './markup';
 
 export interface Column<Row> {
   head: string;
@@ -27,5 +27,5 @@ export function table<Row>(rows: Row[], candidates: (Column<NoInfer<Row>> | fals
   // Not a tfoot, which would repeat on every page.
   const closing = columns.some(({ foot }) => foot) && markup`<tr class="total">${cells(({ foot }) => foot)}</tr>`;
   const whole = markup`<table><thead><tr>${heads}</tr></thead><tbody>${body}${closing}</tbody></table>`;
-  return rows.length <= MOST_ROWS_KEPT_TOGETHER ? markup`<div class="together">${whole}</div>` : whole;
+  return rows.length <= MOST_ROWS_KEPT_TOGETHER ? together(whole) : whole;
 }
