@@ -144,58 +144,6 @@ export const WORDLIKE_CODES: Phrases = 'all, top, try, cup, pen, mad, gel, mop, 
 /** Signs of one letter that CLDR lacks. */
 export const LETTER_SIGNS: Record<CurrencyCode, Phrases> = { NGN: 'n', PHP: 'p', MWK: 'k', ZMW: 'k', PGK: 'k' };
 
-/** What dictation writes for a currency that it does not expect. */
-export const MISHEARINGS: Record<CurrencyCode, Phrases> = {
-  AED: 'durham, durhams, dirhems, drams, durms',
-  ALL: 'leck, lick, lack',
-  BRL: 'reel, reels, ray eyes, hay ice, riyals, rials, reyes',
-  CHF: 'frank, franks',
-  CNY: 'yuen, juan, you an, you on, un, wan, quai',
-  CRC: 'colognes, colonies, cologne',
-  CZK: 'corona, coronas, karuna, corunna, krona, kroner, kronas, krone',
-  DKK: 'corona, coronas, croner',
-  ETB: 'burr, bur, brr, bir',
-  EUR: `yours, eros, you rose, your rose, gyros, euro's, uros, heroes`,
-  GBP: 'squid, pounce, ponds',
-  GEL: 'larry, lorry, laurie, lori',
-  GHS: 'cities, cds, cd, seedies, seedy, sedis',
-  GTQ: 'kettles, ketsales, pretzels, cat solace, q, qs',
-  HNL: 'limpiras, lampiras, lemperas, empires',
-  HTG: 'goods, gords',
-  HUF: 'foreign, florins, florin, for int, forests',
-  IDR: 'rupee, rupees, rupia, roopia',
-  ILS: 'shackles, shackle, shekles',
-  INR: 'rubies, ruby, groupies, roopees',
-  JPY: 'yin, yan, yam, jen, yeng',
-  KES: 'schillings, schilling, shellings, chillings',
-  KHR: 'real, reals, reel, reels, rial, rials, riyal, riyals',
-  KRW: 'one, juan, wan, wong, when, wons',
-  LAK: 'keep, kep, kit',
-  MAD: 'durham, durhams, dirhems, drams, durms',
-  MMK: 'chat, chats, chat',
-  MXN: 'pay sos, paces, pasos, basos, besos',
-  MYR: 'ring it, ringlet, ringlets, ring get, ringit, wring it',
-  NGN: 'nyra, nira, nara, naya',
-  NOK: 'corona, coronas, croner',
-  OMR: 'real, reals',
-  PEN: 'souls, soul, sole, solace, solis, so less',
-  PHP: 'pay sos, paces, pasos, basos, besos',
-  PLN: 'slotty, slutty, slots, zlotty, lottie, sloty, slot e',
-  QAR: 'real, reals',
-  RON: 'lay, lays, leigh',
-  SAR: 'real, reals',
-  SEK: 'corona, coronas, croner',
-  THB: 'bot, bots, bat, bats, bart, baat, bath, baths, bought, butt, but, bahd',
-  TRY: 'lyra, leera, lera, lara',
-  TZS: 'schillings, schilling, shellings, chillings',
-  UGX: 'schillings, schilling, shellings, chillings',
-  UZS: 'sum, sums, some',
-  VND: 'dung, don, dawn, dongs, dom, done, down, donk',
-  ZAR: 'ran, rant, rent, round, brand',
-};
-
-export const SOUNDS_LIKE_ONE: CurrencyCode = 'KRW';
-
 /** Offered first when the trip has none of a word's family. */
 export const MOST_VISITED: CurrencyCode[] = [
   'USD',

@@ -2,6 +2,7 @@ import { getAllCountries } from 'countries-and-timezones';
 import { CURRENCIES, currenciesOfCountry } from '@/lib/constants/currencies';
 import * as words from '@/lib/constants/vocabulary/currencies';
 import type { Phrases } from '@/lib/constants/vocabulary/grammar';
+import { MISHEARINGS } from '@/lib/constants/vocabulary/mishearings';
 import type { CurrencyCode } from '@/types/basics';
 import { unique } from '../reading';
 import { lazy, listOf, PhraseTable } from '../text/phrases';
@@ -41,7 +42,7 @@ export const currencyTable = lazy(() => {
   for (const [phrases, codes] of words.FAMILIES) add(phrases, { codes });
   for (const [code, phrases] of Object.entries(words.NICKNAMES)) add(phrases, { codes: [code] });
   for (const [code, phrases] of Object.entries(words.LETTER_SIGNS)) add(phrases, { codes: [code] });
-  for (const [code, phrases] of Object.entries(words.MISHEARINGS)) add(phrases, { soundsLike: [code] });
+  for (const [code, phrases] of Object.entries(MISHEARINGS)) add(phrases, { soundsLike: [code] });
   for (const [usual, phrases] of Object.entries(words.USUAL_MEANINGS)) add(phrases, { usual });
   return table;
 });

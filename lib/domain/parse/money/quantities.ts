@@ -1,5 +1,6 @@
-import { NOTE_CURRENCIES, SOUNDS_LIKE_ONE } from '@/lib/constants/vocabulary/currencies';
+import { NOTE_CURRENCIES } from '@/lib/constants/vocabulary/currencies';
 import { PREPOSITIONS } from '@/lib/constants/vocabulary/grammar';
+import { SOUNDS_LIKE_ONE } from '@/lib/constants/vocabulary/mishearings';
 import { AND, HOMOPHONES, MARKS, NOTES } from '@/lib/constants/vocabulary/numbers';
 import type { ParseContext } from '@/types/parse';
 import { unique } from '../reading';
