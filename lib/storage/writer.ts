@@ -166,13 +166,12 @@ export function createWriter(database: Database, { now, count, tag }: WriterSetu
 
   /** Marks what changed, in the same transaction: the marks are the sync queue. */
   async function finish() {
-    if (change.scopes.size > 0) {
-      // A save counts as one change, however many scopes it touches.
+    for (const [index, scope] of [...change.scopes].entries()) {
       await database.query(
-        `INSERT INTO scopeVersions (scope, version, changes)
-         SELECT value, CAST(? AS INTEGER), ? AND key = 0 FROM json_each(?) WHERE true
-         ON CONFLICT (scope) DO UPDATE SET version = excluded.version, changes = changes + excluded.changes`,
-        [latestCount, Number(isUsersChange), JSON.stringify([...change.scopes])],
+        `INSERT INTO scopeVersions (scope, version, changes) VALUES (?, ?, ?)
+         ON CONFLICT DO UPDATE SET version = excluded.version, changes = changes + excluded.changes`,
+        // A save counts as one change, however many scopes it touches.
+        [scope, latestCount, Number(isUsersChange && index === 0)],
       );
     }
     return { change, latestCount };

@@ -26,7 +26,11 @@ async function main() {
   const any = async (kind) => random.pick(await repository.read((ledger) => ledger.list(kind)));
 
   for (;;) {
-    const [trip, expense, id] = [(await any('trips')) ?? (await trips.add(tripInput())), await any('expenses'), newId()];
+    const [trip, expense, id] = [
+      (await any('trips')) ?? (await trips.add(tripInput())),
+      await any('expenses'),
+      newId(),
+    ];
     const photo = { id, tripId: trip.id, expenseId: id, fileName: `${id}.jpg`, position: 0, lat: null, lng: null };
     const alongside = (ledger) => ledger.put('photos', [{ ...photo, takenAt: ledger.now }]);
     if (random.chance(0.03)) await reported('deleteTrip', trip.id, () => trips.remove(trip.id));

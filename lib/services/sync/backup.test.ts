@@ -9,10 +9,17 @@ async function backedUp() {
   const trip = await phone.trips.add(tripInput());
   const [anna, ben] = (await phone.people.add(trip.id, ['Anna', 'Ben'])).map(({ id }) => id);
   await phone.trips.edit(trip.id, { mePersonId: anna, usualPayerId: 'fund' });
-  const input = expenseInput({ item: '점심 "😀"', note: 'two\nlines', payerId: anna, shares: { [anna]: '1', [ben]: '2' } });
+  const input = expenseInput({
+    item: '점심 "😀"',
+    note: 'two\nlines',
+    payerId: anna,
+    shares: { [anna]: '1', [ben]: '2' },
+  });
   const expense = await phone.expenses.add(trip.id, input);
   await phone.addPhoto(expense);
-  await phone.handovers.add(trip.id, [{ fromId: ben, toId: 'fund', amount: '9', currency: 'EUR', day: TODAY, note: '' }]);
+  await phone.handovers.add(trip.id, [
+    { fromId: ben, toId: 'fund', amount: '9', currency: 'EUR', day: TODAY, note: '' },
+  ]);
   const budget = { id: `${trip.id}.food`, tripId: trip.id, categoryId: 'food', amount: '50' };
   await phone.repository.write((ledger) => ledger.put('budgets', [budget]));
   return { phone, trip, expense, file: await phone.backUp(), contents: await phone.contents() };
@@ -129,7 +136,10 @@ test('whichever byte is spoiled, a backup restores exactly or not at all', async
   const nothing = await device.contents();
   for (let at = 0; at < file.length; at += 5) {
     const spoiled = file.map((byte, index) => (index === at ? byte ^ 0x55 : byte));
-    const refusal = await device.restore(spoiled).then(() => null, ({ message }) => message);
+    const refusal = await device.restore(spoiled).then(
+      () => null,
+      ({ message }) => message,
+    );
     expect(await device.contents()).toEqual(refusal ? nothing : contents);
     if (refusal) expect(refusal).toMatch(/^This file/);
     else device = await createDevice();
@@ -139,6 +149,8 @@ test('whichever byte is spoiled, a backup restores exactly or not at all', async
 test('a path in the zip is never written to', async () => {
   const { file, contents } = await backedUp();
   const empty = await createDevice();
-  await empty.restore(zipSync({ ...unzipSync(file), '../../evil.jpg': Buffer.from('x'), '/abs.jpg': Buffer.from('x') }));
+  await empty.restore(
+    zipSync({ ...unzipSync(file), '../../evil.jpg': Buffer.from('x'), '/abs.jpg': Buffer.from('x') }),
+  );
   expect(await empty.contents()).toEqual(contents);
 });

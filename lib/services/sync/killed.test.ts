@@ -13,9 +13,13 @@ async function runUntilKilled(file, seed) {
   });
   let output = '';
   child.stdout.on('data', (text) => (output += text));
-  if (seed % 2 === 0) child.stdout.once('data', () => setTimeout(() => child.kill('SIGKILL'), createRandom(seed).below(80)));
+  if (seed % 2 === 0)
+    child.stdout.once('data', () => setTimeout(() => child.kill('SIGKILL'), createRandom(seed).below(80)));
   expect((await once(child, 'close'))[1]).toBe('SIGKILL');
-  return output.split('\n').filter(Boolean).map((line) => line.split(' '));
+  return output
+    .split('\n')
+    .filter(Boolean)
+    .map((line) => line.split(' '));
 }
 
 /** The trip of each expense, after one more write. */

@@ -58,11 +58,18 @@ test('what points at a deleted category, payment method or person is mended, and
   await phone.people.remove(anna);
   await write(phone, (ledger) => ledger.remove('categories', ['food']));
   await write(phone, (ledger) => ledger.remove('paymentMethods', ['card']));
-  await tablet.expenses.add(trip.id, expenseInput({ payerId: anna, shares: { [anna]: '5', [ben]: '10' }, splitMode: 'amounts' }));
-  await tablet.handovers.add(trip.id, [{ fromId: anna, toId: ben, amount: '9', currency: 'EUR', day: TODAY, note: '' }]);
+  await tablet.expenses.add(
+    trip.id,
+    expenseInput({ payerId: anna, shares: { [anna]: '5', [ben]: '10' }, splitMode: 'amounts' }),
+  );
+  await tablet.handovers.add(trip.id, [
+    { fromId: anna, toId: ben, amount: '9', currency: 'EUR', day: TODAY, note: '' },
+  ]);
   await tablet.trips.edit(trip.id, { mePersonId: anna, usualPayerId: anna, usualPaymentMethodId: 'card' });
   const { trips, expenses, handovers, people } = await meet();
-  expect(expenses).toMatchObject([{ categoryId: 'other', paymentMethodId: 'transfer', payerId: null, splitMode: 'weights' }]);
+  expect(expenses).toMatchObject([
+    { categoryId: 'other', paymentMethodId: 'transfer', payerId: null, splitMode: 'weights' },
+  ]);
   expect(expenses[0].shares).toEqual({ [ben]: '10' });
   expect(trips).toMatchObject([{ mePersonId: null, usualPayerId: null, usualPaymentMethodId: null }]);
   expect(people.find(({ id }) => id === handovers[0].fromId).name).toBe('Removed person');
@@ -127,7 +134,7 @@ test('a save goes through in the middle of a long merge', async () => {
   const own = await tablet.trips.add(tripInput());
   let mergedBeforeSave;
   const stop = tablet.repository.subscribe(async ({ tables }) => {
-    if (!tables.has('expenses')) return;
+    if (!tables.has('expenses') || tables.has('trips')) return;
     stop();
     const alongside = async (ledger) => void (mergedBeforeSave = (await ledger.list('expenses', trip.id)).length);
     await tablet.expenses.add(own.id, expenseInput(), { alongside });

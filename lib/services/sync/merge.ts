@@ -33,13 +33,17 @@ async function keepToOneHomeCurrency(ledger: Writer, kind: Kind, stored: object[
   const homes = stored.flatMap((record) => ('homeCurrency' in record ? [record.homeCurrency] : []));
   if (homes.length === 0) return;
   const trip = await ledger.get('trips', tripId);
-  if (kind === 'trips' || homes.some((home) => home !== trip?.homeCurrency)) await dropFormerHomeFigures(ledger, tripId);
+  if (kind === 'trips' || homes.some((home) => home !== trip?.homeCurrency))
+    await dropFormerHomeFigures(ledger, tripId);
 }
 
 async function moveContents<K extends Kind>(ledger: Writer, kind: K, from: Trip, tripId: Id) {
   const records = await stampedByIds(ledger, kind, await idsInScopes(ledger, kind, [from.id]));
   if (records.length > 0) await recoverInto(ledger, tripId, from);
-  await ledger.store(kind, records.map((record) => ({ ...record, tripId })));
+  await ledger.store(
+    kind,
+    records.map((record) => ({ ...record, tripId })),
+  );
   await keepToOneHomeCurrency(ledger, kind, records, tripId);
 }
 
@@ -115,7 +119,11 @@ async function tellNamesakesApart(ledger: Writer, subject: string) {
   const options = { background: true };
   if (subject === LISTS_SCOPE) {
     await ledger.update('categories', numberNamesakes(await ledger.list('categories'), LIMITS.listName), options);
-    await ledger.update('paymentMethods', numberNamesakes(await ledger.list('paymentMethods'), LIMITS.listName), options);
+    await ledger.update(
+      'paymentMethods',
+      numberNamesakes(await ledger.list('paymentMethods'), LIMITS.listName),
+      options,
+    );
   } else {
     const people = await ledger.list('people', await livingId(ledger, 'trips', subject));
     await ledger.update('people', numberNamesakes(people, LIMITS.personName), options);

@@ -16,7 +16,7 @@ CREATE TABLE scopeVersions (
   -- The version that iCloud is known to hold, and the user's changes since.
   uploadedVersion INTEGER NOT NULL DEFAULT 0,
   changes INTEGER NOT NULL
-) STRICT;
+) STRICT, WITHOUT ROWID;
 
 -- Snapshots whose every fact this device has. One with a version is exactly its own state at that version.
 CREATE TABLE heldStates (
