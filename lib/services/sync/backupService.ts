@@ -13,7 +13,7 @@ interface BackupParts {
 export const createBackupService = ({ repository, clock }: Core, { filePicker, photoFiles, share }: BackupParts) => ({
   /** Every trip and photo in one zip, handed to the share sheet. */
   async save(): Promise<{ photosLeftOut: number }> {
-    const { writeBackup } = await import('./backupFile');
+    const { writeBackup } = await import('./engine');
     let outcome = { photosLeftOut: 0 };
     await share.shareFile({
       name: `Voice-Ledger-backup-${clock.now().day}.zip`,
@@ -31,7 +31,7 @@ export const createBackupService = ({ repository, clock }: Core, { filePicker, p
     const file = await filePicker.pick();
     if (!file) return null;
     try {
-      const { restoreBackup } = await import('./restore');
+      const { restoreBackup } = await import('./engine');
       return await restoreBackup({ repository, photoFiles }, file, ask);
     } finally {
       file.close();
