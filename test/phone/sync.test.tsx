@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { openDatabase } from '@/lib/platform/database';
 import { addExpense, createTrip, press } from './ledger';
 import { renderApp } from './renderApp';
@@ -34,7 +34,6 @@ jest.mock('expo', () => {
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-const onIos = Platform.OS === 'ios' ? describe : describe.skip;
 const flagAll = (flags) => mockCloud.files.forEach((file) => Object.assign(file, flags));
 
 async function syncUntil(text) {
@@ -87,7 +86,10 @@ test('a backup goes to the share sheet as a file, and comes back through the pic
   expect([letter.exists, new File(uri).exists]).toEqual([false, false]);
 });
 
-onIos('iCloud', () => {
+function describeICloud() {
+  // The trip is in its home currency, so no rate is asked for.
+  beforeEach(() => NativeModules.RNCNetInfo.join('wifi'));
+
   test("the status follows the system's flags and errors", async () => {
     await withLunchInSettings();
     await syncUntil('2 changes waiting');
@@ -128,4 +130,6 @@ onIos('iCloud', () => {
     await press('Merge and sync');
     await waitFor(() => expect(mockCloud.files.size).toBe(1));
   });
-});
+}
+
+if (Platform.OS === 'ios') describe('iCloud', describeICloud);
