@@ -12,7 +12,6 @@ export interface PriceRequest {
   entry: Spending;
   /** The entry as stored, when this is an edit. */
   previous?: Priced;
-  today?: Day;
 }
 
 /** Reads only as much as these entries need, which in the home currency is nothing. */
