@@ -68,7 +68,7 @@ export function readCategory(
   given: Id | null,
   item: string | null,
   head: Head | null,
-  context: ParseContext,
+  context: Pick<ParseContext, 'categories' | 'learnedCategories'>,
 ): Reading<Id> {
   const ids = context.categories.map(({ id }) => id);
   const learned =
