@@ -90,6 +90,7 @@ test('an estimate is marked, stays out of the total and fills in an own rate', a
   await expect(expenseRow(page, 'Boat')).toContainText(/≈\s€89\.06/);
 
   await addExpense(page, { item: 'Noodles', amount: '45', currency: 'MOP' });
+  await expect(page.getByText('+2 unconverted').filter({ visible: true })).toBeVisible();
 
   await button(page, 'Use own rate').click();
   await page.getByRole('button', { name: 'US Dollar' }).click();
