@@ -38,7 +38,7 @@ test('a statement and the plan go to the share sheet, and a paid line settles th
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
   await tripWithPeople('Ana, Ben');
   await spend('30', 'Ana');
-  await press(/^Ben.*Owes/);
+  await press(/Owes €15\.00/);
   await screen.findByRole('button', { name: /^Dinner/ });
   await press('Share this statement');
   expect(share).toHaveBeenLastCalledWith({ message: expect.stringMatching(/statement for Ben[^]*Owes €15\.00/) });
