@@ -1,4 +1,5 @@
 import { lazy, Suspense } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { fontSizeToFit, Stat } from '@/components/Shared/Headline';
@@ -31,9 +32,12 @@ export function Overview({ lines, overall, total, home }: Props) {
     <View style={styles.overview}>
       <View accessible style={styles.donut}>
         <View style={styles.ring} aria-hidden>
-          <Suspense>
-            <Donut slices={slices} />
-          </Suspense>
+          {/* The cards below hold the same figures, should the chart fail to load. */}
+          <ErrorBoundary fallback={null}>
+            <Suspense>
+              <Donut slices={slices} />
+            </Suspense>
+          </ErrorBoundary>
         </View>
         <AppText variant="label" maxFontSizeMultiplier={1}>
           Spent

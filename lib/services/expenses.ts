@@ -1,5 +1,6 @@
 import { Refusal } from '@/lib/domain/errors';
 import { decimalsProblem } from '@/lib/domain/money/readAmount';
+import { isRepriced } from '@/lib/domain/rates/conversion';
 import { foldText } from '@/lib/domain/text';
 import { requireTrip } from '@/lib/storage/queries/trips';
 import type { Reader } from '@/lib/storage/reader';
@@ -75,10 +76,7 @@ export function createExpenseService({ repository, newId }: Core) {
       const entry = { ...previous, ...changes };
       const trip = await requireTrip(ledger, previous.tripId);
       await checkInput(ledger, trip.id, entry);
-      const isRepriced = (['amount', 'currency', 'day', 'paymentMethodId'] as const).some(
-        (field) => entry[field] !== previous[field],
-      );
-      const conversion = isRepriced && (await priceEntry(ledger, { trip, entry, previous }));
+      const conversion = isRepriced(entry, previous) && (await priceEntry(ledger, { trip, entry, previous }));
       await ledger.update('expenses', [{ ...changes, ...conversion, id }]);
       if (entry.categoryId !== previous.categoryId) await learnCategory(ledger, entry);
     });
