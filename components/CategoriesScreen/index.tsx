@@ -13,7 +13,7 @@ import { CategorySheet } from './CategorySheet';
 
 export function CategoriesScreen() {
   const categories = useCategories() ?? [];
-  const shift = useAction(useServices().lists.shiftCategory);
+  const shift = useAction(useServices().lists.shiftCategory, { isRepeatable: true });
   const sheet = useSheet<Partial<Category>>();
   return (
     <Screen title="Categories" footer={<Button label="Add category" icon="add" onPress={() => sheet.open({})} />}>

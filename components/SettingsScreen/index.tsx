@@ -20,7 +20,7 @@ export function SettingsScreen({ tripId }: { tripId?: Id }) {
   const { csv } = useServices();
   const navigation = useAppNavigation();
   const [appearance, setAppearance] = useAppearance();
-  const choose = useAction(setAppearance);
+  const choose = useAction(setAppearance, { isRepeatable: true });
   const exporting = useAction((only?: Id) => csv.exportTrips(only), { failure: 'The file could not be made.' });
   return (
     <Screen title="Settings">

@@ -43,7 +43,7 @@ export function TripOptions({ control, trip, onEdit }: { control: AnySheetContro
   const { trips } = useServices();
   const navigation = useAppNavigation();
   const methods = usePaymentMethods() ?? [];
-  const change = useAction((changes: TripChanges) => trips.edit(trip.id, changes));
+  const change = useAction((changes: TripChanges) => trips.edit(trip.id, changes), { isRepeatable: true });
   return (
     <Sheet control={control} title="Trip options">
       <View>

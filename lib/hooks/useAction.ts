@@ -7,12 +7,14 @@ interface ActionOptions {
   failure?: string;
   /** The caller shows `error` itself, so no toast appears. */
   isInline?: boolean;
+  /** Every call counts, as for a choice that may be changed again at once. */
+  isRepeatable?: boolean;
 }
 
 /** Something that the user starts. It runs once however fast they tap, and a failure is always shown. */
 export function useAction<Args extends unknown[]>(
   job: (...args: Args) => Promise<unknown>,
-  { failure = 'That could not be saved.', isInline = false }: ActionOptions = {},
+  { failure = 'That could not be saved.', isInline = false, isRepeatable = false }: ActionOptions = {},
 ) {
   const toast = useToast();
   const isRunning = useRef(false);
@@ -21,7 +23,7 @@ export function useAction<Args extends unknown[]>(
 
   /** Resolves to whether the job ran and succeeded. Never rejects. */
   async function run(...args: Args): Promise<boolean> {
-    if (isRunning.current) return false;
+    if (isRunning.current && !isRepeatable) return false;
     isRunning.current = true;
     setIsBusy(true);
     setError(null);

@@ -11,7 +11,7 @@ export type ListLine =
   { type: 'day'; key: Day; total: Total | undefined } | { type: 'expense'; key: Id; expense: ListedExpense };
 
 // The tab bar, the talk button and the card after a save cover this much of the list.
-const COVERED_BELOW = 330;
+const COVERED_BELOW = 410;
 const COVERED_ABOVE = 130;
 
 /** Scrolls no further from the top than it takes to show a line in the clear. */

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useState } from 'react';
 import type { Reader } from '@/lib/storage/reader';
 import { useServices } from './useServices';
 
@@ -16,7 +17,7 @@ interface LedgerQuery<Result> {
 /** A read that follows the ledger. A screen out of view waits until it is back, so that it never slows a save. */
 export function useLedgerQuery<Result>({ key, reads, read, enabled = true, keepsPrevious }: LedgerQuery<Result>) {
   const { repository } = useServices();
-  return useQuery({
+  const { data, isStale } = useQuery({
     queryKey: key,
     queryFn: () => repository.read(read),
     meta: { reads },
@@ -25,4 +26,8 @@ export function useLedgerQuery<Result>({ key, reads, read, enabled = true, keeps
     placeholderData: keepsPrevious ? keepPreviousData : undefined,
     throwOnError: true,
   });
+  // A screen never opens on figures that a write has outdated: a quick tap would act on them.
+  const [hasBeenFresh, setHasBeenFresh] = useState(false);
+  if (!isStale && !hasBeenFresh) setHasBeenFresh(true);
+  return { data: hasBeenFresh || !isStale ? data : undefined, isStale };
 }
