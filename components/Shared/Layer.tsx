@@ -6,17 +6,19 @@ import { ToastView } from './Toasts';
 const CoverLayer = createContext<((update: (covers: number) => number) => void) | null>(null);
 
 /** The app, or a sheet over it. Only the top layer shows the toast or is offered to a screen reader. */
-export function Layer({ children }: { children: ReactNode }) {
+export function Layer({ children, onHidden }: { children: ReactNode; onHidden?: (isHidden: boolean) => void }) {
   const coverBelow = use(CoverLayer);
   const [covers, setCovers] = useState(0);
   useLayoutEffect(() => {
     coverBelow?.((count) => count + 1);
     return () => coverBelow?.((count) => count - 1);
   }, [coverBelow]);
+  // A phone's modal hides what is under it by itself.
+  const isHidden = Platform.OS === 'web' && covers > 0;
+  useLayoutEffect(() => onHidden?.(isHidden), [isHidden, onHidden]);
   return (
     <CoverLayer value={setCovers}>
-      {/* A phone's modal hides what is under it by itself. */}
-      <View style={styles.column} aria-hidden={Platform.OS === 'web' && covers > 0}>
+      <View style={styles.column} aria-hidden={isHidden}>
         {children}
         {covers === 0 && <ToastView />}
       </View>

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -39,6 +39,7 @@ function ShownSheet({ control, title, children, footer, isTall, onDismiss }: She
   const insets = useSafeAreaInsets();
   const isOpen = control.phase === 'open';
   const dismiss = onDismiss ?? (() => control.close());
+  const [isHidden, setIsHidden] = useState(false);
   const shown = useSharedValue(0);
   const dragged = useSharedValue(0);
 
@@ -59,12 +60,19 @@ function ShownSheet({ control, title, children, footer, isTall, onDismiss }: She
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - shown.get()) * RISE + dragged.get() }] }));
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismiss}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      aria-hidden={isHidden}
+      onRequestClose={dismiss}
+    >
       <GestureHandlerRootView style={[styles.fill, !isOpen && styles.untouchable]}>
         <Animated.View style={[styles.backdrop, fade]}>
           <Pressable style={styles.fill} onPress={dismiss} accessible={false} focusable={false} aria-hidden />
         </Animated.View>
-        <Layer>
+        <Layer onHidden={setIsHidden}>
           <KeyboardAvoidingView
             behavior="padding"
             keyboardVerticalOffset={-insets.bottom}

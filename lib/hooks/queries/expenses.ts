@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { expensePage, filteredTotal, recentChoices, type ExpenseCursor } from '@/lib/storage/queries/expenses';
 import { totalsByDay, tripTotal, EMPTY_TOTAL } from '@/lib/storage/queries/totals';
 import type { Day, Id } from '@/types/basics';
@@ -21,6 +21,8 @@ export function useExpensePages(tripId: Id, filter: ExpenseFilter) {
     getNextPageParam: (page) => page.next,
     meta: { reads: ['expenses', 'photos'] },
     subscribed: useIsFocused(),
+    // In a browser, rows under another screen measure zero. Dropped before they measure again, none would return.
+    placeholderData: keepPreviousData,
     throwOnError: true,
   });
 }
