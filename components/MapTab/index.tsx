@@ -6,6 +6,7 @@ import { TabPage } from '@/components/Shared/Screen';
 import { countOf } from '@/lib/domain/text';
 import { useMapTab } from '@/lib/hooks/places/useMapTab';
 import type { Trip } from '@/types/trip';
+import { usePreloadDrawnMap } from './LazyDrawnMap';
 import { PermissionNotice } from './PermissionNotice';
 import { StopsSheet } from './StopsSheet';
 import { useStyles } from './style';
@@ -14,6 +15,7 @@ import { TripMap } from './TripMap';
 export function MapTab({ trip }: { trip: Trip }) {
   const styles = useStyles();
   const { route, sharedPin, openPin, openStop } = useMapTab(trip.id);
+  usePreloadDrawnMap();
   if (!route) {
     return (
       <TabPage>

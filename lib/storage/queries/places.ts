@@ -10,12 +10,17 @@ export interface TripRoute {
   unlocatedCount: number;
 }
 
+const STOP_FIELDS = ['id', 'item', 'placeName', 'lat', 'lng', 'occurredAt', 'utcOffset', 'day'];
+
 export async function tripRoute(ledger: Reader, tripId: Id): Promise<TripRoute> {
-  const rows = await ledger.select<Omit<Stop, 'number'>>(
-    `SELECT id, item, placeName, lat, lng, occurredAt, utcOffset, day FROM expenses
-     WHERE tripId = ? AND lat IS NOT NULL AND lng IS NOT NULL ORDER BY occurredAt, createdAt, id`,
+  // As one JSON value: thousands of rows cross from the database's thread far faster that way.
+  const [located] = await ledger.select<{ json: string }>(
+    `SELECT json_group_array(json_object(${STOP_FIELDS.map((field) => `'${field}', ${field}`).join(', ')})
+       ORDER BY occurredAt, createdAt, id) AS json
+     FROM expenses WHERE tripId = ? AND lat IS NOT NULL AND lng IS NOT NULL`,
     [tripId],
   );
+  const rows = JSON.parse(located?.json ?? '[]') as Omit<Stop, 'number'>[];
   return {
     stops: rows.map((row, index) => ({ ...row, number: index + 1 })),
     unlocatedCount: (await tripTotal(ledger, tripId)).count - rows.length,
