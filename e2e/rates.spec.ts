@@ -70,7 +70,7 @@ test('a currency that the provider lacks says so, and "Retry rate" asks again', 
   await createTrip(page);
   await addExpense(page, { ...TAXI, day: '2026-07-01' });
   await expenseRow(page, 'Taxi').click();
-  await expect(page.getByText('has no rate from USD to EUR')).toBeVisible();
+  await expect(page.getByText('No such rate is published')).toBeVisible();
   rateServer.rowsFor = rowsFor;
   await button(page, 'Retry rate').click();
   await expect(page.getByText('1 EUR = 1.1229 USD')).toBeVisible();
@@ -102,4 +102,20 @@ test('an estimate is marked, stays out of the total and fills in an own rate', a
   await button(page, 'Take back').click();
   await expect(expenseRow(page, 'Boat')).toContainText('Rate missing');
   expect(rateServer.daysAsked()).not.toContain('2026-07-02');
+});
+
+test('the fields stay where they are while the conversion comes in', async ({ page, rateServer }) => {
+  rateServer.behaviour = 'fail';
+  await page.setViewportSize({ width: 320, height: 844 });
+  await createTrip(page);
+  await fillExpense(page, { ...TAXI, amount: '' });
+  const place = async () => (await button(page, /^Category,/).boundingBox()).y;
+  const before = await place();
+  await field(page, 'Amount').fill('20');
+  await expect(page.getByText('The rate service failed')).toBeVisible();
+  expect(await place()).toBe(before);
+  rateServer.behaviour = 'answer';
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+  await expect(page.getByText('€17.81')).toBeVisible();
+  expect(await place()).toBe(before);
 });

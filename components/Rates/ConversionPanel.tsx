@@ -1,7 +1,7 @@
 import { Badge } from '@/components/Shared/Badge';
 import { formatDay } from '@/lib/domain/days';
 import { formatMoney } from '@/lib/domain/money/format';
-import { describeProblem, describeSource } from '@/lib/domain/rates/describe';
+import { describeSource, PROBLEM_WORDS } from '@/lib/domain/rates/describe';
 import { formatEstimate, formatRate } from '@/lib/domain/rates/formatRate';
 import { useConversion, type TypedEntry } from '@/lib/hooks/rates/useConversion';
 import type { Expense } from '@/types/expense';
@@ -16,6 +16,8 @@ interface Props {
   saved?: Expense;
 }
 
+const BLANK_LINE = '\u00a0';
+
 function StatusBadge({ conversion: { rateStatus, rateSource, rateProvisional } }: { conversion: Conversion }) {
   if (rateStatus === 'same') return <Badge label="Home currency" />;
   if (rateStatus === 'pending') return <Badge label="Getting rate" />;
@@ -28,22 +30,24 @@ export function ConversionPanel({ trip, entry, saved }: Props) {
   const { conversion, estimate, stored } = useConversion(trip, entry, saved);
   const { amount, currency } = entry;
   const home = trip.homeCurrency;
-  if (!conversion || (currency === home && !saved) || (amount === null && conversion.rate === null)) return null;
+  if (currency === home && !saved) return null;
 
-  const { rate, convertedAmount, rateProblem } = conversion;
+  const { rate, convertedAmount, rateProblem } = conversion ?? {};
   const guess = rate === null && rateProblem !== 'tooLarge' ? estimate : null;
   const exact = convertedAmount && formatMoney(convertedAmount, home);
+  const figure = amount && (guess ? formatEstimate(amount, guess.rate, home) : exact);
+  const basis = rate
+    ? formatRate(rate, currency, home)
+    : guess && `Estimate from ${formatDay(guess.date)}, not in totals`;
+  const origin = rateProblem ? PROBLEM_WORDS[rateProblem] : conversion && describeSource(conversion);
+  const isAsked = amount !== null || Boolean(rate);
+  // Each line keeps its place while empty: an answer that made the card grow would move the fields under a tap.
   return (
     <RateCard
       label="Converted"
-      badge={<StatusBadge conversion={conversion} />}
-      figure={amount && (guess ? formatEstimate(amount, guess.rate, home) : exact)}
-      lines={[
-        currency === home ? null : rate && formatRate(rate, currency, home),
-        describeSource(conversion),
-        guess && `Estimated from the rate of ${formatDay(guess.date)}, and not counted in totals.`,
-        rateProblem && describeProblem(rateProblem, currency, home),
-      ]}
+      badge={conversion && isAsked && <StatusBadge conversion={conversion} />}
+      figure={figure || '–'}
+      lines={currency === home ? [] : [basis || BLANK_LINE, origin || BLANK_LINE]}
     >
       {stored && currency !== home && <RateActions expense={stored} suggested={rate ?? guess?.rate} />}
     </RateCard>

@@ -6,9 +6,9 @@ import { styles } from './style';
 
 interface Props {
   label: string;
-  figure: string | null;
+  figure: string;
   badge?: ReactNode;
-  lines: (string | null | undefined)[];
+  lines: string[];
   /** Its buttons. */
   children?: ReactNode;
 }
@@ -21,15 +21,12 @@ export function RateCard({ label, figure, badge, lines, children }: Props) {
         <AppText variant="label">{label}</AppText>
         {badge}
       </View>
-      {figure && <AppText variant="title">{figure}</AppText>}
-      {lines.map(
-        (line, index) =>
-          line && (
-            <AppText key={index} variant="caption">
-              {line}
-            </AppText>
-          ),
-      )}
+      <AppText variant="title">{figure}</AppText>
+      {lines.map((line, index) => (
+        <AppText key={index} variant="caption">
+          {line}
+        </AppText>
+      ))}
       {children}
     </Card>
   );

@@ -50,7 +50,7 @@ test('with no connection, an exchange converts cash, and an own rate then takes 
   await screen.findByText('1 EUR = 1.1111 USD', { exact: true });
   await press('Back');
   await press(/Taxi/);
-  await screen.findByText(/average of this trip’s cash exchanges/);
+  await screen.findByText(/Your own rate, from cash exchanges/);
   await press('Set own rate');
   await fill('USD for 1 EUR', '1.25');
   await press('Use this rate');

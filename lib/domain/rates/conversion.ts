@@ -93,7 +93,7 @@ export function review(stored: Priced & Spending, known: KnownRates, problem?: R
   return unconverted(known.home, problem ?? (stillStands ? stored.rateProblem : null));
 }
 
-export const tooLargeIn = (home: CurrencyCode): string =>
+const tooLargeIn = (home: CurrencyCode): string =>
   `That is too large in ${home}: ${LIMITS.wholeDigits} digits at most after conversion.`;
 
 export function refuseTooLarge(conversion: Conversion): Conversion {
