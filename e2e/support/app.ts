@@ -32,11 +32,12 @@ export const test = base.extend<{ watchdog: void }>({
   ],
 });
 
-/** Fails on any axe-core violation on the page as it stands, naming the rule and the elements. */
-export async function expectAccessible(page: Page) {
+/** Each axe-core violation on the page as it stands, with its rule and element. */
+export async function axeViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
-  const found = violations.flatMap(({ id, nodes }) =>
+  return violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
   );
-  expect(found).toEqual([]);
 }
+
+export const expectAccessible = async (page: Page) => expect(await axeViolations(page)).toEqual([]);

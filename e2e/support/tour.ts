@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+import { addTrip, button, expenseRow, field, openTab, openTrip } from './ledger';
+import { openHandovers, openPlan, personRow } from './people';
+import { addPhotos, openPlace, thumbnails } from './photos';
+import { holdAndSpeak, installSpeech, say } from './speech';
+
+/** Called at each screen and sheet, with its name. */
+type Stop = (name: string) => Promise<void>;
+
+/** The steps of a tour: `visit` opens something, stops there, and leaves by the buttons named. */
+function guide(page: Page, stop: Stop) {
+  const press = async (...names: (string | RegExp)[]) => {
+    for (const name of names) await button(page, name).first().click();
+  };
+  const visit = async (name: string, open: string | RegExp | (() => Promise<unknown>), ...leave: string[]) => {
+    await (typeof open === 'function' ? open() : press(open));
+    await stop(name);
+    await press(...leave);
+  };
+  return { press, visit };
+}
+
+export async function launch(page: Page, appearance: 'dark' | 'light') {
+  await installSpeech(page);
+  await page.addInitScript(`localStorage.setItem('appearance', '"${appearance}"')`);
+  await page.goto('/');
+}
+
+async function openSample(page: Page) {
+  await button(page, 'Look around a sample').click();
+  await openTrip(page, 'Sample:');
+}
+
+/** Between them, these pass through the app's screens and sheets from a fresh install. */
+export const TOURS: Record<string, (page: Page, stop: Stop) => Promise<void>> = {
+  async 'an empty app'(page, stop) {
+    const { press, visit } = guide(page, stop);
+    await visit('no trips', () => button(page, 'Create your first trip').waitFor());
+    await visit('range picker', /^Calendar/, 'Close');
+    await visit('trip form with an error', () => press('Create your first trip', 'Save'));
+    await visit('currencies', /^Home currency/, 'Close', 'Close');
+    await addTrip(page, { name: 'Lisbon, Porto and the long way round the Douro valley' });
+    await visit('trip menu', 'Edit or delete');
+    await visit('delete trip', 'Delete trip', 'Cancel');
+    await visit('no expenses', () => openTrip(page, 'Lisbon'));
+    await visit('expense form with errors', () => press('Add expense', 'Save'), 'Back');
+    for (const tab of ['Map', 'Budget', 'People']) await visit(`empty ${tab}`, () => openTab(page, tab));
+    await visit('no exchanges', () => press('Trip options', /^Cash exchanges/));
+    await visit('exchange form', 'Record an exchange', 'Close', 'Back');
+    await visit('settings', 'Settings');
+    await visit('categories', 'Categories');
+    await visit('category form', 'Food');
+    await visit('delete category', 'Delete', 'Cancel', 'Close', 'Back');
+    await visit('payment methods', 'Payment methods');
+    await visit('payment method form', /^Card/);
+  },
+
+  async logging(page, stop) {
+    const { press, visit } = guide(page, stop);
+    await openSample(page);
+    await visit('ledger', () => expenseRow(page, 'Team dinner').waitFor());
+    await visit('holding', () => holdAndSpeak(page, 'flights home 1,234,567 pounds 89 card for everyone'));
+    await visit('a question', () => page.mouse.up().then(() => button(page, 'Save').waitFor()));
+    await visit('saved card', 'Save', 'Dismiss');
+    await visit(
+      'every question',
+      () => say(page, 'thingamajig one twenty pesos paid by Zed').then(() => button(page, 'Save').waitFor()),
+      'Close',
+    );
+    await visit('waiting entry', () => Promise.resolve());
+    await visit('own rate', 'Use own rate', 'Close');
+    await visit('selecting', () => press('Select', 'Select all'));
+    await visit('bulk sharers', 'Set sharers', 'Close', 'Stop selecting');
+    await expenseRow(page, 'Flights home').click();
+    await visit('expense', () => addPhotos(page, 2));
+    await visit('photo menu', 'Add photo', 'Close');
+    await visit('photo viewer', () => thumbnails(page).first().click(), 'Back');
+    await visit('place', () => openPlace(page), 'Close');
+    await field(page, 'Note').fill('Changed');
+    await visit('sharing fields', () => Promise.resolve());
+    await visit('leave', 'Back', 'Keep editing');
+    await visit('delete expense', 'Delete expense');
+  },
+
+  async 'a team'(page, stop) {
+    const { press, visit } = guide(page, stop);
+    await openSample(page);
+    await visit('map', () => openTab(page, 'Map').then(() => button(page, 'Zoom in').waitFor()));
+    await visit('budget', () => openTab(page, 'Budget'));
+    await visit('budget form', /^Food/, 'Close');
+    await visit('people', () => openTab(page, 'People'));
+    await visit('person form', 'Edit Ben', 'Close');
+    await visit('statement', () => personRow(page, 'Ana').click(), 'Back');
+    await visit('money handed over', () => openHandovers(page));
+    await visit('record money', 'Record money', 'Close', 'Back');
+    await visit('plan', () => openPlan(page), 'Back');
+    await visit('trip options', 'Trip options');
+    await visit('exchanges', /^Cash exchanges/, 'Back');
+    await visit('trips', () => press('Back'));
+  },
+};
