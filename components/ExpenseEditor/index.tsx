@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { CameraButton } from '@/components/Photos/CameraButton';
+import { AppText } from '@/components/Shared/AppText';
 import { Button, IconButton } from '@/components/Shared/Button';
 import { ConfirmSheet, LeaveSheet } from '@/components/Shared/ConfirmSheet';
 import { Notice } from '@/components/Shared/Notice';
@@ -46,6 +47,11 @@ function Editor({ trip, expense }: { trip: Trip; expense?: Expense }) {
       footer={
         <>
           <Notice tone="bad" message={save.error} />
+          {Object.keys(form.draft.errors).length > 0 && (
+            <AppText variant="caption" tone="bad" isCentered>
+              Check what is marked in red.
+            </AppText>
+          )}
           <Button label="Save" isBusy={save.isBusy} onPress={save.run} />
         </>
       }

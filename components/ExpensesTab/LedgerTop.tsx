@@ -1,8 +1,7 @@
 import { View } from 'react-native';
-import { LocationOffer } from '@/components/Place/LocationOffer';
 import { UnconvertedNote } from '@/components/Rates/UnconvertedNote';
 import { AppText } from '@/components/Shared/AppText';
-import { Button } from '@/components/Shared/Button';
+import { Button, IconButton } from '@/components/Shared/Button';
 import { Headline, Stat } from '@/components/Shared/Headline';
 import { formatMoney, formatWholeTotal } from '@/lib/domain/money/format';
 import { countOf } from '@/lib/domain/text';
@@ -45,15 +44,18 @@ export function LedgerTop({ trip, today, selection, ...chips }: Props) {
         <Stat label="Entries" value={total.count.toLocaleString()} />
       </Headline>
       <UnconvertedNote trip={trip} total={total} />
-      <LocationOffer />
-      <FilterChips {...chips} />
-      {(filtered || canSelect) && (
+      <View style={styles.filters}>
+        <FilterChips {...chips} />
+        {canSelect && !selection.ids && (
+          <IconButton label="Select" icon="checkmark-done-outline" onPress={selection.start} style={styles.select} />
+        )}
+      </View>
+      {(filtered || selection.ids) && (
         <View style={styles.listTools}>
           <AppText variant="caption" style={styles.listSummary}>
             {filtered && `${countOf(filtered.count, 'expense')} · ${formatWholeTotal(filtered, home)}`}
           </AppText>
           {canSelect && <Button kind="quiet" label="Select all" onPress={selection.selectAll} />}
-          {canSelect && !selection.ids && <Button kind="quiet" label="Select" onPress={selection.start} />}
           {selection.ids && <Button kind="quiet" label="Stop selecting" onPress={selection.stop} />}
         </View>
       )}

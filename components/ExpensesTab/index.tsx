@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { View } from 'react-native';
+import { LocationOffer } from '@/components/Place/LocationOffer';
 import { EmptyState } from '@/components/Shared/EmptyState';
 import { BulkSharingBar } from '@/components/Sharing/BulkSharingBar';
 import { VoiceCapture } from '@/components/VoiceCapture';
@@ -95,6 +96,7 @@ export function ExpensesTab({ trip, filter = ALL, onFilter }: Props) {
             }}
           />
         }
+        ListFooterComponent={lines?.length ? <LocationOffer /> : null}
         ListEmptyComponent={lines && empty}
         contentContainerStyle={{
           paddingTop: insets.header + SIZE.gap,

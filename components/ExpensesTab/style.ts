@@ -15,6 +15,8 @@ export const useStyles = themedStyles((colors) => ({
     boxShadow: colors.shadow,
   },
   top: { gap: SIZE.gap },
+  filters: { flexDirection: 'row', alignItems: 'center' },
+  select: { marginLeft: SIZE.gutter + 6 },
   listTools: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: 8 },
   listSummary: { flexGrow: 1, flexShrink: 1 },
   day: { paddingBottom: 8 },

@@ -63,5 +63,5 @@ const useStyles = themedStyles((colors) => ({
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', columnGap: 8 },
   wrapped: { flexWrap: 'wrap' },
-  scroller: { flexGrow: 0 },
+  scroller: { flexGrow: 0, flexShrink: 1 },
 }));

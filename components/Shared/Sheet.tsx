@@ -86,7 +86,7 @@ function ShownSheet({ control, title, children, footer, isTall, onDismiss }: She
                 <View collapsable={false}>
                   <View style={styles.handle} />
                   <View style={styles.top}>
-                    <AppText variant="title" role="heading" aria-level={2} style={styles.fill}>
+                    <AppText variant="title" role="heading" aria-level={2} style={styles.title}>
                       {title}
                     </AppText>
                     <IconButton kind="quiet" label="Close" icon="close" onPress={dismiss} />
@@ -123,6 +123,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   top: { flexDirection: 'row', alignItems: 'center', paddingTop: 4, paddingLeft: SHEET_PADDING, paddingRight: 10 },
+  title: { flex: 1, paddingVertical: 8 },
   handle: {
     alignSelf: 'center',
     width: 40,

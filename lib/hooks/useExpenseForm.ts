@@ -12,12 +12,10 @@ import { useAction } from './useAction';
 import { useDraft } from './useDraft';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useServices } from './useServices';
-import { useToast } from './useToast';
 
 /** The form for a new expense, or for `expense`. */
 export function useExpenseForm(trip: Trip, expense: Expense | undefined) {
   const { expenses, clock, newId } = useServices();
-  const toast = useToast();
   const categories = useCategories() ?? [];
   const methods = usePaymentMethods() ?? [];
   const people = usePeople(trip.id) ?? [];
@@ -42,14 +40,13 @@ export function useExpenseForm(trip: Trip, expense: Expense | undefined) {
   const save = useAction(
     async () => {
       const valid = draft.check();
-      if (!valid) return toast({ message: 'Check the field marked in red.', isError: true });
+      if (!valid) return;
       if (expense) await expenses.edit(expense.id, changesOf(valid, draft.changed));
       else
         await expenses.add(trip.id, inputOf(valid), {
           id: entry.id,
           isCategoryChosen: draft.changed.includes('categoryId'),
         });
-      toast(null);
       guard.leave();
     },
     { failure: 'The expense could not be saved. It is still here.', isInline: true },

@@ -5,21 +5,22 @@ import type { ExpensePage } from '@/lib/storage/queries/expenses';
 import type { Day, Id } from '@/types/basics';
 import type { Expense, ExpenseFilter, ListedExpense, Total } from '@/types/expense';
 import { expensePagesKey, useExpensePages } from './queries/expenses';
+import { usePageInsets } from './usePageInsets';
 import { useServices } from './useServices';
 
 export type ListLine =
   { type: 'day'; key: Day; total: Total | undefined } | { type: 'expense'; key: Id; expense: ListedExpense };
 
-// The tab bar, the talk button and the card after a save cover this much of the list.
-const COVERED_BELOW = 410;
-const COVERED_ABOVE = 130;
+// The talk button with the card after a save.
+const DOCK_AND_CARD = 340;
+const DAY_HEADING = 40;
 
 /** Scrolls no further from the top than it takes to show a line in the clear. */
-function reveal(list: FlashListRef<ListLine>, index: number) {
+function reveal(list: FlashListRef<ListLine>, index: number, header: number, tabBar: number) {
   const { y = 0, height = 0 } = list.getLayout(index) ?? {};
   const top = list.getFirstItemOffset() + y;
-  const offset = Math.min(top + height + COVERED_BELOW - list.getWindowSize().height, top - COVERED_ABOVE);
-  list.scrollToOffset({ offset: Math.max(0, offset), animated: false });
+  const clearOfDock = top + height + DOCK_AND_CARD + tabBar - list.getWindowSize().height;
+  list.scrollToOffset({ offset: Math.max(0, Math.min(clearOfDock, top - header - DAY_HEADING)), animated: false });
 }
 
 function toLines(pages: ExpensePage[]): ListLine[] {
@@ -38,6 +39,7 @@ function toLines(pages: ExpensePage[]): ListLine[] {
 /** The ledger's lines, a page at a time. A new expense is brought into view, whatever the filter was. */
 export function useExpenseList(tripId: Id, filter: ExpenseFilter, clearFilter: () => void) {
   const { expenses } = useServices();
+  const { header, tabBar } = usePageInsets();
   const client = useQueryClient();
   const { data, hasNextPage, fetchNextPage } = useExpensePages(tripId, filter);
   const lines = useMemo(() => data && toLines(data.pages), [data]);
@@ -60,8 +62,8 @@ export function useExpenseList(tripId: Id, filter: ExpenseFilter, clearFilter: (
     if (index < 0) return;
     addedId.current = null;
     // After the list has measured its new lines.
-    requestAnimationFrame(() => listRef.current && reveal(listRef.current, index));
-  }, [lines]);
+    requestAnimationFrame(() => listRef.current && reveal(listRef.current, index, header, tabBar));
+  }, [lines, header, tabBar]);
 
   function loadMore() {
     if (!hasNextPage) return;
