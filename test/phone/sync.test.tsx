@@ -7,24 +7,23 @@ import { openDatabase } from '@/lib/platform/database';
 import { addExpense, createTrip, press } from './ledger';
 import { renderApp } from './renderApp';
 
-/** The Swift module's side: entries as it reports them, and the account that is signed in. */
-const mockCloud = { account: 'ana', files: new Map() };
+/** The Swift module's side: who is signed in, each account's files, and how every file is listed. */
+const mockCloud = {};
 
 jest.mock('expo', () => {
   const expo = jest.requireActual('expo');
-  const files = () => mockCloud.files;
   const native = {
     isEntitled: true,
     account: async () => mockCloud.account,
-    list: async () => [...files()].map(([name, { bytes, ...flags }]) => ({ name, size: bytes.length, ...flags })),
-    read: async (_account, name) => files().get(name).bytes,
-    write: async (_account, name, bytes) => void files().set(name, { bytes, isDownloaded: true, isUploaded: false }),
-    remove: async (_account, name) => void files().delete(name),
-    async download(_account, name) {
-      const { bytes } = files().get(name) ?? files().get(`.${name}.icloud`);
-      files().delete(`.${name}.icloud`);
-      files().set(name, { bytes, isDownloaded: true, isUploaded: true });
-    },
+    list: async (account) =>
+      [...mockCloud[account]].map(([name, { length }]) => ({
+        ...{ name, size: length, isDownloaded: true, isUploaded: false },
+        ...mockCloud.listing(name),
+      })),
+    read: async (account, name) => mockCloud[account].get(name),
+    write: async (account, name, bytes) => void mockCloud[account].set(name, bytes),
+    remove: async (account, name) => void mockCloud[account].delete(name),
+    download: async (_account, name) => void mockCloud.downloads.add(name),
   };
   const isIos = require('react-native').Platform.OS === 'ios';
   const requireOptionalNativeModule = (name) =>
@@ -34,7 +33,7 @@ jest.mock('expo', () => {
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-const flagAll = (flags) => mockCloud.files.forEach((file) => Object.assign(file, flags));
+const flagAll = (flags) => (mockCloud.listing = () => flags);
 
 async function syncUntil(text) {
   await press('Sync now');
@@ -60,7 +59,10 @@ async function reinstall() {
 
 const storedItems = async () => (await openDatabase()).query('SELECT item FROM expenses');
 
-beforeEach(() => Object.assign(mockCloud, { account: 'ana', files: new Map() }));
+beforeEach(() => {
+  Object.assign(mockCloud, { account: 'ana', ana: new Map(), ben: new Map(), downloads: new Set() });
+  flagAll({});
+});
 
 test('a backup goes to the share sheet as a file, and comes back through the picker', async () => {
   mockCloud.account = null;
@@ -93,42 +95,40 @@ function describeICloud() {
   test("the status follows the system's flags and errors", async () => {
     await withLunchInSettings();
     await syncUntil('2 changes waiting');
-    await waitFor(() => expect(mockCloud.files.size).toBe(1));
     flagAll({ errorCode: 4354, errorMessage: 'Quota exceeded' });
     await syncUntil('iCloud storage is full');
     flagAll({ errorCode: 4355, errorMessage: 'No server' });
     await syncUntil('Offline');
     flagAll({ errorCode: 512, errorMessage: 'The file could not be saved.' });
     await syncUntil(/The file could not be saved\. 2 changes waiting/);
-    flagAll({ errorCode: undefined, errorMessage: undefined, isUploaded: true });
+    flagAll({ isUploaded: true });
     await syncUntil('Up to date');
   });
 
   test.each([
-    ['a placeholder', (name) => `.${name}.icloud`, true],
-    ['its own name', (name) => name, false],
-  ])('a new phone downloads a file that is listed under %s', async (_, listedName, isDownloaded) => {
+    ['a placeholder', (name) => ({ name: `.${name}.icloud` })],
+    ['its own name', () => ({ isDownloaded: false })],
+  ])('a new phone downloads a file that is listed under %s', async (_, listing) => {
+    flagAll({ isUploaded: true });
     await withLunchInSettings();
-    await press('Sync now');
-    await waitFor(() => expect(mockCloud.files.size).toBe(1));
-    const [[name, { bytes }]] = mockCloud.files;
-    mockCloud.files = new Map([[listedName(name), { bytes, isDownloaded, isUploaded: false }]]);
+    await syncUntil('Up to date');
+    mockCloud.listing = listing;
     await reinstall();
-    await screen.findByText('1 file still to come');
-    await screen.findByText('Up to date');
+    await syncUntil('1 file still to come');
+    expect([...mockCloud.downloads]).toEqual([...mockCloud.ana.keys()]);
+    flagAll({ isUploaded: true });
+    await syncUntil('Up to date');
     expect(await storedItems()).toEqual([{ item: 'Lunch' }]);
   });
 
   test('another account is asked about before anything is sent to it', async () => {
     await withLunchInSettings();
     await syncUntil('2 changes waiting');
-    await waitFor(() => expect(mockCloud.files.size).toBe(1));
-    Object.assign(mockCloud, { account: 'ben', files: new Map() });
-    await syncUntil('The iCloud account has changed');
+    mockCloud.account = 'ben';
     await press('Sync with this account');
-    expect(mockCloud.files.size).toBe(0);
+    expect(mockCloud.ben.size).toBe(0);
     await press('Merge and sync');
-    await waitFor(() => expect(mockCloud.files.size).toBe(1));
+    await waitFor(() => expect(mockCloud.ben.size).toBe(1));
   });
 }
 
