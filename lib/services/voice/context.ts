@@ -1,3 +1,4 @@
+import type { Surroundings } from '@/lib/domain/entry/expenses';
 import { recentChoices } from '@/lib/storage/queries/expenses';
 import { requireTrip, tripHasFund } from '@/lib/storage/queries/trips';
 import { lastCurrencyByDay } from '@/lib/storage/queries/voice';
@@ -12,7 +13,7 @@ export interface Whereabouts {
   localCurrencies: CurrencyCode[];
 }
 
-export type TripContext = Omit<ParseContext, 'learnedCategories'>;
+export type TripContext = Omit<ParseContext, 'learnedCategories'> & Surroundings;
 
 /** What the trip already answers. No query here grows with the number of expenses. */
 export async function readContext(ledger: Reader, tripId: Id, now: Moment, here: Whereabouts): Promise<TripContext> {
@@ -28,6 +29,7 @@ export async function readContext(ledger: Reader, tripId: Id, now: Moment, here:
   const existing = (id: Id | null, list: { id: Id }[]) => list.find((each) => each.id === id)?.id ?? null;
   return {
     ...recent,
+    trip,
     today: now.day,
     homeCurrency: trip.homeCurrency,
     currencyByDay,

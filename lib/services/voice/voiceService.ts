@@ -1,37 +1,32 @@
+import { timeOf } from '@/lib/domain/days';
 import { newEntry, withCurrency, withoutDeleted } from '@/lib/domain/entry/answers';
 import { expenseIdOf, expensesOf, habitsOf, problemsOf } from '@/lib/domain/entry/expenses';
 import { messageOf, Refusal } from '@/lib/domain/errors';
 import type { Core } from '@/lib/services/core';
 import type { ExpenseService } from '@/lib/services/expenses';
-import { requireTrip } from '@/lib/storage/queries/trips';
 import { learnedCategories } from '@/lib/storage/queries/voice';
-import type { Reader } from '@/lib/storage/reader';
 import type { CurrencyCode, Id, Moment } from '@/types/basics';
 import type { Entry } from '@/types/entry';
 import type { Expense } from '@/types/expense';
-import { readContext, settleCurrency } from './context';
-import { loadLanguage } from './loadLanguage';
+import { readContext, settleCurrency, type TripContext } from './context';
 import { createWaitingEntries } from './waitingEntries';
 
 /** Null when the sentence is in the ledger. Otherwise it waits, with a `problem` if a write failed. */
 export type Logged = { entryId: Id; problem: string | null } | null;
 
-const readSurroundings = async (ledger: Reader, tripId: Id) => ({
-  trip: await requireTrip(ledger, tripId),
-  people: await ledger.list('people', tripId),
-  categories: await ledger.list('categories'),
-  paymentMethods: await ledger.list('paymentMethods'),
-});
+// The vocabulary is large, and the trip picker has no need of it.
+const loadLanguage = async () => (await import('./language')).language;
 
 export function createVoiceService(core: Core, { expenses }: { expenses: ExpenseService }) {
   const { repository, clock, newId } = core;
   const waiting = createWaitingEntries(core);
   let learned: Map<string, Id> | null = null;
+  let latest: { key: string; context: ReturnType<typeof readAt> } | null = null;
   let rereading: Promise<unknown> = Promise.resolve();
 
   const whereabouts = async () => (await loadLanguage()).whereaboutsIn(clock.timeZone());
 
-  async function contextAt(tripId: Id, moment: Moment) {
+  async function readAt(tripId: Id, moment: Moment) {
     const here = await whereabouts();
     return repository.read(async (ledger) => ({
       ...(await readContext(ledger, tripId, moment, here)),
@@ -40,8 +35,17 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
     }));
   }
 
-  async function store(entry: Entry) {
-    const surroundings = await repository.read((ledger) => readSurroundings(ledger, entry.tripId));
+  /** Kept until the ledger, the place or the minute changes, so what is read during a hold serves its save. */
+  function contextAt(tripId: Id, moment: Moment) {
+    const key = [tripId, clock.timeZone(), moment.day, timeOf(moment)].join();
+    if (latest?.key !== key) {
+      latest = { key, context: readAt(tripId, moment) };
+      latest.context.catch(() => (latest = null));
+    }
+    return latest.context;
+  }
+
+  async function store(entry: Entry, surroundings: TripContext) {
     const inputs = expensesOf(entry, surroundings);
     if (inputs.length === 0 || withoutDeleted(entry, surroundings) !== entry) {
       throw new Refusal(Object.values(problemsOf(entry.answers))[0] ?? 'Something that it names has been deleted.');
@@ -56,7 +60,7 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
         isCategoryChosen: asked.includes('category') && heard.item !== null,
         async alongside(ledger) {
           if (Object.keys(habits).length > 0) await ledger.update('trips', [{ ...habits, id: tripId }]);
-          if (entry.country !== here.country) return;
+          if (entry.country !== here.country || surroundings.trip.currencySettledIn === here.country) return;
           await settleCurrency(ledger, { ...input, tripId }, here, asked.includes('currency'));
         },
       });
@@ -79,7 +83,7 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
     if (heard.problem) throw new Refusal(heard.problem);
     const entry = newEntry({ id: newId(), tripId, moment, country, heard, isCutOff });
     if (entry.asked.length > 0) return keep(entry, null);
-    return store(entry).then(
+    return store(entry, context).then(
       () => null,
       (error: unknown) => keep(entry, `Not saved. ${messageOf(error)}`),
     );
@@ -96,7 +100,7 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
       localCurrencies: [currency],
       moved: false,
     });
-    await waiting.revise(id, (latest) => withCurrency(latest, currency, result));
+    await waiting.revise(id, (current) => withCurrency(current, currency, result));
   }
 
   async function settleAfterForm(expense: Expense) {
@@ -105,6 +109,7 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
   }
 
   repository.subscribe(({ tables }) => {
+    latest = null;
     if (tables.has('itemCategories')) learned = null;
   });
 
@@ -131,7 +136,7 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
       await rereading;
       const entry = waiting.find(id);
       if (!entry) return;
-      await store(entry);
+      await store(entry, await contextAt(entry.tripId, clock.now()));
       // The next launch drops an entry whose expense exists.
       await waiting.drop(id).catch(() => undefined);
     },

@@ -29,8 +29,3 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => undefined),
   notificationAsync: jest.fn(async () => undefined),
 }));
-
-// Jest cannot run `import()`.
-jest.mock('@/lib/services/voice/loadLanguage', () => ({
-  loadLanguage: async () => require('@/lib/services/voice/language').language,
-}));
