@@ -13,7 +13,9 @@ interface Props extends TextProps {
 
 export function AppText({ variant = 'body', tone, isCentered, style, ...props }: Props) {
   const color = useTheme()[tone ?? (variant === 'caption' || variant === 'label' ? 'secondary' : 'text')];
-  return <Text {...props} style={[variants[variant], { color }, isCentered && centered.text, style]} />;
+  return (
+    <Text {...props} style={[styles.contained, variants[variant], { color }, isCentered && styles.centered, style]} />
+  );
 }
 
 const variants = StyleSheet.create({
@@ -28,4 +30,8 @@ const variants = StyleSheet.create({
   badge: { fontFamily: FONTS.medium, fontSize: 11 },
 });
 
-const centered = StyleSheet.create({ text: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // A long figure breaks across lines before it runs off the screen.
+  contained: { maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});

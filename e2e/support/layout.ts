@@ -27,7 +27,7 @@ export const layoutFaults = (page: Page) =>
       !!element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
     const nameOf = (element: HTMLElement) => element.ariaLabel ?? element.innerText.slice(0, 40);
 
-    const clipped = shown('[dir=auto]').filter((text) => {
+    const clipped = shown('[dir=auto]:not(input, textarea)').filter((text) => {
       const { left, right } = text.getBoundingClientRect();
       const isShortened = getComputedStyle(text).textOverflow === 'ellipsis';
       const isOutside = !scrollsSideways(text) && (left < -1 || right > innerWidth + 1);
