@@ -1,4 +1,6 @@
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { LIMITS } from '@/lib/constants/limits';
 import { OTHER_CATEGORY_ID } from '@/lib/constants/seeds';
 import { changesOf, draftOf, draftSchema, inputOf, NO_PLACE, type ExpenseDraft } from '@/lib/domain/expenseDraft';
 import { readAmount } from '@/lib/domain/money/readAmount';
@@ -15,18 +17,24 @@ import { useServices } from './useServices';
 
 /** The form for a new expense, or for `expense`. */
 export function useExpenseForm(trip: Trip, expense: Expense | undefined) {
-  const { expenses, clock, newId } = useServices();
+  const { expenses, clock, newId, voice } = useServices();
   const categories = useCategories() ?? [];
   const methods = usePaymentMethods() ?? [];
   const people = usePeople(trip.id) ?? [];
   const recent = useRecentChoices(trip.id).data;
   const [entry] = useState(() => ({ id: newId(), moment: clock.now() }));
+  const { data: categoryOf } = useQuery({
+    queryKey: ['categorizer', entry.id],
+    queryFn: () => voice.categorizer(trip.id),
+    enabled: !expense,
+    gcTime: 0,
+  });
 
-  const blank = ({ moment = entry.moment }: Partial<ExpenseDraft>): ExpenseDraft => ({
+  const blank = ({ item = '', moment = entry.moment }: Partial<ExpenseDraft>): ExpenseDraft => ({
     item: '',
     amount: '',
     currency: recent?.usedCurrencies[0] ?? trip.homeCurrency,
-    categoryId: OTHER_CATEGORY_ID,
+    categoryId: categoryOf?.(item.slice(0, LIMITS.item)) ?? OTHER_CATEGORY_ID,
     paymentMethodId: trip.usualPaymentMethodId ?? recent?.lastPaymentMethodId ?? methods[0]?.id ?? '',
     moment: entry.moment,
     place: NO_PLACE,

@@ -1,5 +1,6 @@
 import { countryOfZone, localCurrenciesOf } from '@/lib/domain/localCurrency';
-import { parse } from '@/lib/domain/parse/parse';
+import { categoryOfItem } from '@/lib/domain/parse/categoryOfItem';
+import { parse, warmUp } from '@/lib/domain/parse/parse';
 import { speechHints } from '@/lib/domain/parse/speechHints';
 import type { Whereabouts } from './context';
 
@@ -9,4 +10,4 @@ function whereaboutsIn(timeZone: string): Whereabouts {
 }
 
 /** Everything that brings large tables with it, gathered so that it loads in one piece. */
-export const language = { parse, speechHints, whereaboutsIn };
+export const language = { categoryOfItem, parse, speechHints, warmUp, whereaboutsIn };

@@ -123,7 +123,17 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
     waiting,
 
     /** Words for the recogniser to favour. Asking also readies the parser for the first sentence. */
-    hints: async (tripId: Id) => (await loadLanguage()).speechHints(await contextAt(tripId, clock.now())),
+    async hints(tripId: Id): Promise<string[]> {
+      const [language, context] = await Promise.all([loadLanguage(), contextAt(tripId, clock.now())]);
+      language.warmUp(context);
+      return language.speechHints(context);
+    },
+
+    /** Gives a typed item the category that it would get if spoken. */
+    async categorizer(tripId: Id): Promise<(item: string) => Id | null> {
+      const [language, context] = await Promise.all([loadLanguage(), contextAt(tripId, clock.now())]);
+      return (item) => language.categoryOfItem(item, context);
+    },
 
     chooseCurrency(id: Id, currency: CurrencyCode): Promise<void> {
       const chosen = rereading.then(() => reread(id, currency));
