@@ -7,7 +7,7 @@ import type { Phrases } from './grammar';
 export const UNIT_SPELLINGS: Record<string, Phrases> = {
   dollar: 'buck, bucks, $, dolar, dolares, dollers',
   pound: '£',
-  rupee: 'rs, ₨, rupies',
+  rupee: 'rs, ₨, rupies, /-',
   shilling: 'bob, sh, shs, shilingi, /=, /-',
   franc: 'fr, frs, franken',
   dirham: 'dh, dhs',
@@ -166,7 +166,7 @@ export const MOST_VISITED: CurrencyCode[] = [
 export const SUBUNITS: { words: Phrases; per: number; of: string[] }[] = [
   { words: 'cent, cents, c, ¢, sense, scents', per: 100, of: ['dollar', 'EUR', 'ZAR'] },
   { words: 'euro cent, euro cents, eurocents', per: 100, of: ['EUR'] },
-  { words: 'p, pence, penny, pee', per: 100, of: ['GBP'] },
+  { words: 'p, pence, pee', per: 100, of: ['GBP'] },
   { words: 'centime, centimes, rappen', per: 100, of: ['CHF', 'EUR', 'MAD'] },
   { words: 'centavo, centavos, centimos', per: 100, of: ['peso', 'BRL', 'GTQ', 'PEN', 'BOB'] },
   { words: 'paise, paisa', per: 100, of: ['rupee'] },

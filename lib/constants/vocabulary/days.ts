@@ -16,8 +16,12 @@ export const SPANS_AGO: Record<number, Phrases> = {
 /** Sunday first. */
 export const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 
-/** These days lend their names to things: Sunday roast, Saturday market, Friday prayers. */
-export const NAMING_WEEKDAYS: Phrases = 'friday, saturday, sunday';
+/** A weekday that is part of a name: Sunday offering, Black Friday, and the sundae that dictation misspells. */
+export const NAMED_DAYS = {
+  weekdays: 'friday, saturday, sunday',
+  things: 'market, offering, brunch, paper, newspaper, flea market, farmers market, clothes',
+  after: 'black, good, cyber, easter, palm, ash, taco, ice cream, fudge, chocolate, caramel',
+};
 
 export const MONTHS: Record<number, Phrases> = {
   1: 'january, jan',
@@ -37,6 +41,8 @@ export const MONTHS: Record<number, Phrases> = {
 export const DAY_WORDS = {
   partOfDay: 'morning, afternoon, evening, night, lunchtime',
   on: 'on, on the',
+  /** Before a day that is only compared with. */
+  comparison: 'as, than, same as on, than on, unlike, just like, since',
   from: 'from',
   leadIn: 'on, on the, back on, from',
   for: 'for',

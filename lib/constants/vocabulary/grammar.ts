@@ -2,7 +2,7 @@
 export type Phrases = string;
 
 export const HESITATIONS: Phrases = `um, umm, ummm, uh, uhh, uhm, er, erm, eh, ah, ahh, hmm, hm, mm, mmm, you know,
-  let me see, let me think, let's see`;
+  let me see, let me think, let's see, one sec, just a sec, oh my god, oh my gosh, ish`;
 
 /** A full stop after these ends no sentence. */
 export const ABBREVIATIONS = ['st', 'mt', 'mr', 'mrs', 'dr'];
@@ -23,9 +23,9 @@ export const BUYING_VERBS: Phrases = `paid, pay, paying, payed, spent, spend, bo
   grabbed, purchased, picked up, ordered, booked, rented, hired, caught, ate, drank, gave, give, sent, left, covered`;
 
 /** Dropped from either end of the item. */
-export const FILLER: Phrases = `i, we, i've, we've, i'm, we're, i'd, it, it's, its, that's, thats, they, me, us, he, she,
+export const FILLER: Phrases = `i, we, i will, we will, i'll, we'll, i've, we've, i'm, we're, i'd, it, it's, its, that's, thats, they, me, us, he, she,
   you, there, here, was, were, is, are, be, been, will be, has, did, do, just, only, already, also, again, another,
-  about, around, roughly, approximately, exactly, like, maybe, probably, i think, i guess, i believe, or so, ish,
+  about, around, roughly, approximately, exactly, like, maybe, probably, i think, i guess, i believe, or so, ish, comma, full stop,
   basically, actually, really, so, well, ok, okay, alright, all right, right, yeah, yes, yep, oh, hey, hi, hello, anyway, anyways, ja, wow, sure, gosh, ugh, oof, ouch, yikes, cool, great, man, dude, guys, honestly, literally, apparently, finally, yup, aye, yaar, few, a few, a couple of, kind of, sort of, something like, somewhere around, have done, quickly, a quick,
   now, please, thanks, thank you, cheers, done, that's it, that's all, which, cost, costs, costed, costing, came, comes,
   came out, came to, comes to, price, total, in total, totalling, totaling, altogether, all together, all in, in all,

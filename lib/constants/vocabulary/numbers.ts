@@ -69,6 +69,9 @@ export const HOMOPHONES: Record<number, Phrases> = {
   40: 'fort, forte',
 };
 
+/** What dictation may write for "to" and "for". */
+export const WORDLIKE_FIGURES: Phrases = '2, 4';
+
 export const ONE: Phrases = 'a, an';
 export const AND: Phrases = 'and, &';
 export const POINT: Phrases = 'point, dot, comma';
@@ -88,12 +91,16 @@ export const MARKS = {
   timeAfter: `am, pm, o'clock, oclock, in the morning, in the evening, in the afternoon, at night`,
   timeBefore: 'at, at about, at around, until, till, by, before, after, since',
   labelBefore: `number, #, line, route, gate, platform, terminal, track, zone, size, floor, level, exit, highway, pier, day,
-    chapter, grade, table, seat, pump, spf, factor, aged, age, party of, group of, team of, family of, pack of, box of,
+    district, sector, ward, chapter, grade, table, seat, pump, spf, factor, aged, age, party of, group of, team of, family of, pack of, box of,
     set of, table for, class of`,
   /** May have a number for a name, or cost that much: "bus 42". */
-  numberedThings: 'bus, tram, trolleybus, trolley, room, flight, locker, cabin, apartment, dorm, stall, no',
+  numberedThings: 'bus, tram, trolleybus, trolley, room, flight, locker, cabin, apartment, dorm, stall',
+  /** Short for "number" before the sentence's first. */
+  numberSign: 'no',
+  addressAfter: 'street, st, road, rd, avenue, ave, boulevard, blvd, lane, drive',
   partyBefore: 'for',
   measureAfter: 'of',
+  includedAfter: 'included, inclusive',
   includedBefore: 'including, includes, included, incl, inclusive of, of which, including a, includes a, including the',
 };
 
@@ -137,11 +144,11 @@ export const DOUBTS = {
 
 export const MONEY_IN = {
   anywhere: `refund, refunds, refunded, reimbursed, reimbursement, rebate, cashback, cash back, money back, deposit back,
-    deposit returned, paid me back, paid us back, pay me back, paid me, paid us, repaid me, credited, got paid, income,
+    deposit returned, paid me back, paid us back, paid me, paid us, repaid me, credited, got paid, income,
     compensation, winnings, donation from, gift from a, contribution from, chargeback`,
   /** Directly before the price. */
   beforePrice: `received, receive, got back, get back, gave me, gave us, gave me back, gave us back, gave back, sent me, sent us,
-    earned, found, i won, we won, collected, was given, were given, returned, owes me, owe me`,
+    earned, found, i won, we won, collected, was given, were given, returned, owes me, owe me, pay me back`,
   /** The sentence's verb, wherever the price is. */
   verbs: 'sold, returned the, returned my, returned a, returned our, received',
   /** Directly after the price. */

@@ -44,6 +44,9 @@ export const PAYMENT_GRAMMAR = {
   trailer: 'payment',
   /** Before the price: "a transfer of 300". */
   sumOf: 'of',
-  refusal: `no, without, didn't take, don't take, doesn't take, didn't accept, don't accept, wouldn't take, out of`,
-  failure: `declined, was declined, got declined, failed, didn't work, not working, not accepted, machine`,
+  refusal: `no, without, didn't take, don't take, doesn't take, didn't accept, don't accept, wouldn't take, out of,
+    ran out of, wouldn't accept, won't take, didn't have, don't have, had no, couldn't use, didn't use, couldn't pay by,
+    couldn't pay with, forgot, lost, declined, rejected, refused, tried`,
+  failure: `declined, was declined, got declined, failed, didn't work, not working, not accepted, machine, was rejected,
+    wouldn't work, wasn't working, wasn't accepted, bounced`,
 };

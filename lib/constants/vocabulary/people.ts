@@ -4,6 +4,11 @@ export const PEOPLE_WORDS = {
   but: 'but',
   /** What follows is a place or an object, whatever it is called. */
   placeLeadIn: 'to, in, from, at, the',
+  /** Beside one of these a name is a place's: San Juan, Grace Church. */
+  placeTitle: 'san, santa, santo, sao, saint, st, lake, mount, mt, port, fort',
+  placeNoun: `church, chapel, cathedral, school, academy, orphanage, hospital, clinic, falls, island, beach, bay, park, peak,
+    station, street, square, market, house, village, center, centre, museum, hotel, ministries`,
+  repaid: 'me, us, me back, us back',
   priceLeadIn: 'for',
   allOfAThing: 'all the, all our, all my, all of, all day, all night',
   intoFund: 'to, into, for, in',

@@ -1,12 +1,5 @@
-import {
-  DAY_WORDS,
-  MONTHS,
-  NAMING_WEEKDAYS,
-  RELATIVE_DAYS,
-  SPANS_AGO,
-  WEEKDAYS,
-} from '@/lib/constants/vocabulary/days';
-import { addDays, daysBetween, isDay, weekdayOf } from '@/lib/domain/days';
+import { DAY_WORDS, MONTHS, NAMED_DAYS, RELATIVE_DAYS, SPANS_AGO, WEEKDAYS } from '@/lib/constants/vocabulary/days';
+import { addDays, weekdayOf } from '@/lib/domain/days';
 import type { Day } from '@/types/basics';
 import { currencyWordAt } from './money/currencyWords';
 import { articleAt, smallAt } from './money/numerals';
@@ -35,6 +28,7 @@ const ANY_DAY = [
   ...DAY_NAMES.map((name) => `${name}'s`),
   ...Object.values(SPANS_AGO),
   ...Object.values(MONTHS),
+  DAY_WORDS.ordinal,
 ].join();
 const spansAgo = numberTable(SPANS_AGO);
 const months = numberTable(MONTHS);
@@ -53,7 +47,7 @@ function followsABooking(sentence: Sentence, end: number): boolean {
 /** "Booked for Monday", "leaving on Friday", "Friday to Sunday", "hotel from Friday". */
 function isBookedFor(sentence: Sentence, start: number, end: number): boolean {
   const lead = start - sentence.before(DAY_WORDS.leadIn, start);
-  const opensARange = sentence.next(DAY_WORDS.until, end) > 0 && WEEKDAYS.includes(sentence.word(end + 1));
+  const opensARange = sentence.next(DAY_WORDS.until, end) > 0 && sentence.at(ANY_DAY, end + 1) > 0;
   const opensAStay =
     sentence.at(DAY_WORDS.from, lead) > 0 && sentence.keyword(lead - 1)?.value.categoryId === 'lodging';
   const isAhead = sentence.before(DAY_WORDS.bookedFor, lead) > 0 || sentence.next(DAY_WORDS.weekAfter, end) > 0;
@@ -72,6 +66,14 @@ function relativeAt(sentence: Sentence, start: number): DayMention | null {
   return span && ago <= LONGEST_AGO ? { start, end: span.end, value: ago } : null;
 }
 
+/** "Sunday school" and "Black Friday", but not "Sunday taxi". */
+function isPartOfAName(sentence: Sentence, start: number, end: number): boolean {
+  if (sentence.isInName(start) || sentence.directlyAfter(NAMED_DAYS.after, start)) return true;
+  if (sentence.before(DAY_WORDS.on, start) || !sentence.at(NAMED_DAYS.weekdays, start)) return false;
+  const isThing = sentence.isUnknown(end) || sentence.at(NAMED_DAYS.things, end) > 0;
+  return isThing && sentence.runsOn(end) && !smallAt(sentence, end);
+}
+
 function weekdayAt(sentence: Sentence, start: number, today: Day): DayMention | null {
   const weekday = WEEKDAYS.indexOf(withoutPossessive(sentence.word(start)));
   if (weekday < 0) return null;
@@ -80,16 +82,10 @@ function weekdayAt(sentence: Sentence, start: number, today: Day): DayMention | 
   const ago = (weekdayOf(today) - weekday + 7) % 7;
   const last = sentence.before(DAY_WORDS.last, start);
   if (last) return { start: start - last, end, value: ago || 7 };
-  const isIntroduced = sentence.before(DAY_WORDS.on, start) > 0;
-  const lendsItsName =
-    sentence.at(NAMING_WEEKDAYS, start) > 0 &&
-    sentence.continuesAt(end) &&
-    !smallAt(sentence, end) &&
-    !isPossessive(sentence, start);
   const daysIntoWeek = (weekdayOf(today) + 6) % 7;
   const isAhead = sentence.before(DAY_WORDS.thisWeek, start) > 0 && ago > daysIntoWeek;
-  const isName = sentence.isInName(start) || (!isIntroduced && lendsItsName);
-  if (isName || isAhead || isBookedFor(sentence, start, end)) return { start, end, value: null };
+  if (isAhead || isPartOfAName(sentence, start, end) || isBookedFor(sentence, start, end))
+    return { start, end, value: null };
   const weekBefore = sentence.next(DAY_WORDS.weekBefore, end);
   return { start, end: end + weekBefore, value: weekBefore && ago <= daysIntoWeek ? ago + 7 : ago };
 }
@@ -105,19 +101,29 @@ function dayOfMonthAt(sentence: Sentence, start: number): Match<number> | null {
   return isMoney ? null : { start, end, value: number.value.toNumber() };
 }
 
-/** "June 8th" or "8th of June". */
+/** How many days ago a date was, if it is recent. A date with no month may be in any. */
+function daysSince(dayOfMonth: number, month: number | undefined, today: Day): number | null {
+  for (let ago = 0; ago <= LONGEST_DATED; ago++) {
+    const [, itsMonth, itsDay] = addDays(today, -ago).split('-').map(Number);
+    if (itsDay === dayOfMonth && itsMonth === (month ?? itsMonth)) return ago;
+  }
+  return null;
+}
+
+/** "June 8th", "8th of June" or "on the 8th", but not "on the 8th floor". */
 function dateAt(sentence: Sentence, start: number, today: Day): DayMention | null {
   const leading = sentence.match(months(), start);
   const day = dayOfMonthAt(sentence, leading ? leading.end + sentence.at(DAY_WORDS.the, leading.end) : start);
   const month = leading ?? (day && sentence.match(months(), day.end + sentence.at(DAY_WORDS.of, day.end)));
-  if (!day || !month || !sentence.runsOn(Math.max(day.start, month.start))) return null;
-  const end = Math.max(day.end, month.end);
-  const monthAndDay = [month.value, day.value].map((part) => String(part).padStart(2, '0')).join('-');
-  const year = Number(today.slice(0, 4));
-  const date = `${monthAndDay <= today.slice(5) ? year : year - 1}-${monthAndDay}`;
-  const isRecent = isDay(date) && daysBetween(date, today) <= LONGEST_DATED;
-  const isWhen = isRecent && sentence.before(DAY_WORDS.on, start) > 0 && !isBookedFor(sentence, start, end);
-  return { start, end, value: isWhen ? daysBetween(date, today) : null };
+  if (!day) return null;
+  const end = Math.max(day.end, month?.end ?? 0);
+  const isDate = month
+    ? sentence.runsOn(Math.max(day.start, month.start))
+    : sentence.before(DAY_WORDS.on, start) > 0 &&
+      sentence.before(DAY_WORDS.ordinal, end) > 0 &&
+      (!sentence.continuesAt(end) || smallAt(sentence, end) !== null);
+  if (!isDate) return null;
+  return { start, end, value: isBookedFor(sentence, start, end) ? null : daysSince(day.value, month?.value, today) };
 }
 
 export function readDay(sentence: Sentence, today: Day): Day {
@@ -126,7 +132,7 @@ export function readDay(sentence: Sentence, today: Day): Day {
     (index) => relativeAt(sentence, index) ?? weekdayAt(sentence, index, today) ?? dateAt(sentence, index, today),
   );
   const days = mentions.flatMap(({ start, end, value }) => {
-    if (value === null) {
+    if (value === null || sentence.directlyAfter(DAY_WORDS.comparison, start)) {
       if (!sentence.isInName(start)) sentence.claim({ start, end }, 'detail');
       return [];
     }

@@ -37,8 +37,9 @@ function trimmed(sentence: Sentence, run: number[], isFirst: boolean): number[] 
 
 /** "No" corrects the item only between two things or two counts, and not in "coffee no sugar". */
 function corrects(sentence: Sentence, { start, end }: Span, last: number, next: number): boolean {
-  if (end > start + 1 || sentence.at(CORRECTIONS.plain, start) || !sentence.runsOn(end)) return true;
-  if (smallAt(sentence, last) && smallAt(sentence, next)) return true;
+  if (end > start + 1 || sentence.at(CORRECTIONS.plain, start)) return true;
+  if (smallAt(sentence, next) && sentence.runsOn(start)) return smallAt(sentence, last) !== null;
+  if (!sentence.runsOn(end) || smallAt(sentence, next)) return true;
   return !!sentence.keyword(last) && !!sentence.keyword(next) && !sentence.at(CORRECTIONS.leftOut, next);
 }
 

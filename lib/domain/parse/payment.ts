@@ -37,9 +37,17 @@ function senseBeforePrice(sentence: Sentence, { start, end }: Span, hasPrice: bo
   return followsKnownThing || !hasPrice ? 'likely' : 'item';
 }
 
+/** Before the price, it describes what follows: "Johnny Cash museum" and "card sleeves", but not "cash lunch". */
+function describesAThing(sentence: Sentence, { start, end }: Span, price: Span | undefined): boolean {
+  if (!price || end > price.start || !sentence.continuesAt(end)) return false;
+  if (sentence.before(GRAMMAR.leadIn, sentence.skipBack(GRAMMAR.owner, start))) return false;
+  return (sentence.runsOn(start) && sentence.isContent(start - 1)) || sentence.keyword(end)?.value.strength !== 'head';
+}
+
 /** "Card" is the payment in "lunch 15 card" and the item in "Navigo card 15". */
 function senseOf(sentence: Sentence, mention: Span, price: Span | undefined): Sense {
   const { start, end } = mention;
+  if (describesAThing(sentence, mention, price)) return 'item';
   if (end - start > 1 || !sentence.at(GRAMMAR.alsoItems, start)) return 'plain';
   const phrase = sentence.skipBack(GRAMMAR.owner, start);
   if (sentence.runsOn(start) && sentence.before(GRAMMAR.objectOf, phrase)) return 'item';
@@ -76,10 +84,15 @@ function paymentsAmong(sentence: Sentence, found: PaymentMention[], price: Span 
   return payments;
 }
 
-/** "They didn't take card", "card was declined". */
-const isRefused = (sentence: Sentence, { start, end }: Span) =>
-  (sentence.runsOn(start) && sentence.isFree(start - 1) && sentence.before(GRAMMAR.refusal, start) > 0) ||
-  sentence.next(GRAMMAR.failure, end) > 0;
+/** Claims the words that rule a method out: "they didn't take card", "forgot my card", "card was declined". */
+function isRefused(sentence: Sentence, { start, end }: Span): boolean {
+  const phrase = sentence.skipBack(GRAMMAR.owner, start);
+  const refusal = sentence.runsOn(phrase) && sentence.isFree(phrase - 1) ? sentence.before(GRAMMAR.refusal, phrase) : 0;
+  const failure = sentence.next(GRAMMAR.failure, end);
+  if (!refusal && !failure) return false;
+  sentence.claim({ start: phrase - refusal, end: end + failure }, 'payment');
+  return true;
+}
 
 export function readPayment(
   sentence: Sentence,

@@ -62,9 +62,14 @@ function isInsideAThing(sentence: Sentence, { start, end }: Span): boolean {
   );
 }
 
-/** "Visa debit" and "Revolut card" each name one method. */
+/** "Visa debit", "tapped my card" and "Revolut card" each name one method. */
 function joined(sentence: Sentence, first: PaymentMention, second: PaymentMention): PaymentMention | null {
-  if (first.end !== second.start || !sentence.runsOn(second.start) || second.source !== 'everyday') return null;
+  if (
+    sentence.skip(GRAMMAR.owner, first.end) !== second.start ||
+    !sentence.runsOn(second.start) ||
+    second.source !== 'everyday'
+  )
+    return null;
   if (first.source !== 'everyday' && second.methodIds.includes(CASH_METHOD_ID)) return null;
   if (first.source === 'guess') return { ...second, start: first.start };
   return first.source === 'own' || first.methodIds[0] === second.methodIds[0] ? { ...first, end: second.end } : null;

@@ -8,7 +8,7 @@ export const SHOPPING: KeywordGroups = [
       christmas card, playing cards, deck of cards, card reader, roses, gift card, memory card, sd card, card holder, lighter, box of matches, cigarettes, cigar, tobacco,
       vape, newspaper, magazine, map, pen, pencil, marker, crayon, chalk, eraser, sharpener, ruler, glue, glue stick, scissors, tape,
       duct tape, notebook, journal, envelope, folder, balloon, bubbles, toothbrush, toothpaste, floss, mouthwash, soap, shampoo,
-      conditioner, shower gel, body wash, face wash, deodorant, razor, shaving cream, comb, hairbrush, hair ties, lotion,
+      conditioner, shower gel, hair gel, body wash, face wash, deodorant, razor, shaving cream, comb, hairbrush, hair ties, lotion,
       moisturizer, moisturiser, lip balm, lipstick, sunscreen, sunblock, sun cream, suncream, sun screen, aloe vera, after sun,
       repellent, bug spray, mosquito spray, mosquito coil, sanitizer, sanitiser, wipes, tissues, toilet paper, toilet roll,
       paper towels, napkins, tampons, pads, condoms, cotton buds, nail clippers, earplugs, ear plugs, eye mask, face mask,
@@ -36,7 +36,7 @@ export const SHOPPING: KeywordGroups = [
     words: `shopping, souvenir, gift, present, gift shop, handicrafts, crafts, craft supplies, textiles, fabric, silk, yarn, thread,
       poster, book, guidebook, guide book, bookstore, bookshop, textbook, coloring book, colouring book, exercise book, workbook,
       bible, hymnal, tracts, curriculum, stationery, paper, whiteboard, ink, toner, printer, projector, microphone, toy, doll,
-      teddy bear, lego, puzzle, board game, card game, soccer ball, football, basketball, volleyball, frisbee, jump rope, kite,
+      teddy bear, lego, puzzle, board game, card game, soccer ball, cricket bat, baseball bat, racket, football, basketball, volleyball, frisbee, jump rope, kite,
       prizes, decorations, pinata, toiletries, hygiene kit, diapers, nappies, towel, blanket, bed sheets, bedding, mattress,
       mat, mosquito net, water filter, water tank, water pump, purification tablets, first aid, first aid kit, medicine,
       medication, meds, pills, antibiotics, vitamins, ointment, thermometer, syringes, masks, gloves, pharmacy, chemist,
@@ -52,7 +52,7 @@ export const SHOPPING: KeywordGroups = [
       thermals, bandana, headscarf, hijab, sombrero, huipil, batik, henna, incense sticks, dreamcatcher, sandpaper, varnish, thinner, mortar, grout, caulk, stones, posts, poles, fencing, gutters, doors, windows, faucet, valve, switch, socket, tape measure,
       axe, pickaxe, chisel, gauze, antiseptic, disinfectant, inhaler, prescription, malaria pills, deworming, dramamine, reading glasses, paper plates,
       paper cups, plastic cups, cutlery, utensils, cooler, thermos, broom, mop, seeds, seedlings, fertilizer, fertiliser, plants,
-      furniture, chairs, tables, desks, benches, shelves, curtains, sewing machine, wheelchair, crutches, sim, sim card, esim, e-sim,
+      furniture, chairs, folding tables, plastic tables, desks, benches, shelves, curtains, sewing machine, wheelchair, crutches, sim, sim card, esim, e-sim,
       phone card, calling card, data card, duty free, dollar store, dollar tree, pound shop, poundland, 100 yen shop, 100 yen store,
       daiso, don quijote, muji, miniso, uniqlo, zara, h&m, primark, forever 21, nike, adidas, decathlon, rei, ikea, walmart, target,
       costco, kmart, amazon, shopee, lazada, best buy, apple store, home depot, lowe's, bunnings, cvs, walgreens, watsons, sephora,
@@ -64,5 +64,9 @@ export const SHOPPING: KeywordGroups = [
     words:
       'supplies, materials, equipment, gear, kit, accessories, merch, merchandise, bag, luggage, mall, outlet, water bottle, bowl, plate, tray, pot, basket, bucket, net, filter, blocks, roller, patch, ring, ball, sheets',
   },
-  { range: 'any', strength: 'hint', words: 'shop, store, bazaar, souk, flea market, boutique, bottle, cup, box, case' },
+  {
+    range: 'any',
+    strength: 'hint',
+    words: 'table, shop, store, bazaar, souk, flea market, boutique, bottle, cup, box, case',
+  },
 ];

@@ -16,6 +16,7 @@ import {
   withQualifierAt,
   type CurrencyWord,
 } from './currencyWords';
+import { smallAt } from './numerals';
 
 /** A word's consonants, with those that sound alike made one. */
 const skeletonOf = (word: string): string =>
@@ -61,8 +62,7 @@ export function localMoneyAt(
 
 /** "20 Canadian", with no unit. */
 function unitlessAt(sentence: Sentence, start: number): CurrencyWord | null {
-  const qualifier =
-    sentence.isFree(start) && !sentence.isInName(start) ? sentence.match(qualifierTable(), start) : null;
+  const qualifier = sentence.isFree(start) && !sentence.keyword(start) ? sentence.match(qualifierTable(), start) : null;
   if (!qualifier || sentence.continuesAt(qualifier.end)) return null;
   const usual = sentence.at(UNITLESS, start) ? qualifier.value[0] : undefined;
   return guessed(qualifier.value, qualifier, usual);
@@ -84,6 +84,16 @@ function isOrdinaryUse(sentence: Sentence, word: CurrencyWord, context: ParseCon
   );
 }
 
+/** In "dinner 45 real nice place" and "ramen 900 one bowl" the word may open a remark instead. */
+function contestedIfRemark(sentence: Sentence, word: CurrencyWord, context: ParseContext): CurrencyWord {
+  const { start, end, certainty, codes, soundsLike } = word;
+  if (certainty === 'firm' || !sentence.continuesAt(end) || sentence.isPlural(end - 1)) return word;
+  const usual = context.usedCurrencies[0] ?? context.homeCurrency;
+  const isExpected = certainty === 'guess' ? soundsLike.includes(usual) : isOnTrip(word, context);
+  if (isExpected || smallAt(sentence, end) || !sentence.hasContent({ start: 0, end: start - 1 })) return word;
+  return { ...word, codes: [usual, ...codes, ...soundsLike], isContested: true };
+}
+
 /** What names the currency directly after a number. */
 export function currencyAfter(sentence: Sentence, start: number, context: ParseContext): CurrencyWord | null {
   const word = currencyWordAt(sentence, start);
@@ -92,5 +102,6 @@ export function currencyAfter(sentence: Sentence, start: number, context: ParseC
     return (
       localMoneyAt(sentence, start, context) ?? unitlessAt(sentence, start) ?? misheardAt(sentence, start, context)
     );
-  return isOrdinaryUse(sentence, word, context) ? null : (withQualifierAt(sentence, word, word.end) ?? word);
+  if (isOrdinaryUse(sentence, word, context)) return null;
+  return withQualifierAt(sentence, word, word.end) ?? contestedIfRemark(sentence, word, context);
 }

@@ -36,7 +36,9 @@ export const currencyTable = lazy(() => {
   for (const { code, name, singular, plural, symbol, localSymbol } of CURRENCIES) {
     // Dictation writes "$" for the word "dollars", so the sign never stands for pesos.
     const signs = [symbol, localSymbol].filter((sign) => sign && sign !== '$');
-    add([code, name, singular, plural, unitOf(singular), unitOf(plural), ...signs].join(), { codes: [code] });
+    add([code, [...code].join(' '), name, singular, plural, unitOf(singular), unitOf(plural), ...signs].join(), {
+      codes: [code],
+    });
   }
   for (const [unit, phrases] of Object.entries(words.UNIT_SPELLINGS)) add(phrases, { codes: codesOfUnit(unit) });
   for (const [phrases, codes] of words.FAMILIES) add(phrases, { codes });

@@ -1,3 +1,4 @@
+import { CATEGORY_GRAMMAR } from '@/lib/constants/vocabulary/categories';
 import { CURRENCY_LEAD_IN } from '@/lib/constants/vocabulary/currencies';
 import type { ParseContext } from '@/types/parse';
 import { unique } from '../reading';
@@ -10,7 +11,8 @@ import type { Quantity } from './quantities';
 /** A currency said apart from any number: "in euros", "no, dollars". */
 function looseCurrencyAt(sentence: Sentence, start: number): CurrencyWord | null {
   const word = sentence.isInName(start) || sentence.gap(start) === 'hyphen' ? null : currencyWordAt(sentence, start);
-  if (!word || word.certainty === 'guess') return null;
+  // "Mark it as food" has no marks in it.
+  if (!word || word.certainty === 'guess' || sentence.at(CATEGORY_GRAMMAR.filing, start)) return null;
   const isIntroduced = sentence.before(CURRENCY_LEAD_IN, start) > 0;
   const describesAThing = sentence.continuesAt(word.end);
   if (word.certainty === 'firm')

@@ -1,4 +1,5 @@
-import { DOUBTS, LARGEST_PARTY, MARKS, SUMS } from '@/lib/constants/vocabulary/numbers';
+import { ARTICLES } from '@/lib/constants/vocabulary/grammar';
+import { DOUBTS, LARGEST_PARTY, MARKS, SUMS, WORDLIKE_FIGURES } from '@/lib/constants/vocabulary/numbers';
 import { ANY_CORRECTION } from '../text/corrections';
 import type { Sentence } from '../text/sentence';
 import { countsSomething, isWhole } from './numerals';
@@ -37,6 +38,10 @@ function isPartOfAWord(sentence: Sentence, { start, end, form }: Quantity): bool
 /** "Gate 5" and "size 42", but not "zip line 40". */
 const isLabel = (sentence: Sentence, { start, value }: Quantity) =>
   isWhole(value) && value.lt(1000) && sentence.directlyAfter(MARKS.labelBefore, start) && !sentence.isInName(start - 1);
+
+/** "350 Main Street". */
+const isAddress = (sentence: Sentence, { start, end }: Quantity) =>
+  sentence.isGlue(start - 1) && sentence.continuesAt(end) && sentence.next(MARKS.addressAfter, end + 1) > 0;
 
 /** "Plus 5", "5 tip", "5 each", the 15 of "15 or 16". */
 function isInASum(sentence: Sentence, { start, end }: Quantity, others: Quantity[]): boolean {
@@ -83,6 +88,11 @@ function roleAmong(sentence: Sentence, number: Quantity, others: Quantity[]): Nu
   const { start, end, value, form } = number;
   const carrier = others.find(({ currency }) => currency);
   if (form === 'code' || (form === 'clock' && (carrier || sentence.continuesAt(end)))) return 'name';
+  // "Taxi 2 the airport 35 euros".
+  if (carrier && sentence.at(WORDLIKE_FIGURES, start) && sentence.next(ARTICLES, end)) return 'name';
+  const isFirst = others.every((other) => other.start > start);
+  if (isFirst && isWhole(value) && sentence.before(MARKS.numberSign, start) && sentence.isContent(start - 2))
+    return 'name';
   if (!isWhole(value) || isInASum(sentence, number, others) || sentence.at(ANY_CORRECTION, end)) return 'price';
   const isFactor =
     sentence.before(SUMS.times, start) > 0 && !others.some((other) => other.end === start - 1 && !other.currency);
@@ -127,7 +137,9 @@ function markedRole(sentence: Sentence, number: Quantity, isOnly: boolean): Numb
   if (sentence.at(SUMS.percent, end)) return 'name';
   if (sentence.next(MARKS.unitAfter, end) && !(isOnly && sentence.isInName(end))) return 'count';
   if (isOnly && isFew(number) && !sentence.isContent(start - 1) && countsSomething(sentence, end)) return 'count';
-  return isTime(sentence, number) || isPartOfAWord(sentence, number) || (!isOnly && isLabel(sentence, number))
+  return isTime(sentence, number) ||
+    isPartOfAWord(sentence, number) ||
+    (!isOnly && (isLabel(sentence, number) || isAddress(sentence, number)))
     ? 'name'
     : null;
 }

@@ -81,7 +81,8 @@ function bondOf(sentence: Sentence, first: Numeral, joined: Numeral): 'one' | 't
   const second = numeralAt(sentence, first.end);
   if (!second || sentence.word(first.end).startsWith('0')) return 'one';
   if (sentence.before(MARKS.labelBefore, first.start)) return 'two';
-  if (sentence.before(MARKS.numberedThings, first.start) && sentence.runsOn(first.start)) {
+  const isNumbered = sentence.before(MARKS.numberSign, first.start) > 0 && sentence.keyword(first.start - 2);
+  if (isNumbered || sentence.directlyAfter(MARKS.numberedThings, first.start)) {
     if (first.isSpelled && second.isSpelled) return 'one';
     return first.value.gte(100) && currencyWordAt(sentence, second.end) ? 'two' : 'unclear';
   }

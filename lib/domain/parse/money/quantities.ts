@@ -59,7 +59,7 @@ function withSmallChange(sentence: Sentence, price: Quantity): Quantity {
     !sentence.runsOn(start) || countsSomething(sentence, change.end) || currencyWordAt(sentence, change.end);
   if (!cents || isSeparate || sentence.next(MARKS.timeAfter, change.end)) return price;
   // "40 euros 10 tip" and "40 euros and 10 for the driver" may be two sums.
-  const isUnclear = start > price.end || sentence.continuesAt(change.end);
+  const isUnclear = start > price.end || sentence.continuesAt(change.end) || price.currency?.certainty === 'guess';
   return { ...sum, end: change.end, rivals: isUnclear ? [price.value, price.value.plus(change.value)] : price.rivals };
 }
 

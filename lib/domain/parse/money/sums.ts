@@ -46,7 +46,10 @@ function percentage(sentence: Sentence, price: Quantity): Sum | null {
   if (!sign || !rate) return null;
   const lead = sentence.skipBack(ARTICLES, rate.start);
   const isLess = sentence.at(SUMS.minus, sign.end) > 0 || sentence.before(SUMS.minus, lead) > 0;
-  if (sentence.before(MARKS.includedBefore, lead) || (rate.start < price.start && !isLess)) return null;
+  const isIncluded =
+    sentence.before(MARKS.includedBefore, lead) > 0 ||
+    sentence.at(MARKS.includedAfter, sentence.skip(SUMS.extras, sign.end)) > 0;
+  if (isIncluded || (rate.start < price.start && !isLess)) return null;
   return (first) => first.plus(first.times(rate.value).div(isLess ? -100 : 100));
 }
 

@@ -1,3 +1,4 @@
+import { ARTICLES } from '@/lib/constants/vocabulary/grammar';
 import { PEOPLE_WORDS as WORDS } from '@/lib/constants/vocabulary/people';
 import type { Id } from '@/types/basics';
 import type { ParseContext } from '@/types/parse';
@@ -14,11 +15,13 @@ export interface Name extends Span {
   ids: Id[];
   isExact: boolean;
   isMe?: boolean;
+  /** Written as a thing is: "tea with ginger", on a trip with a Ginger. */
+  mayBeAThing?: boolean;
 }
 
 const LONGEST_NAME = 3;
 const POSSESSIVE = "'s";
-const NO_NAMES = [WORDS.split, WORDS.everyone, WORDS.splitManner, WORDS.except].join();
+const NO_NAMES = [WORDS.split, WORDS.everyone, WORDS.splitManner, WORDS.except, WORDS.placeTitle].join();
 
 export const isSomeone = ({ ids, isMe }: Name): boolean => ids.length > 0 || isMe === true;
 
@@ -130,15 +133,32 @@ export class Roster {
       this.people.filter(({ forms }) => forms.some(fits)).map(({ id }) => id);
     for (const { end, said } of [...spans].reverse()) {
       const ids = fitting(({ text }) => text === said);
-      if (ids.length > 0 && (sentence.keyword(start)?.end ?? 0) <= end) return { start, end, ids, isExact: true };
+      const thing = sentence.keyword(start);
+      if (ids.length === 0 || (thing?.end ?? 0) > end) continue;
+      const isLowerCase = end === start + 1 && !sentence.isCapitalised(start);
+      if (this.isAPlace(start, end) || (isLowerCase && this.isPlainWord(start))) return null;
+      return { start, end, ids, isExact: true, mayBeAThing: isLowerCase && thing?.value.strength === 'head' };
     }
     for (const { end, said } of spans) {
       if (!this.mayBeAName(start) || !this.mayBeAName(end - 1)) continue;
       const spelling = spellingOf(said);
       const ids = fitting((form) => isNear(spelling, form));
-      if (ids.length > 0) return { start, end, ids, isExact: false };
+      if (ids.length > 0) return this.isAPlace(start, end) ? null : { start, end, ids, isExact: false };
     }
     return null;
+  }
+
+  private isAPlace(start: number, end: number): boolean {
+    const { sentence } = this;
+    const hasNoun = sentence.next(WORDS.placeNoun, end) > 0 && sentence.isCapitalised(end);
+    return hasNoun || sentence.directlyAfter(WORDS.placeTitle, start);
+  }
+
+  /** "For an hour" and "the hotel bill", on a trip with an An and a Bill. */
+  private isPlainWord(index: number): boolean {
+    const { sentence } = this;
+    const endsAThing = sentence.keyword(index - 1) !== undefined || sentence.before(ARTICLES, index) > 0;
+    return sentence.isGlue(index) || (sentence.keyword(index) !== undefined && sentence.runsOn(index) && endsAThing);
   }
 
   /** "With rice" is not with Rick, unless dictation gave it a capital. */

@@ -77,6 +77,7 @@ function subjectAt(roster: Roster, start: number): Payer | null {
   const isPassive =
     sentence.at(WORDS.paidBy, name.end) > 0 && sentence.role(sentence.skip(ARTICLES, name.end + 2)) !== 'payment';
   const paid = isPassive ? 0 : sentence.next(WORDS.paid, name.end);
+  if (sentence.next(WORDS.repaid, name.end + paid) && paid) return null;
   const pays = paid > 0 || (!name.isMe && sentence.next(WORDS.bought, name.end) > 0);
   return pays ? { start, end: name.end + paid, ids: name.ids, isIPaid: name.isMe } : null;
 }

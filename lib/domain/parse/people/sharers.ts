@@ -67,7 +67,9 @@ function bareNamesAt(roster: Roster, start: number): Group | null {
   const names = roster.listAt(first);
   const group = names.filter(isSomeone).length >= (first > start ? 1 : 2) ? groupOfNames(names) : null;
   // "Tom and Sarah paid" has two payers, which an expense cannot.
-  return group && { ...group, start, isSure: group.isSure && !roster.paysAt(group.end) };
+  if (!group) return null;
+  const split = leadInAt(sentence, group.end) ? 0 : splitAt(sentence, group.end);
+  return { ...group, start, end: group.end + split, isSure: group.isSure && !roster.paysAt(group.end) };
 }
 
 /** "Split three ways", "split evenly". */

@@ -25,7 +25,8 @@ export function groupOfNames(names: Name[]): Group | null {
       (sets, { ids }) => sets.flatMap((set) => ids.map((id) => unique([...set, id]))).slice(0, MOST_OPTIONS),
       [[]],
     );
-  return { start: first.start, end: last.end, options, isSure: names.every(({ ids }) => ids.length === 1) };
+  const isSure = names.every(({ ids }) => ids.length === 1) && names.some(({ mayBeAThing }) => !mayBeAThing);
+  return { start: first.start, end: last.end, options, isSure };
 }
 
 /** "Everyone", "all six of us" and, after a lead-in, "the team". A headcount that is not the team's is a question. */
