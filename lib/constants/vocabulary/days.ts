@@ -3,7 +3,7 @@ import type { Phrases } from './grammar';
 /** By how many days ago. */
 export const RELATIVE_DAYS: Record<number, Phrases> = {
   0: 'today, earlier today, earlier, just now, this morning, this afternoon, this evening, tonight',
-  1: 'yesterday, last night, last evening, yday',
+  1: 'yesterday, last night, late last night, last evening, yday',
   2: 'the day before yesterday, day before yesterday, the night before last, night before last, a couple of days ago, a couple days ago, couple of days ago',
 };
 
@@ -51,6 +51,9 @@ export const DAY_WORDS = {
   weekAfter: 'next week',
   /** After "for", these are what was booked, not when it was paid. */
   bookable: 'today, tonight, last night',
+  /** Around "last night", these make it the final one. */
+  finalBefore: 'the, our, my',
+  finalAfter: 'of',
   last: 'last, on last, this past, from last',
   thisWeek: 'this',
   weekBefore: 'last week',
@@ -58,8 +61,11 @@ export const DAY_WORDS = {
   of: 'of',
   /** Before the day that a booking is for. */
   bookedFor: `for, for the, for this, next, coming, until, till, through, to, every, due, by, starting, starts, leaving, leaves,
-    departing, departs, arriving, arrives, returning, check in, checking in, check out, checking out, valid`,
+    departing, departs, arriving, arrives, returning, check in, checking in, check out, checking out, valid, leave, depart,
+    going, it's, is, closed`,
 
+  /** With one of these earlier, "the Friday ferry" and "Friday's concert" are bookings. */
+  booked: 'booked, reserved, prepaid',
   /** With one of these earlier, "for the show on Friday" is a booking too. */
   booking: 'booked, booking, book, reserved, reservation, deposit, ticket, tickets, seats, prepaid, advance',
 };

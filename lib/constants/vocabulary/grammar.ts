@@ -25,7 +25,7 @@ export const BUYING_VERBS: Phrases = `paid, pay, paying, payed, spent, spend, bo
 /** Dropped from either end of the item. */
 export const FILLER: Phrases = `i, we, i will, we will, i'll, we'll, i've, we've, i'm, we're, i'd, it, it's, its, that's, thats, they, me, us, he, she,
   you, there, here, was, were, is, are, be, been, will be, has, did, do, just, only, already, also, again, another,
-  about, around, roughly, approximately, exactly, like, maybe, probably, i think, i guess, i believe, or so, ish, comma, full stop,
+  about, around, roughly, approximately, exactly, like, maybe, probably, i think, i guess, i believe, or so, ish, even, what was it, remind me, note to self, comma, full stop,
   basically, actually, really, so, well, ok, okay, alright, all right, right, yeah, yes, yep, oh, hey, hi, hello, anyway, anyways, ja, wow, sure, gosh, ugh, oof, ouch, yikes, cool, great, man, dude, guys, honestly, literally, apparently, finally, yup, aye, yaar, few, a few, a couple of, kind of, sort of, something like, somewhere around, have done, quickly, a quick,
   now, please, thanks, thank you, cheers, done, that's it, that's all, which, cost, costs, costed, costing, came, comes,
   came out, came to, comes to, price, total, in total, totalling, totaling, altogether, all together, all in, in all,
@@ -49,6 +49,11 @@ export const CORRECTIONS = {
   restart: `a, an, the, some, it was, it's, that was`,
   confirmation: `yes, yeah, yep, so, that is, that's, that was`,
   denial: `not, instead of, rather than, wasn't, isn't`,
+  /** What follows did not happen. */
+  negation: `didn't, did not, don't, do not, doesn't, does not, wouldn't, won't, couldn't, can't, cannot, never, should have,
+    should've, would have, would've, could have, was going to, wanted to, tried, need, needed`,
+  /** May stand between a negation and what it denies. */
+  negated: 'accept, accepted, allow, want, more, any, enough, bring, carry, come',
   /** What an order can come without. */
   leftOut: `sugar, milk, ice, tip, breakfast, cheese, meat, onion, onions, sauce, cream, egg, rice, drink, drinks, alcohol,
     receipt, change, luggage, bag, bags, guide, meter, fries, dessert, insurance, tax, fee, spice, chili`,

@@ -34,9 +34,9 @@ export const SMALL_NUMBERS: Record<number, Phrases> = {
 export const HUNDRED: Phrases = 'hundred';
 
 export const SCALES: Record<number, Phrases> = {
-  1_000: 'thousand, thousands, k, grand, thou',
+  1_000: 'thousand, thousands, k, grand, thou, ribu',
   100_000: 'lakh, lakhs, lac, lacs',
-  1_000_000: 'million, millions, mil, mill, mio, m',
+  1_000_000: 'million, millions, mil, mill, mio, m, juta',
   10_000_000: 'crore, crores',
   1_000_000_000: 'billion',
 };
@@ -89,10 +89,12 @@ export const MARKS = {
     gallon, gallons, km, kilometers, kilometres, mile, miles, meter, meters, metre, metres, foot, feet, inch, cm, mm,
     gb, gig, gigs, gigabyte, gigabytes, mb, cc, watt, volt, percent, per cent, %, st, nd, rd, th, more, extra, large, small`,
   timeAfter: `am, pm, o'clock, oclock, in the morning, in the evening, in the afternoon, at night`,
-  timeBefore: 'at, at about, at around, until, till, by, before, after, since',
-  labelBefore: `number, #, line, route, gate, platform, terminal, track, zone, size, floor, level, exit, highway, pier, day,
+  timeBefore: 'at, at about, at around, until, till, by, before, after, since, past, quarter to',
+  labelBefore: `line, route, gate, platform, terminal, track, zone, size, floor, level, exit, highway, pier, day,
     district, sector, ward, chapter, grade, table, seat, pump, spf, factor, aged, age, party of, group of, team of, family of, pack of, box of,
     set of, table for, class of`,
+  /** Before a label of any length. */
+  codeBefore: 'number, #, ending in, ending, ending with, code, reference',
   /** May have a number for a name, or cost that much: "bus 42". */
   numberedThings: 'bus, tram, trolleybus, trolley, room, flight, locker, cabin, apartment, dorm, stall',
   /** Short for "number" before the sentence's first. */
@@ -147,17 +149,23 @@ export const MONEY_IN = {
     deposit returned, paid me back, paid us back, paid me, paid us, repaid me, credited, got paid, income,
     compensation, winnings, donation from, gift from a, contribution from, chargeback`,
   /** Directly before the price. */
-  beforePrice: `received, receive, got back, get back, gave me, gave us, gave me back, gave us back, gave back, sent me, sent us,
+  beforePrice: `received, receive, got back, get back, gave me, gave us, came back, i was paid, we were paid, gave me back, gave us back, gave back, sent me, sent us,
     earned, found, i won, we won, collected, was given, were given, returned, owes me, owe me, pay me back`,
   /** The sentence's verb, wherever the price is. */
   verbs: 'sold, returned the, returned my, returned a, returned our, received',
   /** Directly after the price. */
-  afterPrice: 'back, returned, received',
+  afterPrice: 'back, returned, received, to us, to me',
+  /** Around the price: "got 50 euros from Dad". */
+  got: 'got',
+  source: 'from, out of',
+  /** These hold a word for money coming in, and mean none. */
+  lookalikes: 'no refund, no refunds, non refund, sold out',
   /** "Back" is then a direction. */
   journey: 'back to the, back to town, back home, back to hotel, back and forth',
   /** Money that only changes pocket. */
-  moved: `withdrew, withdraw, withdrawal, withdrawn, took out, exchanged, changed, converted, lent, loaned, borrowed,
+  moved: `withdrew, withdraw, withdrawal, withdrawn, took out cash, exchanged, changed money, converted, budget for, budget is, lent, loaned, borrowed,
     from the atm, paid back, owe, into the fund, to the fund, into the team fund, to the team fund, into the kitty`,
+  movedBeforePrice: 'took out, changed, saved',
   /** May stand between the verb and the price. */
   hedge: 'a, the, my, our, about, like',
   fee: 'fee, fees, charge, commission',

@@ -36,7 +36,7 @@ export const PAYMENT_GRAMMAR = {
   indefinite: 'a, an',
   spentOn: 'on',
   route: 'to, from',
-  objectOf: 'for, bought, buy, got',
+  objectOf: 'for, bought, buy, got, including, includes, free, top up, topped up, loaded, reloaded, recharged',
   /** Says which card, and is no part of the item. */
   cardKind: `church, team, company, work, business, corporate, personal, ministry, mission, joint, own, other, new, chase,
     sapphire, capital one, citi, barclays, hsbc, starling, schwab, prepaid, forex, platinum, gold, blue, black`,
@@ -44,9 +44,7 @@ export const PAYMENT_GRAMMAR = {
   trailer: 'payment',
   /** Before the price: "a transfer of 300". */
   sumOf: 'of',
-  refusal: `no, without, didn't take, don't take, doesn't take, didn't accept, don't accept, wouldn't take, out of,
-    ran out of, wouldn't accept, won't take, didn't have, don't have, had no, couldn't use, didn't use, couldn't pay by,
-    couldn't pay with, forgot, lost, declined, rejected, refused, tried`,
+  refusal: 'no, without, out of, ran out of, low on, short of, short on, forgot, lost, declined, rejected, refused',
   failure: `declined, was declined, got declined, failed, didn't work, not working, not accepted, machine, was rejected,
-    wouldn't work, wasn't working, wasn't accepted, bounced`,
+    doesn't work, won't work, wouldn't work, wasn't working, wasn't accepted, bounced`,
 };

@@ -13,11 +13,15 @@ export const PEOPLE_WORDS = {
   allOfAThing: 'all the, all our, all my, all of, all day, all night',
   intoFund: 'to, into, for, in',
   /** Stands on its own, with no "for". */
-  everyone: `everyone, everybody, every one, whole team, the whole team, our whole team, entire team, the entire team,
+  everyone: `everyone, everyone's, everybody, everybody's, every one, whole team, the whole team, our whole team, entire team, the entire team,
     whole group, the whole group, the entire group, entire group, the whole crew, the whole family, whole family, all of us,
     us all, the lot of us, all the team, all team members, all members, full team, the full team`,
   /** Means everyone only after a lead-in, and not in "for the team house". */
   group: 'the team, our team, team, the group, our group, group, the crew, the gang, all, all the group',
+  /** Some of the team, without saying who. */
+  someOfUs: `everyone else, everybody else, almost everyone, nearly everyone, not everyone, everyone who, everybody who,
+    half the team, half of the team, rest of the team, most of the team, part of the team, some of us, the rest of us,
+    himself, herself, for his own, for her own`,
   /** Everyone, if there are just that many. */
   pair: 'both of us, us both, the both of us',
   us: 'us',
@@ -32,7 +36,7 @@ export const PEOPLE_WORDS = {
     bar, save for, not for`,
   /** Means everyone else, even with no "everyone" before it. */
   exceptAlone: 'except, except for, apart from, other than, excluding, not including, but not, without, minus, not for',
-  and: 'and, &, plus, and also, and for',
+  and: 'and, &, plus, and also, and for, and also for',
   /** After a word for splitting, these must be followed by people. */
   splitAmong: 'between, among, amongst, across, by, for',
   split: 'split, shared, share, divided, divide, splitting',
@@ -48,6 +52,9 @@ export const PEOPLE_WORDS = {
   iPaid: `i've paid, i've just paid, i'm paying, my treat`,
   paidBy: 'paid by, payed by, paid for by, covered by, bought by, payer, payer is, payer was',
   by: 'by',
+  venue: 'at',
+  /** Buys only with a known thing or a price after it: not in "Tom got lost". */
+  mayBuy: 'got, put, used, gave',
   /** After a possessive: "Tom's treat". */
   purse: 'treat, shout, money, round, paying, paid',
   ownMoney: `my own money, own money, my money, out of pocket, out of my pocket, out of my own pocket, my own pocket,

@@ -2,7 +2,8 @@ import { DAY_WORDS, MONTHS, NAMED_DAYS, RELATIVE_DAYS, SPANS_AGO, WEEKDAYS } fro
 import { addDays, weekdayOf } from '@/lib/domain/days';
 import type { Day } from '@/types/basics';
 import { currencyWordAt } from './money/currencyWords';
-import { articleAt, smallAt } from './money/numerals';
+import { articleAt, numeralOf, smallAt } from './money/numerals';
+import { homophones } from './money/quantities';
 import { standing } from './text/corrections';
 import { lazy, listOf, numberTable, PhraseTable, type Match } from './text/phrases';
 import type { Sentence } from './text/sentence';
@@ -39,7 +40,7 @@ const isPossessive = (sentence: Sentence, index: number) => sentence.word(index)
 function followsABooking(sentence: Sentence, end: number): boolean {
   for (let index = end - 1; index >= end - BOOKING_REACH && sentence.tokens[index]?.kind === 'word'; index--) {
     if (sentence.at(DAY_WORDS.for, index))
-      return [index, index - 1].some((at) => sentence.before(DAY_WORDS.booking, at));
+      return [index, index - 1, index - 2].some((at) => sentence.before(DAY_WORDS.booking, at));
   }
   return false;
 }
@@ -51,16 +52,25 @@ function isBookedFor(sentence: Sentence, start: number, end: number): boolean {
   const opensAStay =
     sentence.at(DAY_WORDS.from, lead) > 0 && sentence.keyword(lead - 1)?.value.categoryId === 'lodging';
   const isAhead = sentence.before(DAY_WORDS.bookedFor, lead) > 0 || sentence.next(DAY_WORDS.weekAfter, end) > 0;
-  return isAhead || opensARange || opensAStay || followsABooking(sentence, lead);
+  const isObject = sentence.before(DAY_WORDS.the, start) > 0 || isPossessive(sentence, start);
+  const isBooked = isObject && sentence.before(DAY_WORDS.booked, sentence.skipBack(DAY_WORDS.the, start)) > 0;
+  return isAhead || isBooked || opensARange || opensAStay || followsABooking(sentence, lead);
 }
 
 function relativeAt(sentence: Sentence, start: number): DayMention | null {
   const named = sentence.match(relativeDays(), start);
   if (named) {
     const isBooked = sentence.before(DAY_WORDS.for, start) > 0 && sentence.at(DAY_WORDS.bookable, start) > 0;
-    return isBooked ? { ...named, value: null } : named;
+    const isFinal =
+      sentence.at(DAY_WORDS.last, start) > 0 &&
+      (sentence.directlyAfter(DAY_WORDS.finalBefore, start) || sentence.next(DAY_WORDS.finalAfter, named.end) > 0);
+    return isBooked || isFinal ? { ...named, value: null } : named;
   }
-  const count = smallAt(sentence, start) ?? articleAt(sentence, start);
+  const misheard = sentence.match(homophones(), start);
+  const count =
+    smallAt(sentence, start) ??
+    articleAt(sentence, start) ??
+    (misheard && numeralOf(start, misheard.end, misheard.value, true));
   const span = count && sentence.match(spansAgo(), count.end);
   const ago = count && span ? Math.round(count.value.toNumber() * span.value) : Infinity;
   return span && ago <= LONGEST_AGO ? { start, end: span.end, value: ago } : null;

@@ -85,7 +85,8 @@ function headFromRest(sentence: Sentence, main: Part, rest: Part[]): Head | null
     const found = lastOf(sentence, part, 'head');
     const isSeller = sentence.at(GRAMMAR.seller, part.link) > 0;
     if (general && !(sentence.at(GRAMMAR.venue, part.link) && found && general.value.categoryId === 'lodging')) break;
-    if (sentence.at(GRAMMAR.destination, part.link) && found?.value.categoryId !== 'activities') {
+    const event = found ?? lastOf(sentence, part, 'general');
+    if (sentence.at(GRAMMAR.destination, part.link) && event?.value.categoryId !== 'activities') {
       const isFare = sentence.before(GRAMMAR.fares, part.link) > 0;
       if (isFare || !hint) return { ...JOURNEY, isSure: isFare };
     }

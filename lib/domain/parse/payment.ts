@@ -1,9 +1,10 @@
+import { AND, SUMS } from '@/lib/constants/vocabulary/numbers';
 import { PAYMENT_GRAMMAR as GRAMMAR } from '@/lib/constants/vocabulary/payments';
 import type { Id } from '@/types/basics';
 import type { ParseContext, Reading } from '@/types/parse';
 import type { PaymentMention } from './paymentWords';
 import { doubtful, sure, unique } from './reading';
-import { standing } from './text/corrections';
+import { negationBefore, standing } from './text/corrections';
 import type { Sentence } from './text/sentence';
 import type { Span } from './text/tokens';
 
@@ -13,7 +14,8 @@ type Sense = 'plain' | 'likely' | 'item';
 function senseAfterPrice(sentence: Sentence, { start, end }: Span): Sense {
   const isMostlyItem = sentence.at(GRAMMAR.mostlyItems, start) > 0;
   if (sentence.runsOn(start) && sentence.isContent(start - 1)) {
-    const endsANewThing = isMostlyItem || sentence.before(GRAMMAR.indefinite, start - 1) > 0;
+    const endsANewThing =
+      isMostlyItem || (sentence.before(GRAMMAR.indefinite, start - 1) > 0 && !sentence.before(SUMS.each, start));
     return endsANewThing && !sentence.keyword(start - 1) ? 'item' : 'likely';
   }
   const isFirstThing = !sentence.hasContent({ start: 0, end: start });
@@ -51,6 +53,7 @@ function senseOf(sentence: Sentence, mention: Span, price: Span | undefined): Se
   if (end - start > 1 || !sentence.at(GRAMMAR.alsoItems, start)) return 'plain';
   const phrase = sentence.skipBack(GRAMMAR.owner, start);
   if (sentence.runsOn(start) && sentence.before(GRAMMAR.objectOf, phrase)) return 'item';
+  if (sentence.at(GRAMMAR.indefinite, phrase) && sentence.before(AND, phrase)) return 'item';
   if (sentence.before(GRAMMAR.spentOn, phrase)) {
     // "Spent 50 on a visa" against "hotel on the Visa".
     if (sentence.at(GRAMMAR.indefinite, phrase) && sentence.keyword(start)) return 'item';
@@ -89,8 +92,9 @@ function isRefused(sentence: Sentence, { start, end }: Span): boolean {
   const phrase = sentence.skipBack(GRAMMAR.owner, start);
   const refusal = sentence.runsOn(phrase) && sentence.isFree(phrase - 1) ? sentence.before(GRAMMAR.refusal, phrase) : 0;
   const failure = sentence.next(GRAMMAR.failure, end);
-  if (!refusal && !failure) return false;
-  sentence.claim({ start: phrase - refusal, end: end + failure }, 'payment');
+  const negation = negationBefore(sentence, start);
+  if (!refusal && !failure && negation === null) return false;
+  sentence.claim({ start: negation ?? phrase - refusal, end: end + failure }, 'payment');
   return true;
 }
 

@@ -15,7 +15,7 @@ export const LODGING: KeywordGroups = [
       suite, ryokan, hanok, riad, pousada, posada, pension, parador, agriturismo, gite, houseboat, glamping, rent, house rental,
       beach house, holiday home, room and board, retreat center, retreat centre, hilton, marriott, hyatt, sheraton, westin,
       radisson, ibis, novotel, mercure, holiday inn, best western, premier inn, travelodge, ramada, hampton inn, motel 6,
-      motel six, super 8, four seasons, ritz, intercontinental, oyo, selina`,
+      motel six, motel one, super 8, four seasons, ritz, intercontinental, oyo, selina`,
   },
   {
     range: 'any',

@@ -44,7 +44,7 @@ export const SHOPPING: KeywordGroups = [
       planks, roofing, roofing sheets, iron sheets, sheet metal, tiles, paint, primer, brush, paintbrush, paint roller, nails, screws, nuts and bolts,
       hinges, hammer, saw, drill, screwdriver, wrench, pliers, trowel, shovel, spade, hoe, rake, machete, wheelbarrow, ladder, rope, tarp, tarpaulin, pipe, pvc, hose, chicken wire, barbed wire, copper wire, electrical wire, wire mesh,
       wire cutters, extension cord, tools, hardware, hardware store, generator, solar panel, flashlight, torch, headlamp, stove,
-      cooking gas, gas canister, gas cylinder, gas bottle, propane, charcoal, firewood, pans, kettle, cooker, rice cooker, maker, coffee maker, grinder, opener, bottle opener, corkscrew, blender, toaster, fridge, heater, dispenser,
+      cooking gas, camping gas, gas canister, gas cylinder, gas bottle, propane, charcoal, firewood, pans, kettle, cooker, rice cooker, maker, coffee maker, grinder, opener, bottle opener, corkscrew, blender, toaster, fridge, heater, dispenser,
       purifier, container, tupperware, lunchbox, spoons, forks, tablecloth, apron, hangers, pegs, clothesline, basin, jerry can,
       jerrycan, bin, doormat, mirror, frame, clock, calculator, stapler, clipboard, binder, lanyard, name tags, banner, flag, cardboard,
       glitter, ribbon, wrapping paper, play dough, playdough, puppets, flashcards, dictionary, novel, comic, manga, calendar, whistle,

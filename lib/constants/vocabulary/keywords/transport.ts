@@ -3,7 +3,7 @@ import type { KeywordGroups } from './types';
 export const TRANSPORT: KeywordGroups = [
   {
     range: 'fare',
-    words: `metro, subway, tube, underground, mrt, lrt, mtr, bts, skytrain, u-bahn, s-bahn, tram, streetcar, trolley, trolleybus,
+    words: `metro, subway, tube, underground, mrt, lrt, mtr, bts, skytrain, rer, u-bahn, s-bahn, tram, streetcar, trolley, trolleybus,
       monorail, light rail, funicular, vaporetto, water bus, jeepney, tricycle, trike, pedicab, cyclo, becak, bemo, angkot,
       songthaew, matatu, dala dala, daladala, tro tro, trotro, danfo, keke, okada, boda, boda boda, bodaboda, bajaj, bajaji, moto,
       mototaxi, ojek, xe om, habal habal, tap tap, colectivo, collectivo, combi, guagua, dolmus, marshrutka, sherut, louage, abra,

@@ -22,7 +22,8 @@ const codesOfUnit = (unit: string): CurrencyCode[] =>
   CURRENCIES.filter(({ code, singular }) => code === unit || unitOf(singular) === unit).map(({ code }) => code);
 
 export const currencyTable = lazy(() => {
-  const table = new PhraseTable<CurrencyMeaning>();
+  // Dictation writes the plural of a word that it does not expect as a possessive.
+  const table = new PhraseTable<CurrencyMeaning>((word) => (word.endsWith("'s") ? `${word.slice(0, -2)}s` : word));
   const add = (phrases: Phrases, { codes = [], soundsLike = [], ...rest }: Partial<CurrencyMeaning>) => {
     for (const phrase of listOf(phrases)) {
       table.update(phrase, (known) => ({

@@ -10,22 +10,33 @@ const ANY_DIRECTION = [
   MONEY_IN.beforePrice,
   MONEY_IN.verbs,
   MONEY_IN.afterPrice,
+  MONEY_IN.got,
   MONEY_IN.moved,
+  MONEY_IN.movedBeforePrice,
 ].join();
 
-function isBesidePrice(sentence: Sentence, { start, end }: Span): boolean {
-  let next = end;
+const leadsTo = (sentence: Sentence, verbs: string, { start }: Span) =>
+  sentence.before(verbs, sentence.skipBack(MONEY_IN.hedge, start)) > 0;
+
+function isBesidePrice(sentence: Sentence, price: Span): boolean {
+  let next = price.end;
   while (sentence.role(next) === 'payment') next++;
   const comesBack =
     sentence.next(MONEY_IN.afterPrice, next) > 0 && !sentence.at(MONEY_IN.journey, next) && !sentence.isInName(next);
-  return comesBack || sentence.before(MONEY_IN.beforePrice, sentence.skipBack(MONEY_IN.hedge, start)) > 0;
+  const isGotten = leadsTo(sentence, MONEY_IN.got, price) && sentence.next(MONEY_IN.source, next) > 0;
+  return comesBack || isGotten || leadsTo(sentence, MONEY_IN.beforePrice, price);
 }
 
 export function readDirection(sentence: Sentence, prices: Span[]): Direction {
   if (!sentence.mayHave(ANY_DIRECTION)) return 'spent';
+  const isLookalike = (index: number) =>
+    sentence.isInName(index) ||
+    sentence.at(MONEY_IN.lookalikes, index) ||
+    sentence.before(MONEY_IN.lookalikes, index + 1);
   const says = (phrases: string) =>
-    sentence.tokens.some((_, index) => !sentence.isInName(index) && sentence.at(phrases, index) > 0);
+    sentence.tokens.some((_, index) => sentence.at(phrases, index) > 0 && !isLookalike(index));
   if (says(MONEY_IN.anywhere) || says(MONEY_IN.verbs) || prices.some((price) => isBesidePrice(sentence, price)))
     return 'in';
-  return says(MONEY_IN.moved) && sentence.findAll(MONEY_IN.fee).length === 0 ? 'moved' : 'spent';
+  const isMoved = says(MONEY_IN.moved) || prices.some((price) => leadsTo(sentence, MONEY_IN.movedBeforePrice, price));
+  return isMoved && sentence.findAll(MONEY_IN.fee).length === 0 ? 'moved' : 'spent';
 }

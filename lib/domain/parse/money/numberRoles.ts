@@ -2,7 +2,7 @@ import { ARTICLES } from '@/lib/constants/vocabulary/grammar';
 import { DOUBTS, LARGEST_PARTY, MARKS, SUMS, WORDLIKE_FIGURES } from '@/lib/constants/vocabulary/numbers';
 import { ANY_CORRECTION } from '../text/corrections';
 import type { Sentence } from '../text/sentence';
-import { countsSomething, isWhole } from './numerals';
+import { countsSomething, isWhole, isYear } from './numerals';
 import type { Quantity } from './quantities';
 
 export interface SortedNumbers {
@@ -37,7 +37,10 @@ function isPartOfAWord(sentence: Sentence, { start, end, form }: Quantity): bool
 
 /** "Gate 5" and "size 42", but not "zip line 40". */
 const isLabel = (sentence: Sentence, { start, value }: Quantity) =>
-  isWhole(value) && value.lt(1000) && sentence.directlyAfter(MARKS.labelBefore, start) && !sentence.isInName(start - 1);
+  isWhole(value) &&
+  !sentence.isInName(start - 1) &&
+  (sentence.directlyAfter(MARKS.codeBefore, start) ||
+    (value.lt(1000) && sentence.directlyAfter(MARKS.labelBefore, start)));
 
 /** "350 Main Street". */
 const isAddress = (sentence: Sentence, { start, end }: Quantity) =>
@@ -60,8 +63,10 @@ function isParty(sentence: Sentence, { start, value }: Quantity, others: Quantit
 /** Followed by a thing, and placed as a count is. */
 function isCount(sentence: Sentence, number: Quantity, others: Quantity[]): boolean {
   const { start, end, value } = number;
-  if (!sentence.continuesAt(end)) return false;
   const carrier = others.find(({ currency }) => currency);
+  // "Tacos, 2 for $5".
+  if (isFew(number) && sentence.next(MARKS.partyBefore, end) && carrier?.start === end + 1) return true;
+  if (!sentence.continuesAt(end)) return false;
   const followsAThing = sentence.runsOn(start) && sentence.isContent(start - 1);
   if (countsSomething(sentence, end)) {
     // "Pizza 14 drinks 9" is two prices, where "2 beers 3 cokes" is two counts.
@@ -90,6 +95,7 @@ function roleAmong(sentence: Sentence, number: Quantity, others: Quantity[]): Nu
   if (form === 'code' || (form === 'clock' && (carrier || sentence.continuesAt(end)))) return 'name';
   // "Taxi 2 the airport 35 euros".
   if (carrier && sentence.at(WORDLIKE_FIGURES, start) && sentence.next(ARTICLES, end)) return 'name';
+  if (carrier && isYear(sentence, start)) return 'name';
   const isFirst = others.every((other) => other.start > start);
   if (isFirst && isWhole(value) && sentence.before(MARKS.numberSign, start) && sentence.isContent(start - 2))
     return 'name';
@@ -126,7 +132,9 @@ function withoutFalseCurrencies(sentence: Sentence, quantities: Quantity[]): Qua
     return isWeak && !sentence.at(ANY_CORRECTION, end) && !sentence.at(SUMS.another, end);
   };
   const hasSurePrice = quantities.some((quantity) => quantity.currency && !isShaky(quantity));
-  return hasSurePrice ? quantities.filter((quantity) => !isShaky(quantity)) : quantities;
+  const isWeight = ({ end, value }: Quantity, next: Quantity | undefined) =>
+    sentence.next(MARKS.measureAfter, end) > 0 && next?.value.gt(value);
+  return quantities.filter((it, index) => !isShaky(it) || !(hasSurePrice || isWeight(it, quantities[index + 1])));
 }
 
 /** The role that the words around a number plainly give it. */

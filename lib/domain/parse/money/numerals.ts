@@ -45,6 +45,9 @@ export function numeralOf(
 /** `c` holds the digits and `e` the place of the first. */
 export const isWhole = (value: Big): boolean => value.c.length <= value.e + 1;
 
+/** Reads as a year, and is too odd for a price: a 2019 Rioja. */
+export const isYear = (sentence: Sentence, index: number): boolean => /^20(?!00)[0-3]\d$/.test(sentence.word(index));
+
 const joins = (sentence: Sentence, index: number) => sentence.isFree(index) && sentence.runsOn(index);
 
 /** Followed by what it counts: "3 nights", "12 bottles", "2 iced coffees". */

@@ -1,9 +1,9 @@
 import type Big from 'big.js';
 import { BUYING_VERBS } from '@/lib/constants/vocabulary/grammar';
-import { LARGEST_PARTY, MARKS, SPOKEN_ZERO, USUAL_CENTS } from '@/lib/constants/vocabulary/numbers';
+import { LARGEST_PARTY, MARKS, SPOKEN_ZERO, SUMS, USUAL_CENTS } from '@/lib/constants/vocabulary/numbers';
 import type { Sentence } from '../text/sentence';
 import { currencyWordAt } from './currencyWords';
-import { countsSomething, isWhole, numeralAt, smallAt, type Numeral } from './numerals';
+import { countsSomething, isWhole, isYear, numeralAt, smallAt, type Numeral } from './numerals';
 
 /** The second half of a price: "fifty", "oh five", "05". */
 export function centsAt(sentence: Sentence, start: number): Numeral | null {
@@ -34,6 +34,7 @@ function rivalsOfPair(sentence: Sentence, units: Numeral, cents: Numeral): Big[]
   // "One thousand two fifty".
   const last = units.value.mod(1000);
   if (units.value.gte(1000)) return [units.value.minus(last).plus(last.times(100)).plus(cents.value)];
+  if (!cents.isSpelled && units.value.mod(100).eq(0) && units.value.gt(0)) return [units.value.plus(cents.value)];
   if (USUAL_CENTS.includes(cents.value.toNumber()) && sentence.gap(cents.start) !== 'hyphen') return undefined;
   if (units.value.eq(cents.value)) return [units.value];
   // Dictation joins the digits of a price, so it leaves odd ones apart mostly when they are two numbers.
@@ -76,11 +77,21 @@ function hasVerbBefore(sentence: Sentence, end: number): boolean {
   return false;
 }
 
+/** The number belongs to what precedes it, or is a year: "gate 5", "times 2", "BA249". */
+function isSpokenFor(sentence: Sentence, start: number): boolean {
+  const isGlued =
+    sentence.gap(start) === 'none' && sentence.isContent(start - 1) && !currencyWordAt(sentence, start - 1);
+  const isMarked = [MARKS.labelBefore, MARKS.codeBefore, SUMS.times].some((marks) => sentence.before(marks, start));
+  return isGlued || isMarked || isYear(sentence, start);
+}
+
 /** Whether two numbers side by side are one price, when what precedes them could own the first: "dinner for 2 45". */
 function bondOf(sentence: Sentence, first: Numeral, joined: Numeral): 'one' | 'two' | 'unclear' {
   const second = numeralAt(sentence, first.end);
   if (!second || sentence.word(first.end).startsWith('0')) return 'one';
-  if (sentence.before(MARKS.labelBefore, first.start)) return 'two';
+  if (isSpokenFor(sentence, first.start)) return 'two';
+  // "At eight thirty twenty two".
+  if (joined.form === 'pair' && sentence.runsOn(first.start) && smallAt(sentence, first.start - 1)) return 'unclear';
   const isNumbered = sentence.before(MARKS.numberSign, first.start) > 0 && sentence.keyword(first.start - 2);
   if (isNumbered || sentence.directlyAfter(MARKS.numberedThings, first.start)) {
     if (first.isSpelled && second.isSpelled) return 'one';

@@ -13,6 +13,8 @@ export interface Purchase {
 }
 
 const BULK_FACTOR = 8;
+/** From this many units to the dollar, people leave the thousands unsaid, and nothing costs less than one. */
+const THOUSANDS_FROM = 10_000;
 
 export const hasWholePrices = (currency: CurrencyCode): boolean =>
   (ROUGH_UNITS_PER_DOLLAR[currency] ?? 1) >= WHOLE_PRICES_FROM;
@@ -24,6 +26,7 @@ const inDollars = (value: Big, currency: CurrencyCode) => value.toNumber() / (RO
 
 export function isAbsurd(value: Big, currency: CurrencyCode, { range, isBulk }: Purchase): boolean {
   if (!ROUGH_UNITS_PER_DOLLAR[currency]) return value.eq(0) || isTooLarge(value.toFixed());
+  if (ROUGH_UNITS_PER_DOLLAR[currency] >= THOUSANDS_FROM && value.lt(1000)) return true;
   const dollars = inDollars(value, currency);
   const { least, most } = PRICE_RANGES[range];
   return dollars < least || dollars > most * (isBulk ? BULK_FACTOR : 1);

@@ -82,6 +82,11 @@ export class Roster {
     return this.sentence.next(WORDS.paid, index) > 0 && !this.sentence.at(WORDS.paidBy, index);
   }
 
+  /** In "for A and B paid" the last name may be the payer's. */
+  endsInPaid(index: number): boolean {
+    return this.paysAt(index) && !this.sentence.runsOn(index + this.sentence.at(WORDS.paid, index));
+  }
+
   /** "A, B and C". It stops before a name that opens the next clause: "for A, B paid". */
   listAt(start: number): Name[] {
     const { sentence } = this;
@@ -135,9 +140,13 @@ export class Roster {
       const ids = fitting(({ text }) => text === said);
       const thing = sentence.keyword(start);
       if (ids.length === 0 || (thing?.end ?? 0) > end) continue;
-      const isLowerCase = end === start + 1 && !sentence.isCapitalised(start);
+      // The first word has a capital whatever it is.
+      const isPart = !this.people.some(({ forms }) => forms[0]?.text === said);
+      const isLowerCase = end === start + 1 && (!sentence.isCapitalised(start) || (start === 0 && isPart));
       if (this.isAPlace(start, end) || (isLowerCase && this.isPlainWord(start))) return null;
-      return { start, end, ids, isExact: true, mayBeAThing: isLowerCase && thing?.value.strength === 'head' };
+      const isNextToAThing = sentence.runsOn(end) && sentence.isFree(end) && sentence.keyword(end) !== undefined;
+      const mayBeAThing = isLowerCase && (thing?.value.strength === 'head' || isNextToAThing);
+      return { start, end, ids, isExact: true, mayBeAThing };
     }
     for (const { end, said } of spans) {
       if (!this.mayBeAName(start) || !this.mayBeAName(end - 1)) continue;

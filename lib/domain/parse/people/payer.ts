@@ -4,7 +4,7 @@ import type { Id } from '@/types/basics';
 import type { ParseResult } from '@/types/parse';
 import { FUND } from '@/types/people';
 import { doubtful, sure, unique, unknown } from '../reading';
-import { ANY_CORRECTION, standing } from '../text/corrections';
+import { ANY_CORRECTION, negationBefore, standing } from '../text/corrections';
 import type { Span } from '../text/tokens';
 import type { Roster } from './names';
 
@@ -13,6 +13,7 @@ interface Payer extends Span {
   ids: Id[];
   /** "I paid", which on a trip with a fund may mean the fund. */
   isIPaid?: boolean;
+  isUnsure?: boolean;
 }
 
 /** "From the fund", "the kitty paid", but not "20 euros into the fund". */
@@ -38,7 +39,10 @@ function paidByAt(roster: Roster, start: number): Payer | null {
   if (first && (paidBy || first.isExact)) {
     // A second payer makes it a question, but a name that merely follows belongs to another clause.
     const payers = sentence.at(WORDS.and, first.end) ? names : [first];
-    return { start, end: (payers[payers.length - 1] ?? first).end, ids: payers.flatMap(({ ids }) => ids) };
+    const { end } = payers[payers.length - 1] ?? first;
+    // A "tour by Tom" may be one that he leads.
+    const isUnsure = !paidBy && sentence.runsOn(start) && sentence.isFree(start - 1) && !!sentence.keyword(start - 1);
+    return { start, end, ids: payers.flatMap(({ ids }) => ids), isUnsure };
   }
   const object = sentence.skip(ARTICLES, next);
   const isMethod = sentence.role(object) === 'payment' || sentence.role(next - 1) === 'payment' || roster.ownerAt(next);
@@ -55,7 +59,7 @@ function meAt({ sentence, context }: Roster, start: number): Payer | null {
 /** "A's card", "A's treat". */
 function purseAt(roster: Roster, start: number): Payer | null {
   const owner = roster.ownerAt(start);
-  if (!owner) return null;
+  if (!owner || roster.sentence.directlyAfter(WORDS.venue, start)) return null;
   const purse = roster.sentence.next(WORDS.purse, owner.end);
   return purse || (owner.isExact && roster.sentence.role(owner.end) === 'payment')
     ? { ...owner, end: owner.end + purse }
@@ -79,7 +83,9 @@ function subjectAt(roster: Roster, start: number): Payer | null {
   const paid = isPassive ? 0 : sentence.next(WORDS.paid, name.end);
   if (sentence.next(WORDS.repaid, name.end + paid) && paid) return null;
   const pays = paid > 0 || (!name.isMe && sentence.next(WORDS.bought, name.end) > 0);
-  return pays ? { start, end: name.end + paid, ids: name.ids, isIPaid: name.isMe } : null;
+  const object = name.end + 1;
+  const isUnsure = sentence.at(WORDS.mayBuy, name.end) > 0 && sentence.isUnknown(object) && !roster.isMoneyAt(object);
+  return pays ? { start, end: name.end + paid, ids: name.ids, isIPaid: name.isMe, isUnsure } : null;
 }
 
 /** "Zed paid for lunch" names a payer who is not on the trip, where "Samosas paid cash" names the item. */
@@ -120,7 +126,11 @@ export function readPayer(roster: Roster): Pick<ParseResult, 'payer' | 'asksWhat
       asksWhatIPaidMeans: iPaidMeans === null,
     };
   }
-  const isClear = ids.length <= 1 && payers.every((payer) => payer.ids.length === 1);
+  const isClear =
+    ids.length <= 1 &&
+    payers.every(
+      (payer) => payer.ids.length === 1 && !payer.isUnsure && negationBefore(sentence, payer.start) === null,
+    );
   const anyone = [...(hasFund ? [FUND] : []), ...people.map(({ id }) => id)];
   return {
     payer: isClear ? sure(ids[0] ?? null) : ids.length > 0 ? doubtful(ids) : unknown(anyone),

@@ -54,7 +54,7 @@ function ledGroupAt(roster: Roster, lead: LeadIn, everyone: Id[]): Group | null 
     sentence.gap(named.end + 1) !== 'none' &&
     !roster.nameAt(named.end) &&
     !roster.isMoneyAt(named.end);
-  const isSure = named.isSure && !isLongerName && !(lead.includesMe && !me);
+  const isSure = named.isSure && !isLongerName && !roster.endsInPaid(named.end) && !(lead.includesMe && !me);
   return { start: lead.start, end: named.end + sentence.next(WORDS.only, named.end), options, isSure };
 }
 
@@ -94,7 +94,7 @@ function groupAt(roster: Roster, start: number, everyone: Id[]): Group | null {
   const { sentence } = roster;
   const lead = leadInAt(sentence, start);
   const group = onlyMeAt(roster, start) ?? (lead && ledGroupAt(roster, lead, everyone));
-  if (group || lead) return group;
+  if (group || (lead && !sentence.at(WORDS.someOfUs, start))) return group;
   const team = teamAt(roster, start, everyone, false);
   // "Everyone paid 10 euros" is no shared expense.
   if (team) return { ...team, isSure: team.isSure && !(start === 0 && roster.paysAt(team.end)) };

@@ -43,6 +43,8 @@ function wholeTeamAt(sentence: Sentence, start: number, everyone: Id[], isLedIn:
     const counted = team(number.end + ofUs, number.value.toNumber());
     return number.start > start || (isLedIn && counted.isSure) ? counted : null;
   }
+  const some = sentence.at(WORDS.someOfUs, start);
+  if (some) return { ...team(start + some), isSure: false };
   const plain = sentence.at(WORDS.everyone, start);
   if (plain) return team(start + plain);
   if (!isLedIn) return null;
@@ -68,7 +70,8 @@ function withExceptions(roster: Roster, team: Group): Group {
   const isSubject = mayBeClause && roster.paysAt(out.end);
   if (isSubject && sentence.at(WORDS.i, next)) return team;
   const options = out.options.map((ids) => (team.options[0] ?? []).filter((id) => !ids.includes(id)));
-  return { ...team, end: out.end, options, hasExceptions: true, isSure: team.isSure && out.isSure && !isSubject };
+  const isSure = team.isSure && out.isSure && !isSubject && !roster.endsInPaid(out.end);
+  return { ...team, end: out.end, options, hasExceptions: true, isSure };
 }
 
 /** "Except Tom", said apart from any "everyone". "Without sugar" excepts nobody. */

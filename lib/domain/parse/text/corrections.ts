@@ -1,4 +1,4 @@
-import { CORRECTIONS } from '@/lib/constants/vocabulary/grammar';
+import { CONJUNCTIONS, CORRECTIONS } from '@/lib/constants/vocabulary/grammar';
 import type { Sentence } from './sentence';
 import type { Span } from './tokens';
 
@@ -19,6 +19,19 @@ function denialBefore(sentence: Sentence, end: number): Span | null {
   const index = sentence.skipBack(CORRECTIONS.leadIn, end);
   const length = sentence.before(CORRECTIONS.denial, index);
   return length ? { start: index - length, end } : null;
+}
+
+const LONGEST_NEGATION = 4;
+
+/** Where the "didn't take" of "they didn't take card" starts, or null. */
+export function negationBefore(sentence: Sentence, end: number): number | null {
+  for (let index = end; index >= end - LONGEST_NEGATION && sentence.runsOn(index); index--) {
+    const length = sentence.before(CORRECTIONS.negation, index);
+    if (length) return index - length;
+    const isBridge = sentence.isGlue(index - 1) || sentence.at(CORRECTIONS.negated, index - 1) > 0;
+    if (!isBridge || !sentence.isFree(index - 1) || sentence.at(CONJUNCTIONS, index - 1)) break;
+  }
+  return null;
 }
 
 /** Drops the mentions of one field that the speaker took back. `replace` may keep part of the old one. */

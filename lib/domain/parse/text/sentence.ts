@@ -44,8 +44,12 @@ export class Sentence {
     }
     for (const { start, end } of this.findAll(GLUE)) {
       for (let index = start; index < end; index++) {
-        const isHyphenated = this.gap(index) === 'hyphen' || this.gap(index + 1) === 'hyphen';
-        this.glue[index] = !isHyphenated && !this.isInName(index) && (end - start > 1 || !this.keywords[index]);
+        // "Check-in" and "A7".
+        const isJoined =
+          this.gap(index) === 'hyphen' ||
+          this.gap(index + 1) === 'hyphen' ||
+          (this.word(index) === 'a' && this.gap(index + 1) === 'none');
+        this.glue[index] = !isJoined && !this.isInName(index) && (end - start > 1 || !this.keywords[index]);
       }
     }
   }
