@@ -25,7 +25,7 @@ export const BUYING_VERBS: Phrases = `paid, pay, paying, payed, spent, spend, bo
 /** Dropped from either end of the item. */
 export const FILLER: Phrases = `i, we, i will, we will, i'll, we'll, i've, we've, i'm, we're, i'd, it, it's, its, that's, thats, they, me, us, he, she,
   you, there, here, was, were, is, are, be, been, will be, has, did, do, just, only, already, also, again, another,
-  about, around, roughly, approximately, exactly, like, maybe, probably, i think, i guess, i believe, or so, ish, even, what was it, remind me, note to self, comma, full stop,
+  about, around, roughly, approximately, exactly, like, maybe, probably, i think, i guess, i believe, or so, ish, approx, grand total, own, even, what was it, remind me, note to self, comma, full stop,
   basically, actually, really, so, well, ok, okay, alright, all right, right, yeah, yes, yep, oh, hey, hi, hello, anyway, anyways, ja, wow, sure, gosh, ugh, oof, ouch, yikes, cool, great, man, dude, guys, honestly, literally, apparently, finally, yup, aye, yaar, few, a few, a couple of, kind of, sort of, something like, somewhere around, have done, quickly, a quick,
   now, please, thanks, thank you, cheers, done, that's it, that's all, which, cost, costs, costed, costing, came, comes,
   came out, came to, comes to, price, total, in total, totalling, totaling, altogether, all together, all in, in all,

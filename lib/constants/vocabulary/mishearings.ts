@@ -12,7 +12,7 @@ export const MISHEARINGS: Record<CurrencyCode, Phrases> = {
   CZK: 'corona, coronas, karuna, corunna, krona, kroner, kronas, krone',
   DKK: 'corona, coronas, croner',
   ETB: 'burr, bur, brr, bir',
-  EUR: `yours, eros, you rose, your rose, gyros, uros, heroes`,
+  EUR: `yours, eros, you rose, your rose, gyros, euro's, uros, heroes`,
   GBP: 'squid, pounce, ponds',
   GEL: 'larry, lorry, laurie, lori',
   GHS: 'cities, cds, cd, seedies, seedy, sedis',

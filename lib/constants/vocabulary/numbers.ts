@@ -43,6 +43,11 @@ export const SCALES: Record<number, Phrases> = {
 
 /** A scale only when it touches its figure. */
 export const SUFFIX_SCALES: Phrases = 'm';
+/** A million in English slang, and a thousand in the countries of these currencies. */
+export const MIL = {
+  word: 'mil',
+  currencies: 'ARS BOB BRL CLP COP CRC CUP DOP GTQ HNL MXN NIO PEN PYG UYU VES'.split(' '),
+};
 /** A number even with no "a" before it. */
 export const BARE_SCALES: Phrases = 'thousand';
 
@@ -100,6 +105,8 @@ export const MARKS = {
   /** Short for "number" before the sentence's first. */
   numberSign: 'no',
   addressAfter: 'street, st, road, rd, avenue, ave, boulevard, blvd, lane, drive',
+  /** "The 42 bus". */
+  nameBefore: 'the',
   partyBefore: 'for',
   measureAfter: 'of',
   includedAfter: 'included, inclusive',
@@ -164,7 +171,7 @@ export const MONEY_IN = {
   journey: 'back to the, back to town, back home, back to hotel, back and forth',
   /** Money that only changes pocket. */
   moved: `withdrew, withdraw, withdrawal, withdrawn, took out cash, exchanged, changed money, converted, budget for, budget is, lent, loaned, borrowed,
-    from the atm, paid back, owe, into the fund, to the fund, into the team fund, to the team fund, into the kitty`,
+    from the atm, paid back, owe, into the fund, in the fund, to the fund, into the team fund, to the team fund, into the kitty`,
   movedBeforePrice: 'took out, changed, saved',
   /** May stand between the verb and the price. */
   hedge: 'a, the, my, our, about, like',

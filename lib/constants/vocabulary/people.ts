@@ -44,14 +44,16 @@ export const PEOPLE_WORDS = {
   splitManner: 'it, that, this, evenly, equally, even, equal, up, the bill, the cost, in half, half and half, 50/50',
   for: 'for, just for, only for, between, among',
   with: 'with, together with, along with',
-  paid: `paid, payed, pays, pay, just paid, has paid, have paid, already paid, is paying, will pay, covered, covers,
-    picked up the tab, picked up the bill, got the bill, footed the bill, fronted, who paid`,
+  paid: `paid, payed, pays, pay, is paying, will pay, covered, covers, picked up the tab, picked up the bill, got the bill,
+    footed the bill, fronted`,
+  /** May stand between a name and its verb. */
+  adverb: 'just, also, actually, already, only, then, has, have, had, who, kindly',
   /** Makes a named person the payer, though "I bought" is only filler. */
-  bought:
-    'bought, spent, got, booked, treated, treated us, purchased, picked up, put, used, gave, tipped, sent, wired, transferred',
+  bought: `bought, spent, got, booked, treated, treated us, purchased, picked up, put, used, gave, tipped, sent, wired, transferred,
+    grabbed, rented, hired`,
   iPaid: `i've paid, i've just paid, i'm paying, my treat`,
   paidBy: 'paid by, payed by, paid for by, covered by, bought by, payer, payer is, payer was',
-  by: 'by',
+  by: 'by, was on, is on',
   venue: 'at',
   /** Buys only with a known thing or a price after it: not in "Tom got lost". */
   mayBuy: 'got, put, used, gave',
@@ -61,7 +63,7 @@ export const PEOPLE_WORDS = {
     personal money, paid myself, paid it myself, paid personally`,
   fund: `fund, funds, team fund, team funds, group fund, trip fund, mission fund, common fund, shared fund, kitty, team kitty,
     group kitty, team money, group money, common pot, team pot, the pot, team budget, team account`,
-  fundLeadIn: 'from, out of, by, with, using, used, on',
+  fundLeadIn: 'from, out of, by, with, using, used, on, charge to, charged to, charge it to',
 };
 
 /** Names that are not said as they are spelled. */

@@ -1,9 +1,11 @@
 import { DAY_WORDS, MONTHS, NAMED_DAYS, RELATIVE_DAYS, SPANS_AGO, WEEKDAYS } from '@/lib/constants/vocabulary/days';
+import { ARTICLES } from '@/lib/constants/vocabulary/grammar';
 import { addDays, weekdayOf } from '@/lib/domain/days';
 import type { Day } from '@/types/basics';
 import { currencyWordAt } from './money/currencyWords';
-import { articleAt, numeralOf, smallAt } from './money/numerals';
+import { articleAt, numeralAt, numeralOf, smallAt } from './money/numerals';
 import { homophones } from './money/quantities';
+import type { Roster } from './people/names';
 import { standing } from './text/corrections';
 import { lazy, listOf, numberTable, PhraseTable, type Match } from './text/phrases';
 import type { Sentence } from './text/sentence';
@@ -40,7 +42,9 @@ const isPossessive = (sentence: Sentence, index: number) => sentence.word(index)
 function followsABooking(sentence: Sentence, end: number): boolean {
   for (let index = end - 1; index >= end - BOOKING_REACH && sentence.tokens[index]?.kind === 'word'; index--) {
     if (sentence.at(DAY_WORDS.for, index))
-      return [index, index - 1, index - 2].some((at) => sentence.before(DAY_WORDS.booking, at));
+      return [index, index - 1, sentence.skipBack(ARTICLES, index - 1)].some((at) =>
+        sentence.before(DAY_WORDS.booking, at),
+      );
   }
   return false;
 }
@@ -71,6 +75,8 @@ function relativeAt(sentence: Sentence, start: number): DayMention | null {
     smallAt(sentence, start) ??
     articleAt(sentence, start) ??
     (misheard && numeralOf(start, misheard.end, misheard.value, true));
+  // In "taxi twenty two days ago" the twenty is the price.
+  if (count?.isSpelled && count.value.gt(20) && sentence.gap(start + 1) === 'space') return null;
   const span = count && sentence.match(spansAgo(), count.end);
   const ago = count && span ? Math.round(count.value.toNumber() * span.value) : Infinity;
   return span && ago <= LONGEST_AGO ? { start, end: span.end, value: ago } : null;
@@ -102,13 +108,13 @@ function weekdayAt(sentence: Sentence, start: number, today: Day): DayMention | 
 
 /** The "20" or "20th" of a date. */
 function dayOfMonthAt(sentence: Sentence, start: number): Match<number> | null {
-  const number = smallAt(sentence, start);
+  const number = numeralAt(sentence, start);
   if (!number || number.form !== 'plain' || !/^([1-9]|[12]\d|3[01])$/.test(number.value.toFixed())) return null;
   const end = number.end + (sentence.gap(number.end) === 'none' ? sentence.at(DAY_WORDS.ordinal, number.end) : 0);
   const isMoney =
     currencyWordAt(sentence, start - 1)?.end === start ||
     (end === number.end && sentence.tokens[end]?.kind === 'word' && currencyWordAt(sentence, end));
-  return isMoney ? null : { start, end, value: number.value.toNumber() };
+  return isMoney || sentence.match(spansAgo(), end) ? null : { start, end, value: number.value.toNumber() };
 }
 
 /** How many days ago a date was, if it is recent. A date with no month may be in any. */
@@ -121,25 +127,34 @@ function daysSince(dayOfMonth: number, month: number | undefined, today: Day): n
 }
 
 /** "June 8th", "8th of June" or "on the 8th", but not "on the 8th floor". */
-function dateAt(sentence: Sentence, start: number, today: Day): DayMention | null {
+function dateAt(roster: Roster, start: number): DayMention | null {
+  const { sentence, context } = roster;
   const leading = sentence.match(months(), start);
   const day = dayOfMonthAt(sentence, leading ? leading.end + sentence.at(DAY_WORDS.the, leading.end) : start);
   const month = leading ?? (day && sentence.match(months(), day.end + sentence.at(DAY_WORDS.of, day.end)));
   if (!day) return null;
   const end = Math.max(day.end, month?.end ?? 0);
+  const isIntroduced = sentence.before(DAY_WORDS.on, start) > 0;
+  const isOrdinal = sentence.before(DAY_WORDS.ordinal, day.end) > 0;
+  // On a trip with a May, "lunch for May 25" is hers.
   const isDate = month
-    ? sentence.runsOn(Math.max(day.start, month.start))
-    : sentence.before(DAY_WORDS.on, start) > 0 &&
-      sentence.before(DAY_WORDS.ordinal, end) > 0 &&
-      (!sentence.continuesAt(end) || smallAt(sentence, end) !== null);
+    ? sentence.runsOn(Math.max(day.start, month.start)) &&
+      (isIntroduced || isOrdinal || !roster.nameAt(month.start)?.isExact)
+    : isIntroduced && isOrdinal && (!sentence.continuesAt(end) || smallAt(sentence, end) !== null);
   if (!isDate) return null;
-  return { start, end, value: isBookedFor(sentence, start, end) ? null : daysSince(day.value, month?.value, today) };
+  return {
+    start,
+    end,
+    value: isBookedFor(sentence, start, end) ? null : daysSince(day.value, month?.value, context.today),
+  };
 }
 
-export function readDay(sentence: Sentence, today: Day): Day {
+export function readDay(roster: Roster): Day {
+  const { sentence, context } = roster;
+  const { today } = context;
   if (!sentence.mayHave(ANY_DAY)) return today;
   const mentions = sentence.scan(
-    (index) => relativeAt(sentence, index) ?? weekdayAt(sentence, index, today) ?? dateAt(sentence, index, today),
+    (index) => relativeAt(sentence, index) ?? weekdayAt(sentence, index, today) ?? dateAt(roster, index),
   );
   const days = mentions.flatMap(({ start, end, value }) => {
     if (value === null || sentence.directlyAfter(DAY_WORDS.comparison, start)) {

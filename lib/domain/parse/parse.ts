@@ -40,8 +40,8 @@ export function parse(transcript: string, context: ParseContext): ParseResult {
   const sentence = new Sentence(problem ? '' : transcript);
 
   const paymentMentions = findPayments(sentence, context);
-  const day = readDay(sentence, context.today);
   const roster = new Roster(sentence, context);
+  const day = readDay(roster);
   const namedSharers = readSharers(roster, day);
   const { payer, asksWhatIPaidMeans } = readPayer(roster);
   const sharedBy = withStrayName(roster, namedSharers);

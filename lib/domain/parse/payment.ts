@@ -2,6 +2,7 @@ import { AND, SUMS } from '@/lib/constants/vocabulary/numbers';
 import { PAYMENT_GRAMMAR as GRAMMAR } from '@/lib/constants/vocabulary/payments';
 import type { Id } from '@/types/basics';
 import type { ParseContext, Reading } from '@/types/parse';
+import { smallAt } from './money/numerals';
 import type { PaymentMention } from './paymentWords';
 import { doubtful, sure, unique } from './reading';
 import { negationBefore, standing } from './text/corrections';
@@ -41,9 +42,9 @@ function senseBeforePrice(sentence: Sentence, { start, end }: Span, hasPrice: bo
 
 /** Before the price, it describes what follows: "Johnny Cash museum" and "card sleeves", but not "cash lunch". */
 function describesAThing(sentence: Sentence, { start, end }: Span, price: Span | undefined): boolean {
-  if (!price || end > price.start || !sentence.continuesAt(end)) return false;
+  if (!price || end > price.start || !sentence.continuesAt(end) || smallAt(sentence, end)) return false;
   if (sentence.before(GRAMMAR.leadIn, sentence.skipBack(GRAMMAR.owner, start))) return false;
-  return (sentence.runsOn(start) && sentence.isContent(start - 1)) || sentence.keyword(end)?.value.strength !== 'head';
+  return (sentence.runsOn(start) && sentence.isUnknown(start - 1)) || sentence.keyword(end)?.value.strength !== 'head';
 }
 
 /** "Card" is the payment in "lunch 15 card" and the item in "Navigo card 15". */

@@ -21,17 +21,18 @@ export function spokenCurrency(word: CurrencyWord, context: ParseContext, fits: 
   const candidates = named.length > 0 ? named : onTrip.filter((code) => word.soundsLike.includes(code));
   const [first] = candidates;
   if (word.isContested) return doubtful(unique([...candidates, ...word.codes]).slice(0, MOST_OPTIONS));
+  // Shops in Mexico write "$" too.
+  const sharesSign = onTrip.filter(
+    (code) => word.isSign && word.usual && currencyOf(code).localSymbol === currencyOf(word.usual).localSymbol,
+  );
   if (first === undefined) {
     const meaning = word.usual ?? (word.codes.length === 1 ? word.codes[0] : undefined);
-    // Shops in Mexico write "$" too.
-    const sharesSign = onTrip.filter(
-      (code) => word.isSign && word.usual && currencyOf(code).localSymbol === currencyOf(word.usual).localSymbol,
-    );
     if (meaning) return sharesSign.length > 0 ? fittingFirst([...sharesSign, meaning], fits) : sure(meaning);
     return word.codes.length > 0
       ? fittingFirst([...MOST_VISITED.filter((code) => word.codes.includes(code)), ...word.codes], fits)
       : doubtful([...word.soundsLike, ...onTrip]);
   }
+  if (!fits(first) && sharesSign.some(fits)) return fittingFirst([...candidates, ...sharesSign], fits);
   const local = candidates.filter((code) => localCurrencies.includes(code));
   const isOpen = !usedCurrencies.includes(first) || (moved && local.length > 0);
   return candidates.length > 1 && isOpen ? fittingFirst([...local, ...candidates], fits) : sure(first);

@@ -22,8 +22,7 @@ const codesOfUnit = (unit: string): CurrencyCode[] =>
   CURRENCIES.filter(({ code, singular }) => code === unit || unitOf(singular) === unit).map(({ code }) => code);
 
 export const currencyTable = lazy(() => {
-  // Dictation writes the plural of a word that it does not expect as a possessive.
-  const table = new PhraseTable<CurrencyMeaning>((word) => (word.endsWith("'s") ? `${word.slice(0, -2)}s` : word));
+  const table = new PhraseTable<CurrencyMeaning>();
   const add = (phrases: Phrases, { codes = [], soundsLike = [], ...rest }: Partial<CurrencyMeaning>) => {
     for (const phrase of listOf(phrases)) {
       table.update(phrase, (known) => ({
@@ -45,7 +44,10 @@ export const currencyTable = lazy(() => {
   for (const [phrases, codes] of words.FAMILIES) add(phrases, { codes });
   for (const [code, phrases] of Object.entries(words.NICKNAMES)) add(phrases, { codes: [code] });
   for (const [code, phrases] of Object.entries(words.LETTER_SIGNS)) add(phrases, { codes: [code] });
-  for (const [code, phrases] of Object.entries(MISHEARINGS)) add(phrases, { soundsLike: [code] });
+  for (const [code, phrases] of Object.entries(MISHEARINGS)) {
+    // Dictation also writes such a plural as a possessive: "80 Durham's".
+    add(`${phrases},${phrases.replace(/s(?=,|$)/g, "'s")}`, { soundsLike: [code] });
+  }
   for (const [usual, phrases] of Object.entries(words.USUAL_MEANINGS)) add(phrases, { usual });
   return table;
 });

@@ -34,7 +34,9 @@ export function readDirection(sentence: Sentence, prices: Span[]): Direction {
     sentence.at(MONEY_IN.lookalikes, index) ||
     sentence.before(MONEY_IN.lookalikes, index + 1);
   const says = (phrases: string) =>
-    sentence.tokens.some((_, index) => sentence.at(phrases, index) > 0 && !isLookalike(index));
+    sentence.tokens.some(
+      (_, index) => sentence.at(phrases, index) > 0 && sentence.role(index) !== 'people' && !isLookalike(index),
+    );
   if (says(MONEY_IN.anywhere) || says(MONEY_IN.verbs) || prices.some((price) => isBesidePrice(sentence, price)))
     return 'in';
   const isMoved = says(MONEY_IN.moved) || prices.some((price) => leadsTo(sentence, MONEY_IN.movedBeforePrice, price));

@@ -80,9 +80,11 @@ function isCount(sentence: Sentence, number: Quantity, others: Quantity[]): bool
 }
 
 /** "Bus 42 2 euros" and "iPhone 15 case 20 euros", but not "pizza 14 salad 9 euros". */
-function endsAName(sentence: Sentence, { start, end }: Quantity, carrier: Quantity): boolean {
+function endsAName(sentence: Sentence, { start, end, value }: Quantity, carrier: Quantity): boolean {
   if (!sentence.runsOn(start) || !sentence.isContent(start - 1)) return false;
   if (sentence.before(MARKS.numberedThings, start)) return true;
+  // "Hotel two hundred, uh, fifty euros".
+  if (!sentence.runsOn(end) && value.mod(10).eq(0)) return false;
   const [before, after] = [sentence.keyword(start - 1)?.value, sentence.keyword(end)?.value];
   const listsPurchases = before?.range === 'meal' || (before?.strength === 'head' && after?.strength === 'head');
   return start < carrier.start && (sentence.continuesAt(end) || carrier.start === end) && !listsPurchases;
@@ -118,6 +120,8 @@ function alone(sentence: Sentence, number: Quantity): Quantity {
   const mayBeNoPrice =
     isTheWordOne(number) ||
     isLabel(sentence, number) ||
+    sentence.before(SUMS.times, start) > 0 ||
+    (sentence.directlyAfter(MARKS.nameBefore, start) && sentence.continuesAt(end)) ||
     (isWhole(value) && countsSomething(sentence, end)) ||
     (isFew(number) && sentence.before(MARKS.partyBefore, start) > 0) ||
     ((isFew(number) || form === 'clock') && sentence.continuesAt(end));

@@ -11,9 +11,10 @@ export interface Numeral extends Span {
   value: Big;
   /**
    * The forms whose value depends on the currency. A `pair` ("twelve fifty") and a `clock` ("12:50") hold 12.5,
-   * `dotted` ("1.500") holds 1.5 and `grouped` ("1,500") holds 1500. A `code` ("9/11") has no value to trust.
+   * `dotted` ("1.500") holds 1.5 and `grouped` ("1,500") holds 1500.
+   * A `mil` ("5 mil") holds millions. A `code` ("9/11") has no value to trust.
    */
-  form: 'plain' | 'pair' | 'clock' | 'dotted' | 'grouped' | 'code';
+  form: 'plain' | 'pair' | 'clock' | 'dotted' | 'grouped' | 'mil' | 'code';
   isSpelled: boolean;
   /** Set when it must be asked for: what else it could mean, if anything. */
   rivals?: Big[];
@@ -155,8 +156,12 @@ function restAfter(sentence: Sentence, head: Numeral, scale: number): Numeral {
   const start = head.end + and;
   const rest = sentence.isInName(start) ? null : numeralAt(sentence, start, scale);
   if (!rest || rest.value.gte(scale) || countsSomething(sentence, rest.end)) return head;
-  if (!rest.isSpelled && (!sentence.runsOn(start) || rest.value.lt(10))) return head;
+  if (!rest.isSpelled && (!sentence.runsOn(start) || rest.value.lt(10) || sentence.gap(head.end - 1) === 'none'))
+    return head;
   const whole = { ...plus(head, rest.value, rest.end), rivals: rest.rivals?.map((rival) => head.value.plus(rival)) };
+  // "One million two hundred" leaves its thousands unsaid.
+  if (!and && rest.value.gte(10) && rest.value.lt(scale / 1000))
+    return { ...whole, rivals: [head.value.plus(rest.value.times(1000))] };
   // In much of the world "two thousand five" is 2,500.
   const isShorthand = !and && rest.value.lt(10) && rest.end === start + 1 && scale !== 100_000;
   return isShorthand ? { ...whole, rivals: [head.value.plus(rest.value.times(scale / 10))] } : whole;
@@ -170,7 +175,8 @@ export function numeralAt(sentence: Sentence, start: number, below = Infinity): 
   const scale = group.end === start ? sentence.match(scales(), start) : scaleAt(sentence, group.end);
   if (!scale) return group;
   if (scale.value >= below) return null;
-  const scaled: Numeral = { ...group, value: group.value.times(scale.value), end: scale.end, form: 'plain' };
+  const form = sentence.at(words.MIL.word, scale.start) ? 'mil' : 'plain';
+  const scaled: Numeral = { ...group, value: group.value.times(scale.value), end: scale.end, form };
   const extended = withDecimals(sentence, scaled);
   if (sentence.next(words.POINT, scaled.end)) return extended;
   return extended.end > scaled.end

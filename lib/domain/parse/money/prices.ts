@@ -7,6 +7,7 @@ import type { Sentence } from '../text/sentence';
 import type { CurrencyWord } from './currencyWords';
 import { findCurrency } from './looseCurrency';
 import { sortNumbers, type SortedNumbers } from './numberRoles';
+import { isWhole } from './numerals';
 import { findQuantities, homophones, type Quantity } from './quantities';
 
 export interface Prices extends SortedNumbers {
@@ -56,11 +57,19 @@ function withQualifiers(sentence: Sentence, price: Quantity): Quantity {
   return hasMinusSign || before || after ? questioned({ ...price, start: start - before, end: end + after }) : price;
 }
 
-/** "15 euros, no, 16" keeps its currency, and "50 thousand, no, 60" may keep its thousands. */
+/** The price if only a part was said again: "50 thousand, no, 60", "3.50, no, 80", "two hundred and ten, no, twenty". */
+function partlyCorrected({ value: old, isSpelled }: Quantity, part: Big): Big | null {
+  if (old.gte(1000) && old.mod(1000).eq(0)) return part.lt(old.div(100)) ? part.times(1000) : null;
+  if (!isWhole(part) || part.gte(100)) return null;
+  if (!isWhole(old)) return part.gte(10) && part.gt(old.times(2)) ? old.round(0, 0).plus(part.div(100)) : null;
+  return isSpelled && old.gt(100) && !old.mod(100).eq(0) ? old.minus(old.mod(100)).plus(part) : null;
+}
+
+/** "15 euros, no, 16" keeps its currency. */
 function corrected(old: Quantity, price: Quantity): Quantity {
   const kept = { ...price, currency: price.currency ?? old.currency };
-  const dropsScale = old.value.gte(1000) && old.value.mod(1000).eq(0) && price.value.lt(old.value.div(100));
-  return dropsScale ? questioned(kept, price.value.times(1000)) : kept;
+  const rival = partlyCorrected(old, price.value);
+  return rival ? questioned(kept, rival) : kept;
 }
 
 /** "20 euros, yes, 20". */

@@ -1,6 +1,7 @@
 import type Big from 'big.js';
 import { currencyOf } from '@/lib/constants/currencies';
 import { PRICE_RANGES, ROUGH_UNITS_PER_DOLLAR, WHOLE_PRICES_FROM, type PriceRange } from '@/lib/constants/sizes';
+import { MIL } from '@/lib/constants/vocabulary/numbers';
 import { isTooLarge } from '@/lib/domain/money/decimal';
 import type { CurrencyCode } from '@/types/basics';
 import type { Numeral } from './numerals';
@@ -47,6 +48,8 @@ export function valuesIn({ value, form }: Numeral, currency: CurrencyCode, purch
       return hasWholePrices(currency) ? [value.times(1000)] : [value.times(1000), value];
     case 'grouped':
       return hasThreeDecimals ? [value.div(1000), value] : [value];
+    case 'mil':
+      return MIL.currencies.includes(currency) ? [value.div(1000), value] : [value];
     default:
       return [value];
   }

@@ -77,9 +77,17 @@ export class Roster {
     return smallAt(this.sentence, index) !== null || currencyWordAt(this.sentence, index)?.certainty === 'firm';
   }
 
+  /** Where the verb is in "Tom has just paid". */
+  verbAfter(nameEnd: number): number {
+    return this.sentence.skip(WORDS.adverb, nameEnd);
+  }
+
   /** "Paid" follows, with the name before it as its subject. */
   paysAt(index: number): boolean {
-    return this.sentence.next(WORDS.paid, index) > 0 && !this.sentence.at(WORDS.paidBy, index);
+    const verb = this.verbAfter(index);
+    return (
+      this.sentence.runsOn(index) && this.sentence.at(WORDS.paid, verb) > 0 && !this.sentence.at(WORDS.paidBy, verb)
+    );
   }
 
   /** In "for A and B paid" the last name may be the payer's. */
@@ -111,7 +119,7 @@ export class Roster {
 
   private opensClause({ start, end }: Name, isJoined: boolean): boolean {
     const isI = this.sentence.at(WORDS.i, start) > 0;
-    const hasVerb = this.sentence.next(WORDS.paid, end) > 0 || this.sentence.next(WORDS.bought, end) > 0;
+    const hasVerb = [WORDS.paid, WORDS.bought].some((verbs) => this.sentence.next(verbs, this.verbAfter(end)));
     return isI ? !isJoined || hasVerb : !isJoined && this.paysAt(end);
   }
 
@@ -174,6 +182,6 @@ export class Roster {
   private mayBeAName(index: number): boolean {
     const { sentence } = this;
     const isThing = sentence.keyword(index) !== undefined && (index === 0 || !sentence.isCapitalised(index));
-    return sentence.isContent(index) && !isThing && !this.isMoneyAt(index);
+    return sentence.isContent(index) && !isThing && !sentence.isInName(index) && !this.isMoneyAt(index);
   }
 }

@@ -41,7 +41,12 @@ function paidByAt(roster: Roster, start: number): Payer | null {
     const payers = sentence.at(WORDS.and, first.end) ? names : [first];
     const { end } = payers[payers.length - 1] ?? first;
     // A "tour by Tom" may be one that he leads.
-    const isUnsure = !paidBy && sentence.runsOn(start) && sentence.isFree(start - 1) && !!sentence.keyword(start - 1);
+    const isUnsure =
+      !paidBy &&
+      next === start + 1 &&
+      sentence.runsOn(start) &&
+      sentence.isFree(start - 1) &&
+      !!sentence.keyword(start - 1);
     return { start, end, ids: payers.flatMap(({ ids }) => ids), isUnsure };
   }
   const object = sentence.skip(ARTICLES, next);
@@ -77,23 +82,25 @@ function subjectAt(roster: Roster, start: number): Payer | null {
       : sentence.directlyAfter(WORDS.placeLeadIn, start))
   )
     return null;
+  // A name that opens the sentence has no other clause to belong to: "Tom, um, paid".
+  if (start > 0 && !name.isMe && !sentence.runsOn(name.end)) return null;
+  const verb = roster.verbAfter(name.end);
   // In "gift from A paid by B" the payer is still to come.
   const isPassive =
-    sentence.at(WORDS.paidBy, name.end) > 0 && sentence.role(sentence.skip(ARTICLES, name.end + 2)) !== 'payment';
-  const paid = isPassive ? 0 : sentence.next(WORDS.paid, name.end);
-  if (sentence.next(WORDS.repaid, name.end + paid) && paid) return null;
-  const pays = paid > 0 || (!name.isMe && sentence.next(WORDS.bought, name.end) > 0);
-  const object = name.end + 1;
-  const isUnsure = sentence.at(WORDS.mayBuy, name.end) > 0 && sentence.isUnknown(object) && !roster.isMoneyAt(object);
-  return pays ? { start, end: name.end + paid, ids: name.ids, isIPaid: name.isMe, isUnsure } : null;
+    sentence.at(WORDS.paidBy, verb) > 0 && sentence.role(sentence.skip(ARTICLES, verb + 2)) !== 'payment';
+  const paid = isPassive ? 0 : sentence.at(WORDS.paid, verb);
+  if (paid ? sentence.next(WORDS.repaid, verb + paid) : name.isMe || !sentence.at(WORDS.bought, verb)) return null;
+  const isUnsure = sentence.at(WORDS.mayBuy, verb) > 0 && sentence.isUnknown(verb + 1) && !roster.isMoneyAt(verb + 1);
+  return { start, end: verb + paid, ids: name.ids, isIPaid: name.isMe, isUnsure };
 }
 
 /** "Zed paid for lunch" names a payer who is not on the trip, where "Samosas paid cash" names the item. */
 function strangerPaidAt(roster: Roster, start: number): Payer | null {
   const { sentence } = roster;
   const opensClause = !sentence.runsOn(start) || (!sentence.isContent(start - 1) && !sentence.isGlue(start - 1));
-  const end = start + 1 + sentence.next(WORDS.paid, start + 1);
-  if (!opensClause || end === start + 1 || !sentence.isCapitalised(start) || !roster.strangerAt(start)) return null;
+  const verb = roster.verbAfter(start + 1);
+  const end = verb + sentence.next(WORDS.paid, verb);
+  if (!opensClause || end === verb || !sentence.isCapitalised(start) || !roster.strangerAt(start)) return null;
   const hasOtherItem = sentence.tokens.some((_, index) => sentence.isFree(index) && sentence.keyword(index));
   return hasOtherItem ? { start, end, ids: [] } : null;
 }

@@ -47,10 +47,11 @@ function ledGroupAt(roster: Roster, lead: LeadIn, everyone: Id[]): Group | null 
   }
   const me = context.mePersonId;
   const options = lead.includesMe && me ? named.options.map((ids) => unique([me, ...ids])) : named.options;
-  // "Tickets for Victoria Falls", with a Victoria on the team.
+  // "Tickets for Mark Twain House", with a Mark on the team.
   const isLongerName =
     sentence.continuesAt(named.end) &&
     sentence.isCapitalised(named.end) &&
+    !sentence.keyword(named.end) &&
     sentence.gap(named.end + 1) !== 'none' &&
     !roster.nameAt(named.end) &&
     !roster.isMoneyAt(named.end);
