@@ -71,7 +71,9 @@ function isCount(sentence: Sentence, number: Quantity, others: Quantity[]): bool
   if (countsSomething(sentence, end)) {
     // "Pizza 14 drinks 9" is two prices, where "2 beers 3 cokes" is two counts.
     const continuesAList = others.some((other) => other.end === start - 1 && !other.currency);
-    return !followsAThing || continuesAList || (carrier !== undefined && value.lt(carrier.value));
+    // Dictation spells a small count and writes a price in figures: "Starbucks two lattes 9.50".
+    const isSpelledCount = number.isSpelled && isFew(number) && others.some((other) => !other.isSpelled);
+    return !followsAThing || continuesAList || isSpelledCount || (carrier !== undefined && value.lt(carrier.value));
   }
   if (followsAThing) return false;
   if (value.eq(1)) return true;
