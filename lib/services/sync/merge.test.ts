@@ -149,3 +149,15 @@ test('a deleted id cannot be stored again', async () => {
   await phone.expenses.remove(id);
   await expect(phone.expenses.add(trip.id, expenseInput(), { id })).rejects.toThrow('has been deleted');
 });
+
+test("moving an expense to another method or category does not undo another device's correction", async () => {
+  const { phone, tablet, trip, meet } = await twoDevices();
+  const { id } = await phone.expenses.add(trip.id, expenseInput());
+  await meet();
+  await tablet.expenses.edit(id, { amount: '50', item: 'Dinner' });
+  phone.clock.set('2026-06-11T00:00:00.000Z');
+  await phone.expenses.edit(id, { paymentMethodId: 'transfer', categoryId: 'other' });
+  expect((await meet()).expenses).toMatchObject([
+    { amount: '50', item: 'Dinner', paymentMethodId: 'transfer', categoryId: 'other' },
+  ]);
+});
