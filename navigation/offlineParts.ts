@@ -14,8 +14,7 @@ export function loadOfflineParts(): (() => void) | undefined {
       import('@/components/MapTab/DrawnMap'),
       import('world-atlas/countries-110m.json'),
       import('@/lib/domain/book/bookHtml'),
-      import('@/lib/services/sync/backupFile'),
-      import('@/lib/services/sync/restore'),
+      import('@/lib/services/sync/engine'),
     ]);
   }, AFTER_OPENING_MS);
   return () => clearTimeout(timer);
