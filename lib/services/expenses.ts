@@ -7,6 +7,7 @@ import type { Reader } from '@/lib/storage/reader';
 import type { Writer } from '@/lib/storage/writer';
 import type { Id } from '@/types/basics';
 import type { Expense, ExpenseInput } from '@/types/expense';
+import type { ItemCategory } from '@/types/lists';
 import { FUND } from '@/types/people';
 import type { Core } from './core';
 import { priceEntry } from './rates/pricing';
@@ -41,6 +42,7 @@ const learnCategory = (ledger: Writer, { item, categoryId }: ExpenseInput) =>
 
 export function createExpenseService({ repository, newId }: Core) {
   const listeners = new Set<(expense: Expense) => void>();
+  let lastLesson: { expenseId: Id; item: string; before: ItemCategory | null } | null = null;
 
   async function add(tripId: Id, input: ExpenseInput, options: AddOptions = {}): Promise<Expense> {
     const { id = newId(), transcript = null } = options;
@@ -60,7 +62,11 @@ export function createExpenseService({ repository, newId }: Core) {
         updatedAt: ledger.now,
       };
       await ledger.put('expenses', [added]);
-      if (options.isCategoryChosen) await learnCategory(ledger, added);
+      if (options.isCategoryChosen) {
+        const item = foldText(added.item);
+        lastLesson = { expenseId: id, item, before: await ledger.get('itemCategories', item) };
+        await learnCategory(ledger, added);
+      }
       await options.alongside?.(ledger);
       return added;
     });
@@ -81,9 +87,19 @@ export function createExpenseService({ repository, newId }: Core) {
       if (entry.categoryId !== previous.categoryId) await learnCategory(ledger, entry);
     });
 
+  /** Takes back an expense that was just added, with the category that it taught. */
+  const undo = (id: Id): Promise<void> =>
+    repository.write(async (ledger) => {
+      await ledger.remove('expenses', [id]);
+      if (lastLesson?.expenseId !== id) return;
+      const { item, before } = lastLesson;
+      await (before ? ledger.put('itemCategories', [before]) : ledger.remove('itemCategories', [item]));
+    });
+
   return {
     add,
     edit,
+    undo,
     remove: (id: Id) => repository.write((ledger) => ledger.remove('expenses', [id])),
     /** For what follows a save and must never delay it. Returns the way to stop. */
     onAdded(listener: (expense: Expense) => void): () => void {
