@@ -25,5 +25,6 @@ CREATE VIEW expenseShares AS
   SELECT expenses.tripId, expenses.id AS expenseId, share.key AS personId, share.value AS weight
   FROM expenses, json_each(expenses.shares) AS share;
 
-CREATE INDEX expensesFromFund ON expenses (tripId, currency, amount, convertedAmount, payerId) WHERE payerId = 'fund';
+CREATE INDEX expensesFromFund ON expenses (tripId, currency, amount, convertedAmount, paymentMethodId, payerId)
+  WHERE payerId = 'fund';
 ${SHARE_TOTALS}`;
