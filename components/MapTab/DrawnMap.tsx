@@ -33,20 +33,13 @@ export function DrawnMap({ layout, size, view, move, onOpenPin, chosen, onChoose
         <Ground layout={layout} size={size} view={view} gridStep={bar.width} showsRoute={!!onOpenPin} />
         {shown
           .filter(({ pin, at }) => pin.stops.length === 1 && hasRoomForCaption(at, spots))
-          .map(
-            ({
-              pin: {
-                stops: [stop],
-              },
-              at,
-            }) => (
-              <View key={stop.id} style={[styles.captionPlace, placed(at)]} aria-hidden>
-                <AppText variant="badge" numberOfLines={1} allowFontScaling={false} style={styles.caption}>
-                  {stop.item}
-                </AppText>
-              </View>
-            ),
-          )}
+          .map(({ pin, at }) => (
+            <View key={pin.stops[0].id} style={[styles.captionPlace, placed(at)]} aria-hidden>
+              <AppText variant="badge" numberOfLines={1} allowFontScaling={false} style={styles.caption}>
+                {pin.stops[0].item}
+              </AppText>
+            </View>
+          ))}
         {shown.map(({ pin, at }) => (
           <Tappable
             key={pin.stops[0].id}

@@ -52,6 +52,13 @@ test('a few stops at one spot each get a pin, and many share one', () => {
   expect(layOut(Array(2000).fill(LISBON)).pins.map(({ stops }) => stops.length)).toEqual([2000]);
 });
 
+test('a long route seen from afar keeps each pin in its city, and fans out close up', () => {
+  const cities = [LISBON, { lat: 48.86, lng: 2.35 }, { lat: 52.52, lng: 13.4 }];
+  const places = cities.flatMap((city) => Array(4).fill(city));
+  expect(layOut(places).route).toMatchObject(cities.map((city) => ({ ...toWorld(city), stops: { length: 4 } })));
+  expect(layOutPins(stopsAt(places), fitView([LISBON], SIZE).scale).pins).toHaveLength(12);
+});
+
 test('a route across the date line is fitted and drawn the short way', () => {
   const view = fitView([FIJI, SAMOA], SIZE);
   const [from, to] = [FIJI, SAMOA].map(toWorld);
