@@ -4,6 +4,7 @@ import { Button, IconButton } from '@/components/Shared/Button';
 import { EmptyState } from '@/components/Shared/EmptyState';
 import { Screen } from '@/components/Shared/Screen';
 import { TripForm } from '@/components/TripForm';
+import { useRecoveredPhoto } from '@/lib/hooks/photos/useRecoveredPhoto';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useSheet } from '@/lib/hooks/useSheet';
 import type { TripFormSubject } from '@/lib/hooks/useTripForm';
@@ -18,6 +19,7 @@ export function TripPicker() {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { isLoading, hasTrips, years, range, setRange, lastHomeCurrency, mayBeCleared, addSample } = useTripPicker();
+  useRecoveredPhoto();
   const form = useSheet<TripFormSubject>();
   const menu = useSheet<Trip>();
   const create = () => form.open({ startDate: range?.start, endDate: range?.end, homeCurrency: lastHomeCurrency });

@@ -115,6 +115,18 @@ test('a photo taken while Android had closed the app is attached at the next lau
   expect(await storedPictures()).toEqual(['600x900']);
 });
 
+test('a recovered photo that cannot be added is reported', async () => {
+  await openLunch();
+  picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+  await press('Photograph receipt');
+  await waitFor(() => expect(picker.launchCameraAsync).toHaveBeenCalled());
+  screen.unmount();
+  picker.getPendingResultAsync.mockResolvedValueOnce(chosen('not a picture'));
+  await renderApp();
+  await screen.findByText(/^Your last photo was not added/);
+  expect(await storedPictures()).toEqual([]);
+});
+
 test('the viewer swipes until it is zoomed, and deletes a photo with its file', async () => {
   const swipeLeft = () =>
     act(() => fireGestureHandler(getByGestureTestId('photo-drag'), [{ translationX: -20 }, { translationX: -200 }]));

@@ -34,7 +34,11 @@ async function setUp() {
       parts.photoPicker.pick.mockResolvedValueOnce(picked);
       return photos.add(expense.id, source);
     },
-    relaunch: async () => createPhotoService(await createTestCore(core), parts).start(),
+    async relaunch() {
+      const relaunched = createPhotoService(await createTestCore(core), parts);
+      relaunched.start();
+      return relaunched;
+    },
   };
 }
 
@@ -152,6 +156,6 @@ test('a photo taken while the system had closed the app reaches its expense', as
   void photos.add(expense.id, 'camera');
   await vi.waitFor(() => expect(photoPicker.pick).toHaveBeenCalled());
   photoPicker.recover = async () => [picture];
-  await relaunch();
-  await expect.poll(counts).toEqual({ rows: 1, files: 1 });
+  expect(await (await relaunch()).recover()).toBe(1);
+  expect(await counts()).toEqual({ rows: 1, files: 1 });
 });

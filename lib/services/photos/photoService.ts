@@ -78,12 +78,6 @@ export function createPhotoService({ repository, clock, newId, settings }: Core,
     await repository.write((ledger) => ledger.update('photos', patches, { background: true }));
   }
 
-  async function recover() {
-    const picked = await photoPicker.recover();
-    const expenseId = picked.length > 0 && (await settings.get<Id>(PICKING_FOR));
-    if (expenseId) await attach(expenseId, picked);
-  }
-
   return {
     /** Opens the camera or the library, and gives the number of photos added. */
     async add(expenseId: Id, source: PhotoSource): Promise<number | 'denied'> {
@@ -100,6 +94,13 @@ export function createPhotoService({ repository, clock, newId, settings }: Core,
       return ids.length;
     },
 
+    /** Adds the photos from a camera behind which Android closed the app, and gives their number. */
+    async recover(): Promise<number> {
+      const picked = await photoPicker.recover();
+      const expenseId = picked.length > 0 && (await settings.get<Id>(PICKING_FOR));
+      return expenseId ? (await attach(expenseId, picked)).length : 0;
+    },
+
     remove: (id: Id) => repository.write((ledger) => ledger.remove('photos', [id])),
 
     async shown(expenseId: Id): Promise<ShownPhoto[]> {
@@ -109,8 +110,6 @@ export function createPhotoService({ repository, clock, newId, settings }: Core,
 
     start(): () => void {
       void sweepPhotoFiles(folder);
-      // Nobody is waiting for this photo, and the list shows its expense as having none.
-      recover().catch(() => {});
       return repository.subscribe(({ tables }) => tables.has('photos') && void sweepPhotoFiles(folder));
     },
   };
