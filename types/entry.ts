@@ -1,4 +1,4 @@
-import type { CurrencyCode, Id, Moment, Money } from './basics';
+import type { CurrencyCode, Decimal, Id, Moment, Money } from './basics';
 import type { AskedField, ParseResult } from './parse';
 
 /** What would be saved now: the parser's best readings, with the user's changes. */
@@ -31,6 +31,8 @@ export interface Entry {
   isCutOff: boolean;
   asked: AskedField[];
   answers: Answers;
+  /** For a refund: the expense that was opened to be reduced, with its amount then. */
+  reduces?: { expenseId: Id; amount: Decimal };
 }
 
 export type EntryProblems = Partial<Record<AskedField, string>>;

@@ -80,7 +80,7 @@ function OpenQuestion({ control, question, trip, ...lists }: OpenProps) {
     <Sheet control={control} title={heard.isRefund ? 'Money coming back' : 'Quick check'} footer={footer}>
       <Understood entry={entry} trip={trip} categories={lists.categories} />
       {isCutOff && <Notice tone="warning" message="Listening was cut off, so check that the price is whole." />}
-      {heard.isRefund && <RefundNote entry={entry} trip={trip} close={control.close} />}
+      {heard.isRefund && <RefundNote entry={entry} revise={revise} trip={trip} close={control.close} />}
       <MoneyQuestions {...shared} home={trip.homeCurrency} onCurrency={chooseCurrency} onSubmit={save.run} />
       {asked.includes('payment') && <PaymentQuestion {...shared} methods={lists.paymentMethods} />}
       {asked.includes('category') && <CategoryQuestion {...shared} categories={lists.categories} />}

@@ -5,6 +5,7 @@ import { formatAmounts } from '@/lib/domain/money/format';
 import type { Expense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 import { useAction } from '../useAction';
+import { useAppNavigation } from '../useAppNavigation';
 import { useServices } from '../useServices';
 import { useToast } from '../useToast';
 
@@ -26,8 +27,9 @@ const hasScreenReader = async () => Platform.OS !== 'web' && (await Accessibilit
 
 /** The trip's latest save, by voice or by the form, for a few seconds or for as long as it is being used. */
 export function useJustSaved({ id: tripId, homeCurrency }: Trip) {
-  const { expenses, doors } = useServices();
+  const { expenses, voice, doors } = useServices();
   const toast = useToast();
+  const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const [saved, setSaved] = useState<Saved | null>(null);
   const [isInUse, setIsInUse] = useState(false);
@@ -51,9 +53,12 @@ export function useJustSaved({ id: tripId, homeCurrency }: Trip) {
     return () => clearTimeout(timer);
   }, [saved, isInUse, isFocused]);
 
+  // Else Undo would be waiting, on the way back from an edit, to delete the whole expense.
+  useEffect(() => navigation.addListener('blur', () => setSaved(null)), [navigation]);
+
   const undo = useAction(
     async () => {
-      for (const { id } of saved ?? []) await expenses.remove(id);
+      await voice.undo(saved?.map(({ id }) => id) ?? []);
       setSaved((latest) => (latest === saved ? null : latest));
       toast({ message: 'Undone' });
     },

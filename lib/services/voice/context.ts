@@ -1,11 +1,10 @@
+import { withDaysInTransit } from '@/lib/domain/entry/defaultCurrency';
 import type { Surroundings } from '@/lib/domain/entry/expenses';
 import { recentChoices } from '@/lib/storage/queries/expenses';
 import { requireTrip, tripHasFund } from '@/lib/storage/queries/trips';
 import { lastCurrencyByDay } from '@/lib/storage/queries/voice';
 import type { Reader } from '@/lib/storage/reader';
-import type { Writer } from '@/lib/storage/writer';
 import type { CurrencyCode, Id, Moment } from '@/types/basics';
-import type { Expense } from '@/types/expense';
 import type { ParseContext } from '@/types/parse';
 
 export interface Whereabouts {
@@ -32,7 +31,7 @@ export async function readContext(ledger: Reader, tripId: Id, now: Moment, here:
     trip,
     today: now.day,
     homeCurrency: trip.homeCurrency,
-    currencyByDay,
+    currencyByDay: withDaysInTransit(currencyByDay, here.localCurrencies),
     localCurrencies: here.localCurrencies,
     moved: recent.usedCurrencies.length === 0 || (here.country !== null && here.country !== trip.currencySettledIn),
     categories,
@@ -44,18 +43,4 @@ export async function readContext(ledger: Reader, tripId: Id, now: Moment, here:
     hasFund,
     iPaidMeans: trip.iPaidMeans,
   };
-}
-
-/** The question of the default currency closes with a trip's first entry, an answer, or an entry in local money. */
-export async function settleCurrency(
-  ledger: Writer,
-  { tripId, currency }: Pick<Expense, 'tripId' | 'currency'>,
-  { country, localCurrencies }: Whereabouts,
-  wasAnswered: boolean,
-): Promise<void> {
-  const trip = await ledger.get('trips', tripId);
-  if (!trip || country === null || country === trip.currencySettledIn) return;
-  if (trip.currencySettledIn === null || wasAnswered || localCurrencies.includes(currency)) {
-    await ledger.update('trips', [{ id: tripId, currencySettledIn: country }], { background: true });
-  }
 }

@@ -1,5 +1,6 @@
 import { timeOf } from '@/lib/domain/days';
 import { newEntry, withCurrency, withoutDeleted } from '@/lib/domain/entry/answers';
+import { answersForHere } from '@/lib/domain/entry/defaultCurrency';
 import { expenseIdOf, expensesOf, habitsOf, problemsOf } from '@/lib/domain/entry/expenses';
 import { messageOf, Refusal } from '@/lib/domain/errors';
 import type { Core } from '@/lib/services/core';
@@ -8,7 +9,8 @@ import { learnedCategories } from '@/lib/storage/queries/voice';
 import type { CurrencyCode, Id, Moment } from '@/types/basics';
 import type { Entry } from '@/types/entry';
 import type { Expense } from '@/types/expense';
-import { readContext, settleCurrency, type TripContext } from './context';
+import { readContext, type TripContext } from './context';
+import { createTripMemory } from './tripMemory';
 import { createWaitingEntries } from './waitingEntries';
 
 /** Null when the sentence is in the ledger. Otherwise it waits, with a `problem` if a write failed. */
@@ -20,6 +22,7 @@ const loadLanguage = async () => (await import('./language')).language;
 export function createVoiceService(core: Core, { expenses }: { expenses: ExpenseService }) {
   const { repository, clock, newId } = core;
   const waiting = createWaitingEntries(core);
+  const memory = createTripMemory();
   let learned: Map<string, Id> | null = null;
   let latest: { key: string; context: ReturnType<typeof readAt> } | null = null;
   let rereading: Promise<unknown> = Promise.resolve();
@@ -54,14 +57,15 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
     const here = await whereabouts();
     const habits = habitsOf(entry, surroundings.trip);
     for (const [index, input] of inputs.entries()) {
+      const added = { id: entry.id, tripId, currency: input.currency };
       await expenses.add(tripId, input, {
         id: expenseIdOf(entry, index),
         transcript: heard.transcript,
         isCategoryChosen: asked.includes('category') && heard.item !== null,
         async alongside(ledger) {
-          if (Object.keys(habits).length > 0) await ledger.update('trips', [{ ...habits, id: tripId }]);
+          await memory.keepHabits(ledger, added, habits);
           if (entry.country !== here.country || surroundings.trip.currencySettledIn === here.country) return;
-          await settleCurrency(ledger, { ...input, tripId }, here, asked.includes('currency'));
+          await memory.settleCurrency(ledger, added, here, answersForHere(entry, here.localCurrencies));
         },
       });
     }
@@ -105,7 +109,7 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
 
   async function settleAfterForm(expense: Expense) {
     const here = await whereabouts();
-    await repository.write((ledger) => settleCurrency(ledger, expense, here, false));
+    await repository.write((ledger) => memory.settleCurrency(ledger, expense, here, false));
   }
 
   repository.subscribe(({ tables }) => {
@@ -139,6 +143,14 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
       const chosen = rereading.then(() => reread(id, currency));
       rereading = chosen.catch(() => undefined);
       return chosen;
+    },
+
+    /** Takes back a save and all that it taught, so that a wrong answer is asked for again. */
+    async undo(expenseIds: Id[]): Promise<void> {
+      for (const id of expenseIds) {
+        await repository.write((ledger) => memory.forget(ledger, id));
+        await expenses.undo(id);
+      }
     },
 
     /** Saves a waiting entry as answered. If that fails, it goes on waiting. */

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import { expenseIdOf } from '@/lib/domain/entry/expenses';
 import type { Core } from '@/lib/services/core';
 import type { Reader } from '@/lib/storage/reader';
@@ -6,8 +7,15 @@ import type { Entry } from '@/types/entry';
 
 const KEY = 'waitingEntries';
 
+async function isRefundMade(ledger: Reader, { reduces }: Entry) {
+  if (!reduces) return false;
+  const expense = await ledger.get('expenses', reduces.expenseId);
+  return expense === null || new Big(expense.amount).lt(reduces.amount);
+}
+
 // The app can be killed between an entry's save and its removal from here.
 async function isStillWaiting(ledger: Reader, entry: Entry) {
+  if (await isRefundMade(ledger, entry)) return false;
   const { keepsAllPrices, prices } = entry.answers;
   const lastId = expenseIdOf(entry, keepsAllPrices ? prices.length - 1 : 0);
   return (await ledger.get('trips', entry.tripId)) !== null && (await ledger.get('expenses', lastId)) === null;
@@ -57,7 +65,7 @@ export function createWaitingEntries({ repository, settings }: Core) {
 
   // A deleted trip takes its words with it. What fails here is done again at the next launch.
   repository.subscribe(({ tables }) => {
-    if (tables.has('trips'))
+    if (tables.has('trips') || (tables.has('expenses') && entries.some(({ reduces }) => reduces)))
       load()
         .then(dropFinished)
         .catch(() => undefined);

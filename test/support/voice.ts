@@ -1,0 +1,44 @@
+import { withAnswers } from '@/lib/domain/entry/answers';
+import { createVoiceService } from '@/lib/services/voice/voiceService';
+import { expensesToRefund } from '@/lib/storage/queries/voice';
+import { createTestClock, createTestCore, TODAY, tripInput } from './core';
+
+const NOON = `${TODAY}T12:00:00.000Z`;
+
+export async function setUpVoice({ zone = 'UTC', people = [], habits = {}, ...input } = {}) {
+  const core = await createTestCore({ clock: createTestClock(NOON, zone) });
+  const trip = await core.trips.add(tripInput(input));
+  const team = people.map((name, sortOrder) => ({
+    id: name,
+    tripId: trip.id,
+    name,
+    joinedOn: null,
+    leftOn: null,
+    sortOrder,
+  }));
+  await core.repository.write((ledger) => ledger.put('people', team));
+  await core.trips.edit(trip.id, habits);
+  const voice = createVoiceService(core, core);
+  const saved = () => core.repository.read((ledger) => expensesToRefund(ledger, trip.id));
+  return {
+    ...core,
+    trip,
+    voice,
+    saved,
+    prices: async () => (await saved()).map(({ amount, currency }) => `${amount} ${currency}`).sort(),
+    /** The waiting entry, or null when the sentence was saved. */
+    async say(sentence, options) {
+      const unfinished = await voice.log(trip.id, sentence, options);
+      return unfinished && voice.waiting.find(unfinished.entryId);
+    },
+    async answer({ id }, changes = {}) {
+      await voice.waiting.revise(id, (entry) => withAnswers(entry, changes));
+      await voice.save(id);
+    },
+    async relaunch() {
+      const { waiting } = createVoiceService(core, core);
+      await waiting.load();
+      return waiting.all();
+    },
+  };
+}
