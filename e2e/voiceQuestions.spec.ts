@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test } from './support/app';
+import { enlargeText } from './support/layout';
 import { button, createTrip, expenseRow, field, openTab, openTrip } from './support/ledger';
 import { addPeople } from './support/people';
 import { installSpeech } from './support/speech';
@@ -99,8 +100,13 @@ test('a refund leads to the expense to reduce', async ({ page }) => {
   await enter(page, 'hotel refund 20 euros');
   await expect(sheet(page)).toContainText('A refund is not an expense');
   await expect(field(page, 'Amount')).toHaveValue('');
-  await choice(page, 'Reduce Hotel').click();
-  await expect(field(page, 'Item')).toHaveValue('Hotel');
+  await choice(page, 'Reduce Hotel to €180.00').click();
+  await field(page, 'Amount').fill('180');
+  await button(page, 'Save').click();
+  await expect(expenseRow(page, 'Hotel')).toContainText('€180.00');
+  await expect(page.getByText(/to finish/)).toHaveCount(0);
+  // The earlier save's card has gone, whose Undo would delete the hotel.
+  expect(await button(page, 'Undo').count()).toBe(0);
 });
 
 test('a name that fits nobody asks who shared it', async ({ page }) => {
@@ -113,4 +119,19 @@ test('a name that fits nobody asks who shared it', async ({ page }) => {
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(page.getByTestId('saved-card').getByRole('checkbox', { checked: true })).toHaveCount(2);
+});
+
+test('with large text on a small screen, the saved card stays below the header', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await addPeople(page, ['Ana', 'Ben']);
+  await openTab(page, 'Expenses');
+  await enter(page, 'museum tickets yesterday 30 euros card paid by Ana');
+  const card = page.getByTestId('saved-card');
+  await card.getByText('Museum tickets').click();
+  await enlargeText(page);
+  const back = await button(page, 'Back').boundingBox();
+  expect((await card.boundingBox()).y).toBeGreaterThan(back.y + back.height);
+  await expectAccessible(page);
+  await button(page, 'Undo').click();
+  await expect(card).toHaveCount(0);
 });

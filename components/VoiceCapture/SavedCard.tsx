@@ -1,4 +1,4 @@
-import { Platform, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { CameraButton } from '@/components/Photos/CameraButton';
 import { AppText } from '@/components/Shared/AppText';
 import { Button, IconButton } from '@/components/Shared/Button';
@@ -20,6 +20,7 @@ function CardContents({ trip, saved, undo, keep, dismiss }: Omit<JustSaved, 'sav
   const expense = stored ?? first;
   const details = useDetails(trip.id, expense);
   if (stored === null) return null;
+  const edit = () => navigation.navigate('Expense', { tripId: trip.id, expenseId: expense.id });
 
   return (
     <View
@@ -31,40 +32,36 @@ function CardContents({ trip, saved, undo, keep, dismiss }: Omit<JustSaved, 'sav
         return false;
       }}
     >
-      <View style={styles.row}>
-        <Icon name="checkmark-circle" size={28} tone="good" />
-        <View style={styles.grow}>
-          <AppText variant="name" numberOfLines={3}>
-            {`${formatAmounts([expense, ...others], trip.homeCurrency)} · ${expense.item}`}
-          </AppText>
-          <AppText variant="caption">{`Saved · ${details}`}</AppText>
+      {/* With large text on a small screen this part scrolls, and the buttons stay. */}
+      <ScrollView style={styles.cardText} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} tabIndex={0}>
+        <View style={styles.row}>
+          <Icon name="checkmark-circle" size={28} tone="good" />
+          <View style={styles.grow}>
+            <AppText variant="name" numberOfLines={2}>
+              {`${formatAmounts([expense, ...others], trip.homeCurrency)} · ${expense.item}`}
+            </AppText>
+            <AppText variant="caption">{`Saved · ${details}`}</AppText>
+          </View>
         </View>
-        <IconButton kind="quiet" label="Dismiss" icon="close" onPress={dismiss} />
-      </View>
-      {others.length === 0 && <SharerChips trip={trip} expense={expense} />}
+        {others.length === 0 && <SharerChips trip={trip} expense={expense} />}
+      </ScrollView>
       <View style={styles.cardActions}>
-        <CameraButton expense={expense} />
+        <CameraButton expense={expense} kind="quiet" />
         <View style={styles.grow} />
-        <Button kind="quiet" label="Undo" icon="arrow-undo-outline" onPress={undo} />
-        <Button
-          kind="quiet"
-          label="Edit"
-          icon="create-outline"
-          onPress={() => {
-            dismiss();
-            navigation.navigate('Expense', { tripId: trip.id, expenseId: expense.id });
-          }}
-        />
+        <Button kind="quiet" label="Undo" onPress={undo} style={styles.cardAction} />
+        <Button kind="quiet" label="Edit" onPress={edit} style={styles.cardAction} />
+        <IconButton kind="quiet" label="Dismiss" icon="close" onPress={dismiss} />
       </View>
     </View>
   );
 }
 
 export function SavedCard({ trip }: { trip: Trip }) {
+  const styles = useStyles();
   const { saved, ...actions } = useJustSaved(trip);
   // A browser announces only what appears inside a region that was already there. A phone is told directly.
   return (
-    <View aria-live={Platform.OS === 'web' ? 'polite' : undefined}>
+    <View style={styles.shrink} aria-live={Platform.OS === 'web' ? 'polite' : undefined}>
       {saved && <CardContents key={saved[0].id} trip={trip} saved={saved} {...actions} />}
     </View>
   );

@@ -20,30 +20,25 @@ export function VoiceCapture({ trip }: { trip: Trip }) {
   const styles = useStyles();
   const { page } = useTheme();
   const navigation = useAppNavigation();
-  const { tabBar } = usePageInsets();
+  const { header, tabBar } = usePageInsets();
   const { talk, waiting, question, typing } = useVoiceCapture(trip.id);
   const dockTop = tabBar + DOCK_HEIGHT;
 
   return (
-    <View style={styles.overlay}>
-      <LinearGradient
-        colors={[`${page}00`, `${page}f5`]}
-        locations={[0, 0.5]}
-        style={[styles.fade, { height: dockTop + 16 }]}
-      />
-      <KeyboardStickyView
-        enabled={typing.isShown}
-        offset={{ opened: dockTop - 4 }}
-        style={[styles.stack, { bottom: dockTop }]}
-      >
-        <View style={talk.hold ? styles.hidden : styles.resting}>
-          <SavedCard trip={trip} />
-          {waiting.next && question.phase === 'closed' && (
-            <WaitingBanner next={waiting.next} count={waiting.count} onPress={waiting.openNext} />
-          )}
-          {typing.isShown && <SentenceField typing={typing} />}
+    <View style={[styles.overlay, { paddingTop: header, paddingBottom: dockTop }]}>
+      <View style={[styles.ground, { height: dockTop }]} />
+      <KeyboardStickyView enabled={typing.isShown} offset={{ opened: dockTop - 4 }} style={styles.shrink}>
+        <LinearGradient colors={[`${page}00`, page]} style={styles.fade} />
+        <View style={styles.stack}>
+          <View style={talk.hold ? styles.hidden : styles.shrink}>
+            <SavedCard trip={trip} />
+            {waiting.next && question.phase === 'closed' && (
+              <WaitingBanner next={waiting.next} count={waiting.count} onPress={waiting.openNext} />
+            )}
+            {typing.isShown && <SentenceField typing={typing} />}
+          </View>
+          {talk.hold && <LivePanel hold={talk.hold} level={talk.level} onCancel={talk.cancel} />}
         </View>
-        {talk.hold && <LivePanel hold={talk.hold} level={talk.level} onCancel={talk.cancel} />}
       </KeyboardStickyView>
       <View style={[styles.dock, { bottom: tabBar }]}>
         <IconButton
