@@ -40,7 +40,7 @@ export type HoldOutcome =
 export type HoldEffect = { type: 'listen' | 'stop' | 'abort' } | { type: 'wait'; ms: number } | HoldOutcome;
 
 /** A null hold is the idle button. */
-export type HoldStep = [hold: Hold | null, ...effects: HoldEffect[]];
+type HoldStep = [hold: Hold | null, ...effects: HoldEffect[]];
 
 export const transcriptOf = ({ finals, partial }: Hold): string => tidyText([...finals, partial].join(' '));
 

@@ -97,7 +97,7 @@ export function scaleBar(view: Viewport, maxWidth: number): { label: string; wid
   return { label, width: metres / metresPerPixel(view) };
 }
 
-export interface Region {
+interface Region {
   latitude: number;
   longitude: number;
   latitudeDelta: number;

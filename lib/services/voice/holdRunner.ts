@@ -1,7 +1,7 @@
 import { stepHold, type Hold, type HoldEffect, type HoldEvent, type HoldOutcome } from '@/lib/domain/hold/hold';
 import type { SpeechDoor } from '@/types/speech';
 
-export interface HoldListener {
+interface HoldListener {
   hints(): string[];
   onChange(hold: Hold | null): void;
   onLevel(level: number): void;

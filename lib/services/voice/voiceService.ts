@@ -14,7 +14,7 @@ import { createTripMemory } from './tripMemory';
 import { createWaitingEntries } from './waitingEntries';
 
 /** Null when the sentence is in the ledger. Otherwise it waits, with a `problem` if a write failed. */
-export type Logged = { entryId: Id; problem: string | null } | null;
+type Logged = { entryId: Id; problem: string | null } | null;
 
 // The vocabulary is large, and the trip picker has no need of it.
 const loadLanguage = async () => (await import('./language')).language;
