@@ -52,7 +52,11 @@ export function roundAccounts({ personIds, spending, borne, transfers, total, un
   const moved = roundToUnit(sumAll(given), unit);
   const settleable = roundToUnit(sumAll(borne.paid), unit);
   const owesShare = nobody.size === 0 && borne === spending;
-  const owed = column(-1n, (id) => sumAt(id, person, fund), settleable, owesShare ? shares : undefined);
+  const exactOwed = (id: Id) => sumAt(id, person, fund);
+  // Rounded the way the shares were, so that a difference of one cent moves one person's figure and no more.
+  const asShares = exactShares.map((exact, index) => (shares[index] ?? 0n) - exact);
+  const roundedOwed = owesShare ? shares : apportion(ids.map(exactOwed), settleable, unit, asShares);
+  const owed = column(-1n, exactOwed, settleable, roundedOwed);
   const paid = column(1n, (id) => sumAt(id, borne.paid), sumAll(owed));
   const handedOver = column(1n, (id) => sumAt(id, given), moved);
   const received = column(-1n, (id) => sumAt(id, taken), moved);

@@ -49,7 +49,9 @@ const settleTrip = ({ expenses, hasFund, ...trip }) =>
     groups: expenses.map((expense) => ({ ...expense, count: 1, amount: expense.amount && toFine(expense.amount) })),
     total: { converted: sumOf(expenses.map(({ amount }) => amount ?? '0')), count: expenses.length },
     // Its foreign money never comes out even, so the fund goes by its expenses.
-    fund: hasFund ? { spent: [{ amount: '0.5', currency: 'USD' }], unconvertedCount: 0, exchanges: [] } : null,
+    fund: hasFund
+      ? { spent: [{ amount: '0.5', currency: 'USD', charged: null }], unconvertedCount: 0, exchanges: [] }
+      : null,
   });
 
 const exactShare = (expenses, id) =>

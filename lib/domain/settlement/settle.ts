@@ -1,10 +1,11 @@
-import type { CurrencyCode, Money } from '@/types/basics';
+import type { CurrencyCode } from '@/types/basics';
 import type { Total } from '@/types/expense';
 import { FUND, OUTSIDE, type Handover, type Person } from '@/types/people';
 import type { Exchange } from '@/types/rates';
 import type { Settlement } from '@/types/settlement';
 import { roundAccounts } from './accounts';
-import { fundByCurrency, listedSpending, realSpending, withRealSpending } from './fund';
+import { fundByCurrency, type FundOutlay } from './envelope';
+import { listedSpending, realSpending, withRealSpending } from './fund';
 import { planFor } from './plan';
 import { addUpSpending, type ExpenseGroup, type SummedPart } from './spending';
 import { fromFine, roundToUnit, toFine, unitOf, type Fine } from './units';
@@ -18,7 +19,7 @@ export interface TripMoney {
   /** In the order in which they were recorded. */
   handovers: Handover[];
   /** Null on a trip without a fund. Exchanges are in order of day. */
-  fund: { spent: Money[]; unconvertedCount: number; exchanges: Exchange[] } | null;
+  fund: { spent: FundOutlay[]; unconvertedCount: number; exchanges: Exchange[] } | null;
 }
 
 const asDecimals = <Key extends string>(figures: Record<Key, Fine>) =>
@@ -38,7 +39,7 @@ export function settle({ homeCurrency, people, groups, parts, total, fund, ...mo
     convertedAmount === null ? [] : [{ id, fromId, toId, settles, amount: toFine(convertedAmount) }],
   );
   const spending = addUpSpending(groups, parts, personIds);
-  const byCurrency = fund ? fundByCurrency(handovers, fund.spent, fund.exchanges) : [];
+  const byCurrency = fund ? fundByCurrency(handovers, fund, homeCurrency) : [];
   const unconvertedCount =
     (fund?.unconvertedCount ?? 0) + unconverted.filter(({ fromId, toId }) => fromId === FUND || toId === FUND).length;
   const real = unconvertedCount === 0 ? realSpending(byCurrency, transfers, homeCurrency) : null;

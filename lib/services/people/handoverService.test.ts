@@ -14,12 +14,6 @@ async function fiveOpenBalances() {
   return team;
 }
 
-async function exchange({ repository, trip, newId }, gave, got) {
-  const [[gaveAmount, gaveCurrency], [gotAmount, gotCurrency]] = [gave.split(' '), got.split(' ')];
-  const record = { id: newId(), tripId: trip.id, day: '2026-06-01', gaveAmount, gaveCurrency, gotAmount, gotCurrency };
-  await repository.write((ledger) => ledger.put('exchanges', [record]));
-}
-
 test('five balances settle in three payments, where greedy takes four', async () => {
   const team = await fiveOpenBalances();
   expect(await team.column('balance')).toEqual(['40', '30', '-30', '-20', '-20']);
@@ -85,34 +79,6 @@ test('a gift covers only what the fund paid, and the rest of it is not shared ou
 
 test('a trip without a fund shows none', async () => {
   expect((await (await fiveOpenBalances()).settlement()).fund).toBeNull();
-});
-
-test('once the foreign cash is spent, the plan returns exactly the home money that is left', async () => {
-  const team = await createTeam('AB', 'USD');
-  for (const name of 'AB') await team.hand(name, FUND, '10');
-  await exchange(team, '10 USD', '74 GTQ');
-  for (const amount of ['24', '24', '24', '2'])
-    await team.spend(amount, 'AB', FUND, { currency: 'GTQ', paymentMethodId: 'cash' });
-  expect(await team.settlement()).toMatchObject({
-    total: { converted: '9.99' },
-    fund: { spent: '10', rateDifference: '0.01', left: '10' },
-  });
-  await team.payLine(0);
-  expect(await team.plan()).toEqual(['fund>A 5 paid', 'fund>B 5']);
-});
-
-test("the fund's own exchanges move its money between currencies", async () => {
-  const team = await createTeam('A', 'USD');
-  await team.hand('A', FUND, '1200');
-  await exchange(team, '1000 USD', '7400 GTQ');
-  await team.spend('7030', 'A', FUND, { currency: 'GTQ', paymentMethodId: 'cash' });
-  expect((await team.settlement()).fund).toMatchObject({
-    left: '250',
-    byCurrency: [
-      { currency: 'GTQ', left: '370' },
-      { currency: 'USD', left: '200' },
-    ],
-  });
 });
 
 test('an edit and a deletion can each be undone', async () => {

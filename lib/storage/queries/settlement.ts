@@ -1,3 +1,4 @@
+import { CASH_METHOD_ID } from '@/lib/constants/seeds';
 import { settle, type TripMoney } from '@/lib/domain/settlement/settle';
 import type { ExpenseGroup, SummedPart } from '@/lib/domain/settlement/spending';
 import { FINE_PER_THOUSANDTH, type Fine } from '@/lib/domain/settlement/units';
@@ -71,13 +72,25 @@ async function fromRunningSums(ledger: Reader, tripId: Id) {
 
 async function fundSpending(ledger: Reader, tripId: Id): Promise<TripMoney['fund']> {
   if (!(await tripHasFund(ledger, tripId))) return null;
-  const rows = await ledger.select<{ currency: CurrencyCode; sum: string; unconverted: number }>(
-    `SELECT currency, ${exactSum('amount')} AS sum, SUM(convertedAmount IS NULL) AS unconverted
-     FROM expenses WHERE tripId = ? AND payerId = 'fund' GROUP BY currency`,
-    [tripId],
+  const rows = await ledger.select<{
+    currency: CurrencyCode;
+    sum: string;
+    charged: string | null;
+    unconverted: number;
+  }>(
+    `SELECT currency, ${exactSum('amount')} AS sum, ${exactSum('atHome')} AS charged,
+       SUM(convertedAmount IS NULL) AS unconverted
+     FROM (SELECT currency, amount, convertedAmount, IIF(paymentMethodId = ?, NULL, convertedAmount) AS atHome
+           FROM expenses WHERE tripId = ? AND payerId = 'fund')
+     GROUP BY currency, atHome IS NULL`,
+    [CASH_METHOD_ID, tripId],
   );
   return {
-    spent: rows.map(({ currency, sum }) => ({ currency, amount: readSum(sum) })),
+    spent: rows.map(({ currency, sum, charged }) => ({
+      currency,
+      amount: readSum(sum),
+      charged: charged && readSum(charged),
+    })),
     unconvertedCount: rows.reduce((count, { unconverted }) => count + unconverted, 0),
     exchanges: await ledger.find('exchanges', 'WHERE tripId = ? ORDER BY day, rowid', [tripId]),
   };
