@@ -70,6 +70,7 @@ test('a person is renamed, marked as left, and removed after being told what cha
   await expectAccessible(page);
   await button(page, 'Remove').click();
   await expect(shown(page, 'Ana and B rise to €15.00 each.')).toBeVisible();
+  await expect(shown(page, /their last day is then \d+ \w+ \d{4},/)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Mark as left').click();
   await expect(personRow(page, 'C')).toHaveText(/^C€10\.00Until /);
@@ -104,7 +105,7 @@ test('a repayment is recorded, edited and deleted, and each step can be undone',
   await expect(record).toContainText('€10.50');
 
   await button(page, 'Back').click();
-  await expect(personRow(page, 'A')).toContainText('Gets back €4.50');
+  await expect(personRow(page, 'A')).toContainText('Paid €30.00 Received €10.50Gets back €4.50');
   await personRow(page, 'B').click();
   await expect(button(page, /^Dinner/)).toContainText('€15.00');
   await expectAccessible(page);
@@ -154,4 +155,21 @@ test('Unassigned is a row of the table, and leads to those expenses', async ({ p
   await personRow(page, 'Unassigned').click();
   await expect(expenseRow(page, 'Taxi')).toBeVisible();
   await expect(expenseRow(page, 'Dinner')).toHaveCount(0);
+});
+
+test('a double tap pays a line and leaves it paid, and a later tap opens it again', async ({ page }) => {
+  await createTrip(page);
+  await addPeople(page, ['A', 'B']);
+  await spend(page, 'Dinner', '30', ['A', 'B'], 'A');
+  await openPlan(page);
+  const now = Date.now();
+  await page.clock.setFixedTime(now);
+  await button(page, /^Mark as paid/).click();
+  await button(page, /^Mark as unpaid/).click();
+  await button(page, 'Share the plan').click();
+  await expect.poll(() => clipboard(page)).toContain('B pays A €15.00 (paid)');
+
+  await page.clock.setFixedTime(now + 1000);
+  await button(page, /^Mark as unpaid/).click();
+  await expect(button(page, /^Mark as paid/)).toBeVisible();
 });

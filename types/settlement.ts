@@ -97,6 +97,7 @@ export interface StatementLine extends Money {
   payerId: Id | null;
   sharerCount: number;
   isShared: boolean;
+  isEven: boolean;
   /** Null without a rate. The lines add up to the person's `share`. */
   part: Decimal | null;
   /** Null without a rate. */
@@ -117,9 +118,11 @@ export interface RemovalEffect {
   paidCount: number;
   /** Money that they handed over or received, which is deleted. */
   handoverCount: number;
+  /** What that does to the money left in the fund. */
+  fundChange: Decimal;
   /** Their share, which passes to the others or to Unassigned. */
   share: Decimal;
   /** Expenses that only they shared. */
   unassignedCount: number;
-  rises: { person: Person; from: Decimal; to: Decimal }[];
+  rises: { person: Person; to: Decimal }[];
 }

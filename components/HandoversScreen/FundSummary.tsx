@@ -3,7 +3,9 @@ import { Button } from '@/components/Shared/Button';
 import { Section } from '@/components/Shared/Card';
 import { Headline, Stat } from '@/components/Shared/Headline';
 import { Notice } from '@/components/Shared/Notice';
-import { formatMoney } from '@/lib/domain/money/format';
+import { currencyOf } from '@/lib/constants/currencies';
+import { formatMoney, formatNumber } from '@/lib/domain/money/format';
+import { sizeOf } from '@/lib/domain/settlement/wording';
 import { countOf, joinWithAnd } from '@/lib/domain/text';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import type { Decimal } from '@/types/basics';
@@ -20,13 +22,17 @@ const PARTS = [
 
 function CurrencyRow({ trip, envelope }: { trip: Trip; envelope: FundCurrency }) {
   const { currency, moneyIn, exchanged, moneyOut, left } = envelope;
-  const format = (amount: Decimal) => formatMoney(amount, currency, trip.homeCurrency);
-  const flows = [
-    `In ${format(moneyIn)}`,
-    exchanged !== '0' && `exchanged ${format(exchanged)}`,
-    `out ${format(moneyOut)}`,
-  ];
-  return <FigureRow title={currency} figure={format(left)} detail={flows.filter(Boolean).join(' · ')} />;
+  const isSold = exchanged.startsWith('-');
+  const flows = Object.entries({ In: moneyIn, [isSold ? 'Sold' : 'Bought']: sizeOf(exchanged), Out: moneyOut })
+    .filter(([, amount]) => amount !== '0')
+    .map(([label, amount]) => `${label}\u00a0${formatNumber(amount, currencyOf(currency).digits)}`);
+  return (
+    <FigureRow
+      title={currencyOf(currency).name}
+      figure={formatMoney(left, currency, trip.homeCurrency)}
+      detail={flows.join(' · ')}
+    />
+  );
 }
 
 export function FundSummary({ trip, fund }: { trip: Trip; fund: FundAccount }) {

@@ -7,6 +7,7 @@ import { FormSheet } from '@/components/Shared/FormSheet';
 import { CheckRow } from '@/components/Shared/ListRow';
 import { Loading } from '@/components/Shared/Loading';
 import { Notice } from '@/components/Shared/Notice';
+import { formatDay } from '@/lib/domain/days';
 import { describeRemoval } from '@/lib/domain/settlement/removal';
 import { useRemovalEffect } from '@/lib/hooks/people/queries';
 import { usePersonForm } from '@/lib/hooks/people/usePersonForm';
@@ -35,7 +36,7 @@ interface Props {
 }
 
 export function PersonSheet({ control, trip, person, people }: Props) {
-  const { draft, save, removal, remove, markAsLeft } = usePersonForm(trip, person, people, control);
+  const { draft, save, removal, remove, lastDay, markAsLeft } = usePersonForm(trip, person, people, control);
   const { values, errors, set } = draft;
   const footer = (
     <ButtonRow>
@@ -85,7 +86,9 @@ export function PersonSheet({ control, trip, person, people }: Props) {
         onDone={() => control.close()}
       >
         <RemovalEffects trip={trip} person={person} />
-        <Notice message="Removing cannot be undone. If they went home early, mark them as left, which changes no figure.">
+        <Notice
+          message={`Removing cannot be undone. If they went home early, mark them as left: their last day is then ${formatDay(lastDay)}, and no figure changes.`}
+        >
           <Button kind="quiet" label="Mark as left" isBusy={markAsLeft.isBusy} onPress={markAsLeft.run} />
         </Notice>
       </ConfirmSheet>

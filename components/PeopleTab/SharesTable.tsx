@@ -55,7 +55,7 @@ function PersonRow({ trip, settlement, onEdit, account }: Props & { account: Per
       >
         <FigureLine name={person.name} figure={formatMoney(share, home)} isMe={trip.mePersonId === person.id} />
         {settlement.hasBalances && (
-          <View style={styles.line}>
+          <View style={[styles.line, styles.topAligned]}>
             <AppText variant="caption" style={styles.shrinks}>
               {describeOutlay(account, home)}
             </AppText>

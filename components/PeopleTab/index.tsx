@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { BookButton } from '@/components/Book/BookButton';
 import { UnconvertedNote } from '@/components/Rates/UnconvertedNote';
 import { EmptyState } from '@/components/Shared/EmptyState';
 import { Headline } from '@/components/Shared/Headline';
@@ -49,7 +48,6 @@ export function PeopleTab({ trip }: { trip: Trip }) {
         <>
           <SharesTable trip={trip} settlement={settlement} onEdit={editing.open} />
           {settlement.hasBalances && <UnsettledNote tripId={trip.id} settlement={settlement} />}
-          <BookButton trip={trip} />
         </>
       )}
       {editing.subject && <PersonSheet control={editing} trip={trip} person={editing.subject} people={people} />}

@@ -4,7 +4,6 @@ import { usePeople } from '@/lib/hooks/queries/people';
 import { useAction } from '@/lib/hooks/useAction';
 import { useServices } from '@/lib/hooks/useServices';
 import { useSheet } from '@/lib/hooks/useSheet';
-import type { Id } from '@/types/basics';
 import type { Trip } from '@/types/trip';
 import { usePayerOptions } from './PayerPicker';
 
@@ -13,9 +12,7 @@ export function TripSharingDefaults({ trip }: { trip: Trip }) {
   const people = usePeople(trip.id);
   const payers = usePayerOptions(trip);
   const payerSheet = useSheet();
-  // An action each, since one that is still running turns the next tap away.
-  const shareWithAll = useAction((shareWithEveryone: boolean) => trips.edit(trip.id, { shareWithEveryone }));
-  const setPayer = useAction((usualPayerId: Id | null) => trips.edit(trip.id, { usualPayerId }));
+  const edit = useAction((changes: Partial<Trip>) => trips.edit(trip.id, changes), { isRepeatable: true });
   if (!people?.length) return null;
   return (
     <>
@@ -24,7 +21,7 @@ export function TripSharingDefaults({ trip }: { trip: Trip }) {
         title="Share new expenses with everyone"
         detail="Unless you name the people"
         isChecked={trip.shareWithEveryone}
-        onChange={shareWithAll.run}
+        onChange={(shareWithEveryone) => edit.run({ shareWithEveryone })}
       />
       <ListRow
         icon="wallet-outline"
@@ -37,7 +34,7 @@ export function TripSharingDefaults({ trip }: { trip: Trip }) {
         title="Usual payer"
         options={payers}
         value={trip.usualPayerId}
-        onChange={setPayer.run}
+        onChange={(usualPayerId) => edit.run({ usualPayerId })}
       />
     </>
   );

@@ -12,9 +12,11 @@ export const recordPrinting = (page: Page) =>
   );
 
 /** From the People tab: makes the book, and opens what was sent to the printer in a page of its own. */
-export async function makeBook(page: Page) {
+export async function makeBook(page: Page, receipts: string | RegExp = /^With \d/) {
   await page.evaluate('window.printed = null');
   await button(page, 'Make the book').click();
+  await page.waitForFunction('window.printed || document.querySelector("[role=dialog]")');
+  if (await page.getByRole('dialog').isVisible()) await button(page, receipts).click();
   await page.waitForFunction('window.printed');
   const { name, html } = await page.evaluate<{ name: string; html: string }>('window.printed');
   const book = await page.context().newPage();

@@ -11,11 +11,11 @@ import { summarySection, titleBlock } from './summary';
 
 /** The whole book as one page that runs no script and loads nothing. */
 export function bookHtml(book: Book, pictures: BookPictures, today: Day): string {
-  const decimals = storedDecimals(book);
+  const decimals = storedDecimals(book.entries, book.trip.homeCurrency);
   const sections = [
     summarySection(book),
     fundSection(book),
-    handoversSection(book, decimals),
+    handoversSection(book),
     expensesSection(book, decimals),
     [categoriesSection(book, decimals), peopleSection(book), planSection(book)].map(together),
     receiptsSection(book, pictures),

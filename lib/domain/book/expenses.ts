@@ -39,7 +39,7 @@ export function expensesSection(book: Book, decimals: number): Content {
   const dayTable = ([day, rows]: [Day, BookEntry[]]) =>
     table(rows, [
       { head: 'No.', width: 6, cell: ({ number }) => number },
-      { head: formatDay(day), width: 26, cell: itemCell, foot: rows.length > 1 && 'Day’s total' },
+      { head: formatDay(day), width: 23, cell: itemCell, foot: rows.length > 1 && 'Day’s total' },
       settlement.hasBalances && {
         head: 'Paid by',
         width: 12,

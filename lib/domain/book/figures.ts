@@ -3,7 +3,6 @@ import { formatDay } from '@/lib/domain/days';
 import { formatNumber } from '@/lib/domain/money/format';
 import { formatRate } from '@/lib/domain/rates/formatRate';
 import type { CurrencyCode, Decimal, Money } from '@/types/basics';
-import type { Book } from '@/types/book';
 import type { Total } from '@/types/expense';
 import type { Priced, RateSource } from '@/types/rates';
 import { detail, type Content } from './markup';
@@ -22,10 +21,10 @@ export const figureIn = (currency: CurrencyCode, amount: Decimal): string =>
 export const withCode = ({ amount, currency }: Money): string => `${figureIn(currency, amount)} ${currency}`;
 
 /** Enough decimals to show every stored figure whole: a conversion into yen or won keeps two. */
-export const storedDecimals = ({ trip, entries, handovers }: Book): number =>
-  [...entries, ...handovers].reduce(
+export const storedDecimals = (rows: Priced[], home: CurrencyCode): number =>
+  rows.reduce(
     (most, { convertedAmount }) => Math.max(most, convertedAmount?.split('.')[1]?.length ?? 0),
-    currencyOf(trip.homeCurrency).digits,
+    currencyOf(home).digits,
   );
 
 export const totalCell = ({ converted, unconvertedCount }: Total, decimals: number): Content => [
@@ -54,11 +53,11 @@ interface MoneyColumns {
 }
 
 export const moneyColumns = ({ home, decimals, showsRates, total }: MoneyColumns): (Column<Priced> | false)[] => [
-  showsRates && { head: 'Amount', width: 15, isFigure: true, cell: withCode },
-  showsRates && { head: 'Rate', width: 20, isFigure: true, cell: rateCell },
+  showsRates && { head: 'Amount', width: 16, isFigure: true, cell: withCode },
+  showsRates && { head: 'Rate', width: 22, isFigure: true, cell: rateCell },
   {
     head: home,
-    width: 14,
+    width: 15,
     isFigure: true,
     cell: ({ convertedAmount }) => (convertedAmount === null ? 'Unconverted' : formatNumber(convertedAmount, decimals)),
     foot: total && totalCell(total, decimals),

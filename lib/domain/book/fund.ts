@@ -1,11 +1,14 @@
 import { formatDay } from '@/lib/domain/days';
+import { sumOf } from '@/lib/domain/money/decimal';
 import { formatMoney } from '@/lib/domain/money/format';
+import { formatExchangeRate } from '@/lib/domain/rates/formatRate';
 import { partyName } from '@/lib/domain/settlement/parties';
+import { negated, RATES_AND_ROUNDING } from '@/lib/domain/settlement/wording';
 import { countOf } from '@/lib/domain/text';
 import type { Decimal } from '@/types/basics';
 import type { Book } from '@/types/book';
 import type { FundCurrency } from '@/types/settlement';
-import { figureIn, isForeign, moneyColumns, withCode } from './figures';
+import { figureIn, isForeign, moneyColumns, storedDecimals, withCode } from './figures';
 import { detail, remark, section, subheading, type Content } from './markup';
 import { table, type Column } from './table';
 
@@ -28,10 +31,12 @@ function byCurrencyTable(rows: FundCurrency[]): Content {
 export function fundSection({ trip: { homeCurrency: home }, settlement: { fund } }: Book): Content {
   if (!fund) return null;
   const figure = (amount?: Decimal) => amount && figureIn(home, amount);
+  const hasDifference = fund.rateDifference !== '0';
   const lines = [
     { label: 'Contributions from the team', moneyIn: fund.contributions },
     { label: 'Gifts from outside', moneyIn: fund.gifts },
-    { label: 'Expenses paid', moneyOut: fund.spent },
+    { label: 'Expenses paid', moneyOut: sumOf([fund.spent, negated(fund.rateDifference)]) },
+    ...(hasDifference ? [{ label: RATES_AND_ROUNDING, moneyOut: fund.rateDifference }] : []),
     { label: 'Paid back to people', moneyOut: fund.refunds },
   ];
   return section(
@@ -43,6 +48,10 @@ export function fundSection({ trip: { homeCurrency: home }, settlement: { fund }
       { head: 'Left', width: 20, isFigure: true, cell: () => null, foot: figure(fund.left) },
     ]),
     remark(
+      hasDifference &&
+        `${RATES_AND_ROUNDING}: what the fund really spent, less the sum of its expenses, each converted by itself.`,
+    ),
+    remark(
       fund.giftsLeft !== '0' && `${formatMoney(fund.giftsLeft, home)} of the gifts is unspent and stays in the fund.`,
     ),
     remark(
@@ -53,22 +62,24 @@ export function fundSection({ trip: { homeCurrency: home }, settlement: { fund }
   );
 }
 
-export function handoversSection({ trip, people, handovers, exchanges }: Book, decimals: number): Content {
+export function handoversSection({ trip, people, handovers, exchanges }: Book): Content {
+  const home = trip.homeCurrency;
   const dateColumn = { head: 'Date', width: 14, cell: ({ day }: { day: string }) => formatDay(day) };
   const exchangeTable = table(exchanges, [
     dateColumn,
     {
       head: 'Gave',
-      width: 43,
+      width: 26,
       isFigure: true,
       cell: (row) => withCode({ amount: row.gaveAmount, currency: row.gaveCurrency }),
     },
     {
       head: 'Got',
-      width: 43,
+      width: 26,
       isFigure: true,
       cell: (row) => withCode({ amount: row.gotAmount, currency: row.gotCurrency }),
     },
+    { head: 'Rate', width: 34, isFigure: true, cell: formatExchangeRate },
   ]);
   if (handovers.length === 0) return exchanges.length > 0 && section('Cash exchanged', exchangeTable);
   return section(
@@ -81,7 +92,7 @@ export function handoversSection({ trip, people, handovers, exchanges }: Book, d
         width: 16,
         cell: ({ toId, settles }) => [partyName(toId, people), detail(settles && 'to settle up')],
       },
-      ...moneyColumns({ home: trip.homeCurrency, decimals, showsRates: handovers.some(isForeign) }),
+      ...moneyColumns({ home, decimals: storedDecimals(handovers, home), showsRates: handovers.some(isForeign) }),
     ]),
     exchanges.length > 0 && [subheading('Cash exchanged'), exchangeTable],
   );

@@ -18,7 +18,7 @@ const stay = ({ joinedOn, leftOn }: Person) =>
   [joinedOn && `from ${formatDay(joinedOn)}`, leftOn && `until ${formatDay(leftOn)}`].filter(Boolean).join(' ');
 
 export function peopleSection({ settlement }: Book): Content {
-  const { accounts, unassigned, hasBalances, homeCurrency: home, total } = settlement;
+  const { accounts, unassigned, hasBalances, homeCurrency: home, total, unsettled, fund } = settlement;
   const rows: Row[] = accounts.map(({ person, ...figures }) => ({
     ...figures,
     name: [person.name, detail(stay(person))],
@@ -33,6 +33,10 @@ export function peopleSection({ settlement }: Book): Content {
   });
   const isUsed = (field: Figure) => accounts.some((account) => account[field] !== '0');
   const isOwedApart = hasBalances && accounts.some(({ share, owed }) => share !== owed);
+  const adjustments = [
+    unsettled.lacking.noPayer > 0 && 'leaves out the expenses that have no payer',
+    fund && fund.rateDifference !== '0' && 'takes in their part of the fund’s rates and rounding',
+  ].filter(Boolean);
   const credits = (
     [
       ['Paid', 'paid'],
@@ -48,7 +52,7 @@ export function peopleSection({ settlement }: Book): Content {
   return section(
     'Each person',
     table(rows, [
-      { head: `In ${home}`, width: 20, cell: ({ name }) => name, foot: 'Total' },
+      { head: `In ${home}`, width: 17, cell: ({ name }) => name, foot: 'Total' },
       column('Share', 'share'),
       isOwedApart && column('Share to settle', 'owed'),
       ...(hasBalances ? credits.map(([head, field]) => column(head, field)) : []),
@@ -59,6 +63,7 @@ export function peopleSection({ settlement }: Book): Content {
       hasBalances &&
         `Balance = ${formula.filter(Boolean).join(' − ').toLowerCase()}. Above zero the person gets money back; below zero they owe it.`,
     ),
+    remark(isOwedApart && `The share to settle ${adjustments.join(', and ') || 'differs by rounding'}.`),
     remark(
       `Shares are added up exactly and rounded once, so that together they make ${formatMoney(total.converted, home)}.`,
     ),

@@ -55,6 +55,7 @@ tr { display: table; table-layout: fixed; width: 100%; break-inside: avoid; }
 th, td { padding: 3.5pt 6pt 3.5pt 0; text-align: left; vertical-align: top; border-bottom: 0.5pt solid ${RULE}; }
 th { vertical-align: bottom; color: ${INK}; border-bottom: 1pt solid ${INK}; }
 .figure { text-align: right; padding-right: 0; padding-left: 4pt; }
+th.figure { padding-left: 10pt; }
 .total { break-before: avoid; }
 .total td { font-weight: 600; border-bottom: 0; }
 .grand {

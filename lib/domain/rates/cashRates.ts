@@ -24,7 +24,7 @@ function byDirection(exchanges: Exchange[], home: CurrencyCode) {
   return { bought, changedBack };
 }
 
-export const gaveRateOf = ({ gaveRate }: Exchange, home: CurrencyCode): Decimal | null =>
+const gaveRateOf = ({ gaveRate }: Exchange, home: CurrencyCode): Decimal | null =>
   gaveRate?.home === home ? gaveRate.rate : null;
 
 type Lot = { units: Decimal; price: Decimal; priceRate: Decimal | null };

@@ -3,7 +3,7 @@ import { FUND, OUTSIDE, type Person } from '@/types/people';
 
 export const FUND_NAME = 'Team fund';
 
-export const OUTSIDE_NAME = 'Gift from outside';
+const OUTSIDE_NAME = 'Gift from outside';
 
 /** Names either end of a payment: a person, the fund or an outside giver. */
 export function partyName(id: Id, people: Pick<Person, 'id' | 'name'>[]): string {

@@ -5,6 +5,7 @@ import type { CurrencyCode, Id } from '@/types/basics';
 import type { RemovalEffect } from '@/types/settlement';
 import { settle, type TripMoney } from './settle';
 import type { ExpenseGroup } from './spending';
+import { sizeOf } from './wording';
 
 const MOST_NAMED = 4;
 const MOST_RISES = 4;
@@ -20,11 +21,12 @@ export function removalEffect(money: TripMoney, personId: Id): RemovalEffect {
     sharedCount: countIn(shared),
     paidCount: countIn(money.groups.filter(({ payerId }) => payerId === personId)),
     handoverCount: money.handovers.filter(({ fromId, toId }) => fromId === personId || toId === personId).length,
+    fundChange: new Big(after.fund?.left ?? 0).minus(before.fund?.left ?? 0).toFixed(),
     share: shareBefore(personId),
     unassignedCount: after.unsettled.lacking.unassigned - before.unsettled.lacking.unassigned,
     rises: after.accounts
-      .map(({ person, share }) => ({ person, from: shareBefore(person.id), to: share }))
-      .filter(({ from, to }) => new Big(to).gt(from)),
+      .map(({ person, share }) => ({ person, to: share }))
+      .filter(({ person, to }) => new Big(to).gt(shareBefore(person.id))),
   };
 }
 
@@ -48,13 +50,15 @@ function describeRises({ rises }: RemovalEffect, home: CurrencyCode): string[] {
 
 /** The confirmation's text, a paragraph for each thing that changes. */
 export function describeRemoval(effect: RemovalEffect, name: string, home: CurrencyCode): string[] {
-  const { sharedCount, paidCount, handoverCount, unassignedCount, share } = effect;
+  const { sharedCount, paidCount, handoverCount, unassignedCount, share, fundChange } = effect;
   const sentences = [
     sharedCount > 0 && `${name} comes off ${countOf(sharedCount, 'expense')}, a share of ${formatMoney(share, home)}.`,
-    effect.rises.length > 0 && describeRises(effect, home).join(' '),
+    effect.rises.length > 0 && describeRises(effect, home).join('\n'),
     unassignedCount > 0 && `${countOf(unassignedCount, 'expense')} will be Unassigned.`,
     paidCount > 0 && `${countOf(paidCount, 'expense')} that ${name} paid will have no payer.`,
     handoverCount > 0 && `${countOf(handoverCount, 'record')} of money handed to or from ${name} will be deleted.`,
+    fundChange !== '0' &&
+      `The team fund will show ${formatMoney(sizeOf(fundChange), home)} ${fundChange.startsWith('-') ? 'less' : 'more'} than now.`,
   ].filter((sentence) => sentence !== false);
   return sentences.length > 0 ? sentences : [`${name} is on no expense, so no figure changes.`];
 }

@@ -2,6 +2,7 @@ import { LIMITS } from '@/lib/constants/limits';
 import { formatDay, formatDayRange } from '@/lib/domain/days';
 import { personNameField } from '@/lib/domain/fields';
 import { foldText, tidyText } from '@/lib/domain/text';
+import type { Day } from '@/types/basics';
 import type { Person, Sharing } from '@/types/people';
 import { FUND_NAME } from './parties';
 
@@ -34,8 +35,16 @@ export function namesProblem(names: string[], others: Pick<Person, 'name'>[]): s
   return null;
 }
 
-export const datesProblem = ({ joinedOn, leftOn }: Pick<Person, 'joinedOn' | 'leftOn'>): string | null =>
+type Stay = Pick<Person, 'joinedOn' | 'leftOn'>;
+
+export const datesProblem = ({ joinedOn, leftOn }: Stay): string | null =>
   joinedOn !== null && leftOn !== null && leftOn < joinedOn ? 'The last day cannot be before the first.' : null;
+
+/** The last day that "Mark as left" gives: today, but not after the trip's end nor before they join. */
+export function lastDayIfLeft({ joinedOn, leftOn }: Stay, tripEnd: Day | null, today: Day): Day {
+  const latest = tripEnd !== null && tripEnd < today ? tripEnd : today;
+  return leftOn ?? (joinedOn !== null && joinedOn > latest ? joinedOn : latest);
+}
 
 /** Exact amounts no longer add up to the expense once one is gone, so the rest become weights. */
 export function sharingWithout(personId: string, { payerId, shares, splitMode }: Sharing): Sharing {

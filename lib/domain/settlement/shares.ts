@@ -9,11 +9,13 @@ function wholeWeights(weights: Decimal[]): bigint[] {
   return split.map(([whole, fraction = '']) => BigInt(whole + fraction.padEnd(digits, '0')));
 }
 
+export const isEven = (shares: Shares, sharerIds: Id[]): boolean =>
+  sharerIds.every((id) => shares[id] === shares[sharerIds[0] ?? id]);
+
 /** Divides an amount by the sharers' weights, unrounded. */
 export function splitAmong(amount: Fine, shares: Shares, sharerIds = Object.keys(shares)): [Id, Fine][] {
-  const [first] = sharerIds;
-  if (first === undefined) return [];
-  if (sharerIds.every((id) => shares[id] === shares[first])) {
+  if (sharerIds.length === 0) return [];
+  if (isEven(shares, sharerIds)) {
     const part = amount / BigInt(sharerIds.length);
     return sharerIds.map((id) => [id, part]);
   }

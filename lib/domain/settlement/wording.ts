@@ -7,6 +7,8 @@ import { FUND, type Person } from '@/types/people';
 import type { Payment, PersonAccount, Settlement, Statement, StatementLine } from '@/types/settlement';
 import { partyName, receiverName } from './parties';
 
+export const RATES_AND_ROUNDING = 'Rates and rounding';
+
 export type Standing = 'owes' | 'getsBack' | 'settled';
 
 export const STANDING_WORDS: Record<Standing, string> = { owes: 'Owes', getsBack: 'Gets back', settled: 'Settled' };
@@ -30,7 +32,7 @@ export const peopleOf = ({ accounts }: Settlement): Person[] => accounts.map(({ 
 export function balanceTerms({ account, lines }: Statement) {
   const { share, owed, paid, handedOver, received, covered } = account;
   const lacksPayer = lines.some(({ payerId, part }) => payerId === null && part !== null);
-  const difference = lacksPayer ? 'Left out: no payer yet' : 'Rates and rounding';
+  const difference = lacksPayer ? 'Left out: no payer yet' : RATES_AND_ROUNDING;
   return [
     { label: 'Paid for expenses', amount: paid },
     { label: 'Handed over', amount: handedOver },
@@ -60,7 +62,7 @@ export function describeUnsettled({ unsettled: { expenses, handovers }, homeCurr
 export function describeLine(line: StatementLine, people: Person[], home: CurrencyCode): string {
   const amount = formatMoney(line.amount, line.currency, home);
   const sharers = ['for nobody yet', line.isShared ? 'alone' : 'for someone else'][line.sharerCount];
-  const sharing = `${amount} ${sharers ?? `among ${line.sharerCount}`}`;
+  const sharing = `${amount} ${sharers ?? `${line.isEven ? '' : 'unevenly '}among ${line.sharerCount}`}`;
   const payer = line.payerId === FUND ? 'the fund' : line.payerId && partyName(line.payerId, people);
   return payer ? `${sharing} · paid by ${payer}` : sharing;
 }
@@ -79,9 +81,13 @@ export function describeUnconverted({ lines, settlement }: Statement): string | 
   return note && `${note}. Their part of that is not counted yet.`;
 }
 
-/** "Paid €330.00": what has left their pocket, by expenses and by money handed over. */
-export const describeOutlay = ({ paid, handedOver }: PersonAccount, home: CurrencyCode): string =>
-  `Paid ${formatMoney(sumOf([paid, handedOver]), home)}`;
+/** "Paid €30.00", then "Handed over €300.00" and "Received €12.00", each on a line and only if there is any. */
+export function describeOutlay({ paid, handedOver, received }: PersonAccount, home: CurrencyCode): string {
+  const lines = Object.entries({ Paid: paid, 'Handed over': handedOver, Received: received })
+    .filter(([, amount]) => amount !== '0')
+    .map(([label, amount]) => `${label} ${formatMoney(amount, home)}`);
+  return lines.join('\n') || `Paid ${formatMoney('0', home)}`;
+}
 
 export function describeProgress({ plan, hasBalances, unsettled }: Settlement): string {
   const open = plan.filter(({ handoverId }) => handoverId === null).length;

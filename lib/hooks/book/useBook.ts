@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { MOST_BOOK_PHOTOS } from '@/lib/domain/book/pictureSize';
 import { countOf } from '@/lib/domain/text';
 import { useAction } from '@/lib/hooks/useAction';
 import { useLedgerQuery } from '@/lib/hooks/useLedgerQuery';
@@ -11,27 +10,24 @@ import type { Id } from '@/types/basics';
 export function useBook(tripId: Id) {
   const { book } = useServices();
   const toast = useToast();
-  const [wantsReceipts, setWantsReceipts] = useState(true);
   const [photosReady, setPhotosReady] = useState<number | null>(null);
   const { data: photoCount = 0 } = useLedgerQuery({
     key: ['tripPhotoCount', tripId],
     reads: ['photos'],
     read: (ledger) => tripPhotoCount(ledger, tripId),
   });
-  const hasTooManyPhotos = photoCount > MOST_BOOK_PHOTOS;
-  const withReceipts = wantsReceipts && !hasTooManyPhotos;
 
   const making = useAction(
-    async () => {
+    async (withReceipts: boolean) => {
       setPhotosReady(null);
       const unread = await book.print(tripId, { withReceipts, onProgress: setPhotosReady });
       if (unread === 0) return;
       toast({ message: `${countOf(unread, 'photo')} could not be read. The book shows where.`, isError: true });
     },
-    { failure: 'The book could not be made.', isInline: true },
+    { failure: 'The book could not be made.' },
   );
 
-  const isScaling = making.isBusy && photosReady !== null && photosReady < photoCount;
-  const progress = isScaling ? `Adding photo ${photosReady + 1} of ${photoCount}` : null;
-  return { making, progress, photoCount, hasTooManyPhotos, withReceipts, setWantsReceipts };
+  const isScaling = photosReady !== null && photosReady < photoCount;
+  const step = isScaling ? `Adding photo ${photosReady + 1} of ${photoCount}` : 'Putting the pages together…';
+  return { make: making.run, progress: making.isBusy ? step : null, photoCount };
 }

@@ -41,5 +41,3 @@ export function useAddPeople(tripId: Id) {
     submit: () => void submit(),
   };
 }
-
-export type AddPeople = ReturnType<typeof useAddPeople>;

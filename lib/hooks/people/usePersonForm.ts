@@ -1,5 +1,6 @@
 import { formatDay } from '@/lib/domain/days';
 import { personForm, type PersonValues } from '@/lib/domain/settlement/forms';
+import { lastDayIfLeft } from '@/lib/domain/settlement/roster';
 import type { Person } from '@/types/people';
 import type { Trip } from '@/types/trip';
 import { useAction } from '../useAction';
@@ -7,9 +8,11 @@ import { useDraft } from '../useDraft';
 import { useServices } from '../useServices';
 import { useSheet, type AnySheetControl } from '../useSheet';
 import { useToast } from '../useToast';
+import { useToday } from '../useToday';
 
 export function usePersonForm(trip: Trip, person: Person, everyone: Person[], sheet: AnySheetControl) {
-  const { people, clock } = useServices();
+  const { people } = useServices();
+  const today = useToday();
   const toast = useToast();
   const removal = useSheet();
   const { id, name, joinedOn, leftOn } = person;
@@ -29,14 +32,12 @@ export function usePersonForm(trip: Trip, person: Person, everyone: Person[], sh
     { isInline: true },
   );
 
+  const lastDay = lastDayIfLeft(draft.values, trip.endDate, today);
   const markAsLeft = useAction(async () => {
-    const { values } = draft;
-    const today = clock.now().day;
-    const lastDay = values.leftOn ?? (values.joinedOn !== null && values.joinedOn > today ? values.joinedOn : today);
-    await people.edit(id, { ...values, leftOn: lastDay });
+    await people.edit(id, { ...draft.values, leftOn: lastDay });
     removal.close(() => sheet.close());
     toast({ message: `${name}’s last day is ${formatDay(lastDay)}. After it, “everyone” leaves them out.` });
   });
 
-  return { draft, save, removal, markAsLeft, remove: () => people.remove(id) };
+  return { draft, save, removal, lastDay, markAsLeft, remove: () => people.remove(id) };
 }

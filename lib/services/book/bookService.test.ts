@@ -4,6 +4,7 @@ import { equalShares } from '@/lib/domain/presence';
 import { createHandoverService } from '@/lib/services/people/handoverService';
 import { createPeopleService } from '@/lib/services/people/peopleService';
 import { createTestCore, expenseInput, tripInput } from '@/test/support/core';
+import { exchangeInput } from '@/test/support/rates';
 import { createBookService } from './bookService';
 
 const textOf = (html) =>
@@ -126,6 +127,7 @@ describe('the settlement book', () => {
     ]);
     expect(rowsOf(html, 'Settling up').slice(1)).toEqual(['Ben | Ana | 10.00 | To pay', 'Cy | Ana | 10.00 | To pay']);
     expect(textOf(html)).toContain('This leaves out 2 expenses with no payer, sharers or rate (€11.00).');
+    expect(textOf(html)).toContain('The share to settle leaves out the expenses that have no payer.');
     expect(html).not.toContain('The team fund');
   });
 
@@ -141,6 +143,31 @@ describe('the settlement book', () => {
     expect(rowsOf(html, 'The team fund').pop()).toBe('Total | 500.00 | 150.00 | 350.00');
     expect(rowsOf(html, 'Money handed over')).toContain('1 Jun 2026 | Gift from outside Grant | Team fund | 200.00');
     expect(textOf(html)).toContain('€50.00 of the gifts is unspent');
+  });
+
+  it('names what rates and rounding add to the fund’s spending, and prints whole won as such', async () => {
+    const setup = await setUp({ homeCurrency: 'KRW' });
+    const { tripId, ids, repository, newId, add, print } = setup;
+    const putIn = { fromId: ids[0], toId: 'fund', amount: '90000', currency: 'KRW', note: '', day: '2026-06-01' };
+    await createHandoverService(setup).add(tripId, [putIn]);
+    const exchange = { id: newId(), tripId, ...exchangeInput('90000 KRW', '490 GTQ') };
+    await repository.write((ledger) => ledger.put('exchanges', [exchange]));
+    const cash = { currency: 'GTQ', paymentMethodId: 'cash', payerId: 'fund' };
+    await add({ ...cash, amount: '390' });
+    await setup.convert(await add({ ...cash, amount: '100' }), { rate: '180', convertedAmount: '18000' });
+    const { html } = await print();
+    expect(rowsOf(html, 'The team fund').slice(3, 7)).toEqual([
+      'Expenses paid | | 89,633 |',
+      'Rates and rounding | | 367 |',
+      'Paid back to people | | 0 |',
+      'Total | 90,000 | 90,000 | 0',
+    ]);
+    expect(textOf(html)).toContain('The share to settle takes in their part of the fund’s rates and rounding.');
+    expect(rowsOf(html, 'Money handed over').slice(1)).toEqual([
+      '1 Jun 2026 | Ana | Team fund | 90,000',
+      'Date | Gave | Got | Rate',
+      '10 Jun 2026 | 90,000 KRW | 490.00 GTQ | 1 GTQ = 183.67 KRW',
+    ]);
   });
 
   it('puts receipts under their numbers, lists expenses with none, and marks a photo that it cannot read', async () => {

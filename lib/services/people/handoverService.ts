@@ -1,6 +1,7 @@
 import { moveToDay } from '@/lib/domain/days';
 import { Refusal } from '@/lib/domain/errors';
 import { decimalsProblem } from '@/lib/domain/money/readAmount';
+import { isRepriced } from '@/lib/domain/rates/conversion';
 import { endsProblem } from '@/lib/domain/settlement/handovers';
 import type { Core } from '@/lib/services/core';
 import { freezeRates } from '@/lib/services/rates/freeze';
@@ -57,8 +58,7 @@ export function createHandoverService({ repository, clock, newId }: Core) {
       const entry = { ...previous, ...changes, ...moveToDay(previous, changes.day ?? previous.day) };
       const trip = await requireTrip(ledger, previous.tripId);
       await checkInput(ledger, trip.id, entry);
-      const isRepriced = (['amount', 'currency', 'day'] as const).some((field) => entry[field] !== previous[field]);
-      const conversion = isRepriced && (await priceEntry(ledger, { trip, entry, previous }));
+      const conversion = isRepriced(entry, previous) && (await priceEntry(ledger, { trip, entry, previous }));
       await ledger.update('handovers', [{ ...entry, ...conversion }]);
       return previous;
     });

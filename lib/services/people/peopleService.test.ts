@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { describeRemoval, removalEffect } from '@/lib/domain/settlement/removal';
+import { lastDayIfLeft } from '@/lib/domain/settlement/roster';
 import { splitNames } from '@/lib/domain/settlement/roster';
 import { tripMoney } from '@/lib/storage/queries/settlement';
 import { createTeam } from '@/test/support/team';
@@ -82,7 +83,7 @@ test('a removed person is named nowhere, and exact amounts become weights', asyn
   await team.hand('B', 'A', '1');
   expect(await removalText(team, 'C')).toEqual([
     'C comes off 2 expenses, a share of €35.00.',
-    'A rises to €21.00. B rises to €42.00.',
+    'A rises to €21.00.\nB rises to €42.00.',
     '1 expense will be Unassigned.',
     '2 expenses that C paid will have no payer.',
     '1 record of money handed to or from C will be deleted.',
@@ -95,4 +96,23 @@ test('a removed person is named nowhere, and exact amounts become weights', asyn
   expect(expenses.map(({ splitMode }) => splitMode)).toEqual(['weights', 'equal', 'amounts']);
   expect(handovers).toHaveLength(1);
   expect(await team.column('share')).toEqual(['21', '42']);
+});
+
+test('removing someone who paid into the fund says what the fund loses', async () => {
+  const team = await createTeam('AB');
+  for (const name of 'AB') await team.hand(name, 'fund', '300');
+  await team.hand('fund', 'B', '20');
+  expect(await removalText(team, 'B')).toEqual([
+    '2 records of money handed to or from B will be deleted.',
+    'The team fund will show €280.00 less than now.',
+  ]);
+});
+
+test.each([
+  ['today, during the trip', {}, '2026-06-07', '2026-06-07'],
+  ['the last day of a trip that is over', {}, '2026-07-01', '2026-06-10'],
+  ['their first day, if that is still to come', { joinedOn: '2026-06-08' }, '2026-06-07', '2026-06-08'],
+  ['the day already chosen', { leftOn: '2026-06-03' }, '2026-06-07', '2026-06-03'],
+])('someone marked as left stays until %s', (_, dates, today, lastDay) => {
+  expect(lastDayIfLeft({ joinedOn: null, leftOn: null, ...dates }, '2026-06-10', today)).toBe(lastDay);
 });

@@ -117,3 +117,10 @@ Expenses
 3 Jun 2026, Bus: €3.34 (€10.00 among 3 · paid by B)
 2 Jun 2026, Taxi: €3.33 (€10.00 among 3 · paid by B)`);
 });
+
+test('a statement says when an expense was split unevenly', async () => {
+  const team = await createTeam('AB');
+  await team.spend('90', { A: '2', B: '1' });
+  const statement = await team.repository.read((ledger) => personStatement(ledger, team.trip.id, team.idOf('A')));
+  expect(statementText('Lisbon', statement)).toContain('€60.00 (€90.00 unevenly among 2)');
+});

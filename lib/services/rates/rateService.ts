@@ -48,5 +48,3 @@ export function createRateService(core: Core, doors: RateDoors) {
     },
   };
 }
-
-export type RateService = ReturnType<typeof createRateService>;

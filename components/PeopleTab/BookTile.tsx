@@ -1,0 +1,46 @@
+import { AppText } from '@/components/Shared/AppText';
+import { Button } from '@/components/Shared/Button';
+import { Notice } from '@/components/Shared/Notice';
+import { Sheet } from '@/components/Shared/Sheet';
+import { MOST_BOOK_PHOTOS } from '@/lib/domain/book/pictureSize';
+import { countOf } from '@/lib/domain/text';
+import { useBook } from '@/lib/hooks/book/useBook';
+import { useSheet } from '@/lib/hooks/useSheet';
+import type { Id } from '@/types/basics';
+import { useStyles } from './style';
+import { Tile } from './Tile';
+
+/** Makes the book at once, or asks first about its receipts if the trip has any. */
+export function BookTile({ tripId }: { tripId: Id }) {
+  const { make, progress, photoCount } = useBook(tripId);
+  const asking = useSheet();
+  const fitsPhotos = photoCount <= MOST_BOOK_PHOTOS;
+  const choose = (withReceipts: boolean) => () => asking.close(() => void make(withReceipts));
+  const footer = (
+    <>
+      {fitsPhotos && <Button label={`With ${countOf(photoCount, 'receipt photo')}`} onPress={choose(true)} />}
+      <Button kind={fitsPhotos ? 'plain' : 'primary'} label="Without receipts" onPress={choose(false)} />
+    </>
+  );
+  return (
+    <>
+      <Tile
+        aria-label="Make the book"
+        aria-busy={progress !== null}
+        title="Make the book"
+        detail={progress ?? 'The settlement, as a PDF to hand in'}
+        onPress={() => (photoCount > 0 && progress === null ? asking.open() : make(false))}
+        style={useStyles().fullTile}
+      />
+      <Sheet control={asking} title="Settlement book" footer={footer}>
+        <AppText tone="secondary">It lists every expense, each share and who pays whom.</AppText>
+        {!fitsPhotos && (
+          <Notice
+            tone="warning"
+            message={`A book holds ${MOST_BOOK_PHOTOS} photos at most, so this trip’s ${photoCount.toLocaleString()} are left out.`}
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}
