@@ -1,7 +1,6 @@
 import { expect, test } from 'vitest';
 import { describeRemoval, removalEffect } from '@/lib/domain/settlement/removal';
-import { lastDayIfLeft } from '@/lib/domain/settlement/roster';
-import { splitNames } from '@/lib/domain/settlement/roster';
+import { lastDayIfLeft, splitNames } from '@/lib/domain/settlement/roster';
 import { tripMoney } from '@/lib/storage/queries/settlement';
 import { createTeam } from '@/test/support/team';
 
