@@ -1,12 +1,19 @@
 import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SIZE } from '@/lib/constants/theme';
+import { SheetTurns } from './SheetTurns';
 import { ToastView } from './Toasts';
 
 const CoverLayer = createContext<((update: (covers: number) => number) => void) | null>(null);
 
+interface Props {
+  children: ReactNode;
+  isClosing?: boolean;
+  onHidden?: (isHidden: boolean) => void;
+}
+
 /** The app, or a sheet over it. Only the top layer shows the toast or is offered to a screen reader. */
-export function Layer({ children, onHidden }: { children: ReactNode; onHidden?: (isHidden: boolean) => void }) {
+export function Layer({ children, isClosing, onHidden }: Props) {
   const coverBelow = use(CoverLayer);
   const [covers, setCovers] = useState(0);
   useLayoutEffect(() => {
@@ -19,7 +26,7 @@ export function Layer({ children, onHidden }: { children: ReactNode; onHidden?: 
   return (
     <CoverLayer value={setCovers}>
       <View style={styles.column} aria-hidden={isHidden}>
-        {children}
+        <SheetTurns isClosing={isClosing}>{children}</SheetTurns>
         {covers === 0 && <ToastView />}
       </View>
     </CoverLayer>

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { themedStyles } from '@/lib/hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Layer } from './Layer';
+import { InTurn } from './SheetTurns';
 
 const SWIPE_DISTANCE = 80;
 const SWIPE_SPEED = 800;
@@ -31,14 +32,17 @@ export interface SheetProps {
 }
 
 export function Sheet(props: SheetProps) {
-  return props.control.phase === 'closed' ? null : <ShownSheet {...props} />;
+  if (props.control.phase === 'closed') return null;
+  const sheet = <ShownSheet {...props} />;
+  return Platform.OS === 'ios' ? <InTurn>{sheet}</InTurn> : sheet;
 }
 
 function ShownSheet({ control, title, children, footer, isTall, onDismiss }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOpen = control.phase === 'open';
-  const dismiss = onDismiss ?? (() => control.close());
+  // Android's back button still reaches a sheet that is on its way out.
+  const dismiss = () => isOpen && (onDismiss ? onDismiss() : control.close());
   const [isHidden, setIsHidden] = useState(false);
   const shown = useSharedValue(0);
   const dragged = useSharedValue(0);
@@ -72,7 +76,7 @@ function ShownSheet({ control, title, children, footer, isTall, onDismiss }: She
         <Animated.View style={[styles.backdrop, fade]}>
           <Pressable style={styles.fill} onPress={dismiss} accessible={false} focusable={false} aria-hidden />
         </Animated.View>
-        <Layer onHidden={setIsHidden}>
+        <Layer isClosing={!isOpen} onHidden={setIsHidden}>
           <KeyboardAvoidingView
             behavior="padding"
             keyboardVerticalOffset={-insets.bottom}

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 export const SHEET_EXIT_MS = 180;
 
 // iOS cannot present a camera, share sheet or second modal in the frame that dismisses one.
-const DISMISSAL_MS = 100;
+export const DISMISSAL_MS = 100;
 
 export interface SheetControl<Subject = void> {
   phase: 'open' | 'closing' | 'closed';
@@ -19,10 +19,10 @@ export type AnySheetControl = Pick<SheetControl, 'phase' | 'close'>;
 
 export function useSheet<Subject = void>(): SheetControl<Subject> {
   const [state, setState] = useState<{ phase: SheetControl['phase']; subject?: Subject }>({ phase: 'closed' });
-  const exit = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const exits = useRef<ReturnType<typeof setTimeout>[]>([]);
 
   const open = useCallback((subject: Subject) => {
-    clearTimeout(exit.current);
+    exits.current.splice(0).forEach((exit) => clearTimeout(exit));
     setState({ phase: 'open', subject });
   }, []);
 
@@ -34,10 +34,11 @@ export function useSheet<Subject = void>(): SheetControl<Subject> {
       return;
     }
     setState((current) => (current.phase === 'open' ? { ...current, phase: 'closing' } : current));
-    exit.current = setTimeout(() => {
+    const exit = setTimeout(() => {
       setState({ phase: 'closed' });
       if (after) setTimeout(after, DISMISSAL_MS);
     }, SHEET_EXIT_MS);
+    exits.current.push(exit);
   }, []);
 
   return { phase: state.phase, subject: state.subject, open, close };

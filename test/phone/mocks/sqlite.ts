@@ -4,9 +4,12 @@ const mockDatabases = new Map<string, Database.Database>();
 
 /** expo-sqlite takes parameters spread, as one array or as one object whose keys keep their `$`. */
 function bind(parameters: unknown[]) {
-  // The phone binds a whole number as an integer. better-sqlite3 would make it a real.
+  // Android binds a whole number as an integer. iOS makes every number a real, as better-sqlite3 does.
+  const isAndroid = require('react-native').Platform.OS === 'android';
   const toSql = (value: unknown) =>
-    typeof value === 'boolean' || Number.isSafeInteger(value) ? BigInt(value as number) : (value ?? null);
+    typeof value === 'boolean' || (isAndroid && Number.isSafeInteger(value))
+      ? BigInt(value as number)
+      : (value ?? null);
   const [first] = parameters;
   if (first && typeof first === 'object' && !Array.isArray(first) && !ArrayBuffer.isView(first)) {
     return [Object.fromEntries(Object.entries(first).map(([name, value]) => [name.slice(1), toSql(value)]))];
