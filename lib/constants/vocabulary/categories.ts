@@ -35,6 +35,8 @@ export const CATEGORY_GRAMMAR = {
   sameKind: 'and, &, plus, with, of, on, so, but, then, because',
   contents: 'of',
   destination: 'to, back to',
+  /** After a thing, these leave its price range as it is. */
+  samePrice: 'ticket, tickets, ride, fare',
   /** With a destination, these are a fare. */
   fares: 'ticket, tickets, pass, trip, return, single, one way',
 };

@@ -5,7 +5,7 @@ import type { Phrases } from './grammar';
 
 /** Other spellings, slang and signs for a unit, by its name in CLDR. They cover every currency with that unit. */
 export const UNIT_SPELLINGS: Record<string, Phrases> = {
-  dollar: 'buck, bucks, $, dolar, dolares, dollers',
+  dollar: 'buck, bucks, bux, $, dolar, dolares, dollers',
   pound: '£',
   rupee: 'rs, ₨, rupies, /-',
   shilling: 'bob, sh, shs, shilingi, /=, /-',
@@ -105,14 +105,16 @@ export const QUALIFIERS: Record<CurrencyCode, Phrases> = {
   LAK: 'lao, laos',
   MMK: 'burmese',
   MOP: 'macau, macao',
+  MXN: 'mex',
   NPR: 'nepali',
   NZD: 'nz, kiwi',
   PHP: 'filipino, philippines',
+  SBD: 'solomon',
   SGD: 'sing, singaporean',
   TJS: 'tajik',
   TTD: 'trinidad, trinidadian, tt',
   TWD: 'taiwan, taiwanese, nt',
-  USD: 'american, united states, usa',
+  USD: 'u s, american, united states, usa',
   UZS: 'uzbek',
   XAF: 'central african',
   XCD: 'ec, eastern caribbean',
@@ -184,4 +186,7 @@ export const NOTE_CURRENCIES: CurrencyCode[] = ['GBP', 'EUR', 'USD', 'AUD', 'NZD
 
 export const LOCAL_MONEY: Phrases = 'local currency, local money, the local currency';
 export const PLACE_LEAD_IN: Phrases = 'to, from, to the, from the';
+export const MAY_LEAD_TO_PLACE: Phrases = 'in, on, with, the, air, of';
+/** In lower case, this is no country. */
+export const QUALIFIER_PRONOUN = 'us';
 export const CURRENCY_LEAD_IN: Phrases = 'in';

@@ -3,8 +3,8 @@ import type { Phrases } from './grammar';
 /** By how many days ago. */
 export const RELATIVE_DAYS: Record<number, Phrases> = {
   0: 'today, earlier today, earlier, just now, this morning, this afternoon, this evening, tonight',
-  1: 'yesterday, last night, late last night, last evening, yday',
-  2: 'the day before yesterday, day before yesterday, the night before last, night before last, a couple of days ago, a couple days ago, couple of days ago',
+  1: 'yesterday, last night, late last night, last evening, yday, yesterdays, last nite',
+  2: 'the day before yesterday, day before yesterday, the night before last, night before last, a couple of days ago, a couple days ago, couple of days ago, the day before, the night before',
 };
 
 /** What follows a number, by its length in days. */
@@ -13,8 +13,15 @@ export const SPANS_AGO: Record<number, Phrases> = {
   7: 'week ago, weeks ago, week back, weeks back',
 };
 
-/** Sunday first. */
-export const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
+export const WEEKDAYS: Record<number, Phrases> = {
+  0: 'sunday, sun',
+  1: 'monday, mon',
+  2: 'tuesday, tues, tue',
+  3: 'wednesday, weds, wed',
+  4: 'thursday, thurs, thur, thu',
+  5: 'friday, fri',
+  6: 'saturday, sat',
+};
 
 /** A weekday that is part of a name: Sunday offering, Black Friday, and the sundae that dictation misspells. */
 export const NAMED_DAYS = {
@@ -41,16 +48,24 @@ export const MONTHS: Record<number, Phrases> = {
 export const DAY_WORDS = {
   partOfDay: 'morning, afternoon, evening, night, lunchtime',
   on: 'on, on the',
-  /** Before a day that is only compared with. */
-  comparison: 'as, than, same as on, than on, unlike, just like, since',
+  /** Weekdays only after a lead-in, and not in "spent 8 on sun cream". */
+  wordlike: 'sun, mon, wed, thu, sat',
+  wordlikeLeadIn: 'on, last',
+  /** Ends a day that counts from another: "not yesterday, the day before". */
+  before: 'before',
+  yesterday: 'yesterday, last night',
+  /** Before a day of any kind that is only compared with, or booked for. */
+  otherDay:
+    'as, than, same as on, than on, unlike, just like, since, booked for, reserved for, booking for, reservation for',
   from: 'from',
-  leadIn: 'on, on the, back on, from',
+  leadIn: "on, on the, back on, from, is from, it's from",
   for: 'for',
   the: 'the',
+  and: 'and, or, &',
   until: 'to, until, till, through',
   weekAfter: 'next week',
   /** After "for", these are what was booked, not when it was paid. */
-  bookable: 'today, tonight, last night',
+  bookable: 'today, tonight',
   /** Around "last night", these make it the final one. */
   finalBefore: 'the, our, my',
   finalAfter: 'of',

@@ -84,7 +84,7 @@ export const SPOKEN_ZERO: Phrases = 'oh, o, zero';
 
 /** Words that show a number to be no price. */
 export const MARKS = {
-  unitAfter: `people, person, persons, pax, adult, adults, kid, kids, child, children, guests, students, of us, of them, of,
+  unitAfter: `people, person, persons, pax, adult, adults, kid, kids, child, children, guests, students, passenger, passengers, of us, of them, of,
     night, nights, day, days, week, weeks, month, months, year, years, hour, hours, hr, hrs, minute, minutes, min, mins,
     ticket, tickets, pass, passes, seat, seats, bed, beds, room, rooms, ride, rides, trip, trips, way, ways, stop, stops,
     piece, pieces, pc, pcs, pack, packs, packet, packets, box, boxes, bag, bags, sack, sacks, bottle, bottles, can, cans,
@@ -108,7 +108,7 @@ export const MARKS = {
   /** "The 42 bus". */
   nameBefore: 'the',
   partyBefore: 'for',
-  measureAfter: 'of',
+  measureAfter: 'of, bag of, bags of, sack of, sacks of, box of',
   includedAfter: 'included, inclusive',
   includedBefore: 'including, includes, included, incl, inclusive of, of which, including a, includes a, including the',
 };
@@ -120,10 +120,11 @@ export const LARGEST_PARTY = 30;
 export const USUAL_CENTS = [50, 90, 95, 99];
 
 export const SUMS = {
-  each: `each, each way, apiece, a piece, per, per person, per night, per day, per head, pp, a pint, a glass, a cup, a slice, a ride,
+  each: `each, ea, each way, apiece, a piece, per, per person, per night, per day, per head, pp, the hour, a pint, a glass, a cup, a slice, a ride,
     a head, a person, a night, a day, a week, a month, an hour, a pop, a ticket, a kilo,
     a liter, a litre, a gallon, a pound, a bottle, a bag, a box, a plate, a seat, a room, a bed, a pair, every, for each,
     / night, / person, / day, nightly, daily`,
+  perThing: 'a, an',
   eachAnywhere: 'each, apiece, per person, per night, per day, per head',
   unitPriceBefore: 'at, @',
   times: 'times, x, ×, *, multiplied by',
@@ -154,15 +155,16 @@ export const DOUBTS = {
 export const MONEY_IN = {
   anywhere: `refund, refunds, refunded, reimbursed, reimbursement, rebate, cashback, cash back, money back, deposit back,
     deposit returned, paid me back, paid us back, paid me, paid us, repaid me, credited, got paid, income,
-    compensation, winnings, donation from, gift from a, contribution from, chargeback`,
+    compensation, winnings, donation from, gift from a, contribution from, chargeback, payout, store credit, insurance paid out,
+    someone donated, donated to us`,
   /** Directly before the price. */
   beforePrice: `received, receive, got back, get back, gave me, gave us, came back, i was paid, we were paid, gave me back, gave us back, gave back, sent me, sent us,
-    earned, found, i won, we won, collected, was given, were given, returned, owes me, owe me, pay me back`,
+    earned, raised, found, i won, we won, collected, was given, were given, returned, owes me, owe me, pay me back`,
   /** The sentence's verb, wherever the price is. */
   verbs: 'sold, returned the, returned my, returned a, returned our, received',
   /** Directly after the price. */
   afterPrice: 'back, returned, received, to us, to me',
-  /** Around the price: "got 50 euros from Dad". */
+  /** Around the price: "got 50 euros from Dad", or "got the 40 euros" with nothing after it. */
   got: 'got',
   source: 'from, out of',
   /** These hold a word for money coming in, and mean none. */
@@ -170,9 +172,9 @@ export const MONEY_IN = {
   /** "Back" is then a direction. */
   journey: 'back to the, back to town, back home, back to hotel, back and forth',
   /** Money that only changes pocket. */
-  moved: `withdrew, withdraw, withdrawal, withdrawn, took out cash, exchanged, changed money, converted, budget for, budget is, lent, loaned, borrowed,
+  moved: `withdrew, withdraw, withdrawal, withdrawn, took out cash, exchanged, changed money, converted, budget for, budget is, how much is, lent, loaned, borrowed,
     from the atm, paid back, owe, into the fund, in the fund, to the fund, into the team fund, to the team fund, into the kitty`,
-  movedBeforePrice: 'took out, changed, saved',
+  movedBeforePrice: 'took out, changed, saved, i have, we have, still have, only have',
   /** May stand between the verb and the price. */
   hedge: 'a, the, my, our, about, like',
   fee: 'fee, fees, charge, commission',

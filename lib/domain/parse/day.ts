@@ -1,14 +1,18 @@
 import { DAY_WORDS, MONTHS, NAMED_DAYS, RELATIVE_DAYS, SPANS_AGO, WEEKDAYS } from '@/lib/constants/vocabulary/days';
-import { ARTICLES } from '@/lib/constants/vocabulary/grammar';
+import { ARTICLES, CONJUNCTIONS, CORRECTIONS } from '@/lib/constants/vocabulary/grammar';
+import { MARKS } from '@/lib/constants/vocabulary/numbers';
+import { PEOPLE_WORDS } from '@/lib/constants/vocabulary/people';
 import { addDays, weekdayOf } from '@/lib/domain/days';
 import type { Day } from '@/types/basics';
 import { currencyWordAt } from './money/currencyWords';
 import { articleAt, numeralAt, numeralOf, smallAt } from './money/numerals';
-import { homophones } from './money/quantities';
+import { centsAt } from './money/priceTalk';
+import { findQuantities, homophones } from './money/quantities';
 import type { Roster } from './people/names';
-import { standing } from './text/corrections';
-import { lazy, listOf, numberTable, PhraseTable, type Match } from './text/phrases';
+import { ANY_CORRECTION, standing } from './text/corrections';
+import { listOf, numberTable, type Match } from './text/phrases';
 import type { Sentence } from './text/sentence';
+import type { Span } from './text/tokens';
 
 /** Days ago, or null for a day that is only part of the item. */
 type DayMention = Match<number | null>;
@@ -19,13 +23,9 @@ const LONGEST_AGO = 366;
 const LONGEST_DATED = 14;
 
 const withoutPossessive = (word: string) => word.replace(/'s$/, '');
-const relativeDays = lazy(() =>
-  Object.entries(RELATIVE_DAYS).reduce(
-    (table, [ago, phrases]) => table.add(phrases, Number(ago)),
-    new PhraseTable<number>(withoutPossessive),
-  ),
-);
-const DAY_NAMES = [...Object.values(RELATIVE_DAYS), ...WEEKDAYS].flatMap(listOf);
+const relativeDays = numberTable(RELATIVE_DAYS, withoutPossessive);
+const weekdays = numberTable(WEEKDAYS, withoutPossessive);
+const DAY_NAMES = [...Object.values(RELATIVE_DAYS), ...Object.values(WEEKDAYS)].flatMap(listOf);
 const ANY_DAY = [
   ...DAY_NAMES,
   ...DAY_NAMES.map((name) => `${name}'s`),
@@ -33,14 +33,20 @@ const ANY_DAY = [
   ...Object.values(MONTHS),
   DAY_WORDS.ordinal,
 ].join();
+const RETHINKING = [ANY_CORRECTION, CORRECTIONS.restart, CONJUNCTIONS].join();
+const TEAM = [PEOPLE_WORDS.everyone, PEOPLE_WORDS.group].join();
 const spansAgo = numberTable(SPANS_AGO);
 const months = numberTable(MONTHS);
 
 const isPossessive = (sentence: Sentence, index: number) => sentence.word(index).endsWith("'s");
+const endsPhrase = (sentence: Sentence, end: number) => !sentence.continuesAt(end) || smallAt(sentence, end) !== null;
 
-/** "Tickets for the show on Friday". */
-function followsABooking(sentence: Sentence, end: number): boolean {
-  for (let index = end - 1; index >= end - BOOKING_REACH && sentence.tokens[index]?.kind === 'word'; index--) {
+/** "Tickets for the show on Friday" and "booked for 8 pm Friday", but not "tickets for everyone on Friday". */
+function followsABooking(roster: Roster, end: number): boolean {
+  const { sentence } = roster;
+  for (let index = end - 1; index >= Math.max(0, end - BOOKING_REACH); index--) {
+    const isOtherNumber = sentence.tokens[index]?.kind !== 'word' && !sentence.at(MARKS.timeAfter, index + 1);
+    if (isOtherNumber || sentence.at(TEAM, index) || roster.nameAt(index)?.isExact) break;
     if (sentence.at(DAY_WORDS.for, index))
       return [index, index - 1, sentence.skipBack(ARTICLES, index - 1)].some((at) =>
         sentence.before(DAY_WORDS.booking, at),
@@ -50,7 +56,8 @@ function followsABooking(sentence: Sentence, end: number): boolean {
 }
 
 /** "Booked for Monday", "leaving on Friday", "Friday to Sunday", "hotel from Friday". */
-function isBookedFor(sentence: Sentence, start: number, end: number): boolean {
+function isBookedFor(roster: Roster, start: number, end: number): boolean {
+  const { sentence } = roster;
   const lead = start - sentence.before(DAY_WORDS.leadIn, start);
   const opensARange = sentence.next(DAY_WORDS.until, end) > 0 && sentence.at(ANY_DAY, end + 1) > 0;
   const opensAStay =
@@ -58,12 +65,17 @@ function isBookedFor(sentence: Sentence, start: number, end: number): boolean {
   const isAhead = sentence.before(DAY_WORDS.bookedFor, lead) > 0 || sentence.next(DAY_WORDS.weekAfter, end) > 0;
   const isObject = sentence.before(DAY_WORDS.the, start) > 0 || isPossessive(sentence, start);
   const isBooked = isObject && sentence.before(DAY_WORDS.booked, sentence.skipBack(DAY_WORDS.the, start)) > 0;
-  return isAhead || isBooked || opensARange || opensAStay || followsABooking(sentence, lead);
+  // "For Friday, Saturday and Sunday".
+  const listed = sentence.match(weekdays(), start - sentence.before(DAY_WORDS.and, start) - 1);
+  if (listed && !sentence.at(DAY_WORDS.wordlike, listed.start)) return isBookedFor(roster, listed.start, listed.end);
+  return isAhead || isBooked || opensARange || opensAStay || followsABooking(roster, lead);
 }
 
 function relativeAt(sentence: Sentence, start: number): DayMention | null {
   const named = sentence.match(relativeDays(), start);
   if (named) {
+    const countsFromAnother = sentence.before(DAY_WORDS.before, named.end) > 0;
+    if (countsFromAnother && !sentence.before(DAY_WORDS.yesterday, sentence.skipBack(RETHINKING, start))) return null;
     const isBooked = sentence.before(DAY_WORDS.for, start) > 0 && sentence.at(DAY_WORDS.bookable, start) > 0;
     const isFinal =
       sentence.at(DAY_WORDS.last, start) > 0 &&
@@ -90,17 +102,20 @@ function isPartOfAName(sentence: Sentence, start: number, end: number): boolean 
   return isThing && sentence.runsOn(end) && !smallAt(sentence, end);
 }
 
-function weekdayAt(sentence: Sentence, start: number, today: Day): DayMention | null {
-  const weekday = WEEKDAYS.indexOf(withoutPossessive(sentence.word(start)));
-  if (weekday < 0) return null;
-  const partOfDay = sentence.next(DAY_WORDS.partOfDay, start + 1);
-  const end = start + 1 + partOfDay;
+function weekdayAt(roster: Roster, start: number): DayMention | null {
+  const { sentence } = roster;
+  const { today } = roster.context;
+  const weekday = sentence.match(weekdays(), start)?.value;
+  if (weekday === undefined) return null;
+  const end = start + 1 + sentence.next(DAY_WORDS.partOfDay, start + 1);
+  const isSetApart = sentence.before(DAY_WORDS.wordlikeLeadIn, start) > 0 && endsPhrase(sentence, end);
+  if (sentence.at(DAY_WORDS.wordlike, start) && !isSetApart) return null;
   const ago = (weekdayOf(today) - weekday + 7) % 7;
   const last = sentence.before(DAY_WORDS.last, start);
   if (last) return { start: start - last, end, value: ago || 7 };
   const daysIntoWeek = (weekdayOf(today) + 6) % 7;
   const isAhead = sentence.before(DAY_WORDS.thisWeek, start) > 0 && ago > daysIntoWeek;
-  if (isAhead || isPartOfAName(sentence, start, end) || isBookedFor(sentence, start, end))
+  if (isAhead || isPartOfAName(sentence, start, end) || isBookedFor(roster, start, end))
     return { start, end, value: null };
   const weekBefore = sentence.next(DAY_WORDS.weekBefore, end);
   return { start, end: end + weekBefore, value: weekBefore && ago <= daysIntoWeek ? ago + 7 : ago };
@@ -126,6 +141,12 @@ function daysSince(dayOfMonth: number, month: number | undefined, today: Day): n
   return null;
 }
 
+/** In "May 25 50 euros" and "May 25, no, 26 euros" the 25 is still a price. */
+const hasOtherPrice = ({ sentence, context }: Roster, { end }: Span): boolean =>
+  !centsAt(sentence, end) &&
+  !sentence.at(ANY_CORRECTION, end) &&
+  findQuantities(sentence, context).some(({ currency }) => currency);
+
 /** "June 8th", "8th of June" or "on the 8th", but not "on the 8th floor". */
 function dateAt(roster: Roster, start: number): DayMention | null {
   const { sentence, context } = roster;
@@ -136,16 +157,16 @@ function dateAt(roster: Roster, start: number): DayMention | null {
   const end = Math.max(day.end, month?.end ?? 0);
   const isIntroduced = sentence.before(DAY_WORDS.on, start) > 0;
   const isOrdinal = sentence.before(DAY_WORDS.ordinal, day.end) > 0;
-  // On a trip with a May, "lunch for May 25" is hers.
+  // On a trip with a May, "lunch for May 25" is hers, unless the price is another number.
   const isDate = month
     ? sentence.runsOn(Math.max(day.start, month.start)) &&
-      (isIntroduced || isOrdinal || !roster.nameAt(month.start)?.isExact)
-    : isIntroduced && isOrdinal && (!sentence.continuesAt(end) || smallAt(sentence, end) !== null);
+      (isIntroduced || isOrdinal || !roster.nameAt(month.start)?.isExact || hasOtherPrice(roster, day))
+    : isIntroduced && isOrdinal && endsPhrase(sentence, end);
   if (!isDate) return null;
   return {
     start,
     end,
-    value: isBookedFor(sentence, start, end) ? null : daysSince(day.value, month?.value, context.today),
+    value: isBookedFor(roster, start, end) ? null : daysSince(day.value, month?.value, context.today),
   };
 }
 
@@ -154,10 +175,10 @@ export function readDay(roster: Roster): Day {
   const { today } = context;
   if (!sentence.mayHave(ANY_DAY)) return today;
   const mentions = sentence.scan(
-    (index) => relativeAt(sentence, index) ?? weekdayAt(sentence, index, today) ?? dateAt(roster, index),
+    (index) => relativeAt(sentence, index) ?? weekdayAt(roster, index) ?? dateAt(roster, index),
   );
   const days = mentions.flatMap(({ start, end, value }) => {
-    if (value === null || sentence.directlyAfter(DAY_WORDS.comparison, start)) {
+    if (value === null || sentence.directlyAfter(DAY_WORDS.otherDay, start)) {
       if (!sentence.isInName(start)) sentence.claim({ start, end }, 'detail');
       return [];
     }

@@ -108,11 +108,12 @@ export function findHead(sentence: Sentence, words: number[], names: PhraseTable
   const head =
     main.keywords.find(({ value }) => !(value.categoryId in CATEGORY_NAMES)) ?? lastOf(sentence, main, 'head');
   if (!head) return headFromRest(sentence, main, rest);
+  // A bus or a bus ticket costs so much, but a bus something may not.
+  const end = head.end + (sentence.isFree(head.end) ? sentence.next(GRAMMAR.samePrice, head.end) : 0);
   return {
     categoryId: head.value.categoryId,
-    // A coffee costs so much, but a coffee something may not.
-    range: head.end === main.end || sentence.role(head.end) === 'detail' ? head.value.range : 'any',
+    range: end === main.end || sentence.role(end) === 'detail' ? head.value.range : 'any',
     isSure: true,
-    isSeveral: sentence.isPlural(head.end - 1) || rest.length > 0,
+    isSeveral: sentence.isPlural(end - 1) || rest.length > 0,
   };
 }

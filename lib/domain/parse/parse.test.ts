@@ -97,6 +97,19 @@ describe('currency', () => {
     });
   });
 
+  test('a back-dated question selects the currency of that day', () => {
+    const trip = { localCurrencies: ['VND'], currencyByDay: { '2026-06-09': 'KRW' } };
+    for (const since of [
+      { usedCurrencies: ['KRW'], moved: true },
+      { usedCurrencies: ['VND', 'KRW'], moved: false },
+    ]) {
+      expect(read('dinner last night 25000 cash', { home: 'USD' }, { ...trip, ...since })).toMatchObject({
+        currency: { value: 'KRW', options: ['KRW', 'VND'] },
+        ask: ['currency'],
+      });
+    }
+  });
+
   test('where dollars circulate, the size decides or it asks', () => {
     const cambodia = { home: 'USD', used: ['USD'], local: 'KHR' };
     expect(read('lunch 5 cash', cambodia)).toMatchObject({ currency: { value: 'USD' }, ask: [] });

@@ -51,7 +51,7 @@ export const FOOD: KeywordGroups = [
     words: `coffee, espresso, americano, latte, cappuccino, flat white, long black, macchiato, mocha, cortado, frappe, frappuccino,
       cold brew, kopi, tea, chai, teh tarik, matcha, bubble tea, boba, hot chocolate, cocoa, juice, smoothie, shake, milkshake,
       lassi, lemonade, soda, soft drink, coke, coca cola, cola, pepsi, fanta, sprite, red bull, gatorade, kombucha, horchata,
-      agua fresca, ayran, coconut, beer, pint, lager, pilsner, pils, radler, shandy, draft beer, rakia, palinka, vinho verde, rioja, malbec, chianti, merlot, chardonnay, ale, ipa, stout, guinness, heineken, cerveza, bia hoi, cider, cocktail,
+      bottle of water, agua fresca, ayran, coconut, beer, pint, lager, pilsner, pils, radler, shandy, draft beer, rakia, palinka, vinho verde, rioja, malbec, chianti, merlot, chardonnay, ale, ipa, stout, guinness, heineken, cerveza, bia hoi, cider, cocktail,
       mojito, margarita, caipirinha, pisco sour, pina colada, spritz, aperol, negroni, martini, gin and tonic, sangria, soju,
       makgeolli, mulled wine, bloody mary, beer on tap, sandwich, sub, wrap, panini, toastie, toast, bagel, baguette, banh mi, bocadillo, torta, hot dog,
       hotdog, bratwurst, currywurst, sausage roll, pie, pasty, fries, chips, crisps, popcorn, pretzel, taco, tamales, tamal,

@@ -46,8 +46,10 @@ export function assumedCurrency(day: Day, context: ParseContext, fits: Fits): Re
   const { usedCurrencies, localCurrencies, moved } = context;
   const usual = defaultCurrency(day, context);
   const isLocal = localCurrencies.includes(usual);
+  // Where the phone is now says little about an earlier day.
+  const leadsWithUsual = isLocal || (day !== context.today && context.currencyByDay[day] !== undefined);
   if (!isLocal && localCurrencies.length > 0 && (moved || usedCurrencies.length === 0)) {
-    return fittingFirst([...localCurrencies, usual], fits);
+    return fittingFirst(leadsWithUsual ? [usual, ...localCurrencies] : [...localCurrencies, usual], fits);
   }
   const paysLocally = isLocal || localCurrencies.some((code) => usedCurrencies.includes(code));
   const rivals = paysLocally
@@ -55,7 +57,7 @@ export function assumedCurrency(day: Day, context: ParseContext, fits: Fits): Re
     : [];
   const plausible = [usual, ...rivals].filter(fits);
   if (plausible.length > 1)
-    return doubtful(isLocal ? plausible : [...plausible.filter((code) => code !== usual), ...plausible]);
+    return doubtful(leadsWithUsual ? plausible : [...plausible.filter((code) => code !== usual), ...plausible]);
   if (plausible[0]) return sure(plausible[0]);
   // Too large for the default is a sign of another currency. Too small is more often a dropped "thousand".
   const others = tripCurrencies(context).filter(fits);

@@ -61,9 +61,9 @@ export function localMoneyAt(
 }
 
 /** "20 Canadian", with no unit. */
-function unitlessAt(sentence: Sentence, start: number): CurrencyWord | null {
+export function unitlessAt(sentence: Sentence, start: number): CurrencyWord | null {
   const qualifier = sentence.isFree(start) && !sentence.keyword(start) ? sentence.match(qualifierTable(), start) : null;
-  if (!qualifier || sentence.continuesAt(qualifier.end)) return null;
+  if (!qualifier || sentence.continuesAt(qualifier.end) || sentence.at(MARKS.unitAfter, start)) return null;
   const usual = sentence.at(UNITLESS, start) ? qualifier.value[0] : undefined;
   return guessed(qualifier.value, qualifier, usual);
 }
@@ -94,10 +94,19 @@ function contestedIfRemark(sentence: Sentence, word: CurrencyWord, context: Pars
   return { ...word, codes: [usual, ...codes, ...soundsLike], isContested: true };
 }
 
+/** "Taxi, 200, bot, cash". */
+const isLoneMishearing = (sentence: Sentence, { start, end, certainty }: CurrencyWord): boolean =>
+  certainty === 'guess' &&
+  sentence.isUnknown(start) &&
+  !smallAt(sentence, start) &&
+  !sentence.continuesAt(end) &&
+  sentence.hasContent({ start: 0, end: start - 1 });
+
 /** What names the currency directly after a number. */
 export function currencyAfter(sentence: Sentence, start: number, context: ParseContext): CurrencyWord | null {
   const word = currencyWordAt(sentence, start);
-  if (!sentence.runsOn(start)) return word?.certainty === 'firm' ? word : null;
+  if (!sentence.runsOn(start))
+    return word && (word.certainty === 'firm' || isLoneMishearing(sentence, word)) ? word : null;
   if (!word)
     return (
       localMoneyAt(sentence, start, context) ?? unitlessAt(sentence, start) ?? misheardAt(sentence, start, context)

@@ -1,4 +1,12 @@
-import { EVERYDAY_WORDS, PLACE_LEAD_IN, UNITLESS, WORDLIKE_CODES } from '@/lib/constants/vocabulary/currencies';
+import { currencyOf } from '@/lib/constants/currencies';
+import {
+  EVERYDAY_WORDS,
+  MAY_LEAD_TO_PLACE,
+  PLACE_LEAD_IN,
+  QUALIFIER_PRONOUN,
+  UNITLESS,
+  WORDLIKE_CODES,
+} from '@/lib/constants/vocabulary/currencies';
 import { DOUBTS } from '@/lib/constants/vocabulary/numbers';
 import type { CurrencyCode } from '@/types/basics';
 import type { ParseContext } from '@/types/parse';
@@ -58,8 +66,12 @@ export function withQualifierAt(sentence: Sentence, unit: CurrencyWord, index: n
   const qualifier = sentence.isFree(index) ? sentence.match(qualifierTable(), index) : null;
   if (!qualifier || sentence.isInName(index)) return null;
   const codes = narrowed(unit, qualifier.value);
-  if (codes.length === 0) return null;
   const span = { start: unit.start, end: qualifier.end };
+  if (codes.length === 0) {
+    // "$200 Mexican".
+    const written = qualifier.value.filter((code) => currencyOf(code).localSymbol === sentence.word(unit.start));
+    return written.length > 0 ? { ...unit, codes: [...written, ...unit.codes], end: index, isContested: true } : null;
+  }
   if (!sentence.continuesAt(qualifier.end)) return exactly(codes, span);
   return { ...unit, codes: unique([...codes, ...unit.codes]), end: index, isContested: true };
 }
@@ -71,11 +83,15 @@ function qualifiedAt(sentence: Sentence, start: number): CurrencyWord | null {
   if (!qualifier || !unit) return null;
   // In "flight to Australia $500" the country belongs to the item.
   const isPlace = sentence.before(PLACE_LEAD_IN, start) > 0 && !sentence.before(DOUBTS.priceLeadIn, start);
-  if (isPlace || (unit.isSign && !sentence.at(UNITLESS, start))) return null;
+  // "It cost us $50".
+  const isPronoun = sentence.tokens[start]?.text === QUALIFIER_PRONOUN && start > 0 && !sentence.keyword(start - 1);
+  if (isPlace || (unit.isSign && (isPronoun || !sentence.at(UNITLESS, start)))) return null;
   const span = { start, end: unit.end };
   const codes = narrowed(unit, qualifier.value);
-  if (codes.length > 0) return exactly(codes, span);
-  return unit.certainty === 'firm' && !unit.isSign
+  // In "tour in New Zealand $200" it may.
+  const mayBePlace = unit.isSign && sentence.directlyAfter(MAY_LEAD_TO_PLACE, start);
+  if (codes.length > 0 && !mayBePlace) return exactly(codes, span);
+  return unit.certainty === 'firm'
     ? { ...exactly([...qualifier.value, ...unit.codes], span), isContested: true }
     : null;
 }

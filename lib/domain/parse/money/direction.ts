@@ -23,7 +23,9 @@ function isBesidePrice(sentence: Sentence, price: Span): boolean {
   while (sentence.role(next) === 'payment') next++;
   const comesBack =
     sentence.next(MONEY_IN.afterPrice, next) > 0 && !sentence.at(MONEY_IN.journey, next) && !sentence.isInName(next);
-  const isGotten = leadsTo(sentence, MONEY_IN.got, price) && sentence.next(MONEY_IN.source, next) > 0;
+  const buysNothing =
+    sentence.next(MONEY_IN.source, next) > 0 || !sentence.hasContent({ start: next, end: sentence.length });
+  const isGotten = leadsTo(sentence, MONEY_IN.got, price) && buysNothing;
   return comesBack || isGotten || leadsTo(sentence, MONEY_IN.beforePrice, price);
 }
 

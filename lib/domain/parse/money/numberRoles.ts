@@ -82,14 +82,18 @@ function isCount(sentence: Sentence, number: Quantity, others: Quantity[]): bool
 }
 
 /** "Bus 42 2 euros" and "iPhone 15 case 20 euros", but not "pizza 14 salad 9 euros". */
-function endsAName(sentence: Sentence, { start, end, value }: Quantity, carrier: Quantity): boolean {
+function endsAName(sentence: Sentence, { start, end, value, isSpelled }: Quantity, carrier: Quantity): boolean {
   if (!sentence.runsOn(start) || !sentence.isContent(start - 1)) return false;
   if (sentence.before(MARKS.numberedThings, start)) return true;
   // "Hotel two hundred, uh, fifty euros".
   if (!sentence.runsOn(end) && value.mod(10).eq(0)) return false;
   const [before, after] = [sentence.keyword(start - 1)?.value, sentence.keyword(end)?.value];
   const listsPurchases = before?.range === 'meal' || (before?.strength === 'head' && after?.strength === 'head');
-  return start < carrier.start && (sentence.continuesAt(end) || carrier.start === end) && !listsPurchases;
+  return (
+    start < carrier.start &&
+    (carrier.start === end ? !(isSpelled && carrier.isSpelled) : sentence.continuesAt(end)) &&
+    !listsPurchases
+  );
 }
 
 /** A number with no currency and no mark, in a sentence that has other numbers. When in doubt it is a price. */

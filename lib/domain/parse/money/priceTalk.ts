@@ -100,7 +100,8 @@ function bondOf(sentence: Sentence, first: Numeral, joined: Numeral): 'one' | 't
   const isTime = sentence.before(MARKS.timeBefore, first.start) > 0;
   if (first.value.gt(LARGEST_PARTY) || (!isTime && !sentence.before(MARKS.partyBefore, first.start))) return 'one';
   if (first.isSpelled && !second.isSpelled) return 'two';
-  const soundsLikePrice = joined.form !== 'pair' || USUAL_CENTS.includes(second.value.toNumber());
+  const soundsLikePrice =
+    joined.form !== 'pair' || USUAL_CENTS.includes(second.value.toNumber()) || (isTime && second.value.mod(15).eq(0));
   if (!isTime && hasVerbBefore(sentence, first.start))
     return soundsLikePrice && joined.form === 'pair' ? 'one' : 'unclear';
   return soundsLikePrice || first.value.eq(1) || (first.isSpelled && !isTime) ? 'unclear' : 'two';

@@ -1,6 +1,6 @@
 import type Big from 'big.js';
 import { CORRECTIONS } from '@/lib/constants/vocabulary/grammar';
-import { DOUBTS } from '@/lib/constants/vocabulary/numbers';
+import { DOUBTS, MARKS } from '@/lib/constants/vocabulary/numbers';
 import type { ParseContext } from '@/types/parse';
 import { standing } from '../text/corrections';
 import type { Sentence } from '../text/sentence';
@@ -34,9 +34,12 @@ function joinHomophones(quantities: Quantity[]): Quantity[] {
   return joined;
 }
 
-/** "To fifty" and "for hundred" may each have lost a digit to dictation. */
+/** "To fifty", "for hundred" and "thirty ate" may each have lost a digit to dictation. */
 function withLostDigit(sentence: Sentence, price: Quantity): Quantity {
-  const { start, value, currency } = price;
+  const { start, end, value, currency } = price;
+  const last = !currency && sentence.isFree(end) && sentence.runsOn(end) ? sentence.match(homophones(), end) : null;
+  if (last && value.mod(10).eq(0) && !sentence.isFree(last.end) && sentence.role(last.end) !== 'day')
+    return questioned(price, value.plus(last.value));
   const digit = sentence.isFree(start - 1) && sentence.runsOn(start) ? sentence.match(homophones(), start - 1) : null;
   if (!digit || currency?.start === start) return price;
   if (sentence.at(DOUBTS.unfinished, start)) return questioned(price, value.times(digit.value));
@@ -46,28 +49,37 @@ function withLostDigit(sentence: Sentence, price: Quantity): Quantity {
 
 /** A minus, a vague word or the rest of a number beside a price makes it a question. */
 function withQualifiers(sentence: Sentence, price: Quantity): Quantity {
-  const { start, end } = price;
+  const { start, end, currency } = price;
   const hasMinusSign =
     sentence.gap(start) === 'dash' || (sentence.tokens[start]?.kind === 'sign' && sentence.gap(start + 1) === 'hyphen');
+  // "1e3", and "2 pounds of apples".
+  const mayBeNoPrice =
+    (sentence.gap(start) === 'none' && sentence.gap(start - 1) === 'none') ||
+    (currency?.certainty === 'everyday' && sentence.next(MARKS.measureAfter, end) > 0);
   const before =
     sentence.runsOn(start) && !sentence.isInName(start - 1) ? sentence.before(DOUBTS.unsureBefore, start) : 0;
   const after = sentence.isFree(end)
     ? sentence.next(DOUBTS.unsureAfter, end) || sentence.next(DOUBTS.unfinished, end)
     : 0;
-  return hasMinusSign || before || after ? questioned({ ...price, start: start - before, end: end + after }) : price;
+  return hasMinusSign || mayBeNoPrice || before || after
+    ? questioned({ ...price, start: start - before, end: end + after })
+    : price;
 }
 
-/** The price if only a part was said again: "50 thousand, no, 60", "3.50, no, 80", "two hundred and ten, no, twenty". */
+/** The price if only a part was said again: "50 thousand, no, 60", "two hundred, no, three", "3.50, no, 80". */
 function partlyCorrected({ value: old, isSpelled }: Quantity, part: Big): Big | null {
   if (old.gte(1000) && old.mod(1000).eq(0)) return part.lt(old.div(100)) ? part.times(1000) : null;
   if (!isWhole(part) || part.gte(100)) return null;
+  if (old.mod(100).eq(0)) return part.lt(old.div(20)) ? part.times(100) : null;
   if (!isWhole(old)) return part.gte(10) && part.gt(old.times(2)) ? old.round(0, 0).plus(part.div(100)) : null;
-  return isSpelled && old.gt(100) && !old.mod(100).eq(0) ? old.minus(old.mod(100)).plus(part) : null;
+  return isSpelled && old.gt(100) ? old.minus(old.mod(100)).plus(part) : null;
 }
 
-/** "15 euros, no, 16" keeps its currency. */
-function corrected(old: Quantity, price: Quantity): Quantity {
+/** "15 euros, no, 16" keeps its currency. In "240 for 2 nights, no, 3" the nearer number may be the corrected one. */
+function corrected(old: Quantity, price: Quantity, numbers: Quantity[]): Quantity {
   const kept = { ...price, currency: price.currency ?? old.currency };
+  const hasNearer = !price.currency && numbers.some(({ start, end }) => start >= old.end && end <= price.start);
+  if (hasNearer) return questioned({ ...kept, value: old.value, form: old.form }, price.value);
   const rival = partlyCorrected(old, price.value);
   return rival ? questioned(kept, rival) : kept;
 }
@@ -93,7 +105,7 @@ export function findPrices(sentence: Sentence, context: ParseContext): Prices {
   const said = candidates.map((price) => withQualifiers(sentence, withLostDigit(sentence, price)));
   for (const quantity of quantities) if (quantity.currency) sentence.claim(quantity, 'detail');
   for (const price of said) sentence.claim(price, 'price');
-  const prices = standing(sentence, said, corrected).filter(
+  const prices = standing(sentence, said, (old, price) => corrected(old, price, quantities)).filter(
     (price, index, all) => !repeats(sentence, price, all[index - 1]),
   );
   const currency = findCurrency(sentence, prices, context);

@@ -138,9 +138,11 @@ function numberlessAt(sentence: Sentence, start: number, context: ParseContext):
   const numeral = homophone ? numeralOf(start, homophone.end, homophone.value, true) : articleAt(sentence, start);
   const word = numeral && sentence.runsOn(numeral.end) ? currencyWordAt(sentence, numeral.end) : null;
   if (!numeral || !word || word.certainty === 'guess' || word.isSign) return null;
-  // In "for euros 15" the number is still to come.
-  if (spokenNumberAt(sentence, word.end) && (homophone || !centsAt(sentence, word.end))) return null;
-  const price = priced(sentence, homophone ? { ...numeral, rivals: [] } : numeral, null, context);
+  // In "for USD 15" the number is still to come, where "for euros fifty" may be 4.50.
+  const cents = homophone && !sentence.isPlural(word.end - 1) ? null : centsAt(sentence, word.end);
+  if (!cents && spokenNumberAt(sentence, word.end)) return null;
+  const rivals = homophone ? (cents ? [cents.value] : []) : undefined;
+  const price = priced(sentence, { ...numeral, rivals }, null, context);
   const leadsOn = sentence.continuesAt(price.end) || sentence.next(MARKS.measureAfter, price.end) > 0;
   if (!leadsOn) return price;
   // "A pound of coffee" is no price, and "a euro adapter" is one only if nothing else is.

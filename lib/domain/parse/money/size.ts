@@ -14,6 +14,8 @@ export interface Purchase {
 }
 
 const BULK_FACTOR = 8;
+/** In US dollars. No number of snacks or T-shirts comes to more. */
+const LARGEST_BULK = 12_000;
 /** From this many units to the dollar, people leave the thousands unsaid, and nothing costs less than one. */
 const THOUSANDS_FROM = 10_000;
 
@@ -30,7 +32,7 @@ export function isAbsurd(value: Big, currency: CurrencyCode, { range, isBulk }: 
   if (ROUGH_UNITS_PER_DOLLAR[currency] >= THOUSANDS_FROM && value.lt(1000)) return true;
   const dollars = inDollars(value, currency);
   const { least, most } = PRICE_RANGES[range];
-  return dollars < least || dollars > most * (isBulk ? BULK_FACTOR : 1);
+  return dollars < least || dollars > Math.max(most, isBulk ? Math.min(most * BULK_FACTOR, LARGEST_BULK) : 0);
 }
 
 /** What the number means in this currency, best first. More than one is a question. */

@@ -25,8 +25,12 @@ const outsideNames = (sentence: Sentence, phrases: Phrases) =>
 function multiplication(sentence: Sentence, price: Quantity, { counts }: Prices): Sum | null {
   if (sentence.findAll(SUMS.twice).length > 0) return (first) => first.times(2);
   const next = after(sentence, price);
-  const each = sentence.isInName(next) ? 0 : sentence.at(SUMS.each, next);
   const countsBefore = counts.filter(({ start, value }) => start < price.start && value.gt(1));
+  // "4 beers 5 euros a beer".
+  const isPerThing =
+    countsBefore.length > 0 && sentence.next(SUMS.perThing, next) > 0 && sentence.continuesAt(next + 1);
+  const each =
+    sentence.isInName(next) || !sentence.isFree(next) ? 0 : sentence.at(SUMS.each, next) || (isPerThing ? 2 : 0);
   const hasSign =
     sentence.at(SUMS.times, next) > 0 ||
     counts.some(({ start, end }) => sentence.at(SUMS.times, end) > 0 && (start === next || end === price.start - 1));

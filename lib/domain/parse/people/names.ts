@@ -108,9 +108,12 @@ export class Roster {
       const isJoined = next > last.end;
       last = this.nameAt(next);
       if (!isCorrection)
-        last ??= isJoined ? (this.strangerAt(next) ?? this.describedAt(next)) : this.strangerInListAt(next);
+        last ??= isJoined
+          ? (this.strangerAt(next) ?? this.describedAt(next))
+          : this.strangerInListAt(next, names.length > 1);
       if (!last || this.opensClause(last, isJoined) || (isClosed && !isJoined)) break;
-      if (isCorrection) names.pop();
+      // "A and B, no, C and D" starts again.
+      if (isCorrection) names.splice(isClosed && sentence.at(WORDS.and, last.end) ? 0 : -1);
       names.push(last);
       isClosed = isJoined;
     }
@@ -123,9 +126,10 @@ export class Roster {
     return isI ? !isJoined || hasVerb : !isJoined && this.paysAt(end);
   }
 
-  /** An unknown word counts as a name only when a known one follows it. */
-  private strangerInListAt(start: number): Name | null {
+  /** An unknown word counts as a name only when a known one follows it, or it continues a list. */
+  private strangerInListAt(start: number, continuesList = false): Name | null {
     const stranger = this.strangerAt(start);
+    if (continuesList) return stranger;
     const and = this.sentence.at(WORDS.and, start + 1);
     const next = stranger && this.nameAt(start + 1 + and);
     return next && !this.opensClause(next, and > 0) && (and > 0 || this.sentence.isCapitalised(start))

@@ -18,6 +18,8 @@ interface Payer extends Span {
 
 /** "From the fund", "the kitty paid", but not "20 euros into the fund". */
 function fundAt({ sentence, context }: Roster, start: number): Payer | null {
+  const misheard = context.hasFund ? start + sentence.at(WORDS.misheardFund, start) : start;
+  if (misheard > start && !sentence.keyword(misheard)) return { start, end: misheard, ids: [FUND], isUnsure: true };
   const lead = sentence.at(WORDS.paidBy, start) || sentence.at(WORDS.fundLeadIn, start);
   const noun = sentence.skip(ARTICLES, start + lead);
   const end = noun + sentence.at(WORDS.fund, noun);

@@ -55,7 +55,9 @@ function ledGroupAt(roster: Roster, lead: LeadIn, everyone: Id[]): Group | null 
     sentence.gap(named.end + 1) !== 'none' &&
     !roster.nameAt(named.end) &&
     !roster.isMoneyAt(named.end);
-  const isSure = named.isSure && !isLongerName && !roster.endsInPaid(named.end) && !(lead.includesMe && !me);
+  // "With A" needs a me, and "split between A" a second name.
+  const lacksSomeone = lead.includesMe ? !me : lead.needsPeople && names.length === 1;
+  const isSure = named.isSure && !isLongerName && !roster.endsInPaid(named.end) && !lacksSomeone;
   return { start: lead.start, end: named.end + sentence.next(WORDS.only, named.end), options, isSure };
 }
 
@@ -86,8 +88,14 @@ function unnamedSplitAt(sentence: Sentence, start: number, everyone: Id[]): Grou
 
 function onlyMeAt({ sentence, context }: Roster, start: number): Group | null {
   const end = start + sentence.at(WORDS.onlyMe, start);
-  // Not "just me and Tom", nor "on my own card".
-  if (end === start || sentence.at(WORDS.and, end) || !sentence.isFree(end - 1)) return null;
+  // Not "just me and Tom", "paid by myself" or "on my own card".
+  if (
+    end === start ||
+    sentence.before(WORDS.paidBy, start + 1) ||
+    sentence.at(WORDS.and, end) ||
+    !sentence.isFree(end - 1)
+  )
+    return null;
   return { start, end, options: context.mePersonId ? [[context.mePersonId]] : [], isSure: context.mePersonId !== null };
 }
 

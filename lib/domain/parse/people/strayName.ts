@@ -8,6 +8,9 @@ import type { Name, Roster } from './names';
 function strayNameAt(roster: Roster, start: number): Name | null {
   const { sentence } = roster;
   if (start === 0 || !sentence.isCapitalised(start) || sentence.before(WORDS.placeLeadIn, start)) return null;
+  // "Paid for Dana's lunch".
+  const owner = sentence.before(WORDS.for, start) ? roster.ownerAt(start) : null;
+  if (owner?.isExact && sentence.keyword(owner.end) && !sentence.isCapitalised(owner.end)) return owner;
   const name = roster.nameAt(start);
   if (!name?.isExact || name.isMe || sentence.keyword(start)) return null;
   const isInLongerName = [start - 1, name.end].some(

@@ -80,10 +80,13 @@ export function tableOf(phrases: Phrases): PhraseTable<true> {
   return table;
 }
 
-export const numberTable = (phrasesByNumber: Record<number, Phrases>): (() => PhraseTable<number>) =>
+export const numberTable = (
+  phrasesByNumber: Record<number, Phrases>,
+  keyOf?: (word: string) => string,
+): (() => PhraseTable<number>) =>
   lazy(() =>
     Object.entries(phrasesByNumber).reduce(
       (table, [number, phrases]) => table.add(phrases, Number(number)),
-      new PhraseTable<number>(),
+      new PhraseTable<number>(keyOf),
     ),
   );

@@ -21,7 +21,7 @@ export interface Span {
 
 const FIGURE = /\d+(?:[.,:'/]\d+)*|\B\.\d+/u;
 const SIGN = /[A-Za-z]{0,2}\p{Sc}|[Ss]\/(?=[. \d]|$)|\/[=-]|[%+&×@#*/½]/u;
-const WORD = /(?:\p{L}\.){2,}|\p{L}[\p{L}\p{M}]*(?:'\p{L}+)*/u;
+const WORD = /(?:\p{L}\.){2,}|[A-Z] [A-Z] [A-Z]\b|\p{L}[\p{L}\p{M}]*(?:'\p{L}+)*/u;
 const TOKEN = new RegExp(`(${FIGURE.source})|(${SIGN.source})|${WORD.source}`, 'gu');
 
 function gapOf(lead: string, previous: Token | undefined): Token['gap'] {
@@ -48,7 +48,8 @@ export function tokenize(transcript: string): Token[] {
     const text = match[0];
     const lead = plain.slice(position, match.index);
     const kind = match[1] ? 'figure' : match[2] ? 'sign' : 'word';
-    const undotted = text.endsWith('.') ? text.replace(/\./g, '') : text;
+    // "U.S." and "U S D".
+    const undotted = text.endsWith('.') || text[1] === ' ' ? text.replace(/[. ]/g, '') : text;
     const word = isUsual ? undotted.toLowerCase() : foldText(undotted);
     tokens.push({ text, word, kind, gap: gapOf(position === 0 ? ` ${lead}` : lead, tokens[tokens.length - 1]), lead });
     position = TOKEN.lastIndex;
