@@ -79,3 +79,26 @@ test('an edit shows in the list, and its category is remembered for the item', a
   await fillExpense(page, { item: 'zorb', amount: '1' });
   await expect(button(page, 'Category, Lodging')).toBeVisible();
 });
+
+test("the browser's Back goes back a screen, and asks before it drops what was typed", async ({ page }) => {
+  await addExpense(page, { item: 'Lunch', amount: '15' });
+  await fillExpense(page, { item: 'Tram', amount: '3' });
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await saveExpense(page);
+  await expenseRow(page, 'Tram').click();
+  await expect(field(page, 'Amount')).toHaveValue('3');
+  await page.goBack();
+  await expect(total(page)).toContainText('€18.00');
+  await page.goBack();
+  await expect(button(page, 'New trip')).toBeVisible();
+});
+
+test.describe('on a device that writes a decimal comma', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('figures are read and shown its way', async ({ page }) => {
+    await addExpense(page, { item: 'Hotel', amount: '1.500' });
+    await expect(total(page)).toContainText('€1.500,00');
+  });
+});

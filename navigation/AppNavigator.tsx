@@ -1,5 +1,6 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform } from 'react-native';
 import { CategoriesScreen } from '@/components/CategoriesScreen';
 import { ExchangesScreen } from '@/components/ExchangesScreen';
 import { ExpenseEditor } from '@/components/ExpenseEditor';
@@ -25,12 +26,21 @@ const Statement = withTrip(StatementScreen);
 const Handovers = withTrip(HandoversScreen);
 const Plan = withTrip(PlanScreen);
 
+// Gives a browser's Back button the app's own history. The address never changes, so a launch opens the trips.
+const BROWSER_HISTORY: LinkingOptions<StackRoutes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: () => '/',
+  getStateFromPath: () => undefined,
+};
+
 export function AppNavigator() {
   const { scheme, page } = useTheme();
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
       theme={{ ...base, colors: { ...base.colors, background: page } }}
+      linking={BROWSER_HISTORY}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
