@@ -1,4 +1,5 @@
 import { Launch } from '@/components/Launch';
+import { setDeviceDecimalMark } from '@/lib/domain/money/format';
 import { createQueryClient } from '@/lib/hooks/queryClient';
 import { clock } from '@/lib/platform/clock';
 import { cloudFolder } from '@/lib/platform/cloudFolder';
@@ -12,6 +13,7 @@ import { photoFiles } from '@/lib/platform/photoFiles';
 import { photoPicker } from '@/lib/platform/photoPicker';
 import { printer } from '@/lib/platform/printer';
 import { rateProvider } from '@/lib/platform/rateProvider';
+import { regionDecimalMark } from '@/lib/platform/region';
 import { settingsStore } from '@/lib/platform/settingsStore';
 import { share } from '@/lib/platform/share';
 import { speech } from '@/lib/platform/speech';
@@ -21,6 +23,7 @@ import { openRepository } from '@/lib/storage/repository';
 import { AppNavigator } from '@/navigation/AppNavigator';
 
 async function openApp(onWaiting: () => void) {
+  setDeviceDecimalMark(regionDecimalMark());
   await storage.claim(onWaiting);
   const repository = await openRepository(await openDatabase(), { now: () => new Date().toISOString(), newId });
   const services = createServices(

@@ -6,13 +6,20 @@ import { decimalsOf } from './decimal';
 
 export type DecimalMark = '.' | ',';
 
-export const DEVICE_DECIMAL_MARK: DecimalMark = (0.5).toLocaleString().includes(',') ? ',' : '.';
+let deviceMark: DecimalMark = '.';
+
+export const deviceDecimalMark = (): DecimalMark => deviceMark;
+
+/** Called at launch with the mark on the phone's number pad, which the engine's own locale can get wrong. */
+export function setDeviceDecimalMark(mark: DecimalMark): void {
+  deviceMark = mark;
+}
 
 const MINUS = '−';
 const NO_BREAK_SPACE = '\u00a0';
 
 /** A figure for a text field: no grouping, so it can be edited and read back. */
-export const toTyped = (amount: Decimal, mark = DEVICE_DECIMAL_MARK): string => amount.replace('.', mark);
+export const toTyped = (amount: Decimal, mark = deviceMark): string => amount.replace('.', mark);
 
 /** An amount for a text field, with its currency's decimals unless it is whole. */
 export const toTypedAmount = (amount: Decimal, currency: CurrencyCode): string =>
@@ -21,7 +28,7 @@ export const toTypedAmount = (amount: Decimal, currency: CurrencyCode): string =
   );
 
 // Grouped here because Intl would pass the figure through a binary float on the phone's engine.
-export function formatNumber(amount: Decimal, digits?: number, mark = DEVICE_DECIMAL_MARK): string {
+export function formatNumber(amount: Decimal, digits?: number, mark = deviceMark): string {
   const [whole = '', fraction] = new Big(amount).abs().toFixed(digits, Big.roundHalfUp).split('.');
   const grouped = whole.replace(/\B(?=(\d{3})+$)/g, mark === '.' ? ',' : '.');
   const figure = fraction === undefined ? grouped : grouped + mark + fraction;

@@ -3,7 +3,7 @@ import { currencyOf } from '@/lib/constants/currencies';
 import { LIMITS } from '@/lib/constants/limits';
 import type { CurrencyCode, Decimal } from '@/types/basics';
 import { decimalsOf, isTooLarge } from './decimal';
-import { DEVICE_DECIMAL_MARK, type DecimalMark } from './format';
+import { deviceDecimalMark, type DecimalMark } from './format';
 
 export type AmountReading = { amount: Decimal; problem?: undefined } | { amount?: undefined; problem: string };
 
@@ -36,7 +36,7 @@ function readFigure(figure: string, mark: DecimalMark): Decimal | null {
 }
 
 /** Reads a typed figure of any precision, such as a rate or a weight. "1.500" follows the phone's decimal mark. */
-export function readNumber(typed: string, { allowZero, mark = DEVICE_DECIMAL_MARK }: ReadOptions = {}): AmountReading {
+export function readNumber(typed: string, { allowZero, mark = deviceDecimalMark() }: ReadOptions = {}): AmountReading {
   const text = typed.normalize('NFKC').replace(/\s+/g, ' ').replace(/’/g, "'").trim();
   if (text === '') return { problem: 'Enter an amount.' };
   if (text.length > LONGEST_INPUT) return { problem: /^[\d., ]+$/.test(text) ? TOO_LARGE : NOT_A_NUMBER };
