@@ -102,27 +102,25 @@ test('the camera button finishes its work after its screen has gone', async () =
   expect(screen.getByText('Photo added')).toBeTruthy();
 });
 
-test('a photo taken while Android had closed the app is attached at the next launch', async () => {
+async function relaunchBehindCamera(picture) {
   await openLunch();
   picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
   await press('Photograph receipt');
   await waitFor(() => expect(picker.launchCameraAsync).toHaveBeenCalled());
   screen.unmount();
-  picker.getPendingResultAsync.mockResolvedValueOnce(chosen('600x900'));
+  picker.getPendingResultAsync.mockResolvedValueOnce(chosen(picture));
   await renderApp();
+}
+
+test('a recovered photo, taken while Android had closed the app, is attached at the next launch', async () => {
+  await relaunchBehindCamera('600x900');
   await openTrip();
   await screen.findByLabelText('1 photo');
   expect(await storedPictures()).toEqual(['600x900']);
 });
 
 test('a recovered photo that cannot be added is reported', async () => {
-  await openLunch();
-  picker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
-  await press('Photograph receipt');
-  await waitFor(() => expect(picker.launchCameraAsync).toHaveBeenCalled());
-  screen.unmount();
-  picker.getPendingResultAsync.mockResolvedValueOnce(chosen('not a picture'));
-  await renderApp();
+  await relaunchBehindCamera('not a picture');
   await screen.findByText(/^Your last photo was not added/);
   expect(await storedPictures()).toEqual([]);
 });
