@@ -28,6 +28,8 @@ export function TalkButton({ talk }: { talk: Talk }) {
     .maxDistance(ANY_DISTANCE)
     .shouldCancelWhenOutside(false)
     .onBegin(({ pointerType }) => pointerType !== PointerType.KEY && talk.press())
+    // With no delay, iOS may report the press as active without a beginning.
+    .onStart(({ pointerType }) => pointerType !== PointerType.KEY && talk.press())
     .onTouchesMove(({ allTouches: [touch] }) => touch && talk.slide(isOff(touch)))
     .onFinalize(({ pointerType }, isByUser) => pointerType !== PointerType.KEY && talk.lift(isByUser));
 

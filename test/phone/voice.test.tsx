@@ -204,3 +204,12 @@ if (isIos) {
     expect(native.start).toHaveBeenCalledTimes(1);
   });
 }
+
+test.each([[['onStart']], [['onBegin', 'onStart']]])('a press reported by %s listens once', async (callbacks) => {
+  await launch();
+  for (const callback of callbacks) await touch(callback, { pointerType: 0 });
+  await waitFor(() => expect(native.start).toHaveBeenCalledTimes(1));
+  await lift();
+  await screen.findByText("Didn't catch that");
+  expect(native.start).toHaveBeenCalledTimes(1);
+});

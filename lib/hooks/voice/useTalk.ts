@@ -59,6 +59,7 @@ export function useTalk(tripId: Id, onHeard: (transcript: string, isCutOff: bool
     level,
     help,
     press() {
+      if (finger.current) return;
       finger.current = {};
       void begin('press');
     },
