@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { addExpense, createTrip, press } from './ledger';
 import { renderApp } from './renderApp';
-import { addPeople } from './team';
+import { addPeople, openTab } from './team';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -33,4 +34,26 @@ test('a PDF that cannot be written is reported, and nothing is shared', async ()
   await press('Make the book');
   await screen.findByText('The book could not be made. Error occurred while saving the PDF');
   expect(shareAsync).not.toHaveBeenCalled();
+});
+
+test('with a photo it asks about receipts, and the share sheet opens once that question has gone', async () => {
+  const picture = new File(Paths.cache, 'picked.jpg');
+  picture.write('600x900');
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [{ uri: picture.uri }] });
+  await openTab('Expenses');
+  await press(/^Tram tickets/);
+  await press('Add photo');
+  await press('Choose from library');
+  await screen.findByText('1 of 5');
+  await press('Back');
+  await openTab('People');
+
+  let wasAsking;
+  jest.mocked(shareAsync).mockImplementationOnce(async () => {
+    wasAsking = screen.queryByText('Without receipts') !== null;
+  });
+  await press('Make the book');
+  await press('With 1 receipt photo');
+  await waitFor(() => expect(wasAsking).toBe(false));
+  expect(await new File(jest.mocked(shareAsync).mock.lastCall[0]).text()).toContain('Receipt for expense 1');
 });

@@ -31,6 +31,7 @@ test('the form splits by exact parts, typed on a decimal keypad', async () => {
 test('a selection takes its sharers once the sheet has closed, and Undo takes them back', async () => {
   await addExpense({ item: 'Bus', amount: '12' });
   await press('Dismiss');
+  await press('Select');
   await press('Select all');
   await press('Set sharers');
   await press(/^Everyone/);
