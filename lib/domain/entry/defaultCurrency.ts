@@ -4,16 +4,17 @@ import type { Entry } from '@/types/entry';
 
 const LONGEST_TRANSIT = 7;
 
-/** Gives the days without expenses that lead up to the first in local money the currency used before them. */
-export function withDaysInTransit(byDay: Record<Day, CurrencyCode>, local: CurrencyCode[]): Record<Day, CurrencyCode> {
+/** Gives the empty days before the first expense in local money, or before today, the currency used until then. */
+export function withDaysInTransit(byDay: Record<Day, CurrencyCode>, local: CurrencyCode[], today: Day) {
   const days = Object.entries(byDay).sort(([a], [b]) => (a < b ? 1 : -1));
   const index = days.findIndex(([, currency]) => !local.includes(currency));
-  const [before, arrival] = [days[index], days[index - 1]];
-  if (!before || !arrival) return byDay;
+  const before = days[index];
+  if (!before) return byDay;
   const [lastDay, currency] = before;
+  const arrival = days[index - 1]?.[0] ?? today;
   const filled = { ...byDay };
   for (let back = 1; back <= LONGEST_TRANSIT; back++) {
-    const day = addDays(arrival[0], -back);
+    const day = addDays(arrival, -back);
     if (day <= lastDay) break;
     filled[day] = currency;
   }

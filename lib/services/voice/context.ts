@@ -31,7 +31,7 @@ export async function readContext(ledger: Reader, tripId: Id, now: Moment, here:
     trip,
     today: now.day,
     homeCurrency: trip.homeCurrency,
-    currencyByDay: withDaysInTransit(currencyByDay, here.localCurrencies),
+    currencyByDay: withDaysInTransit(currencyByDay, here.localCurrencies, now.day),
     localCurrencies: here.localCurrencies,
     moved: recent.usedCurrencies.length === 0 || (here.country !== null && here.country !== trip.currencySettledIn),
     categories,

@@ -81,8 +81,10 @@ describe('from Seoul to Hanoi', () => {
 
   test('a day without expenses before the first in dong is not taken for dong', async () => {
     const { say } = await arrive();
+    const offered = async () => (await say('taxi yesterday 30000 card')).heard.currency.options;
+    expect(await offered()).toEqual(['KRW', 'VND']);
     await say('pho 50000 dong card');
-    expect((await say('taxi yesterday 30000 card')).heard.currency.options.toSorted()).toEqual(['KRW', 'VND']);
+    expect(await offered()).toEqual(['KRW', 'VND']);
   });
 
   test('Undo takes back the currency, the usual payment and the category', async () => {
