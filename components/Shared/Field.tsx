@@ -1,5 +1,5 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { FONTS } from '@/lib/constants/theme';
 import { themedStyles, useTheme } from '@/lib/hooks/useTheme';
 import { AppText } from './AppText';
@@ -35,7 +35,18 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   trailing?: ReactNode;
 }
 
-export function TextField({ label, error, hint, trailing, style, ...props }: TextFieldProps) {
+// Android raises no keyboard for a field that takes the focus before its sheet's window has it.
+const WINDOW_FOCUS_MS = 250;
+
+export function TextField({ label, error, hint, trailing, style, ref, autoFocus, ...props }: TextFieldProps) {
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput);
+  const [focusesLate] = useState(autoFocus && Platform.OS === 'android');
+  useEffect(() => {
+    if (!focusesLate) return;
+    const timer = setTimeout(() => input.current?.focus(), WINDOW_FOCUS_MS);
+    return () => clearTimeout(timer);
+  }, [focusesLate]);
   const styles = useStyles();
   const colors = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -43,6 +54,8 @@ export function TextField({ label, error, hint, trailing, style, ...props }: Tex
     <Field label={label} error={error} hint={hint}>
       <View style={[styles.line, isFocused && styles.focused, !!error && styles.invalid]}>
         <TextInput
+          ref={input}
+          autoFocus={autoFocus && !focusesLate}
           aria-label={label}
           aria-invalid={!!error}
           placeholderTextColor={colors.secondary}
