@@ -40,11 +40,24 @@ async function permissionStatus(): Promise<SpeechStatus> {
   return canAskAgain ? 'needsPermission' : 'denied';
 }
 
+/** The library leaves its audio session active, which keeps music stopped and VoiceOver quiet. */
+function releaseAudio() {
+  try {
+    recogniser.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+  } catch {
+    // iOS refuses while something else in the app is playing, and the sentence must still be saved.
+  }
+}
+
 function subscribe({ onEvent, onLevel }: SpeechListener) {
   subscriptions.forEach((subscription) => subscription.remove());
   subscriptions = [
     recogniser.addListener('start', () => onEvent({ type: 'start' })),
-    recogniser.addListener('end', () => onEvent({ type: 'end' })),
+    recogniser.addListener('end', () => {
+      // First, since this event can start the next hold.
+      if (isIos) releaseAudio();
+      onEvent({ type: 'end' });
+    }),
     recogniser.addListener('result', ({ results, isFinal }) =>
       onEvent({ type: 'result', text: results[0]?.transcript ?? '', isFinal }),
     ),

@@ -7,6 +7,7 @@ jest.mock('expo-speech-recognition', () => {
       start: jest.fn(),
       stop: jest.fn(),
       abort: jest.fn(),
+      setAudioSessionActiveIOS: jest.fn(),
       getPermissionsAsync: jest.fn(async () => granted),
       requestPermissionsAsync: jest.fn(async () => granted),
       getSupportedLocales: jest.fn(async () => ({ locales: ['de-DE', 'en-GB', 'en-US'], installedLocales: ['en-US'] })),
