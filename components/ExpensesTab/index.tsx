@@ -79,7 +79,7 @@ export function ExpensesTab({ trip, filter = ALL, onFilter }: Props) {
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         onEndReached={loadMore}
-        onEndReachedThreshold={2}
+        onEndReachedThreshold={0.8}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -1,13 +1,34 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { expensePage, filteredTotal, recentChoices, type ExpenseCursor } from '@/lib/storage/queries/expenses';
+import { keepPreviousData, replaceEqualDeep, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import {
+  expensePage,
+  filteredTotal,
+  recentChoices,
+  type ExpenseCursor,
+  type ExpensePage,
+} from '@/lib/storage/queries/expenses';
 import { totalsByDay, tripTotal, EMPTY_TOTAL } from '@/lib/storage/queries/totals';
 import type { Day, Id } from '@/types/basics';
 import type { ExpenseFilter } from '@/types/expense';
 import { useLedgerQuery } from '../useLedgerQuery';
 import { useServices } from '../useServices';
 
+// The first page is read again after every save, so it is little more than a screenful.
+const FIRST_PAGE_SIZE = 16;
 const PAGE_SIZE = 40;
+
+type Pages = InfiniteData<ExpensePage>;
+
+/** React Query matches rows by position, so one new expense would make every row look changed and draw again. */
+function keepUnchangedRows(before: Pages | undefined, after: Pages): Pages {
+  const known = new Map(before?.pages.flatMap(({ expenses }) => expenses.map((each) => [each.id, each])));
+  const pages = after.pages.map((page, index) => ({
+    ...page,
+    expenses: page.expenses.map((each) => replaceEqualDeep(known.get(each.id), each)),
+    dayTotals: replaceEqualDeep(before?.pages[index]?.dayTotals, page.dayTotals),
+  }));
+  return { ...after, pages };
+}
 
 export const expensePagesKey = (tripId: Id) => ['expensePages', tripId];
 
@@ -16,9 +37,12 @@ export function useExpensePages(tripId: Id, filter: ExpenseFilter) {
   return useInfiniteQuery({
     queryKey: [...expensePagesKey(tripId), filter],
     queryFn: ({ pageParam: after }) =>
-      repository.read((ledger) => expensePage(ledger, tripId, filter, { after, size: PAGE_SIZE })),
+      repository.read((ledger) =>
+        expensePage(ledger, tripId, filter, { after, size: after ? PAGE_SIZE : FIRST_PAGE_SIZE }),
+      ),
     initialPageParam: null as ExpenseCursor | null,
     getNextPageParam: (page) => page.next,
+    structuralSharing: (before, after) => keepUnchangedRows(before as Pages | undefined, after as Pages),
     meta: { reads: ['expenses', 'photos'] },
     subscribed: useIsFocused(),
     // In a browser, rows under another screen measure zero. Dropped before they measure again, none would return.

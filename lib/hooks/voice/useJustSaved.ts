@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { formatAmounts } from '@/lib/domain/money/format';
 import type { Expense } from '@/types/expense';
@@ -40,7 +40,8 @@ export function useJustSaved({ id: tripId, homeCurrency }: Trip) {
         if (added.tripId !== tripId) return;
         doors.haptics.success();
         AccessibilityInfo.announceForAccessibility(`Saved ${added.item}, ${formatAmounts([added], homeCurrency)}`);
-        setSaved((before) => joining(before, added));
+        // The row comes first.
+        startTransition(() => setSaved((before) => joining(before, added)));
         setIsInUse(false);
         void hasScreenReader().then((isOn) => isOn && setIsInUse(true));
       }),
