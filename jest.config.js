@@ -6,7 +6,7 @@ const mocks = readdirSync(join(__dirname, 'test/phone/mocks')).map((file) => `<r
 // Packages published only as ES modules or as React Native source.
 const NEEDS_BABEL = [
   ...['react-native', '@react-native', '@react-navigation', 'standard-navigation', 'expo', '@expo', '@shopify'],
-  ...['gifted-charts-core', 'd3-', 'internmap', 'react-error-boundary', '@hookform'],
+  ...['gifted-charts-core', 'd3-', 'internmap', 'react-error-boundary'],
 ];
 
 function project(platform) {

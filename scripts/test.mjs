@@ -11,7 +11,7 @@ import { buildWebIfStale } from './support/webBuild.mjs';
 
 // Far to each side of UTC, where a day read from the wrong clock is a different day.
 const ZONES = ['Pacific/Auckland', 'America/Los_Angeles'];
-const WORKERS = Math.max(2, Math.floor(availableParallelism() / 2));
+const WORKERS = Math.max(2, Math.min(6, availableParallelism() - 1));
 
 async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');

@@ -7,7 +7,7 @@ export const fill = async (label: string, text: string) => userEvent.paste(await
 /** Saves the open form, and waits for it to close. */
 export async function save() {
   await press('Save');
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).not.toBeOnTheScreen());
 }
 
 export async function openTrip(name = 'Lisbon 2025') {

@@ -73,7 +73,7 @@ test("the system's map is fitted across the date line, and the buttons go on fro
 
   animateToRegion.mockClear();
   fireEvent(map, 'regionChangeComplete', { latitude: -18, longitude: 178, latitudeDelta: 6.6, longitudeDelta: 5 });
-  expect(screen.queryByRole('button', { name: 'Pin 2: Apia' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Pin 2: Apia' })).not.toBeOnTheScreen();
   await press('Zoom in');
   expect(animateToRegion.mock.calls).toMatchObject([[{ ...near(-18, 178), longitudeDelta: expect.closeTo(2) }, 250]]);
 });
@@ -104,7 +104,7 @@ test('the banner asks once, after the first expense, which then gets its pin', a
   location.requestForegroundPermissionsAsync.mockImplementation(async () => setPermission('granted'));
   standAt(38.71234567, -9.14);
   await press('Allow location');
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Allow location' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Allow location' })).not.toBeOnTheScreen());
   await press(/Lunch/);
   await screen.findByRole('button', { name: 'Location, 38.712346, -9.14' });
 });

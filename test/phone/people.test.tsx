@@ -71,6 +71,6 @@ test('removing a person says whose share rises, then closes both sheets', async 
   await press('Remove');
   await screen.findByText(/^Ana rises to €30\.00/);
   fireEvent.press(screen.getAllByRole('button', { name: 'Remove' })[0]);
-  await waitFor(() => expect(screen.queryByText('Edit person')).toBeNull());
-  expect(screen.queryByRole('button', { name: 'Edit Ben' })).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Edit person')).not.toBeOnTheScreen());
+  expect(screen.queryByRole('button', { name: 'Edit Ben' })).not.toBeOnTheScreen();
 });

@@ -96,7 +96,7 @@ test('the camera button finishes its work after its screen has gone', async () =
   picker.launchCameraAsync.mockReturnValue(new Promise((resolve) => (shoot = resolve)));
   await press('Photograph receipt');
   await press('Back');
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Photograph receipt' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Photograph receipt' })).not.toBeOnTheScreen());
   shoot(chosen('600x900'));
   await screen.findByLabelText('1 photo');
   expect(screen.getByText('Photo added')).toBeTruthy();

@@ -33,7 +33,7 @@ test('an expense saved offline is converted when the phone joins a network', asy
   expect(sent).toEqual([]);
   await act(async () => NativeModules.RNCNetInfo.join('cellular'));
   await screen.findAllByText('€17.81');
-  expect(screen.queryByText(/unconverted/)).toBeNull();
+  expect(screen.queryByText(/unconverted/)).not.toBeOnTheScreen();
   expect(sent).toEqual([
     expect.stringMatching(/^https:\/\/api\.frankfurter\.dev\/v2\/rates\?base=USD&date=[\d-]{10}$/),
   ]);

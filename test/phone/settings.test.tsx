@@ -11,7 +11,7 @@ import { openTab } from './team';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const gone = (name) => waitFor(() => expect(screen.queryByRole('button', { name })).toBeNull());
+const gone = (name) => waitFor(() => expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen());
 
 async function launchWithExpense() {
   await renderApp();
@@ -43,10 +43,10 @@ test('a category is added, and another deleted with its expenses moved there', a
   await press(/^Move them to,/);
   await screen.findByRole('heading', { name: 'Move them to' });
   fireEvent.press(screen.getAllByRole('button', { name: 'Tours' }).at(-1));
-  await waitFor(() => expect(screen.queryByRole('heading', { name: 'Move them to' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('heading', { name: 'Move them to' })).not.toBeOnTheScreen());
   fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).find(({ parent }) => isInQuestion(parent)));
   await gone('Save');
-  expect(screen.queryByRole('button', { name: 'Transport' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Transport' })).not.toBeOnTheScreen();
 
   await press('Back');
   await press('Back');

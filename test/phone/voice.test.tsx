@@ -73,7 +73,7 @@ test('hold, speak and let go saves on the device, with a haptic and an announcem
   await save();
   await screen.findByText('Taxi');
   await press('Undo');
-  await waitFor(() => expect(screen.queryByText('Taxi')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Taxi')).not.toBeOnTheScreen());
 });
 
 test.each(['client', 'no-speech'])('the error %s in place of a final keeps the words', async (error) => {
@@ -127,7 +127,7 @@ test('sliding off cancels', async () => {
   await screen.findByText('Let go to cancel');
   await lift();
   await screen.findByText('Cancelled');
-  expect(screen.queryByText('Lunch')).toBeNull();
+  expect(screen.queryByText('Lunch')).not.toBeOnTheScreen();
 });
 
 test('a screen reader taps to start and taps to stop', async () => {
