@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useQuery, type QueryKey } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Reader } from '@/lib/storage/reader';
 import { useServices } from './useServices';
@@ -10,12 +10,10 @@ interface LedgerQuery<Result> {
   reads: string[];
   read: (ledger: Reader) => Promise<Result>;
   enabled?: boolean;
-  /** Keeps the last key's result on screen while the new one loads. */
-  keepsPrevious?: boolean;
 }
 
 /** A read that follows the ledger. A screen out of view waits until it is back, so that it never slows a save. */
-export function useLedgerQuery<Result>({ key, reads, read, enabled = true, keepsPrevious }: LedgerQuery<Result>) {
+export function useLedgerQuery<Result>({ key, reads, read, enabled = true }: LedgerQuery<Result>) {
   const { repository } = useServices();
   const { data, isStale } = useQuery({
     queryKey: key,
@@ -23,7 +21,6 @@ export function useLedgerQuery<Result>({ key, reads, read, enabled = true, keeps
     meta: { reads },
     subscribed: useIsFocused(),
     enabled,
-    placeholderData: keepsPrevious ? keepPreviousData : undefined,
     throwOnError: true,
   });
   // A screen never opens on figures that a write has outdated: a quick tap would act on them.
