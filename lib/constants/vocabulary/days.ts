@@ -45,6 +45,12 @@ export const MONTHS: Record<number, Phrases> = {
   12: 'december, dec',
 };
 
+/** The days of a month, in order. */
+export const ORDINALS: Phrases = `first, second, third, fourth, fifth, sixth, seventh, eighth, ninth, tenth, eleventh, twelfth,
+  thirteenth, fourteenth, fifteenth, sixteenth, seventeenth, eighteenth, nineteenth, twentieth, twenty first, twenty second,
+  twenty third, twenty fourth, twenty fifth, twenty sixth, twenty seventh, twenty eighth, twenty ninth,
+  thirtieth, thirty first`;
+
 export const DAY_WORDS = {
   partOfDay: 'morning, afternoon, evening, night, lunchtime',
   on: 'on, on the',

@@ -1,4 +1,12 @@
-import { DAY_WORDS, MONTHS, NAMED_DAYS, RELATIVE_DAYS, SPANS_AGO, WEEKDAYS } from '@/lib/constants/vocabulary/days';
+import {
+  DAY_WORDS,
+  MONTHS,
+  NAMED_DAYS,
+  ORDINALS,
+  RELATIVE_DAYS,
+  SPANS_AGO,
+  WEEKDAYS,
+} from '@/lib/constants/vocabulary/days';
 import { ARTICLES, CONJUNCTIONS, CORRECTIONS } from '@/lib/constants/vocabulary/grammar';
 import { MARKS } from '@/lib/constants/vocabulary/numbers';
 import { PEOPLE_WORDS } from '@/lib/constants/vocabulary/people';
@@ -37,6 +45,7 @@ const RETHINKING = [ANY_CORRECTION, CORRECTIONS.restart, CONJUNCTIONS].join();
 const TEAM = [PEOPLE_WORDS.everyone, PEOPLE_WORDS.group].join();
 const spansAgo = numberTable(SPANS_AGO);
 const months = numberTable(MONTHS);
+const ordinals = numberTable(Object.fromEntries(listOf(ORDINALS).map((word, index) => [index + 1, word])));
 
 const isPossessive = (sentence: Sentence, index: number) => sentence.word(index).endsWith("'s");
 const endsPhrase = (sentence: Sentence, end: number) => !sentence.continuesAt(end) || smallAt(sentence, end) !== null;
@@ -110,6 +119,9 @@ function weekdayAt(roster: Roster, start: number): DayMention | null {
   const end = start + 1 + sentence.next(DAY_WORDS.partOfDay, start + 1);
   const isSetApart = sentence.before(DAY_WORDS.wordlikeLeadIn, start) > 0 && endsPhrase(sentence, end);
   if (sentence.at(DAY_WORDS.wordlike, start) && !isSetApart) return null;
+  // In "Monday June 1st" the date decides.
+  const date = dateAt(roster, end);
+  if (date) return { ...date, start, value: isBookedFor(roster, start, date.end) ? null : date.value };
   const ago = (weekdayOf(today) - weekday + 7) % 7;
   const last = sentence.before(DAY_WORDS.last, start);
   if (last) return { start: start - last, end, value: ago || 7 };
@@ -121,8 +133,10 @@ function weekdayAt(roster: Roster, start: number): DayMention | null {
   return { start, end: end + weekBefore, value: weekBefore && ago <= daysIntoWeek ? ago + 7 : ago };
 }
 
-/** The "20" or "20th" of a date. */
+/** The "20", "20th" or "twentieth" of a date. */
 function dayOfMonthAt(sentence: Sentence, start: number): Match<number> | null {
+  const spelled = sentence.match(ordinals(), start);
+  if (spelled) return spelled;
   const number = numeralAt(sentence, start);
   if (!number || number.form !== 'plain' || !/^([1-9]|[12]\d|3[01])$/.test(number.value.toFixed())) return null;
   const end = number.end + (sentence.gap(number.end) === 'none' ? sentence.at(DAY_WORDS.ordinal, number.end) : 0);
@@ -170,12 +184,18 @@ function dateAt(roster: Roster, start: number): DayMention | null {
   };
 }
 
+/** "A week ago Monday" counts back from that Monday. */
+function fromWeekday(roster: Roster, weeks: DayMention | null): DayMention | null {
+  const weekday = weeks?.value && weeks.value % 7 === 0 ? weekdayAt(roster, weeks.end) : null;
+  return weeks?.value && weekday?.value ? { ...weeks, end: weekday.end, value: weeks.value + weekday.value } : weeks;
+}
+
 export function readDay(roster: Roster): Day {
   const { sentence, context } = roster;
   const { today } = context;
   if (!sentence.mayHave(ANY_DAY)) return today;
   const mentions = sentence.scan(
-    (index) => relativeAt(sentence, index) ?? weekdayAt(roster, index) ?? dateAt(roster, index),
+    (index) => fromWeekday(roster, relativeAt(sentence, index)) ?? weekdayAt(roster, index) ?? dateAt(roster, index),
   );
   const days = mentions.flatMap(({ start, end, value }) => {
     if (value === null || sentence.directlyAfter(DAY_WORDS.otherDay, start)) {

@@ -72,6 +72,14 @@ function hundredsOfThousands(sentence: Sentence, first: Numeral): Numeral | null
   return { ...first, value: first.value.times(100_000).plus(rest.value), end: rest.end };
 }
 
+/** "One five euros". */
+function digitByDigit(sentence: Sentence, first: Numeral): Numeral | null {
+  const isDigit = ({ isSpelled, value }: Numeral) => isSpelled && value.lt(10);
+  const second = isDigit(first) ? numeralAt(sentence, first.end) : null;
+  if (!second || !isDigit(second) || !isWhole(second.value) || !currencyWordAt(sentence, second.end)) return null;
+  return { ...first, value: first.value.times(10).plus(second.value), end: second.end, rivals: [second.value] };
+}
+
 function hasVerbBefore(sentence: Sentence, end: number): boolean {
   for (let index = Math.max(0, end - 8); index < end; index++) if (sentence.at(BUYING_VERBS, index)) return true;
   return false;
@@ -112,7 +120,11 @@ export function spokenNumberAt(sentence: Sentence, start: number): Numeral | nul
   const first = sentence.isInName(start) ? null : numeralAt(sentence, start);
   if (!first || first.form !== 'plain' || !isWhole(first.value) || !sentence.runsOn(first.end)) return first;
   if (!smallAt(sentence, first.end + sentence.at(SPOKEN_ZERO, first.end))) return first;
-  const joined = spacedThousands(sentence, first) ?? pair(sentence, first) ?? hundredsOfThousands(sentence, first);
+  const joined =
+    spacedThousands(sentence, first) ??
+    pair(sentence, first) ??
+    hundredsOfThousands(sentence, first) ??
+    digitByDigit(sentence, first);
   if (!joined) return first;
   if (sentence.next(MARKS.timeAfter, joined.end)) return { ...joined, rivals: [first.value] };
   const bond = bondOf(sentence, first, joined);

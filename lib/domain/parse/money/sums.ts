@@ -34,7 +34,10 @@ function multiplication(sentence: Sentence, price: Quantity, { counts }: Prices)
   const hasSign =
     sentence.at(SUMS.times, next) > 0 ||
     counts.some(({ start, end }) => sentence.at(SUMS.times, end) > 0 && (start === next || end === price.start - 1));
-  const isUnitPrice = countsBefore.length > 0 && sentence.before(SUMS.unitPriceBefore, price.start) > 0;
+  const isUnitPrice =
+    countsBefore.length > 0 &&
+    sentence.before(SUMS.unitPriceBefore, price.start) > 0 &&
+    !sentence.before(SUMS.totalBefore, price.start);
   if (!each && !hasSign && !isUnitPrice && outsideNames(sentence, SUMS.eachAnywhere).length === 0) return null;
   sentence.claim({ start: next, end: next + each }, 'price');
   return (first, [factor], sharers) => {
