@@ -49,8 +49,6 @@ export const addDays = (day: Day, count: number): Day => dayjs.utc(day).add(coun
 
 export const addMonths = (day: Day, count: number): Day => dayjs.utc(day).add(count, 'month').format(DAY_FORMAT);
 
-export const daysBetween = (from: Day, to: Day): number => dayjs.utc(to).diff(dayjs.utc(from), 'day');
-
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => dayjs.utc(day).day();
 

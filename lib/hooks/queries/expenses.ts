@@ -21,6 +21,8 @@ type Pages = InfiniteData<ExpensePage>;
 
 /** React Query matches rows by position, so one new expense would make every row look changed and draw again. */
 function keepUnchangedRows(before: Pages | undefined, after: Pages): Pages {
+  // The placeholder passes through here at each render, and a new object would start another.
+  if (before && replaceEqualDeep(before, after) === before) return before;
   const known = new Map(before?.pages.flatMap(({ expenses }) => expenses.map((each) => [each.id, each])));
   const pages = after.pages.map((page, index) => ({
     ...page,
