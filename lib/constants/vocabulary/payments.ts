@@ -36,6 +36,9 @@ export const PAYMENT_GRAMMAR = {
   indefinite: 'a, an',
   spentOn: 'on',
   route: 'to, from',
+  /** Before one of the user's own words, these give it its ordinary meaning, unless they end an `account` phrase. */
+  placeOrParty: 'to, from, for, at, in, of, near, outside, after, before, during, into, among, between',
+  account: 'charged to, charge to, charge it to, billed to, paid from, pay from, paid out of, out of',
   objectOf: 'for, bought, buy, got, including, includes, free, top up, topped up, loaded, reloaded, recharged',
   /** Says which card, and is no part of the item. */
   cardKind: `church, team, company, work, business, corporate, personal, ministry, mission, joint, own, other, new, chase,

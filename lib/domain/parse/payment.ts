@@ -3,7 +3,7 @@ import { PAYMENT_GRAMMAR as GRAMMAR } from '@/lib/constants/vocabulary/payments'
 import type { Id } from '@/types/basics';
 import type { ParseContext, Reading } from '@/types/parse';
 import { smallAt } from './money/numerals';
-import type { PaymentMention } from './paymentWords';
+import { isPlaceOrParty, type PaymentMention } from './paymentWords';
 import { doubtful, sure, unique } from './reading';
 import { negationBefore, standing } from './text/corrections';
 import type { Sentence } from './text/sentence';
@@ -48,9 +48,10 @@ function describesAThing(sentence: Sentence, { start, end }: Span, price: Span |
 }
 
 /** "Card" is the payment in "lunch 15 card" and the item in "Navigo card 15". */
-function senseOf(sentence: Sentence, mention: Span, price: Span | undefined): Sense {
+function senseOf(sentence: Sentence, mention: PaymentMention, price: Span | undefined): Sense {
   const { start, end } = mention;
   if (describesAThing(sentence, mention, price)) return 'item';
+  if (mention.isOrdinary && price && end <= price.start) return 'likely';
   if (end - start > 1 || !sentence.at(GRAMMAR.alsoItems, start)) return 'plain';
   const phrase = sentence.skipBack(GRAMMAR.owner, start);
   if (sentence.runsOn(start) && sentence.before(GRAMMAR.objectOf, phrase)) return 'item';
@@ -108,13 +109,14 @@ export function readPayment(
   const { paymentMethods, usualPaymentMethodId, lastPaymentMethodId } = context;
   const allIds = paymentMethods.map(({ id }) => id);
 
-  const payments = paymentsAmong(sentence, found, price).filter((mention) => !isRefused(sentence, mention));
+  const claimed = found.filter((mention) => !isPlaceOrParty(sentence, mention));
+  const payments = paymentsAmong(sentence, claimed, price).filter((mention) => !isRefused(sentence, mention));
   const named = unique(payments.reduce<Id[]>((ids, { methodIds }) => ids.concat(methodIds), []));
   const only = named.length === 1 && payments.some(({ source }) => source !== 'guess') ? named[0] : undefined;
   if (only && allIds.includes(only)) return sure(only);
   // A payment word that may belong to the item is a doubt, which the usual method must not hide.
-  if (found.length === 0 && usualPaymentMethodId && allIds.includes(usualPaymentMethodId))
-    return sure(usualPaymentMethodId);
+  const isInDoubt = claimed.length > 0 || found.some(({ start }) => start >= (price?.end ?? Infinity));
+  if (!isInDoubt && usualPaymentMethodId && allIds.includes(usualPaymentMethodId)) return sure(usualPaymentMethodId);
   const likeliest = [...named, usualPaymentMethodId, lastPaymentMethodId, ...allIds];
   return doubtful(likeliest.filter((id): id is Id => id !== null && allIds.includes(id)));
 }

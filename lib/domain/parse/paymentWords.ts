@@ -12,6 +12,8 @@ export interface PaymentMention extends Span {
   methodIds: Id[];
   /** The user's own word, an everyday one, or a service that may be any method. */
   source: 'own' | 'everyday' | 'guess';
+  /** Only the user's list makes it a payment, so it can have its ordinary meaning too: "church", "team". */
+  isOrdinary?: boolean;
 }
 
 const everydayTable = lazy(() => {
@@ -84,6 +86,19 @@ function startOf(sentence: Sentence, { start, methodIds }: PaymentMention): numb
   return followsPrice || isLedIn || (kind > 0 && !sentence.runsOn(kind)) ? kind : start;
 }
 
+function hasEverydayWord(sentence: Sentence, { start, end }: Span): boolean {
+  for (let index = start; index < end; index++) if (sentence.match(everydayTable(), index)) return true;
+  return false;
+}
+
+/** Where or whom the money was for, and not how it was paid: "taxi to church", "lunch for the team". */
+export function isPlaceOrParty(sentence: Sentence, { start, isOrdinary }: PaymentMention): boolean {
+  const phrase = sentence.skipBack(GRAMMAR.owner, start);
+  return (
+    !!isOrdinary && sentence.directlyAfter(GRAMMAR.placeOrParty, phrase) && !sentence.before(GRAMMAR.account, phrase)
+  );
+}
+
 /** Claims every word that may be a payment. Which of them are is settled once the price is known. */
 export function findPayments(sentence: Sentence, context: ParseContext): PaymentMention[] {
   const own = ownTable(context.paymentMethods);
@@ -96,6 +111,8 @@ export function findPayments(sentence: Sentence, context: ParseContext): Payment
     mentions.push(both ?? mention);
   }
   for (const mention of mentions) {
+    mention.isOrdinary = mention.source === 'own' && !hasEverydayWord(sentence, mention);
+    if (isPlaceOrParty(sentence, mention)) continue;
     mention.start = startOf(sentence, mention);
     mention.end += sentence.next(GRAMMAR.trailer, mention.end);
     sentence.claim(mention, 'payment');
