@@ -1,19 +1,31 @@
 import type { Id } from './basics';
 
-export interface Category {
+export type ListKind = 'categories' | 'paymentMethods';
+
+/**
+ * A removed entry keeps its record, because another device or a backup can still hold expenses that point at it.
+ * They pass to its heir. Without one they keep it, and it is listed again for as long as they do.
+ */
+export interface Removal {
+  /** `merged` when two devices made it under one name. */
+  removedAs: 'deleted' | 'merged' | null;
+  heirId: Id | null;
+}
+
+export interface ListEntry extends Removal {
   id: Id;
   name: string;
-  /** An Ionicons glyph name. */
-  icon: string;
-  color: string;
   sortOrder: number;
 }
 
-export interface PaymentMethod {
-  id: Id;
-  name: string;
+export interface Category extends ListEntry {
+  /** An Ionicons glyph name. */
+  icon: string;
+  color: string;
+}
+
+export interface PaymentMethod extends ListEntry {
   aliases: string[];
-  sortOrder: number;
 }
 
 /** The category that the user last chose for an item. */

@@ -14,7 +14,8 @@ export interface ParseContext {
   localCurrencies: CurrencyCode[];
   /** A first entry or a new country: the default currency is still an open question. */
   moved: boolean;
-  categories: Pick<Category, 'id' | 'name'>[];
+  /** `formerly` holds the deleted categories that one has replaced. */
+  categories: (Pick<Category, 'id' | 'name'> & { formerly?: Pick<Category, 'id' | 'name'>[] })[];
   /** Category ids by the item's `foldText`. */
   learnedCategories: Map<string, Id>;
   paymentMethods: Pick<PaymentMethod, 'id' | 'name' | 'aliases'>[];

@@ -27,7 +27,7 @@ export function CategorySheet({ control, category, categories }: Props) {
       title={category.id ? 'Edit category' : 'New category'}
       form={form}
       removal={
-        entry ? { field: 'categoryId', entry, others, heirId: OTHER_CATEGORY_ID, onRemove: lists.removeCategory } : null
+        entry ? { kind: 'categories', entry, others, heirId: OTHER_CATEGORY_ID, onRemove: lists.removeCategory } : null
       }
     >
       <TextField

@@ -1,5 +1,6 @@
 import { EntrySheet } from '@/components/SettingsScreen/EntrySheet';
 import { TextField } from '@/components/Shared/Field';
+import { CASH_METHOD_ID } from '@/lib/constants/seeds';
 import { usePaymentMethodForm } from '@/lib/hooks/useListForms';
 import { useServices } from '@/lib/hooks/useServices';
 import type { AnySheetControl } from '@/lib/hooks/useSheet';
@@ -17,16 +18,15 @@ export function MethodSheet({ control, method, methods }: Props) {
   const { values, errors, set } = form.draft;
   const entry = methods.find(({ id }) => id === method.id);
   const others = methods.filter((each) => each !== entry);
-  const heirId = others[0]?.id;
+  // Cash is the last choice, since it also draws on the money that was exchanged.
+  const heirId = (others.find(({ id }) => id !== CASH_METHOD_ID) ?? others[0])?.id;
   return (
     <EntrySheet
       control={control}
       title={method.id ? 'Edit payment method' : 'New payment method'}
       form={form}
       removal={
-        entry && heirId
-          ? { field: 'paymentMethodId', entry, others, heirId, onRemove: lists.removePaymentMethod }
-          : null
+        entry && heirId ? { kind: 'paymentMethods', entry, others, heirId, onRemove: lists.removePaymentMethod } : null
       }
     >
       <TextField

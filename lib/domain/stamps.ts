@@ -7,6 +7,9 @@ export type Stamp = string;
 /** Older than every write: the stamp of a seeded row. */
 export const SEED_STAMP: Stamp = '';
 
+/** Later than a seeded row, and older than every write. */
+export const OLDEST_STAMP: Stamp = '0000000000-0';
+
 const COUNT_WIDTH = 10;
 
 export const stampAt = (count: number, tag: string): Stamp => `${count.toString(36).padStart(COUNT_WIDTH, '0')}-${tag}`;

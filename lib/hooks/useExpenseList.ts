@@ -5,6 +5,7 @@ import type { ExpensePage } from '@/lib/storage/queries/expenses';
 import type { Day, Id } from '@/types/basics';
 import type { Expense, ExpenseFilter, ListedExpense, Total } from '@/types/expense';
 import { expensePagesKey, useExpensePages } from './queries/expenses';
+import { useCategories } from './queries/lists';
 import { usePageInsets } from './usePageInsets';
 import { useServices } from './useServices';
 
@@ -45,6 +46,13 @@ export function useExpenseList(tripId: Id, filter: ExpenseFilter, clearFilter: (
   const lines = useMemo(() => data && toLines(data.pages), [data]);
   const listRef = useRef<FlashListRef<ListLine>>(null);
   const addedId = useRef<Id>(null);
+
+  const categories = useCategories();
+  const isFilterGone = filter.by === 'category' && categories?.every(({ id }) => id !== filter.categoryId);
+  const dropFilter = useEffectEvent(clearFilter);
+  useEffect(() => {
+    if (isFilterGone) dropFilter();
+  }, [isFilterGone]);
 
   const showAdded = useEffectEvent((expense: Expense) => {
     if (expense.tripId !== tripId) return;

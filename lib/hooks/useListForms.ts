@@ -3,9 +3,10 @@ import { CATEGORY_COLORS, CATEGORY_ICONS } from '@/lib/constants/categoryLooks';
 import { LIMITS } from '@/lib/constants/limits';
 import { listNameField, requiredLine } from '@/lib/domain/fields';
 import { tidyText } from '@/lib/domain/text';
-import { budgetsOfCategory, expenseIdsUsing, type ListField } from '@/lib/storage/queries/lists';
+import { repricedAmong } from '@/lib/services/listHeirs';
+import { budgetsOfCategory, convertedBesideExchanges, countExpensesUsing } from '@/lib/storage/queries/lists';
 import type { Id } from '@/types/basics';
-import type { Category, PaymentMethod } from '@/types/lists';
+import type { Category, ListKind, PaymentMethod } from '@/types/lists';
 import { useCategories } from './queries/lists';
 import { useAction } from './useAction';
 import { useDraft } from './useDraft';
@@ -63,12 +64,20 @@ export function usePaymentMethodForm({ id, name = '', aliases = [] }: Partial<Pa
 }
 
 /** What deleting a category or payment method would touch, in every trip. */
-export const useListUsage = (field: ListField, id: Id) =>
+export const useListUsage = (kind: ListKind, id: Id) =>
   useLedgerQuery({
-    key: ['listUsage', field, id],
+    key: ['listUsage', kind, id],
     reads: ['expenses', 'budgets'],
     read: async (ledger) => ({
-      expenses: (await expenseIdsUsing(ledger, field, id)).length,
-      budgets: field === 'categoryId' ? (await budgetsOfCategory(ledger, id)).length : 0,
+      expenses: await countExpensesUsing(ledger, kind, id),
+      budgets: kind === 'categories' ? (await budgetsOfCategory(ledger, id)).length : 0,
     }),
+  }).data;
+
+/** How many of a payment method's expenses would take their rate with them, as their own. */
+export const useRatesKept = (id: Id, heirId: Id) =>
+  useLedgerQuery({
+    key: ['ratesKept', id, heirId],
+    reads: ['expenses', 'exchanges'],
+    read: async (ledger) => (await repricedAmong(ledger, await convertedBesideExchanges(ledger, id), heirId)).length,
   }).data;

@@ -1,11 +1,14 @@
 import { budgetIdOf } from '@/lib/domain/budget';
+import { livingId } from '@/lib/storage/queries/syncRecords';
 import type { Decimal, Id } from '@/types/basics';
 import type { Core } from './core';
 
 export const createBudgetService = ({ repository }: Core) => ({
   /** Null takes the budget away. */
   set: (tripId: Id, categoryId: Id, amount: Decimal | null) =>
-    repository.write((ledger) =>
-      ledger.put('budgets', [{ id: budgetIdOf(tripId, categoryId), tripId, categoryId, amount }]),
-    ),
+    repository.write(async (ledger) => {
+      // A category can come back after its budget was deleted, and a deleted id is never used again.
+      const id = await livingId(ledger, 'budgets', budgetIdOf(tripId, categoryId));
+      await ledger.put('budgets', [{ id, tripId, categoryId, amount }]);
+    }),
 });

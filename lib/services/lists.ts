@@ -1,12 +1,13 @@
-import { OTHER_CATEGORY_ID } from '@/lib/constants/seeds';
+import { NOT_REMOVED, OTHER_CATEGORY_ID } from '@/lib/constants/seeds';
 import { Refusal } from '@/lib/domain/errors';
 import { foldText } from '@/lib/domain/text';
-import { expenseIdsUsing, itemsOfCategory, type ListField } from '@/lib/storage/queries/lists';
-import { writeInChunks } from '@/lib/storage/repository';
+import { allEntries, budgetsOfCategory, countExpensesUsing } from '@/lib/storage/queries/lists';
+import type { RecordOf } from '@/lib/storage/records';
 import type { Writer } from '@/lib/storage/writer';
 import type { Id } from '@/types/basics';
-import type { Category, PaymentMethod } from '@/types/lists';
+import type { Category, ListKind, PaymentMethod } from '@/types/lists';
 import type { Core } from './core';
+import { passOnSome } from './listHeirs';
 
 export type CategoryInput = Pick<Category, 'name' | 'icon' | 'color'>;
 export type PaymentMethodInput = Pick<PaymentMethod, 'name' | 'aliases'>;
@@ -23,41 +24,44 @@ function refuseTakenWords(entry: Named, all: Named[]) {
   }
 }
 
-/** An entry keeps its place in the list, and a new one goes last. */
-function placed<Input extends Omit<Named, 'id'>>(input: Input, id: Id, all: (Named & { sortOrder: number })[]) {
-  refuseTakenWords({ ...input, id }, all);
-  const last = Math.max(-1, ...all.map(({ sortOrder }) => sortOrder));
-  return { ...input, id, sortOrder: all.find((entry) => entry.id === id)?.sortOrder ?? last + 1 };
-}
-
 /** The lists that every trip shares: categories and payment methods. */
 export function createListService({ repository, newId }: Core) {
-  async function moveExpenses(field: ListField, id: Id, heirId: Id, finish: (ledger: Writer) => Promise<void>) {
-    const move = (ledger: Writer, ids: Id[]) =>
-      ledger.update(
-        'expenses',
-        ids.map((each) => ({ id: each, [field]: heirId })),
-      );
-    await writeInChunks(repository, await repository.read((ledger) => expenseIdsUsing(ledger, field, id)), move);
+  /** An entry keeps its place in the list, and a new one goes last. */
+  async function save(ledger: Writer, kind: ListKind, input: Omit<Named, 'id'>, editedId?: Id) {
+    const [listed, all] = [await ledger.list(kind), await allEntries(ledger, kind)];
+    const isListed = (id: Id) => listed.some((entry) => entry.id === id);
+    // Made again, it is the one that was deleted, so that Food has its keywords and Cash its rate.
+    const former = all.find(
+      (each) => each.removedAs === 'deleted' && !isListed(each.id) && foldText(each.name) === foldText(input.name),
+    );
+    const id = editedId ?? former?.id ?? newId();
+    refuseTakenWords({ ...input, id }, listed);
+    const last = Math.max(-1, ...listed.map(({ sortOrder }) => sortOrder));
+    const sortOrder = listed.find((entry) => entry.id === id)?.sortOrder ?? last + 1;
+    const entry = { ...input, ...NOT_REMOVED, id, sortOrder } as RecordOf<ListKind>;
+    await (editedId ? ledger.update(kind, [entry]) : ledger.put(kind, [entry]));
+  }
+
+  async function remove(kind: ListKind, id: Id, heirId: Id | null, alongside: (ledger: Writer) => Promise<void>) {
     await repository.write(async (ledger) => {
-      // Any that were logged meanwhile.
-      await move(ledger, await expenseIdsUsing(ledger, field, id));
-      await finish(ledger);
+      await alongside(ledger);
+      const heir = heirId !== null && heirId !== id && (await ledger.get(kind, heirId));
+      if (!heir && (heirId !== null || (await countExpensesUsing(ledger, kind, id)) > 0)) {
+        throw new Refusal('Choose where its expenses go.');
+      }
+      // An heir that was listed only because expenses use it is now chosen to stay.
+      const staying = heir ? [{ id: heir.id, ...NOT_REMOVED }] : [];
+      await ledger.update(kind, [...staying, { id, removedAs: 'deleted', heirId }]);
     });
+    while (!(await repository.write(passOnSome)));
   }
 
   return {
     saveCategory: (input: CategoryInput, id?: Id) =>
-      repository.write(async (ledger) => {
-        const entry = placed(input, id ?? newId(), await ledger.list('categories'));
-        await (id ? ledger.update('categories', [entry]) : ledger.put('categories', [entry]));
-      }),
+      repository.write((ledger) => save(ledger, 'categories', input, id)),
 
     savePaymentMethod: (input: PaymentMethodInput, id?: Id) =>
-      repository.write(async (ledger) => {
-        const entry = placed(input, id ?? newId(), await ledger.list('paymentMethods'));
-        await (id ? ledger.update('paymentMethods', [entry]) : ledger.put('paymentMethods', [entry]));
-      }),
+      repository.write((ledger) => save(ledger, 'paymentMethods', input, id)),
 
     /** Swaps a category with the one before it (-1) or after it (1). */
     shiftCategory: (id: Id, step: -1 | 1) =>
@@ -72,28 +76,21 @@ export function createListService({ repository, newId }: Core) {
         );
       }),
 
-    /** Its expenses, and the items remembered under it, pass to `heirId`. Its budgets go. */
-    async removeCategory(id: Id, heirId: Id) {
-      if (id === OTHER_CATEGORY_ID) throw new Refusal('This category holds whatever fits no other, so it stays.');
-      await moveExpenses('categoryId', id, heirId, async (ledger) => {
-        const items = await itemsOfCategory(ledger, id);
+    /** Its expenses and its words pass to `heirId`, which an unused one can do without. Its budgets go. */
+    removeCategory: (id: Id, heirId: Id | null) =>
+      remove('categories', id, heirId, async (ledger) => {
+        if (id === OTHER_CATEGORY_ID) throw new Refusal('This category holds whatever fits no other, so it stays.');
+        const budgets = await budgetsOfCategory(ledger, id);
         await ledger.update(
-          'itemCategories',
-          items.map((item) => ({ ...item, categoryId: heirId })),
+          'budgets',
+          budgets.map((budget) => ({ id: budget.id, amount: null })),
         );
-        await ledger.remove('categories', [id]);
-      });
-    },
+      }),
 
-    removePaymentMethod: (id: Id, heirId: Id) =>
-      moveExpenses('paymentMethodId', id, heirId, async (ledger) => {
+    /** Its expenses pass to `heirId` with the figures that they have. */
+    removePaymentMethod: (id: Id, heirId: Id | null) =>
+      remove('paymentMethods', id, heirId, async (ledger) => {
         if ((await ledger.list('paymentMethods')).length < 2) throw new Refusal('Keep at least one payment method.');
-        const trips = (await ledger.list('trips')).filter((trip) => trip.usualPaymentMethodId === id);
-        await ledger.update(
-          'trips',
-          trips.map((trip) => ({ id: trip.id, usualPaymentMethodId: null })),
-        );
-        await ledger.remove('paymentMethods', [id]);
       }),
   };
 }

@@ -1,6 +1,6 @@
 import type { Id } from '@/types/basics';
 import type { Database, SqlValue } from '@/types/database';
-import { decodeRow, fieldsOf, type Kind, type RecordOf, type Row, type Stamped } from './records';
+import { decodeRow, fieldsOf, tableOf, type Kind, type RecordOf, type Row, type Stamped } from './records';
 
 /** Reads within one turn of the queue. SQL stays in `lib/storage`: other layers call its query functions. */
 export interface Reader {
@@ -16,6 +16,8 @@ export interface Reader {
 /** Binds a list of any length as one parameter: `WHERE id ${IN_LIST}` with `[JSON.stringify(ids)]`. */
 export const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
+const listedOf = (kind: Kind) => `WHERE (${tableOf(kind).listed ?? 'true'})`;
+
 export function createReader(database: Database): Reader {
   async function find<K extends Kind>(kind: K, clauses: string, params?: SqlValue[]) {
     const rows = await database.query<Row>(`SELECT ${fieldsOf(kind).join(', ')} FROM ${kind} ${clauses}`, params);
@@ -25,10 +27,11 @@ export function createReader(database: Database): Reader {
   return {
     find,
     select: (sql, params) => database.query(sql, params),
-    get: async (kind, id) => (await find(kind, 'WHERE id = ?', [id]))[0] ?? null,
+    get: async (kind, id) => (await find(kind, `${listedOf(kind)} AND id = ?`, [id]))[0] ?? null,
     list(kind, tripId) {
       const order = fieldsOf(kind).includes('sortOrder') ? 'ORDER BY sortOrder, id' : 'ORDER BY id';
-      return tripId === undefined ? find(kind, order) : find(kind, `WHERE tripId = ? ${order}`, [tripId]);
+      if (tripId === undefined) return find(kind, `${listedOf(kind)} ${order}`);
+      return find(kind, `${listedOf(kind)} AND tripId = ? ${order}`, [tripId]);
     },
     async findStamped<K extends Kind>(kind: K, clauses: string, params?: SqlValue[]) {
       const rows = await database.query<Row>(`SELECT * FROM ${kind} ${clauses}`, params);

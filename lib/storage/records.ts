@@ -26,8 +26,9 @@ const DEFINITIONS = {
 /** A kind of record, which is also its table's name. */
 export type Kind = keyof typeof DEFINITIONS;
 
-export type RecordOf<K extends Kind> =
-  (typeof DEFINITIONS)[K] extends Table<infer Item> ? Item & { id: string } : never;
+type Records = { [K in Kind]: (typeof DEFINITIONS)[K] extends Table<infer Item> ? Item : never };
+
+export type RecordOf<K extends Kind> = Records[K] & { id: string };
 
 export type Stamped<K extends Kind> = RecordOf<K> & { stamps: Record<string, Stamp> };
 

@@ -95,11 +95,6 @@ export function createWriter(database: Database, { now, count, tag }: WriterSetu
   async function erase(kind: Kind, ids: Id[]) {
     if (ids.length === 0) return;
     const params = [JSON.stringify(ids)];
-    if (kind === 'categories') {
-      // Left to the cascade, the budgets would go without their trips being marked as changed.
-      const budgets = await reader.find('budgets', `WHERE categoryId ${IN_LIST}`, params);
-      for (const { tripId } of budgets) change.scopes.add(tripId);
-    }
     const removed = await database.query<{ id: Id; tripId?: Id }>(
       `DELETE FROM ${kind} WHERE id ${IN_LIST} RETURNING id${fieldsOf(kind).includes('tripId') ? ', tripId' : ''}`,
       params,
@@ -125,7 +120,7 @@ export function createWriter(database: Database, { now, count, tag }: WriterSetu
 
     async update(kind, patches, { background = false } = {}) {
       if (patches.length === 0) return;
-      const patchesById = new Map(patches.map((patch) => [patch.id, patch]));
+      const patchesById = new Map<Id, object>(patches.map((patch) => [patch.id, patch]));
       const stored = await reader.findStamped(kind, `WHERE id ${IN_LIST}`, [JSON.stringify([...patchesById.keys()])]);
       const edited = stored.flatMap((before) => {
         const after = validate(kind, { ...before, ...patchesById.get(before.id) });

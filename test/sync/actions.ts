@@ -4,7 +4,13 @@ import { expenseInput, TODAY, tripInput } from '@/test/support/core';
 export const currencyFor = (amount) => ['EUR', 'USD', 'JPY'][amount % 3];
 
 /** What the users were told, kept apart from the engine's own markers and stamps. */
-export const createHistory = () => ({ added: new Map(), deleted: new Set(), replacedAmounts: new Set(), amounts: 100 });
+export const createHistory = () => ({
+  added: new Map(),
+  deleted: new Set(),
+  replacedAmounts: new Set(),
+  replaced: new Set(),
+  amounts: 100,
+});
 
 /** Things that a user does on one device, each with its weight. One gives way when it has nothing to work on. */
 export function userActions(device, random, history) {
@@ -30,7 +36,7 @@ export function userActions(device, random, history) {
   /** Notes as deleted all that the device could see go. */
   async function deleting(job) {
     const ids = async () => {
-      const kinds = ['trips', 'people', 'handovers', 'expenses', 'photos', 'categories', 'paymentMethods'];
+      const kinds = ['trips', 'people', 'handovers', 'expenses', 'photos'];
       const sql = kinds.map((kind) => `SELECT id FROM ${kind}`).join(' UNION ALL ');
       return (await device.database.query(sql)).map(({ id }) => id);
     };
@@ -40,23 +46,15 @@ export function userActions(device, random, history) {
     for (const id of before) if (!after.has(id)) history.deleted.add(id);
   }
 
-  const removeFromList = (kind, field) =>
+  /** An unused entry mostly goes without an heir, as it does on the screen. */
+  const removeFromList = (kind, field, remove) =>
     on(kind, async ({ id }) => {
-      const spare = (await device.list(kind)).find((other) => other.id !== id);
-      if (id === 'other' || !spare) return;
-      await deleting(() =>
-        repository.write(async (ledger) => {
-          const using = (await ledger.list('expenses')).filter((expense) => expense[field] === id);
-          const moved = using.map((expense) => ({ id: expense.id, [field]: spare.id }));
-          await ledger.update('expenses', moved, { background: true });
-          const trips = (await ledger.list('trips')).filter((trip) => trip.usualPaymentMethodId === id);
-          await ledger.update(
-            'trips',
-            trips.map((trip) => ({ id: trip.id, usualPaymentMethodId: null })),
-          );
-          await ledger.remove(kind, [id]);
-        }),
-      );
+      const heir = random.pick((await device.list(kind)).filter((other) => other.id !== id));
+      if (id === 'other' || !heir) return;
+      const isUsed = (await device.list('expenses')).some((expense) => expense[field] === id);
+      const heirId = isUsed || random.chance(0.2) ? heir.id : null;
+      await remove(id, heirId);
+      if (heirId) history.replaced.add(id);
     });
 
   const put = (kind, record) => repository.write((ledger) => ledger.put(kind, [record]));
@@ -149,7 +147,7 @@ export function userActions(device, random, history) {
     [1, on('photos', ({ id }) => deleting(() => repository.write((ledger) => ledger.remove('photos', [id]))))],
     [3, on('people', ({ id }) => deleting(() => device.people.remove(id)))],
     [1, on('trips', ({ id }) => deleting(() => device.trips.remove(id)))],
-    [3, removeFromList('categories', 'categoryId')],
-    [3, removeFromList('paymentMethods', 'paymentMethodId')],
+    [3, removeFromList('categories', 'categoryId', device.lists.removeCategory)],
+    [3, removeFromList('paymentMethods', 'paymentMethodId', device.lists.removePaymentMethod)],
   ];
 }

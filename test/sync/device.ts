@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { gunzipSync } from 'node:zlib';
+import { createListService } from '@/lib/services/lists';
 import { createHandoverService } from '@/lib/services/people/handoverService';
 import { createPeopleService } from '@/lib/services/people/peopleService';
 import { sweepPhotoFiles, withPhotoFiles } from '@/lib/services/photos/photoFolder';
@@ -32,6 +33,7 @@ export async function createDevice(
     ...core,
     replica,
     photoFiles,
+    lists: createListService(core),
     people: createPeopleService(core),
     handovers: createHandoverService(core),
     sync: createSyncService(forSync(core), { cloudFolder: replica?.door, connectivity, photoFiles }),

@@ -28,7 +28,7 @@ export function assertWhole(contents) {
 }
 
 /** Holds once the devices have caught up. */
-export function assertKept(contents, { added, deleted, replacedAmounts }) {
+export function assertKept(contents, { added, deleted, replacedAmounts, replaced }) {
   const { files, ...kinds } = contents;
   const present = new Set(Object.values(kinds).flatMap((records) => records.map(({ id }) => id)));
   for (const id of deleted) assert(!present.has(id), `returned: ${id}`);
@@ -36,6 +36,16 @@ export function assertKept(contents, { added, deleted, replacedAmounts }) {
     assert(present.has(id) || deleted.has(id) || deleted.has(expenseId), `lost: ${id} of ${kind}`);
   }
   for (const { id, amount } of contents.expenses) assert(!replacedAmounts.has(amount), `lost: an edit of ${id}`);
+  for (const { id, kind, categoryId } of added.values()) {
+    const expense = kind === 'expenses' && contents.expenses.find((each) => each.id === id);
+    if (!expense || expense.updatedAt !== expense.createdAt || expense.categoryId === categoryId) continue;
+    const wasMerged = contents.categories.find((each) => each.id === categoryId).name.startsWith('List');
+    assert(replaced.has(categoryId) || wasMerged, `rewritten: ${id} left a category that nobody replaced`);
+  }
+  for (const list of [contents.categories, contents.paymentMethods]) {
+    const kept = list.filter(({ removedAs }) => !removedAs).map(({ name }) => name);
+    assert.equal(new Set(kept).size, kept.length, 'two entries of a list share a name');
+  }
   const pictures = contents.photos.map(({ id, fileName }) => [fileName, Buffer.from(photoBytes(id)).toString()]);
   assert.deepEqual(files, Object.fromEntries(pictures), 'lost: the photo files are not those of the photos');
   const names = contents.people.map(({ tripId, name }) => `${tripId} ${foldText(name)}`);

@@ -15,12 +15,19 @@ const seededNames = lazy(() =>
   Object.entries(CATEGORY_NAMES).reduce((table, [id, names]) => table.add(names, id), new PhraseTable<Id>()),
 );
 
-/** The categories' names as the user has them. */
+type Categories = ParseContext['categories'];
+
+const withFormer = (categories: Categories) => [...categories.flatMap(({ formerly = [] }) => formerly), ...categories];
+
+/** The categories' names as the user has them, or had them before they were replaced. */
 export const categoryTable = rebuiltOnChange(
-  (categories: ParseContext['categories']) => categories.map(({ id, name }) => id + name).join('\n'),
+  (categories: Categories) =>
+    withFormer(categories)
+      .map(({ id, name }) => id + name)
+      .join('\n'),
   (categories) => {
     const table = new PhraseTable<Id>((word) => (word === '&' ? 'and' : stemOf(word)));
-    for (const { id, name } of categories) table.update(name, () => id);
+    for (const { id, name } of withFormer(categories)) table.update(name, () => id);
     return table;
   },
 );
@@ -73,7 +80,11 @@ export function readCategory(
   const ids = context.categories.map(({ id }) => id);
   const learned =
     item === null || context.learnedCategories.size === 0 ? null : context.learnedCategories.get(foldText(item));
-  const known = [given, learned, head?.isSure ? head.categoryId : null].find((id) => id && ids.includes(id));
+  const listed = (id: Id | null | undefined) =>
+    ids.find((each) => each === id) ??
+    context.categories.find(({ formerly }) => formerly?.some((former) => former.id === id))?.id;
+  const known = listed(given) ?? listed(learned) ?? listed(head?.isSure ? head.categoryId : null);
   if (known) return sure(known);
-  return doubtful([head?.categoryId ?? OTHER_CATEGORY_ID, OTHER_CATEGORY_ID, ...ids].filter((id) => ids.includes(id)));
+  const likeliest = listed(head?.categoryId) ?? OTHER_CATEGORY_ID;
+  return doubtful([likeliest, OTHER_CATEGORY_ID, ...ids].filter((id) => ids.includes(id)));
 }

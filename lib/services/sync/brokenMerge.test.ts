@@ -49,7 +49,7 @@ test.each([
   ],
   [
     'leaves links to removed people',
-    /dangling/,
+    /dangling|no longer on the trip/,
     () => {
       const { mendLinks } = links;
       vi.spyOn(links, 'mendLinks').mockImplementation(async (ledger, kind, records, going) => {

@@ -1,62 +1,29 @@
-import { CASH_METHOD_ID, OTHER_CATEGORY_ID, SEEDED_CATEGORIES } from '@/lib/constants/seeds';
 import { sharingWithout } from '@/lib/domain/settlement/roster';
 import { successorOf } from '@/lib/domain/sync/lineage';
-import { deletedAmong, livingId, storedAmong } from '@/lib/storage/queries/syncRecords';
+import { LIST_FIELDS, LIST_KINDS } from '@/lib/storage/queries/lists';
+import { livingId, storedAmong } from '@/lib/storage/queries/syncRecords';
 import type { Kind, RecordOf } from '@/lib/storage/records';
 import type { Writer } from '@/lib/storage/writer';
 import type { Id } from '@/types/basics';
 import type { Expense, Photo } from '@/types/expense';
+import type { ListKind } from '@/types/lists';
 import { FUND, OUTSIDE, type Handover, type Sharing } from '@/types/people';
 import type { Budget, Trip } from '@/types/trip';
+import { LAST_IN_ORDER, standInEntry } from './standIns';
 
 // One device can point at what another has deleted. These mend such links as background writes, which lose to
 // any user's edit. `going` names what is about to be deleted, and counts as gone already.
 
 const BACKGROUND = { background: true };
-const LAST = 1_000_000;
 
-/** Stored without stamps, so that the real record or any edit replaces it, and all devices store the same. */
-const standIn = <K extends Kind>(ledger: Writer, kind: K, records: RecordOf<K>[]) =>
-  ledger.store(
-    kind,
-    records.map((record) => ({ ...record, stamps: {} })),
-  );
-
-const storeMethods = (ledger: Writer, ids: Id[]) =>
-  standIn(
-    ledger,
-    'paymentMethods',
-    ids.map((id) => ({ id, name: 'Unnamed', aliases: [], sortOrder: LAST })),
-  );
-
-const storeCategories = (ledger: Writer, ids: Id[]) =>
-  standIn(
-    ledger,
-    'categories',
-    SEEDED_CATEGORIES.filter(({ id }) => id === OTHER_CATEGORY_ID).flatMap((other) =>
-      ids.map((id) => ({ ...other, id, name: 'Unnamed', sortOrder: LAST })),
-    ),
-  );
-
-/** A trip can arrive before the lists. Entries that are merely unknown get stand-ins, so that it need not wait. */
-async function goneFromList(ledger: Writer, kind: 'categories' | 'paymentMethods', ids: Id[], going: Id[]) {
+/** A trip can arrive before the lists. The entries that it names get stand-ins, so that it need not wait. */
+async function standInForUnknown(ledger: Writer, kind: ListKind, ids: Id[]) {
   const stored = await storedAmong(ledger, kind, ids);
-  const absent = [...new Set(ids)].filter((id) => !stored.has(id));
-  if (absent.length === 0) return new Set(going);
-  const deleted = await deletedAmong(ledger, kind, absent);
-  const unknown = absent.filter((id) => !deleted.has(id));
-  await (kind === 'categories' ? storeCategories : storeMethods)(ledger, unknown);
-  return new Set([...deleted, ...going]);
-}
-
-/** Cash is the last choice, since it can change an expense's rate. Two devices can delete every method between them. */
-export async function spareMethodId(ledger: Writer, going: Id[]): Promise<Id> {
-  const left = (await ledger.list('paymentMethods')).map(({ id }) => id).filter((id) => !going.includes(id));
-  const spare = left.find((id) => id !== CASH_METHOD_ID) ?? left[0];
-  if (spare) return spare;
-  const id = await livingId(ledger, 'paymentMethods', 'unnamed', going);
-  await storeMethods(ledger, [id]);
-  return id;
+  const unknown = [...new Set(ids)].filter((id) => !stored.has(id));
+  await ledger.store(
+    kind,
+    unknown.map((id) => standInEntry(kind, id)),
+  );
 }
 
 async function gonePeople(ledger: Writer, named: (Id | null)[], going: Id[]) {
@@ -68,20 +35,18 @@ async function gonePeople(ledger: Writer, named: (Id | null)[], going: Id[]) {
 type Going = Partial<Record<Kind, Id[]>>;
 
 async function mendExpenses(ledger: Writer, expenses: Expense[], going: Going) {
-  const all = (field: 'categoryId' | 'paymentMethodId') => expenses.map((expense) => expense[field]);
+  for (const kind of LIST_KINDS)
+    await standInForUnknown(
+      ledger,
+      kind,
+      expenses.map((each) => each[LIST_FIELDS[kind]]),
+    );
   const namedIn = ({ payerId, shares }: Sharing) => [payerId, ...Object.keys(shares)];
-  const categories = await goneFromList(ledger, 'categories', all('categoryId'), going.categories ?? []);
-  const methods = await goneFromList(ledger, 'paymentMethods', all('paymentMethodId'), going.paymentMethods ?? []);
   const people = await gonePeople(ledger, expenses.flatMap(namedIn), going.people ?? []);
-  const spare = methods.size > 0 && (await spareMethodId(ledger, [...methods]));
   const patches = expenses.flatMap((expense) => {
     const left = people.filter((id) => namedIn(expense).includes(id));
-    const patch = {
-      ...(categories.has(expense.categoryId) && { categoryId: OTHER_CATEGORY_ID }),
-      ...(spare && methods.has(expense.paymentMethodId) && { paymentMethodId: spare }),
-      ...(left.length > 0 && left.reduce<Sharing>((sharing, id) => sharingWithout(id, sharing), expense)),
-    };
-    return Object.keys(patch).length > 0 ? [{ ...patch, id: expense.id }] : [];
+    if (left.length === 0) return [];
+    return [{ ...left.reduce<Sharing>((sharing, id) => sharingWithout(id, sharing), expense), id: expense.id }];
   });
   await ledger.update('expenses', patches, BACKGROUND);
 }
@@ -95,8 +60,9 @@ async function mendHandovers(ledger: Writer, handovers: Handover[], { people: go
       const id = await livingId(ledger, 'people', successorOf(gone), going);
       if (!(await ledger.get('people', id))) {
         const { tripId } = handover;
-        await standIn(ledger, 'people', [
-          { id, tripId, name: 'Removed person', joinedOn: null, leftOn: null, sortOrder: LAST },
+        // Without stamps, so that any edit replaces it, and all devices store the same.
+        await ledger.store('people', [
+          { id, tripId, name: 'Removed person', joinedOn: null, leftOn: null, sortOrder: LAST_IN_ORDER, stamps: {} },
         ]);
       }
       await ledger.update('handovers', [{ id: handover.id, [side]: id }], BACKGROUND);
@@ -107,17 +73,11 @@ async function mendHandovers(ledger: Writer, handovers: Handover[], { people: go
 async function mendTrips(ledger: Writer, trips: Trip[], going: Going) {
   for (const { id, mePersonId, usualPayerId, usualPaymentMethodId: methodId } of trips) {
     const people = await gonePeople(ledger, [mePersonId, usualPayerId], going.people ?? []);
-    const methods = await goneFromList(
-      ledger,
-      'paymentMethods',
-      methodId ? [methodId] : [],
-      going.paymentMethods ?? [],
-    );
+    if (methodId) await standInForUnknown(ledger, 'paymentMethods', [methodId]);
     const patch = {
       id,
       ...(mePersonId && people.includes(mePersonId) && { mePersonId: null }),
       ...(usualPayerId && people.includes(usualPayerId) && { usualPayerId: null }),
-      ...(methodId && methods.has(methodId) && { usualPaymentMethodId: null }),
     };
     await ledger.update('trips', [patch], BACKGROUND);
   }
@@ -131,7 +91,7 @@ export async function mendLinks<K extends Kind>(ledger: Writer, kind: K, records
     await MENDERS[kind as keyof typeof MENDERS](ledger, records as never, going);
 }
 
-/** The ids of those that go with something deleted: a photo with its expense, a budget with its trip or category. */
+/** The ids of those that go with something deleted: a photo with its expense, a budget with its trip. */
 export async function orphansAmong(ledger: Writer, kind: Kind, records: { id: Id }[], tripId: Id) {
   if (kind === 'photos') {
     const photos = records as Photo[];
@@ -144,11 +104,10 @@ export async function orphansAmong(ledger: Writer, kind: Kind, records: { id: Id
   }
   if (kind !== 'budgets') return [];
   const budgets = records as Budget[];
-  const gone = await goneFromList(
+  await standInForUnknown(
     ledger,
     'categories',
     budgets.map(({ categoryId }) => categoryId),
-    [],
   );
-  return budgets.filter((budget) => budget.tripId !== tripId || gone.has(budget.categoryId)).map(({ id }) => id);
+  return budgets.filter((budget) => budget.tripId !== tripId).map(({ id }) => id);
 }

@@ -1,12 +1,12 @@
 import { LIMITS } from '@/lib/constants/limits';
 import { mergeRecord, numberNamesakes } from '@/lib/domain/sync/merge';
+import { passOnSome, uniteNamesakes } from '@/lib/services/listHeirs';
 import { newTrip } from '@/lib/services/trips';
 import { dropFormerHomeFigures } from '@/lib/storage/queries/rates';
 import {
   CHILD_KINDS,
   deletedAmong,
   expensesNaming,
-  expensesUsing,
   idsInScopes,
   kindsOf,
   livingId,
@@ -17,7 +17,7 @@ import type { Repository } from '@/lib/storage/repository';
 import type { Writer } from '@/lib/storage/writer';
 import type { Id } from '@/types/basics';
 import type { Trip } from '@/types/trip';
-import { mendLinks, orphansAmong, spareMethodId } from './links';
+import { mendLinks, orphansAmong } from './links';
 import { pace, PAGE_SIZE, pagesOf } from './pace';
 import type { Snapshot } from './snapshot';
 
@@ -53,12 +53,6 @@ async function rescueContents(ledger: Writer, trip: Trip, going: Id[]) {
   for (const kind of CHILD_KINDS) if (kind !== 'budgets') await moveContents(ledger, kind, trip, tripId);
 }
 
-async function expensesLinkedTo(ledger: Writer, kind: Kind, ids: Id[], tripId: Id) {
-  if (kind === 'people') return expensesNaming(ledger, tripId, ids, PAGE_SIZE);
-  if (kind === 'categories') return expensesUsing(ledger, 'categoryId', ids, PAGE_SIZE);
-  return kind === 'paymentMethods' ? expensesUsing(ledger, 'paymentMethodId', ids, PAGE_SIZE) : [];
-}
-
 /** One step towards deleting these records: a page of expenses let go of them, or else they go. True when done. */
 async function applyDeletions(ledger: Writer, subject: string, kind: Kind, candidates: Id[]): Promise<boolean> {
   const known = await deletedAmong(ledger, kind, candidates);
@@ -66,14 +60,14 @@ async function applyDeletions(ledger: Writer, subject: string, kind: Kind, candi
   if (ids.length === 0) return true;
   const tripId = await livingId(ledger, 'trips', subject);
   const going = { [kind]: ids };
-  const linked = await expensesLinkedTo(ledger, kind, ids, tripId);
+  const linked = kind === 'people' ? await expensesNaming(ledger, tripId, ids, PAGE_SIZE) : [];
   await mendLinks(ledger, 'expenses', linked, going);
   if (linked.length === PAGE_SIZE) return false;
 
-  if (kind === 'paymentMethods') await spareMethodId(ledger, ids);
-  if (kind === 'people') await mendLinks(ledger, 'handovers', await ledger.list('handovers', tripId), going);
-  if (kind === 'people' || kind === 'paymentMethods')
+  if (kind === 'people') {
+    await mendLinks(ledger, 'handovers', await ledger.list('handovers', tripId), going);
     await mendLinks(ledger, 'trips', await ledger.list('trips'), going);
+  }
   const trip = kind === 'trips' && ids.includes(tripId) && (await ledger.get('trips', tripId));
   if (trip) await rescueContents(ledger, trip, ids);
   await ledger.bury(kind, ids, subject);
@@ -115,26 +109,20 @@ async function mergePage<K extends Kind>(ledger: Writer, snapshot: Snapshot, kin
 }
 
 /** Two devices can each add an "Anna". Both stay, since only the user knows whether they are one person. */
-async function tellNamesakesApart(ledger: Writer, subject: string) {
-  const options = { background: true };
-  if (subject === LISTS_SCOPE) {
-    await ledger.update('categories', numberNamesakes(await ledger.list('categories'), LIMITS.listName), options);
-    await ledger.update(
-      'paymentMethods',
-      numberNamesakes(await ledger.list('paymentMethods'), LIMITS.listName),
-      options,
-    );
-  } else {
-    const people = await ledger.list('people', await livingId(ledger, 'trips', subject));
-    await ledger.update('people', numberNamesakes(people, LIMITS.personName), options);
-  }
+async function numberPeople(ledger: Writer, subject: string) {
+  const people = await ledger.list('people', await livingId(ledger, 'trips', subject));
+  await ledger.update('people', numberNamesakes(people, LIMITS.personName), { background: true });
 }
 
 /**
  * Merges in many small transactions. Each leaves the ledger whole, so the user can save, or the app be killed,
  * between any two, and merging again finishes the job.
  */
-export async function mergeSnapshot(repository: Repository, snapshot: Snapshot): Promise<void> {
+export async function mergeSnapshot(
+  repository: Pick<Repository, 'write'>,
+  snapshot: Snapshot,
+  onMerged?: (records: number) => void,
+): Promise<void> {
   const { subject, records, deleted } = snapshot;
   const kinds = kindsOf(subject);
 
@@ -150,6 +138,7 @@ export async function mergeSnapshot(repository: Repository, snapshot: Snapshot):
   async function mergeKind<K extends Kind>(kind: K) {
     for (const page of pagesOf(records[kind])) {
       await repository.write(async (ledger) => mendLinks(ledger, kind, await mergePage(ledger, snapshot, kind, page)));
+      onMerged?.(page.length);
       await pace();
     }
   }
@@ -166,5 +155,8 @@ export async function mergeSnapshot(repository: Repository, snapshot: Snapshot):
   });
   for (const kind of kinds) if (kind !== 'trips' && kind !== 'people') await mergeKind(kind);
   if (!isTripDeleted) await applyAllDeletions();
-  await repository.write((ledger) => tellNamesakesApart(ledger, subject));
+  await repository.write((ledger) =>
+    subject === LISTS_SCOPE ? uniteNamesakes(ledger) : numberPeople(ledger, subject),
+  );
+  while (!(await repository.write(passOnSome))) await pace();
 }

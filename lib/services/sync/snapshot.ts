@@ -6,6 +6,7 @@ import { STAMP_PATTERN } from '@/lib/domain/stamps';
 import { BadFile, decodeOr, SYNC_LIMITS } from '@/lib/domain/sync/faults';
 import { originOf } from '@/lib/domain/sync/lineage';
 import { SCHEMA_VERSION } from '@/lib/storage/migrations/migrate';
+import { LIST_KINDS } from '@/lib/storage/queries/lists';
 import { deletedInScopes, idsInScopes, kindsOf, stampedByIds } from '@/lib/storage/queries/syncRecords';
 import { isUnchanged, type Subject } from '@/lib/storage/queries/syncState';
 import {
@@ -20,8 +21,10 @@ import {
 } from '@/lib/storage/records';
 import type { Repository } from '@/lib/storage/repository';
 import type { Id } from '@/types/basics';
+import type { ListKind } from '@/types/lists';
 import { pace, pagesOf } from './pace';
 import { unpack } from './packing';
+import { deletedEntry } from './standIns';
 
 export interface Snapshot {
   subject: string;
@@ -103,12 +106,18 @@ function isCoherent({ subject, records, deleted }: Snapshot): boolean {
   return (
     KINDS.every((kind) => records[kind].every((record) => scopeOf(kind, record) === scope)) &&
     [scope ?? subject, ...deleted.trips].every((id) => originOf(id) === subject) &&
-    !deleted.categories.includes(OTHER_CATEGORY_ID) &&
+    !records.categories.some(({ id, removedAs }) => id === OTHER_CATEGORY_ID && removedAs) &&
+    [...records.categories, ...records.paymentMethods].every(({ removedAs, heirId }) => removedAs || !heirId) &&
     records.photos.every(({ expenseId }) => expenseIds.has(expenseId)) &&
     [...records.expenses, ...records.handovers].every(
       ({ convertedAmount, rateStatus }) => (convertedAmount === null) === ['pending', 'missing'].includes(rateStatus),
     )
   );
+}
+
+/** The first format has a marker for a deleted category or payment method, where later ones keep its record. */
+function upgradeLists<K extends ListKind>({ records, deleted }: Snapshot, kind: K) {
+  for (const id of deleted[kind].splice(0)) records[kind].push(deletedEntry(kind, id));
 }
 
 const emptyByKind = () => Object.fromEntries(KINDS.map((kind) => [kind, []])) as Record<Kind, never[]>;
@@ -134,6 +143,7 @@ export async function readSnapshot(
     decodeOr('damaged', () => addPage(snapshot, nextLine()));
     await pace();
   }
+  for (const kind of LIST_KINDS) upgradeLists(snapshot, kind);
   if (!isCoherent(snapshot)) throw new BadFile('damaged');
   return snapshot;
 }

@@ -1,6 +1,7 @@
 import { withDaysInTransit } from '@/lib/domain/entry/defaultCurrency';
 import type { Surroundings } from '@/lib/domain/entry/expenses';
 import { recentChoices } from '@/lib/storage/queries/expenses';
+import { categoriesWithFormer } from '@/lib/storage/queries/lists';
 import { requireTrip, tripHasFund } from '@/lib/storage/queries/trips';
 import { lastCurrencyByDay } from '@/lib/storage/queries/voice';
 import type { Reader } from '@/lib/storage/reader';
@@ -20,7 +21,7 @@ export async function readContext(ledger: Reader, tripId: Id, now: Moment, here:
   const [recent, currencyByDay, categories, paymentMethods, people, hasFund] = await Promise.all([
     recentChoices(ledger, tripId, now.occurredAt),
     lastCurrencyByDay(ledger, tripId, now.day),
-    ledger.list('categories'),
+    categoriesWithFormer(ledger),
     ledger.list('paymentMethods'),
     ledger.list('people', tripId),
     tripHasFund(ledger, tripId),

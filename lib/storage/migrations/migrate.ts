@@ -7,9 +7,15 @@ import { PHOTOS } from './first/photos';
 import { RATES } from './first/rates';
 import { SYNC } from './first/sync';
 import { TOTALS } from './first/totals';
+import { LISTS } from './second/lists';
+import { RESTORE } from './second/sync';
 
-// A released migration never changes: add the next one, and a stored database under test/databases.
-const MIGRATIONS = [[LEDGER, TOTALS, RATES, PEOPLE, PHOTOS, SYNC].join('\n')];
+// A released migration never changes: add the next one, and a stored database under test/released.
+const MIGRATIONS = [[LEDGER, TOTALS, RATES, PEOPLE, PHOTOS, SYNC].join('\n'), [LISTS, RESTORE].join('\n')];
+
+// A new format gives the same records another fingerprint. Two devices that each held on to their old one would
+// delete each other's snapshots for ever.
+const FORGET_OWN_STATES = 'UPDATE heldStates SET version = NULL;';
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
@@ -21,6 +27,8 @@ export async function migrate(database: Database): Promise<void> {
   }
   for (const [index, sql] of MIGRATIONS.entries()) {
     if (index < version) continue;
-    await inTransaction(database, () => database.exec(`${sql}\nPRAGMA user_version = ${index + 1};`));
+    await inTransaction(database, () =>
+      database.exec(`${sql}\n${FORGET_OWN_STATES}\nPRAGMA user_version = ${index + 1};`),
+    );
   }
 }

@@ -1,14 +1,13 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { describe, expect, test } from 'vitest';
 import { openTestDatabase } from '@/test/support/core';
 import { createDevice } from '@/test/sync/device';
 import { tripTotal } from '../queries/totals';
-import { SCHEMA_VERSION } from './migrate';
 
 const schemaOf = ({ database }) => database.query('SELECT name, sql FROM sqlite_schema ORDER BY name');
 
-describe.each(Array.from({ length: SCHEMA_VERSION }, (_, index) => index + 1))('format %i', (version) => {
+describe.each(readdirSync('test/released'))('format %s', (version) => {
   const stored = (name) => readFileSync(`test/released/${version}/${name}`);
   const records = JSON.parse(stored('records.json').toString());
   const openStored = () => createDevice(undefined, { database: openTestDatabase(gunzipSync(stored('ledger.db.gz'))) });

@@ -40,10 +40,6 @@ export async function livingId(ledger: Reader, kind: Kind, id: Id, going: Id[] =
 export const stampedByIds = <K extends Kind>(ledger: Reader, kind: K, ids: Id[]): Promise<Stamped<K>[]> =>
   ledger.findStamped(kind, `WHERE id ${IN_LIST} ORDER BY id`, [JSON.stringify(ids)]);
 
-/** Expenses by a category or payment method, a limited number at a time. */
-export const expensesUsing = (ledger: Reader, field: 'categoryId' | 'paymentMethodId', ids: Id[], limit: number) =>
-  ledger.find('expenses', `WHERE ${field} ${IN_LIST} LIMIT ${limit}`, [JSON.stringify(ids)]);
-
 /** The expenses of a trip that any of these people paid or shared. */
 export const expensesNaming = (ledger: Reader, tripId: Id, personIds: Id[], limit: number) =>
   ledger.find(

@@ -13,6 +13,8 @@ export interface Table<Item> {
   schema: z.ZodMiniType<Item>;
   /** Every field but the id, in the groups that are stamped, and so merged, together. */
   groups: Record<string, (keyof Item & string)[]>;
+  /** The SQL condition on which `get` and `list` give a record, when some are only kept for sync. */
+  listed?: string;
   codecs?: { [Field in keyof Item]?: Codec<NonNullable<Item[Field]>> };
 }
 
