@@ -9,6 +9,7 @@ import { filePicker } from '@/lib/platform/filePicker';
 import { haptics } from '@/lib/platform/haptics';
 import { location } from '@/lib/platform/location';
 import { newId } from '@/lib/platform/newId';
+import { keepOfflineCopy, takeUpdate } from '@/lib/platform/offlineCopy';
 import { photoFiles } from '@/lib/platform/photoFiles';
 import { photoPicker } from '@/lib/platform/photoPicker';
 import { printer } from '@/lib/platform/printer';
@@ -25,6 +26,7 @@ import { AppNavigator } from '@/navigation/AppNavigator';
 async function openApp(onWaiting: () => void) {
   setDeviceDecimalMark(regionDecimalMark());
   await storage.claim(onWaiting);
+  await takeUpdate();
   const repository = await openRepository(await openDatabase(), { now: () => new Date().toISOString(), newId });
   const services = createServices(
     { repository, clock, newId, settings: settingsStore },
@@ -43,6 +45,7 @@ async function openApp(onWaiting: () => void) {
       storage,
     },
   );
+  void keepOfflineCopy();
   return { services, queryClient: createQueryClient(repository) };
 }
 

@@ -38,6 +38,8 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
+  // Set only by `npm run build:web -- /folder`.
+  experiments: { baseUrl: process.env.WEB_BASE_PATH || undefined },
   extra: { hasAndroidMapsKey: androidMapsKey !== undefined },
   plugins: [
     [

@@ -5,6 +5,13 @@ const config = getDefaultConfig(__dirname);
 // SQLite for the browser is a WebAssembly file.
 config.resolver.assetExts.push('wasm');
 
+if (process.env.WEB_EXPORT) {
+  config.transformer.assetPlugins = [
+    ...config.transformer.assetPlugins,
+    require.resolve('./scripts/support/renameAssetFolder'),
+  ];
+}
+
 // Metro does not drop unused code, and zod brings its messages in every language. The app writes its own.
 config.resolver.resolveRequest = (context, name, platform) =>
   /[\\/]zod[\\/]/.test(context.originModulePath) && name.startsWith('../locales/index.')

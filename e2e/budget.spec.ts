@@ -1,5 +1,6 @@
 import { expect, test } from './support/app';
 import { addExpense, button, createTrip, field, openTab } from './support/ledger';
+import { goOffline } from './support/offline';
 
 const cards = (page) => page.getByRole('button').filter({ hasText: /remaining|Over budget|Set budget/ });
 
@@ -25,9 +26,9 @@ test('check 8: a category over budget is listed first, in red', async ({ page })
   await expect(cards(page).first()).toContainText('Transport');
 });
 
-test('an unconverted expense is noted and spends no budget, with no connection', async ({ page, context }) => {
+test('an unconverted expense is noted and spends no budget, with no connection', async ({ page }) => {
   await createTrip(page);
-  await context.setOffline(true);
+  await goOffline(page);
   await addExpense(page, { item: 'Dinner', amount: '60', currency: 'USD', category: 'Food' });
   await openTab(page, 'Budget');
   await setBudget(page, 'Food', '50');

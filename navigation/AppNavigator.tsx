@@ -12,6 +12,7 @@ import { SettingsScreen } from '@/components/SettingsScreen';
 import { ProblemBoundary } from '@/components/Shared/ProblemBoundary';
 import { StatementScreen } from '@/components/StatementScreen';
 import { TripPicker } from '@/components/TripPicker';
+import { APP_PATH } from '@/lib/constants/appPath';
 import { useTheme } from '@/lib/hooks/useTheme';
 import type { StackRoutes } from '@/types/routes';
 import { TripTabs } from './TripTabs';
@@ -30,7 +31,7 @@ const Plan = withTrip(PlanScreen);
 const BROWSER_HISTORY: LinkingOptions<StackRoutes> = {
   enabled: Platform.OS === 'web',
   prefixes: [],
-  getPathFromState: () => '/',
+  getPathFromState: () => APP_PATH,
   getStateFromPath: () => undefined,
 };
 

@@ -10,7 +10,6 @@ import { TripHeader } from '@/components/TripOptions/TripHeader';
 import { useServices } from '@/lib/hooks/useServices';
 import type { TripTabRoutes } from '@/types/routes';
 import type { Trip } from '@/types/trip';
-import { loadOfflineParts } from './offlineParts';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TripTabRoutes>();
@@ -18,7 +17,6 @@ const Tabs = createBottomTabNavigator<TripTabRoutes>();
 export function TripTabs({ trip }: { trip: Trip }) {
   const { rates } = useServices();
   useEffect(() => void rates.openTrip(trip.id), [rates, trip.id]);
-  useEffect(() => loadOfflineParts(), []);
   return (
     <View style={styles.fill}>
       <TripHeader trip={trip} />

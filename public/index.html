@@ -8,6 +8,8 @@
     />
     <meta name="description" content="Hold a button, say what you spent, and it is in the trip's ledger." />
     <meta name="theme-color" content="#0b0d14" />
+    <link rel="manifest" href="manifest.json" />
+    <link rel="apple-touch-icon" href="icons/apple-touch-180.png" />
     <title>Voice Ledger</title>
     <style>
       html,

@@ -1,4 +1,4 @@
-// Draws the pictures in assets/: a microphone whose grille is the lines of a ledger.
+// Draws the pictures in assets/ and public/icons/: a microphone whose grille is the lines of a ledger.
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { chromiumOptions } from './support/chromium.mjs';
@@ -35,11 +35,15 @@ const ground = (radius) => `
 
 // Android masks an adaptive icon and a splash picture to a circle of about two thirds of their width.
 const PICTURES = [
-  { name: 'icon', size: 1024, drawing: ground(0) + mark(1), opaque: true },
-  { name: 'adaptive-icon', size: 1024, drawing: mark(0.72) },
-  { name: 'monochrome-icon', size: 1024, drawing: mark(0.72, '#fff') },
-  { name: 'splash', size: 1024, drawing: mark(0.85) },
-  { name: 'favicon', size: 96, drawing: ground(220) + mark(1.25) },
+  { name: 'assets/icon', size: 1024, drawing: ground(0) + mark(1), opaque: true },
+  { name: 'assets/adaptive-icon', size: 1024, drawing: mark(0.72) },
+  { name: 'assets/monochrome-icon', size: 1024, drawing: mark(0.72, '#fff') },
+  { name: 'assets/splash', size: 1024, drawing: mark(0.85) },
+  { name: 'assets/favicon', size: 96, drawing: ground(220) + mark(1.25) },
+  { name: 'public/icons/icon-192', size: 192, drawing: ground(220) + mark(1.1) },
+  { name: 'public/icons/icon-512', size: 512, drawing: ground(220) + mark(1.1) },
+  { name: 'public/icons/maskable-512', size: 512, drawing: ground(0) + mark(0.9), opaque: true },
+  { name: 'public/icons/apple-touch-180', size: 180, drawing: ground(0) + mark(1), opaque: true },
 ];
 
 const browser = await chromium.launch(chromiumOptions);
@@ -48,6 +52,6 @@ for (const { name, size, drawing, opaque } of PICTURES) {
   await page.setContent(
     `<body style="margin:0"><svg display="block" viewBox="-512 -512 1024 1024"><defs>${DEFINITIONS}</defs>${drawing}</svg>`,
   );
-  await page.screenshot({ path: join(ROOT, 'assets', `${name}.png`), omitBackground: !opaque });
+  await page.screenshot({ path: join(ROOT, `${name}.png`), omitBackground: !opaque });
 }
 await browser.close();

@@ -23,7 +23,10 @@ async function findFreePort() {
 
 const CHECKS = {
   lint: () => runTool('eslint', ['--max-warnings=0']),
-  types: () => runTool('typescript', ['--noEmit']),
+  types() {
+    // A service worker's globals are not a page's.
+    for (const project of ['.', 'serviceWorker']) runTool('typescript', ['--noEmit', '--project', project]);
+  },
   unit() {
     compileSqlite();
     for (const TZ of ZONES) runTool('vitest', ['run', `--maxWorkers=${WORKERS}`], { TZ });

@@ -39,4 +39,4 @@ export function runTool(name, args, env) {
 }
 
 /** Expo's command line, with its version look-ups and telemetry off. */
-export const runExpo = (args) => runTool('expo', args, { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' });
+export const runExpo = (args, env) => runTool('expo', args, { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env });

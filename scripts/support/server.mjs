@@ -6,9 +6,9 @@ import { DIST } from './webBuild.mjs';
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 
 /** Serves dist/ to this machine only, and resolves once it is listening. Port 0 takes any free port. */
-export async function serveWebBuild(port) {
+export async function serveWebBuild(port, folder = DIST) {
   const server = createServer(
-    sirv(DIST, {
+    sirv(folder, {
       // Looks files up at each request, so that a rebuild does not need a restart.
       dev: true,
       etag: true,

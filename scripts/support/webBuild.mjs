@@ -1,24 +1,19 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import { filesAt } from './files.mjs';
 import { ROOT, runExpo } from './run.mjs';
+import { writeServiceWorker } from './serviceWorker.mjs';
 
 export const DIST = join(ROOT, 'dist');
 
 const STAMP = join(DIST, '.sources');
 const SOURCES = [
   ...['App.tsx', 'index.ts', 'assets', 'components', 'lib', 'modules', 'navigation', 'public', 'types'],
-  ...['app.config.ts', 'babel.config.js', 'metro.config.js', 'package-lock.json', 'scripts/support/webBuild.mjs'],
+  ...['serviceWorker', 'scripts/support'],
+  ...['app.config.ts', 'babel.config.js', 'metro.config.js', 'package-lock.json'],
 ];
-
-function filesAt(path) {
-  if (!existsSync(path)) return [];
-  if (statSync(path).isFile()) return [path];
-  return readdirSync(path)
-    .sort()
-    .flatMap((name) => filesAt(join(path, name)));
-}
 
 function fingerprintSources() {
   const hash = createHash('sha256');
@@ -28,15 +23,20 @@ function fingerprintSources() {
   return hash.digest('hex');
 }
 
-/** Exports the production web build to dist/, unless it was made from the sources as they are now. */
-export function buildWebIfStale() {
-  const fingerprint = fingerprintSources();
+/**
+ * Exports the production web build to dist/, unless it was made from the sources as they are now.
+ * `basePath`, such as "/ledger", is for a host that serves it from a folder.
+ */
+export function buildWebIfStale(basePath = '') {
+  const fingerprint = fingerprintSources() + basePath;
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === fingerprint) return;
 
   console.log('Building the app. The first build takes a minute or two.');
-  runExpo(['export', '--platform', 'web', '--output-dir', 'dist']);
+  runExpo(['export', '--platform', 'web', '--output-dir', 'dist'], { WEB_EXPORT: '1', WEB_BASE_PATH: basePath });
   for (const file of filesAt(DIST)) {
     if (/\.(js|css|json|wasm|ttf)$/.test(file)) writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
   }
+  // Last, because it lists every other file.
+  writeServiceWorker(DIST);
   writeFileSync(STAMP, fingerprint);
 }
