@@ -75,11 +75,13 @@ export interface Unsettled {
 
 export interface Settlement {
   homeCurrency: CurrencyCode;
+  /** What the figures are rounded to. */
+  unit: Decimal;
   /** In the order in which the people were added. */
   accounts: PersonAccount[];
   /** The converted expenses that nobody shares. */
   unassigned: { amount: Decimal; count: number };
-  /** The trip's total as stored, with what is unconverted. */
+  /** The trip's total, with what is unconverted. */
   total: Total;
   /** Some expense has a payer, or money was handed over. Until then only the shares mean anything. */
   hasBalances: boolean;
@@ -100,7 +102,7 @@ export interface StatementLine extends Money {
   isEven: boolean;
   /** Null without a rate. The lines add up to the person's `share`. */
   part: Decimal | null;
-  /** Null without a rate. */
+  /** As shown. Null without a rate. */
   convertedAmount: Decimal | null;
 }
 

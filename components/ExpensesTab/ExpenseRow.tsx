@@ -7,7 +7,7 @@ import { TappableCard } from '@/components/Shared/Card';
 import { Icon, IconTile } from '@/components/Shared/Icon';
 import { CheckMark } from '@/components/Shared/ListRow';
 import { SharingLine } from '@/components/Sharing/SharingLine';
-import { formatMoney } from '@/lib/domain/money/format';
+import { formatConverted, formatMoney } from '@/lib/domain/money/format';
 import { countOf } from '@/lib/domain/text';
 import type { Id } from '@/types/basics';
 import type { ListedExpense } from '@/types/expense';
@@ -48,12 +48,12 @@ function PhotoMark({ count }: { count: number }) {
 
 function ConvertedFigure({ expense }: { expense: ListedExpense }) {
   const styles = useStyles();
-  const { convertedAmount, homeCurrency, rateStatus } = expense;
+  const { convertedAmount, rateStatus } = expense;
   if (rateStatus === 'same') return null;
   if (convertedAmount !== null) {
     return (
       <AppText variant="caption" style={styles.figure}>
-        {formatMoney(convertedAmount, homeCurrency)}
+        {formatConverted(expense)}
       </AppText>
     );
   }

@@ -4,7 +4,7 @@ import { Section } from '@/components/Shared/Card';
 import { Headline, Stat } from '@/components/Shared/Headline';
 import { Notice } from '@/components/Shared/Notice';
 import { currencyOf } from '@/lib/constants/currencies';
-import { formatMoney, formatNumber } from '@/lib/domain/money/format';
+import { figureIn, formatMoney } from '@/lib/domain/money/format';
 import { sizeOf } from '@/lib/domain/settlement/wording';
 import { countOf, joinWithAnd } from '@/lib/domain/text';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
@@ -25,7 +25,7 @@ function CurrencyRow({ trip, envelope }: { trip: Trip; envelope: FundCurrency })
   const isSold = exchanged.startsWith('-');
   const flows = Object.entries({ In: moneyIn, [isSold ? 'Sold' : 'Bought']: sizeOf(exchanged), Out: moneyOut })
     .filter(([, amount]) => amount !== '0')
-    .map(([label, amount]) => `${label}\u00a0${formatNumber(amount, currencyOf(currency).digits)}`);
+    .map(([label, amount]) => `${label}\u00a0${figureIn(currency, amount)}`);
   return (
     <FigureRow
       title={currencyOf(currency).name}

@@ -1,6 +1,6 @@
 import { FigureRow } from '@/components/PeopleTab/FigureRow';
 import { formatDay } from '@/lib/domain/days';
-import { formatMoney } from '@/lib/domain/money/format';
+import { formatConverted, formatMoney } from '@/lib/domain/money/format';
 import { describeEnds } from '@/lib/domain/settlement/handovers';
 import type { Handover, Person } from '@/types/people';
 
@@ -13,8 +13,8 @@ export function HandoverRow({
   people: Person[];
   onPress: () => void;
 }) {
-  const { amount, currency, convertedAmount, homeCurrency, day, note, settles } = handover;
-  const converted = convertedAmount === null ? 'No rate yet' : formatMoney(convertedAmount, homeCurrency);
+  const { amount, currency, homeCurrency, day, note, settles } = handover;
+  const converted = formatConverted(handover) ?? 'No rate yet';
   return (
     <FigureRow
       title={describeEnds(handover, people)}

@@ -1,6 +1,6 @@
 import { Badge } from '@/components/Shared/Badge';
 import { formatDay } from '@/lib/domain/days';
-import { formatMoney } from '@/lib/domain/money/format';
+import { formatConverted } from '@/lib/domain/money/format';
 import { describeSource, PROBLEM_WORDS } from '@/lib/domain/rates/describe';
 import { formatEstimate, formatRate } from '@/lib/domain/rates/formatRate';
 import { useConversion, type TypedEntry } from '@/lib/hooks/rates/useConversion';
@@ -32,9 +32,9 @@ export function ConversionPanel({ trip, entry, saved }: Props) {
   const home = trip.homeCurrency;
   if (currency === home && !saved) return null;
 
-  const { rate, convertedAmount, rateProblem } = conversion ?? {};
+  const { rate, rateProblem } = conversion ?? {};
   const guess = rate === null && rateProblem !== 'tooLarge' ? estimate : null;
-  const exact = convertedAmount && formatMoney(convertedAmount, home);
+  const exact = conversion && formatConverted(conversion);
   const figure = amount && (guess ? formatEstimate(amount, guess.rate, home) : exact);
   const basis = rate
     ? formatRate(rate, currency, home)

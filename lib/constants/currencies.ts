@@ -11,13 +11,19 @@ export interface Currency {
   symbol: string | null;
   /** The symbol used at home, which several currencies may share. */
   localSymbol: string | null;
+  /** The decimals in everyday use. */
   digits: number;
+  /** The decimals that a typed amount may have. */
+  mostDigits: number;
 }
 
 type Tenure = { _from?: string; _to?: string; _tender?: string };
 const regions: Record<string, Record<string, Tenure | undefined>[]> = currencyData.supplemental.currencyData.region;
 const fractions: Record<string, { _digits: string }> = currencyData.supplemental.currencyData.fractions;
 const names: Record<string, Record<string, string | undefined>> = currencyNames.main.en.numbers.currencies;
+
+/** ISO 4217 gives these a minor unit. It has no coins, so CLDR drops it, but bills and statements still carry it. */
+const CENTS_ON_PAPER = new Set('AFN ALL COP HUF IDR IQD IRR KPW LAK LBP MGA MMK PKR SOS SYP YER'.split(' '));
 
 /** A country's legal tender today. */
 export const currenciesOfCountry = (country: string): CurrencyCode[] =>
@@ -30,6 +36,7 @@ export const currenciesOfCountry = (country: string): CurrencyCode[] =>
 export function currencyOf(code: CurrencyCode): Currency {
   const entry = names[code] ?? {};
   const name = entry.displayName ?? code;
+  const digits = Number(fractions[code]?._digits ?? 2);
   return {
     code,
     name,
@@ -37,7 +44,8 @@ export function currencyOf(code: CurrencyCode): Currency {
     plural: entry['displayName-count-other'] ?? name,
     symbol: entry.symbol === code ? null : (entry.symbol ?? null),
     localSymbol: entry['symbol-alt-narrow'] ?? null,
-    digits: Number(fractions[code]?._digits ?? 2),
+    digits,
+    mostDigits: CENTS_ON_PAPER.has(code) ? 2 : digits,
   };
 }
 

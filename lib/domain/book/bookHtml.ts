@@ -1,7 +1,6 @@
 import type { Day } from '@/types/basics';
 import type { Book, BookPictures } from '@/types/book';
 import { categoriesSection, expensesSection } from './expenses';
-import { storedDecimals } from './figures';
 import { fundSection, handoversSection } from './fund';
 import { markup, together } from './markup';
 import { peopleSection, planSection } from './people';
@@ -11,13 +10,12 @@ import { summarySection, titleBlock } from './summary';
 
 /** The whole book as one page that runs no script and loads nothing. */
 export function bookHtml(book: Book, pictures: BookPictures, today: Day): string {
-  const decimals = storedDecimals(book.entries, book.trip.homeCurrency);
   const sections = [
     summarySection(book),
     fundSection(book),
     handoversSection(book),
-    expensesSection(book, decimals),
-    [categoriesSection(book, decimals), peopleSection(book), planSection(book)].map(together),
+    expensesSection(book),
+    [categoriesSection(book), peopleSection(book), planSection(book)].map(together),
     receiptsSection(book, pictures),
     missingReceiptsSection(book),
   ];

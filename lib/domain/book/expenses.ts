@@ -1,12 +1,12 @@
 import Big from 'big.js';
 import { formatDay } from '@/lib/domain/days';
-import { formatNumber } from '@/lib/domain/money/format';
+import { figureIn, formatNumber } from '@/lib/domain/money/format';
 import { partyName } from '@/lib/domain/settlement/parties';
 import { sharersInFull, sharersOf } from '@/lib/domain/sharing/describe';
 import type { Day, Id } from '@/types/basics';
 import type { Book, BookEntry } from '@/types/book';
 import type { Person } from '@/types/people';
-import { figureIn, isForeign, moneyColumns, totalCell } from './figures';
+import { isForeign, moneyColumns, totalCell } from './figures';
 import { detail, markup, remark, section, type Content } from './markup';
 import { table } from './table';
 
@@ -20,13 +20,13 @@ function sharersCell({ shares, splitMode, currency }: BookEntry, people: Person[
 }
 
 // A table a day: iOS does not repeat a table's head on a new page, and this way one is never far off.
-export function expensesSection(book: Book, decimals: number): Content {
+export function expensesSection(book: Book): Content {
   const { trip, people, entries, dayTotals, settlement } = book;
   if (entries.length === 0) return section('Expenses', remark('No expenses have been recorded.'));
   const days = new Map<Day, BookEntry[]>(Object.keys(dayTotals).map((day) => [day, []]));
   for (const entry of entries) days.get(entry.day)?.push(entry);
   const nameIn = (list: { id: Id; name: string }[], wanted: Id) => list.find(({ id }) => id === wanted)?.name;
-  const money = { home: trip.homeCurrency, decimals, showsRates: entries.some(isForeign) };
+  const money = { home: trip.homeCurrency, showsRates: entries.some(isForeign) };
   const itemCell = ({ item, categoryId, paymentMethodId, placeName, note }: BookEntry) => [
     item,
     detail(
@@ -57,11 +57,11 @@ export function expensesSection(book: Book, decimals: number): Content {
     ),
     [...days].map(dayTable),
     markup`<p class="grand"><span>All expenses, in ${trip.homeCurrency}</span>
-      <span class="figure">${totalCell(settlement.total, decimals)}</span></p>`,
+      <span class="figure">${totalCell(settlement.total, trip.homeCurrency)}</span></p>`,
   );
 }
 
-export function categoriesSection({ trip, categories, categoryTotals, settlement }: Book, decimals: number): Content {
+export function categoriesSection({ trip, categories, categoryTotals, settlement }: Book): Content {
   const all = settlement.total;
   const rows = categories
     .flatMap(({ id, name }) => (categoryTotals[id] ? [{ name, ...categoryTotals[id] }] : []))
@@ -84,8 +84,8 @@ export function categoriesSection({ trip, categories, categoryTotals, settlement
           head: trip.homeCurrency,
           width: 18,
           isFigure: true,
-          cell: (total) => totalCell(total, decimals),
-          foot: totalCell(all, decimals),
+          cell: (total) => totalCell(total, trip.homeCurrency),
+          foot: totalCell(all, trip.homeCurrency),
         },
       ]),
     )

@@ -1,8 +1,8 @@
-import { currencyOf } from '@/lib/constants/currencies';
 import { formatDay } from '@/lib/domain/days';
-import { formatNumber } from '@/lib/domain/money/format';
+import { shownAmount } from '@/lib/domain/money/decimal';
+import { figureIn } from '@/lib/domain/money/format';
 import { formatRate } from '@/lib/domain/rates/formatRate';
-import type { CurrencyCode, Decimal, Money } from '@/types/basics';
+import type { CurrencyCode, Money } from '@/types/basics';
 import type { Total } from '@/types/expense';
 import type { Priced, RateSource } from '@/types/rates';
 import { detail, type Content } from './markup';
@@ -14,21 +14,11 @@ const OWN_RATES: Record<Exclude<RateSource, 'provider'>, string> = {
   exchanges: 'cash exchanges',
 };
 
-export const figureIn = (currency: CurrencyCode, amount: Decimal): string =>
-  formatNumber(amount, currencyOf(currency).digits);
-
 /** Always with its code: the reader may not know which dollar or peso a sign means. */
 export const withCode = ({ amount, currency }: Money): string => `${figureIn(currency, amount)} ${currency}`;
 
-/** Enough decimals to show every stored figure whole: a conversion into yen or won keeps two. */
-export const storedDecimals = (rows: Priced[], home: CurrencyCode): number =>
-  rows.reduce(
-    (most, { convertedAmount }) => Math.max(most, convertedAmount?.split('.')[1]?.length ?? 0),
-    currencyOf(home).digits,
-  );
-
-export const totalCell = ({ converted, unconvertedCount }: Total, decimals: number): Content => [
-  formatNumber(converted, decimals),
+export const totalCell = ({ converted, unconvertedCount }: Total, home: CurrencyCode): Content => [
+  figureIn(home, converted),
   detail(unconvertedCount > 0 && `+${unconvertedCount} unconverted`),
 ];
 
@@ -47,19 +37,21 @@ export const isForeign = ({ rateStatus }: Priced): boolean => rateStatus !== 'sa
 
 interface MoneyColumns {
   home: CurrencyCode;
-  decimals: number;
   showsRates: boolean;
   total?: Total;
 }
 
-export const moneyColumns = ({ home, decimals, showsRates, total }: MoneyColumns): (Column<Priced> | false)[] => [
+export const moneyColumns = ({ home, showsRates, total }: MoneyColumns): (Column<Priced> | false)[] => [
   showsRates && { head: 'Amount', width: 16, isFigure: true, cell: withCode },
   showsRates && { head: 'Rate', width: 22, isFigure: true, cell: rateCell },
   {
     head: home,
     width: 15,
     isFigure: true,
-    cell: ({ convertedAmount }) => (convertedAmount === null ? 'Unconverted' : formatNumber(convertedAmount, decimals)),
-    foot: total && totalCell(total, decimals),
+    cell(entry) {
+      const amount = shownAmount(entry);
+      return amount === null ? 'Unconverted' : figureIn(home, amount);
+    },
+    foot: total && totalCell(total, home),
   },
 ];

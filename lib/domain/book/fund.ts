@@ -1,6 +1,6 @@
 import { formatDay } from '@/lib/domain/days';
 import { sumOf } from '@/lib/domain/money/decimal';
-import { formatMoney } from '@/lib/domain/money/format';
+import { figureIn, formatMoney } from '@/lib/domain/money/format';
 import { formatExchangeRate } from '@/lib/domain/rates/formatRate';
 import { partyName } from '@/lib/domain/settlement/parties';
 import { negated, RATES_AND_ROUNDING } from '@/lib/domain/settlement/wording';
@@ -8,7 +8,7 @@ import { countOf } from '@/lib/domain/text';
 import type { Decimal } from '@/types/basics';
 import type { Book } from '@/types/book';
 import type { FundCurrency } from '@/types/settlement';
-import { figureIn, isForeign, moneyColumns, storedDecimals, withCode } from './figures';
+import { isForeign, moneyColumns, withCode } from './figures';
 import { detail, remark, section, subheading, type Content } from './markup';
 import { table, type Column } from './table';
 
@@ -92,7 +92,7 @@ export function handoversSection({ trip, people, handovers, exchanges }: Book): 
         width: 16,
         cell: ({ toId, settles }) => [partyName(toId, people), detail(settles && 'to settle up')],
       },
-      ...moneyColumns({ home, decimals: storedDecimals(handovers, home), showsRates: handovers.some(isForeign) }),
+      ...moneyColumns({ home, showsRates: handovers.some(isForeign) }),
     ]),
     exchanges.length > 0 && [subheading('Cash exchanged'), exchangeTable],
   );

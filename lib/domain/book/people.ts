@@ -1,12 +1,11 @@
 import { formatDay } from '@/lib/domain/days';
 import { sumOf } from '@/lib/domain/money/decimal';
-import { formatMoney } from '@/lib/domain/money/format';
+import { figureIn, formatMoney } from '@/lib/domain/money/format';
 import { partyName } from '@/lib/domain/settlement/parties';
 import { countOf } from '@/lib/domain/text';
 import type { Book } from '@/types/book';
 import type { Person } from '@/types/people';
 import type { PersonAccount } from '@/types/settlement';
-import { figureIn } from './figures';
 import { detail, remark, section, type Content } from './markup';
 import { table, type Column } from './table';
 

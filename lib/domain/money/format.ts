@@ -2,7 +2,8 @@ import Big from 'big.js';
 import { currencyOf } from '@/lib/constants/currencies';
 import type { CurrencyCode, Decimal, Money } from '@/types/basics';
 import type { Total } from '@/types/expense';
-import { decimalsOf } from './decimal';
+import type { Conversion } from '@/types/rates';
+import { decimalsOf, digitsFor, shownAmount } from './decimal';
 
 export type DecimalMark = '.' | ',';
 
@@ -24,7 +25,7 @@ export const toTyped = (amount: Decimal, mark = deviceMark): string => amount.re
 /** An amount for a text field, with its currency's decimals unless it is whole. */
 export const toTypedAmount = (amount: Decimal, currency: CurrencyCode): string =>
   toTyped(
-    amount.includes('.') ? new Big(amount).toFixed(Math.max(currencyOf(currency).digits, decimalsOf(amount))) : amount,
+    amount.includes('.') ? new Big(amount).toFixed(Math.max(digitsFor(amount, currency), decimalsOf(amount))) : amount,
   );
 
 // Grouped here because Intl would pass the figure through a binary float on the phone's engine.
@@ -35,13 +36,22 @@ export function formatNumber(amount: Decimal, digits?: number, mark = deviceMark
   return amount.startsWith('-') && /[1-9]/.test(figure) ? MINUS + figure : figure;
 }
 
+export const figureIn = (currency: CurrencyCode, amount: Decimal): string =>
+  formatNumber(amount, digitsFor(amount, currency));
+
 /** "€15.00", "¥1,500", "480.00 GTQ". Many currencies use "$", so only the home currency may show it. */
 export function formatMoney(amount: Decimal, currency: CurrencyCode, home: CurrencyCode = currency): string {
-  const { symbol, digits } = currencyOf(currency);
-  const figure = formatNumber(amount, digits);
+  const { symbol } = currencyOf(currency);
+  const figure = figureIn(currency, amount);
   const isClear = symbol !== null && !/[A-Za-z.]$/.test(symbol) && (currency === home || !symbol.includes('$'));
   if (!isClear) return figure + NO_BREAK_SPACE + currency;
   return figure.startsWith(MINUS) ? MINUS + symbol + figure.slice(1) : symbol + figure;
+}
+
+/** An entry's worth at home, or null while it has no rate. */
+export function formatConverted(conversion: Conversion): string | null {
+  const amount = shownAmount(conversion);
+  return amount && formatMoney(amount, conversion.homeCurrency);
 }
 
 export const formatAmounts = (amounts: Money[], home: CurrencyCode): string =>

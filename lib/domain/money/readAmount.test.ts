@@ -18,6 +18,13 @@ test.each([
   ['€12', '12'],
   [' 12 eur ', '12'],
   ['１２', '12'],
+  ['١٢٫٥٠', '12.5'],
+  ['\u200f١٬٢٣٤٫٥٦', '1234.56'],
+  ['١٬٥٠٠', '1500'],
+  ['١٫٥٠٠', '1.5'],
+  ['۱۲،۵', '12.5'],
+  ['€๑,๒๓๔.๕๖', '1234.56'],
+  ['१,२३,४५६', '123456'],
   ['.5', '0.5'],
   ['7.', '7'],
   ['999999999999.99', '999999999999.99'],
@@ -44,12 +51,31 @@ test.each([
   ['-5', 'EUR', 'negative'],
   ['12.3456', 'EUR', '2 decimals at most'],
   ['12.5', 'JPY', 'no decimals'],
+  ['١٫٥٠٠', 'JPY', 'no decimals'],
+  ['1234.567', 'COP', '2 decimals at most'],
+  ['$١٢', 'EUR', 'This amount is in EUR'],
   ['1000000000000', 'EUR', 'too large'],
   ['9'.repeat(100_000), 'EUR', 'too large'],
   ['$12', 'EUR', 'This amount is in EUR'],
   ['12 usd', 'EUR', 'This amount is in EUR'],
 ])('refusal %# names its cause', (typed, currency, cause) => {
   expect(readAmount(typed, currency, { mark: '.' }).problem).toContain(cause);
+});
+
+test('the digits of every script are read', () => {
+  const written = Intl.supportedValuesOf('numberingSystem')
+    .map((numberingSystem) => (9876543210).toLocaleString('en', { numberingSystem, useGrouping: false }))
+    .filter((text) => /^\p{Nd}+$/u.test(text));
+  expect(written.length).toBeGreaterThan(60);
+  for (const text of written) expect(readAmount(text, 'EUR')).toEqual({ amount: '9876543210' });
+});
+
+test.each(['COP', 'IDR', 'HUF', 'PKR'])('%s may have the cents of a bill, and still reads thousands', (currency) => {
+  for (const mark of ['.', ',']) {
+    const read = (typed) => readAmount(typed, currency, { mark }).amount;
+    expect(['1234.56', '1234,56', '1.234,56', '1,234.56'].map(read)).toEqual(Array(4).fill('1234.56'));
+    expect(['50.000', '50,000'].map(read)).toEqual(['50000', '50000']);
+  }
 });
 
 test('what the app writes reads back exactly', () => {
@@ -66,6 +92,8 @@ test.each([
   ['15', 'EUR', 'EUR', '€15.00'],
   ['1500', 'JPY', 'EUR', '¥1,500'],
   ['84292.15', 'KRW', 'KRW', '₩84,292'],
+  ['1234.5', 'COP', 'USD', '1,234.50\u00a0COP'],
+  ['50000', 'COP', 'USD', '50,000\u00a0COP'],
   ['20', 'USD', 'EUR', '20.00\u00a0USD'],
   ['20', 'USD', 'USD', '$20.00'],
   ['-10', 'EUR', 'EUR', '−€10.00'],

@@ -4,6 +4,7 @@ import { LIMITS } from '@/lib/constants/limits';
 import type { CurrencyCode, Decimal } from '@/types/basics';
 import { decimalsOf, isTooLarge } from './decimal';
 import { deviceDecimalMark, type DecimalMark } from './format';
+import { plainDigits } from './plainDigits';
 
 export type AmountReading = { amount: Decimal; problem?: undefined } | { amount?: undefined; problem: string };
 
@@ -15,6 +16,18 @@ interface ReadOptions {
 const LONGEST_INPUT = 60;
 const NOT_A_NUMBER = 'Enter a number, such as 12.50.';
 const TOO_LARGE = `That is too large: ${LIMITS.wholeDigits} digits at most.`;
+
+/** Unlike a point or a comma, it never groups thousands. */
+const ARABIC_DECIMAL_MARK = '\u066b';
+
+/** With the Arabic thousands mark and comma. */
+const SEPARATORS: Record<string, string> = {
+  '’': "'",
+  '\u066c': "'",
+  '\u060c': ',',
+  '。': '.',
+  [ARABIC_DECIMAL_MARK]: '.',
+};
 
 /** Thousands, or the Indian pairs before the last three. */
 const isGrouped = (groups: string[]) => /^[1-9](\d{0,2}( \d{3})*|\d?( \d\d)+ \d{3})$/.test(groups.join(' '));
@@ -37,10 +50,13 @@ function readFigure(figure: string, mark: DecimalMark): Decimal | null {
 
 /** Reads a typed figure of any precision, such as a rate or a weight. "1.500" follows the phone's decimal mark. */
 export function readNumber(typed: string, { allowZero, mark = deviceDecimalMark() }: ReadOptions = {}): AmountReading {
-  const text = typed.normalize('NFKC').replace(/\s+/g, ' ').replace(/’/g, "'").trim();
+  const text = plainDigits(typed)
+    .replace(/\s+/g, ' ')
+    .replace(/[^\d ]/g, (sign) => SEPARATORS[sign] ?? sign)
+    .trim();
   if (text === '') return { problem: 'Enter an amount.' };
   if (text.length > LONGEST_INPUT) return { problem: /^[\d., ]+$/.test(text) ? TOO_LARGE : NOT_A_NUMBER };
-  const amount = readFigure(text.replace(/^[-−–+] ?/, ''), mark);
+  const amount = readFigure(text.replace(/^[-−–+] ?/, ''), typed.includes(ARABIC_DECIMAL_MARK) ? '.' : mark);
   if (amount === null) return { problem: NOT_A_NUMBER };
   if (/^[-−–]/.test(text)) return { problem: 'The amount cannot be negative.' };
   if (amount === '0' && !allowZero) return { problem: 'The amount must be more than zero.' };
@@ -48,9 +64,9 @@ export function readNumber(typed: string, { allowZero, mark = deviceDecimalMark(
 }
 
 export function decimalsProblem(amount: Decimal, currency: CurrencyCode): string | null {
-  const { digits } = currencyOf(currency);
-  if (decimalsOf(amount) <= digits) return null;
-  return digits === 0 ? `${currency} has no decimals.` : `${currency} has ${digits} decimals at most.`;
+  const { mostDigits } = currencyOf(currency);
+  if (decimalsOf(amount) <= mostDigits) return null;
+  return mostDigits === 0 ? `${currency} has no decimals.` : `${currency} has ${mostDigits} decimals at most.`;
 }
 
 /** The one reader for typed money. It may carry its own currency's sign or code, but not another's. */
@@ -58,13 +74,13 @@ export function readAmount(typed: string, currency: CurrencyCode, options: ReadO
   const { symbol, localSymbol, digits } = currencyOf(currency);
   const figure = [currency, symbol, localSymbol].reduce<string>(
     (text, sign) => (sign ? text.replace(sign.normalize('NFKC').toUpperCase(), '') : text),
-    typed.normalize('NFKC').toUpperCase(),
+    plainDigits(typed).toUpperCase(),
   );
   const otherSign = /\d/.test(figure) && figure.match(/[$£¥\u0e3f\u20a0-\u20cf]|\b[A-Z]{3}\b/)?.[0];
   if (otherSign && (otherSign.length === 1 || currencyOf(otherSign).name !== otherSign)) {
     return { problem: `This amount is in ${currency}. Change the currency, or leave out “${otherSign}”.` };
   }
-  // Where there are no decimals, "1.500" can only be fifteen hundred, whatever the phone's locale.
+  // Where decimals are rare or none, "1.500" can only be fifteen hundred, whatever the phone's locale.
   const mark = digits > 0 ? options.mark : figure.includes('.') ? ',' : '.';
   const reading = readNumber(figure, { ...options, mark });
   if (reading.amount === undefined) return reading;

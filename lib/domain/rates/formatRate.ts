@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { convertAt, roundTo } from '@/lib/domain/money/decimal';
+import { convertAt, inRealUnits, roundTo } from '@/lib/domain/money/decimal';
 import { formatMoney, formatNumber } from '@/lib/domain/money/format';
 import type { CurrencyCode, Decimal } from '@/types/basics';
 import type { ExchangeInput } from '@/types/rates';
@@ -33,4 +33,4 @@ export const formatExchangeRate = ({ gaveAmount, gaveCurrency, gotAmount, gotCur
 
 /** "≈ €17.80". */
 export const formatEstimate = (amount: Decimal, rate: Decimal, home: CurrencyCode): string =>
-  `≈\u00a0${formatMoney(convertAt(amount, rate, home), home)}`;
+  `≈\u00a0${formatMoney(inRealUnits(convertAt(amount, rate, home), home), home)}`;

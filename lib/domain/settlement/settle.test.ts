@@ -31,7 +31,13 @@ function trips(homeCurrency, digits, { hasFund }) {
     });
     const handover = fc
       .record({ fromId: hasFund ? fc.oneof(party, fc.constant(OUTSIDE)) : party, toId: party, convertedAmount: amount })
-      .map((each) => ({ ...each, toId: each.fromId === OUTSIDE ? FUND : each.toId, amount: '1', currency: 'USD' }));
+      .map((each) => ({
+        ...each,
+        toId: each.fromId === OUTSIDE ? FUND : each.toId,
+        amount: '1',
+        currency: 'USD',
+        homeCurrency,
+      }));
     return fc.record({
       homeCurrency: fc.constant(homeCurrency),
       hasFund: fc.constant(hasFund),
@@ -118,7 +124,14 @@ describe.each([
       for (let open = expected; open.length > 0; open = open.filter(({ handoverId }) => !handoverId)) {
         const line = open[picks.next().value % open.length];
         line.handoverId = `h${handovers.length}`;
-        handovers.push({ ...line, id: line.handoverId, convertedAmount: line.amount, currency: home, settles: true });
+        handovers.push({
+          ...line,
+          id: line.handoverId,
+          convertedAmount: line.amount,
+          currency: home,
+          homeCurrency: home,
+          settles: true,
+        });
         expect(settleTrip({ ...trip, handovers }).plan).toEqual(expected);
       }
       expect(settleTrip({ ...trip, handovers }).accounts.map(({ balance }) => balance)).toEqual(

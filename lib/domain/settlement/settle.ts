@@ -1,3 +1,4 @@
+import { shownAmount } from '@/lib/domain/money/decimal';
 import type { CurrencyCode } from '@/types/basics';
 import type { Total } from '@/types/expense';
 import { FUND, OUTSIDE, type Handover, type Person } from '@/types/people';
@@ -30,15 +31,21 @@ const asDecimals = <Key extends string>(figures: Record<Key, Fine>) =>
 
 /** Shares, balances, the fund and the plan. Every screen and export shows this one result. */
 export function settle({ homeCurrency, people, groups, parts, total, fund, ...money }: TripMoney): Settlement {
-  const unit = unitOf(homeCurrency);
   const personIds = people.map(({ id }) => id);
   const parties = new Set([...personIds, FUND, OUTSIDE]);
   const handovers = money.handovers.filter(({ fromId, toId }) => parties.has(fromId) && parties.has(toId));
   const unconverted = handovers.filter(({ convertedAmount }) => convertedAmount === null);
-  const transfers = handovers.flatMap(({ id, fromId, toId, settles, convertedAmount }) =>
-    convertedAmount === null ? [] : [{ id, fromId, toId, settles, amount: toFine(convertedAmount) }],
-  );
+  const transfers = handovers.flatMap((handover) => {
+    const { id, fromId, toId, settles } = handover;
+    const amount = shownAmount(handover);
+    return amount === null ? [] : [{ id, fromId, toId, settles, amount: toFine(amount) }];
+  });
   const spending = addUpSpending(groups, parts, personIds);
+  const unit = unitOf(homeCurrency, [
+    toFine(total.converted),
+    ...spending.paid.values(),
+    ...[spending.unassigned, ...transfers].map(({ amount }) => amount),
+  ]);
   const byCurrency = fund ? fundByCurrency(handovers, fund, homeCurrency) : [];
   const unconvertedCount =
     (fund?.unconvertedCount ?? 0) + unconverted.filter(({ fromId, toId }) => fromId === FUND || toId === FUND).length;
@@ -52,6 +59,7 @@ export function settle({ homeCurrency, people, groups, parts, total, fund, ...mo
 
   return {
     homeCurrency,
+    unit: fromFine(unit),
     accounts: people.map((person) => ({ person, ...asDecimals(table.accountOf(person.id)) })),
     unassigned: { amount: fromFine(table.unassigned), count: spending.unassigned.count },
     total,

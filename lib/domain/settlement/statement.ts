@@ -3,13 +3,13 @@ import type { Shares } from '@/types/people';
 import type { PersonAccount, Settlement, StatementLine } from '@/types/settlement';
 import { apportion } from './apportion';
 import { isEven, splitAmong } from './shares';
-import { fromFine, toFine, unitOf } from './units';
+import { fromFine, toFine } from './units';
 
 export type StatementExpense = Omit<StatementLine, 'sharerCount' | 'isShared' | 'isEven' | 'part'> & { shares: Shares };
 
 /** Each expense with the person's part of it, rounded so that the parts add up to their share in the table. */
 export function statementLines(
-  { homeCurrency, accounts }: Settlement,
+  { unit, accounts }: Settlement,
   account: PersonAccount,
   expenses: StatementExpense[],
 ): StatementLine[] {
@@ -27,7 +27,7 @@ export function statementLines(
   const parts = apportion(
     split.map(({ exact }) => exact),
     toFine(account.share),
-    unitOf(homeCurrency),
+    toFine(unit),
   );
   return split.map(({ line }, index) => ({
     ...line,

@@ -13,8 +13,12 @@ export const toFine = (amount: Decimal): Fine => BigInt(new Big(amount).times(`1
 
 export const fromFine = (amount: Fine): Decimal => new Big(`${amount}e-${FINE_DIGITS}`).toFixed();
 
-/** The currency's smallest real unit: a cent, a whole yen. */
-export const unitOf = (currency: CurrencyCode): Fine => toFine(`1e-${currencyOf(currency).digits}`);
+/** The currency's smallest real unit: a cent, a whole yen. Sums typed with cents where that is rare make it a cent. */
+export function unitOf(currency: CurrencyCode, sums: Fine[]): Fine {
+  const { digits, mostDigits } = currencyOf(currency);
+  const usual = toFine(`1e-${digits}`);
+  return sums.every((sum) => sum % usual === 0n) ? usual : toFine(`1e-${mostDigits}`);
+}
 
 export const addUp = (amounts: bigint[]): bigint => amounts.reduce((sum, amount) => sum + amount, 0n);
 

@@ -1,6 +1,5 @@
 import Big from 'big.js';
-import { currencyOf } from '@/lib/constants/currencies';
-import { sumOf } from '@/lib/domain/money/decimal';
+import { digitsFor, sumOf } from '@/lib/domain/money/decimal';
 import { formatMoney, formatNumber } from '@/lib/domain/money/format';
 import type { Decimal, Id, Money } from '@/types/basics';
 import type { Shares, Sharing } from '@/types/people';
@@ -32,8 +31,9 @@ export const leftToAssign = (shares: Shares, amount: Decimal): Decimal =>
 /** Shares what is left among the sharers who have no part yet. Null when there is none, or too little for each. */
 export function withRestSpread(shares: Shares, { amount, currency }: Money): Shares | null {
   const open = Object.keys(shares).filter((id) => shares[id] === UNFILLED);
-  const scale = 10 ** currencyOf(currency).digits;
-  const units = new Big(leftToAssign(shares, amount)).times(scale);
+  const left = leftToAssign(shares, amount);
+  const scale = 10 ** digitsFor(left, currency);
+  const units = new Big(left).times(scale);
   if (open.length === 0 || units.lt(open.length)) return null;
   const spare = units.mod(open.length);
   const each = units.minus(spare).div(open.length);

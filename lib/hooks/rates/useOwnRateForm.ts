@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { convertAt } from '@/lib/domain/money/decimal';
+import { convertAt, inRealUnits } from '@/lib/domain/money/decimal';
 import { toTyped } from '@/lib/domain/money/format';
 import { readAmount, readNumber } from '@/lib/domain/money/readAmount';
 import { readableRate } from '@/lib/domain/rates/formatRate';
@@ -36,7 +36,7 @@ export function useOwnRateForm({ money, home, suggested, onSubmit }: OwnRateSubj
     const { amount, problem } = readNumber(figure);
     if (amount === undefined) return { problem: figure.trim() ? problem.replace('amount', 'rate') : 'Enter a rate.' };
     const rate = unit === home ? rateOf(1, amount) : rateOf(amount, 1);
-    return { own: { source, rate }, rate, converted: convertAt(money.amount, rate, home) };
+    return { own: { source, rate }, rate, converted: inRealUnits(convertAt(money.amount, rate, home), home) };
   }
 
   const reading = read();

@@ -80,7 +80,7 @@ describe('the settlement book', () => {
     expect(fileName).toBe('b-x-b-settlement-book.pdf');
   });
 
-  it('numbers the expenses in time order, with the stored figure and the rate used', async () => {
+  it('numbers the expenses in time order, with the figure shown and the rate used', async () => {
     const { ids, add, convert, print } = await setUp({ homeCurrency: 'KRW' });
     await add({
       item: 'Room',
@@ -100,13 +100,13 @@ describe('the settlement book', () => {
     const { html } = await print();
     expect(rowsOf(html, 'Expenses')).toEqual([
       'No. | 7 Jun 2026 | Shared by | Amount | Rate | KRW',
-      '1 | Lunch Food · Card | Everyone | 480.00 GTQ | 1 GTQ = 175.61 KRW 5 Jun 2026 | 84,292.15',
+      '1 | Lunch Food · Card | Everyone | 480.00 GTQ | 1 GTQ = 175.61 KRW 5 Jun 2026 | 84,292',
       'No. | 10 Jun 2026 | Shared by | Amount | Rate | KRW',
-      '2 | Room Food · Card | Ana, Ben Ana ×2 | 90,000 KRW | – | 90,000.00',
+      '2 | Room Food · Card | Ana, Ben Ana ×2 | 90,000 KRW | – | 90,000',
       '3 | Ferry Food · Card | Unassigned | 100.00 MOP | No rate yet | Unconverted',
-      '| Day’s total | | | | 90,000.00 +1 unconverted',
+      '| Day’s total | | | | 90,000 +1 unconverted',
     ]);
-    expect(rowsOf(html, 'Totals by category').pop()).toBe('Total | | 3 | 174,292.15 +1 unconverted');
+    expect(rowsOf(html, 'Totals by category').pop()).toBe('Total | | 3 | 174,292 +1 unconverted');
     expect(rowsOf(html, 'Each person').pop()).toBe('Total | 174,292');
     expect(textOf(html)).toContain('No rate yet for 1 expense, left out of every KRW figure: 100.00 MOP.');
   });

@@ -1,7 +1,6 @@
 import Big from 'big.js';
-import { currencyOf } from '@/lib/constants/currencies';
 import { Refusal } from '@/lib/domain/errors';
-import { isTooLarge, roundTo } from '@/lib/domain/money/decimal';
+import { inRealUnits, isTooLarge } from '@/lib/domain/money/decimal';
 import type { DayRate } from '@/lib/domain/rates/dayRate';
 import type { Core } from '@/lib/services/core';
 import { dropFormerHomeFigures, ownRateIds, PRICED_KINDS } from '@/lib/storage/queries/rates';
@@ -38,7 +37,7 @@ export const changeHomeCurrency = ({ repository, clock }: Core, tripId: Id, curr
     const found = await estimateRate(ledger, trip.homeCurrency, currency, clock.now().day);
     const budgets = (await ledger.list('budgets', tripId)).map(({ id, amount }) => ({
       id,
-      amount: found && amount && roundTo(new Big(amount).times(found.rate), currencyOf(currency).digits),
+      amount: found && amount && inRealUnits(new Big(amount).times(found.rate), currency),
     }));
     if (budgets.some(({ amount }) => amount !== null && isTooLarge(amount))) {
       throw new Refusal(`A budget would be too large in ${currency}. Lower it first.`);

@@ -1,5 +1,6 @@
 import type { CurrencyCode, Day, Id, Instant } from '@/types/basics';
 import type { Expense, ExpenseFilter, ListedExpense, Total } from '@/types/expense';
+import { shownAmountOf } from '../migrations/second/shownAmounts';
 import type { Reader } from '../reader';
 import { decodeRow, fieldsOf, type Row } from '../records';
 import { EMPTY_TOTAL, sumTotals, totalsByDay } from './totals';
@@ -32,7 +33,7 @@ const matching = (tripId: Id, filter: ExpenseFilter) => ({
 
 const asTotalRows = (where: string) =>
   `(SELECT tripId, day, currency, convertedAmount IS NOT NULL AS isConverted, 1 AS count,
-    COALESCE(convertedAmount, amount) AS amount FROM expenses WHERE ${where})`;
+    COALESCE(${shownAmountOf('expenses')}, amount) AS amount FROM expenses WHERE ${where})`;
 
 /** A page of the list, newest first. */
 export async function expensePage(

@@ -5,6 +5,7 @@ import { FINE_PER_THOUSANDTH, type Fine } from '@/lib/domain/settlement/units';
 import type { CurrencyCode, Id } from '@/types/basics';
 import { FUND, type Shares } from '@/types/people';
 import type { Settlement } from '@/types/settlement';
+import { shownAmountOf } from '../migrations/second/shownAmounts';
 import type { Reader } from '../reader';
 import { exactSum, readSum, tripTotal } from './totals';
 import { requireTrip, tripHasFund } from './trips';
@@ -13,6 +14,7 @@ type GroupRow = [payerId: Id | null, shares: Shares | null, count: number, sum: 
 
 type PartRow = [personId: Id, payer: SummedPart['payer'], wholeWeight: number, sum: string];
 
+const SHOWN = shownAmountOf('expenses');
 const RUNNING_SUM = "units || ':' || thousandths";
 
 function fineSum(sum: string): Fine {
@@ -39,7 +41,7 @@ const asGroup = ([payerId, shares, count, sum]: GroupRow): ExpenseGroup => ({
 async function fromExpenses(ledger: Reader, tripId: Id) {
   const groups = await selectAsJson<GroupRow>(
     ledger,
-    ['json_quote(payerId)', 'shares', 'COUNT(*)', `json_quote(${exactSum('convertedAmount')})`],
+    ['json_quote(payerId)', 'shares', 'COUNT(*)', `json_quote(${exactSum(SHOWN)})`],
     'expenses WHERE tripId = ? GROUP BY payerId, shares, convertedAmount IS NULL',
     tripId,
   );
@@ -80,7 +82,7 @@ async function fundSpending(ledger: Reader, tripId: Id): Promise<TripMoney['fund
   }>(
     `SELECT currency, ${exactSum('amount')} AS sum, ${exactSum('atHome')} AS charged,
        SUM(convertedAmount IS NULL) AS unconverted
-     FROM (SELECT currency, amount, convertedAmount, IIF(paymentMethodId = ?, NULL, convertedAmount) AS atHome
+     FROM (SELECT currency, amount, convertedAmount, IIF(paymentMethodId = ?, NULL, ${SHOWN}) AS atHome
            FROM expenses WHERE tripId = ? AND payerId = 'fund')
      GROUP BY currency, atHome IS NULL`,
     [CASH_METHOD_ID, tripId],

@@ -1,13 +1,14 @@
 import { statementLines, type StatementExpense } from '@/lib/domain/settlement/statement';
 import type { Id } from '@/types/basics';
 import type { Statement } from '@/types/settlement';
+import { shownAmountOf } from '../migrations/second/shownAmounts';
 import type { Reader } from '../reader';
 import { decodeRow, type Row } from '../records';
 import { handoversNaming, NAMING_PERSON } from './people';
 import { tripSettlement } from './settlement';
 
 const COLUMNS = `'expenseId', id, 'day', day, 'item', item, 'amount', amount, 'currency', currency,
-  'convertedAmount', convertedAmount, 'payerId', payerId, 'shares', shares`;
+  'convertedAmount', ${shownAmountOf('expenses')}, 'payerId', payerId, 'shares', shares`;
 
 /** Null once the person has been removed. */
 export async function personStatement(ledger: Reader, tripId: Id, personId: Id): Promise<Statement | null> {
