@@ -7,6 +7,7 @@ import { fitView, fromRegion, fromScreen, scaleBar, shortWay, toRegion, toScreen
 
 const SIZE = { width: 360, height: 500 };
 const LISBON = { lat: 38.71, lng: -9.14 };
+const TOKYO = { lat: 35.68, lng: 139.69 };
 const FIJI = { lat: -18.1, lng: 178.4 };
 const SAMOA = { lat: -13.8, lng: -171.8 };
 
@@ -57,6 +58,32 @@ test('a long route seen from afar keeps each pin in its city, and fans out close
   const places = cities.flatMap((city) => Array(4).fill(city));
   expect(layOut(places).route).toMatchObject(cities.map((city) => ({ ...toWorld(city), stops: { length: 4 } })));
   expect(layOutPins(stopsAt(places), fitView([LISBON], SIZE).scale).pins).toHaveLength(12);
+});
+
+test('three stops in Lisbon and one in Tokyo are two pins, joined across Asia', () => {
+  const places = [LISBON, { lat: 38.7, lng: -9.2 }, { lat: 38.69, lng: -9.21 }, TOKYO];
+  const { route } = layOut(places);
+  expect(numbersOf(route)).toEqual([[1, 2, 3], [4]]);
+  expect(route).toMatchObject([LISBON, TOKYO].map(toWorld));
+  expect(legsPath([route], fitView(places, SIZE), SIZE)).toMatch(/^M76(\.\d)?,[\d.]+L284,[\d.]+$/);
+});
+
+test('stops in Lisbon and Sintra still get a pin each on the way to Porto', () => {
+  const places = [LISBON, { lat: 38.8, lng: -9.39 }, { lat: 41.15, lng: -8.61 }];
+  expect(numbersOf(layOut(places).route)).toEqual([[1], [2], [3]]);
+});
+
+// A fan is up to 82 km from its hub to a pin, and a stop can be sent to its far side.
+test('no pin is moved more than 165 km from its stop', () => {
+  const EQUATOR_KM = 40_075;
+  fc.assert(
+    fc.property(scatter, fc.integer({ min: 1, max: 10 }), (places, count) => {
+      const { pins } = layOut([...places.slice(0, count), places[0]]);
+      for (const { x, y, movedFrom = { x, y } } of pins) {
+        expect(Math.hypot(shortWay(x - movedFrom.x), y - movedFrom.y) * EQUATOR_KM).toBeLessThan(165);
+      }
+    }),
+  );
 });
 
 test('a route across the date line is fitted and drawn the short way', () => {

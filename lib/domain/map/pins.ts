@@ -21,9 +21,8 @@ export const PIN_SIZE = 44;
 
 const SPACING = PIN_SIZE + 4;
 const MOST_MOVED_ASIDE = 6;
-// In worlds: about 40 km. Moved further, the pins of a long route would stand in other countries or at sea.
-const FURTHEST_ASIDE = 0.001;
-const SHORT_ROUTE = 10;
+// In worlds: 80 km at the equator. Moved further, a pin would stand in another country or far out at sea.
+const FURTHEST_ASIDE = 0.002;
 const DIRECTIONS = Array.from({ length: 12 }, (_, index) => (index * Math.PI) / 6);
 
 /** Finds a pin near a point in constant time, by keeping the pins in cells at least as wide as their spacing. */
@@ -79,7 +78,7 @@ export function layOutPins(stops: Stop[], scale: number): PinLayout {
     if (near) near.stops.push(stop);
     else add({ ...point, stops: [stop] });
   }
-  const mostAside = stops.length <= SHORT_ROUTE || spacing <= FURTHEST_ASIDE ? MOST_MOVED_ASIDE : 0;
+  const mostAside = spacing <= FURTHEST_ASIDE ? MOST_MOVED_ASIDE : 0;
   for (const hub of pins.filter(({ stops: { length } }) => length > 1 && length <= 1 + mostAside)) {
     const fanned = fanOut(hub, board, spacing * 1.02);
     if (fanned) hub.stops = [hub.stops[0]];
