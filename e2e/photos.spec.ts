@@ -47,6 +47,14 @@ test('check 11: a deleted expense takes its photos and leaves the total', async 
   await expect.poll(() => photoStore(page)).toBe(1);
 });
 
+test('once a receipt is photographed from the card, Undo cannot delete it unasked', async ({ page }) => {
+  await expect(button(page, 'Undo')).toBeVisible();
+  await chooseFiles(page, 'Photograph receipt', [await receipt(page)]);
+  await expect(page.getByRole('img', { name: '1 photo' })).toBeVisible();
+  await expect(button(page, 'Undo')).toHaveCount(0);
+  await expect(button(page, 'Edit')).toBeVisible();
+});
+
 test('a large photo is scaled, and outlasts an edit and a reload', async ({ page }) => {
   await expenseRow(page, 'Lunch').click();
   await chooseFiles(page, 'Photograph receipt', [await receipt(page, { width: 3000, height: 4000 })]);

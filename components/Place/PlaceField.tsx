@@ -19,7 +19,7 @@ export function PlaceField({ trip, value, onChange }: { trip: Trip; value: Place
         leading={pin && <Icon name="location" tone="accentText" />}
         onPress={() => sheet.open(value)}
       />
-      {sheet.subject && <PlaceSheet control={sheet} tripId={trip.id} initial={sheet.subject} onChange={onChange} />}
+      {sheet.subject && <PlaceSheet control={sheet} tripId={trip.id} value={value} onChange={onChange} />}
     </>
   );
 }

@@ -13,12 +13,12 @@ import type { Place } from '@/types/expense';
 interface Props {
   control: AnySheetControl;
   tripId: Id;
-  initial: Place;
+  value: Place;
   onChange: (value: Place) => void;
 }
 
-export function PlaceSheet({ control, tripId, initial, onChange }: Props) {
-  const draft = usePlaceDraft(initial);
+export function PlaceSheet({ control, tripId, value, onChange }: Props) {
+  const draft = usePlaceDraft(value);
   const stops = useTripRoute(tripId)?.stops;
 
   function choose(place: Place | null) {
@@ -27,7 +27,6 @@ export function PlaceSheet({ control, tripId, initial, onChange }: Props) {
     control.close();
   }
 
-  // Untouched, it changes nothing: a position may have arrived while it was open.
   const done = () => (draft.isDirty ? choose(draft.finish()) : control.close());
 
   const footer = (

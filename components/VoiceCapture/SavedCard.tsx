@@ -5,6 +5,7 @@ import { Button, IconButton } from '@/components/Shared/Button';
 import { Icon } from '@/components/Shared/Icon';
 import { SharerChips } from '@/components/Sharing/SharerChips';
 import { formatAmounts } from '@/lib/domain/money/format';
+import { usePhotos } from '@/lib/hooks/photos/usePhotos';
 import { useExpense } from '@/lib/hooks/queries/expenses';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useDetails } from '@/lib/hooks/voice/useDetails';
@@ -19,6 +20,8 @@ function CardContents({ trip, saved, undo, keep, dismiss }: Omit<JustSaved, 'sav
   const stored = useExpense(first.id);
   const expense = stored ?? first;
   const details = useDetails(trip.id, expense);
+  // Undo asks nothing, so it must not take a receipt with it.
+  const hasPhoto = !!usePhotos(first.id)?.length;
   if (stored === null) return null;
   const edit = () => navigation.navigate('Expense', { tripId: trip.id, expenseId: expense.id });
 
@@ -48,7 +51,7 @@ function CardContents({ trip, saved, undo, keep, dismiss }: Omit<JustSaved, 'sav
       <View style={styles.cardActions}>
         <CameraButton expense={expense} kind="quiet" />
         <View style={styles.grow} />
-        <Button kind="quiet" label="Undo" onPress={undo} style={styles.cardAction} />
+        {!hasPhoto && <Button kind="quiet" label="Undo" onPress={undo} style={styles.cardAction} />}
         <Button kind="quiet" label="Edit" onPress={edit} style={styles.cardAction} />
         <IconButton kind="quiet" label="Dismiss" icon="close" onPress={dismiss} />
       </View>

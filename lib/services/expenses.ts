@@ -10,6 +10,7 @@ import type { Expense, ExpenseInput } from '@/types/expense';
 import type { ItemCategory } from '@/types/lists';
 import { FUND } from '@/types/people';
 import type { Core } from './core';
+import { movePhotosWith } from './places/photoPlaces';
 import { priceEntry } from './rates/pricing';
 
 export interface AddOptions {
@@ -84,6 +85,7 @@ export function createExpenseService({ repository, newId }: Core) {
       await checkInput(ledger, trip.id, entry);
       const conversion = isRepriced(entry, previous) && (await priceEntry(ledger, { trip, entry, previous }));
       await ledger.update('expenses', [{ ...changes, ...conversion, id }]);
+      await movePhotosWith(ledger, previous, entry);
       if (entry.categoryId !== previous.categoryId) await learnCategory(ledger, entry);
     });
 

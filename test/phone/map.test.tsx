@@ -97,6 +97,40 @@ test('a save does not wait for a position that never comes', async () => {
   afterSave[0](new Error('Current location is unavailable.'));
 });
 
+describe('a fix that comes while the place is being set', () => {
+  /** Opens the place of a new expense whose fix is still awaited, and gives the way to deliver it. */
+  async function openPlaceBeforeFix() {
+    await startTrip('granted');
+    let deliver;
+    location.getCurrentPositionAsync.mockReturnValue(new Promise((resolve) => (deliver = resolve)));
+    await addExpense({ item: 'Lunch', amount: '10' });
+    await press('Edit');
+    await press(/^Location,/);
+    return async () => {
+      await act(async () => deliver({ coords: { latitude: 38.71, longitude: -9.14 }, timestamp: Date.now() }));
+      await screen.findByLabelText('Location, 38.71, -9.14', { includeHiddenElements: true });
+    };
+  }
+
+  test('is shown, and is not erased by naming the place', async () => {
+    const deliverFix = await openPlaceBeforeFix();
+    await fill('Place name', 'Alfama');
+    await deliverFix();
+    expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('38.71, -9.14');
+    await press('Done');
+    await screen.findByRole('button', { name: 'Location, Alfama' });
+    expect(screen.queryByText(/It has no pin/)).not.toBeOnTheScreen();
+  });
+
+  test('does not replace a pin typed after “Use my position”', async () => {
+    const deliverFix = await openPlaceBeforeFix();
+    await press('Use my position');
+    await fill('Coordinates', '41.15, -8.61');
+    await deliverFix();
+    expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('41.15, -8.61');
+  });
+});
+
 test('the banner asks once, after the first expense, which then gets its pin', async () => {
   await startTrip('undetermined');
   await addExpense({ item: 'Lunch', amount: '15' });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { placeNameField } from '@/lib/domain/fields';
 import { coordinatesOf, formatCoordinates, readCoordinates, roundCoordinates } from '@/lib/domain/map/coordinates';
 import { tidyText } from '@/lib/domain/text';
@@ -9,24 +9,41 @@ import { useServices } from '../useServices';
 
 const NOT_COORDINATES = 'Enter a latitude up to 90 and a longitude up to 180, such as 38.71, -9.14.';
 
-/** A place being set by hand. The pin is whatever its text reads as, so the two cannot disagree. */
-export function usePlaceDraft(initial: Place) {
+/**
+ * A place being set by hand. The pin is whatever its text reads as, so the two cannot disagree. An untouched field
+ * follows `current`, so that a position which arrives meanwhile is shown, and naming the place does not erase it.
+ */
+export function usePlaceDraft(current: Place) {
   const { places } = useServices();
-  const initialPin = coordinatesOf(initial);
-  const [start] = useState({ name: initial.placeName ?? '', pinText: initialPin ? formatCoordinates(initialPin) : '' });
-  const [name, setName] = useState(start.name);
-  const [pinText, setPinText] = useState(start.pinText);
-  const [focus, setFocus] = useState(initialPin && [initialPin]);
+  const currentPin = coordinatesOf(current);
+  const start = { name: current.placeName ?? '', pinText: currentPin ? formatCoordinates(currentPin) : '' };
+  const [typedName, setName] = useState<string>();
+  const [typedPin, setTypedPin] = useState<string>();
+  const [name, pinText] = [typedName ?? start.name, typedPin ?? start.pinText];
+  const [focus, setFocus] = useState(currentPin && [currentPin]);
   const [isChecked, setIsChecked] = useState(false);
+  const pinChanges = useRef(0);
 
-  const pin = pinText === start.pinText ? initialPin : readCoordinates(pinText);
+  const pin = pinText === start.pinText ? currentPin : readCoordinates(pinText);
   const nameError = placeNameField.safeParse(name).error?.issues[0]?.message;
   const isPinUnreadable = pin === null && pinText.trim() !== '';
+
+  function setPinText(text: string) {
+    pinChanges.current++;
+    setTypedPin(text);
+  }
 
   function typePin(text: string) {
     setPinText(text);
     const typed = readCoordinates(text);
     if (typed) setFocus([typed]);
+  }
+
+  async function locate() {
+    const changesBefore = pinChanges.current;
+    const position = await places.here();
+    // A fix can take long enough for the user to give up and set the pin by hand.
+    if (pinChanges.current === changesBefore) typePin(formatCoordinates(position));
   }
 
   return {
@@ -40,9 +57,7 @@ export function usePlaceDraft(initial: Place) {
     /** What the map should show. A tap leaves the map where it is. */
     focus,
     tapPin: (place: Coordinates) => setPinText(formatCoordinates(roundCoordinates(place))),
-    locate: useAction(async () => typePin(formatCoordinates(await places.here())), {
-      failure: 'Your position could not be found.',
-    }),
+    locate: useAction(locate, { failure: 'Your position could not be found.' }),
     isDirty: name !== start.name || pinText !== start.pinText,
     /** Null, with the errors shown, when it cannot be used. */
     finish(): Place | null {

@@ -72,6 +72,22 @@ test('a photo added after a removal comes last, at a position under five', async
   expect((await rows()).map(({ position }) => position)).toEqual([0, 1, 2, 3, 4]);
 });
 
+test('a library photo follows its expense’s place, and a camera’s keeps its own', async () => {
+  const { add, rows, expenses, expense } = await setUp();
+  const taken = { lat: 41.15, lng: -8.61 };
+  await add([picture]);
+  await add([picture], 'camera');
+  await expect.poll(rows).toMatchObject([{ lat: 38.71, lng: -9.14 }, taken]);
+  for (const place of [
+    { lat: 38.8, lng: -9.39 },
+    { lat: null, lng: null },
+    { lat: 0, lng: 0 },
+  ]) {
+    await expenses.edit(expense.id, place);
+    expect(await rows()).toMatchObject([place, taken]);
+  }
+});
+
 test('a file that is no image, or a full disk, is explained and changes nothing', async () => {
   const { add, counts, photoFiles } = await setUp();
   await expect(add([picture, async () => refuseNonPicture('text')])).rejects.toThrow('not an image');

@@ -1,11 +1,11 @@
 import { Refusal } from '@/lib/domain/errors';
 import type { Core } from '@/lib/services/core';
 import type { ExpenseService } from '@/lib/services/expenses';
-import { photosOf } from '@/lib/storage/queries/photos';
 import { expenseAwaitingPlace } from '@/lib/storage/queries/places';
 import type { Coordinates } from '@/types/basics';
 import type { Expense } from '@/types/expense';
 import type { LocationDoor, LocationPermission } from '@/types/photoDoors';
+import { movePhotosWith } from './photoPlaces';
 import { findPosition, nowInMs } from './position';
 
 interface Parts {
@@ -34,12 +34,7 @@ export function createPlaceService({ repository, clock, settings }: Core, { expe
       const expense = await expenseAwaitingPlace(ledger, added.id);
       if (!expense || !happenedWhenAdded(expense)) return;
       await ledger.update('expenses', [{ id: added.id, ...position }], { background: true });
-      const unplaced = (await photosOf(ledger, added.id)).filter(({ lat }) => lat === null);
-      await ledger.update(
-        'photos',
-        unplaced.map(({ id }) => ({ id, ...position })),
-        { background: true },
-      );
+      await movePhotosWith(ledger, expense, position, { background: true });
     });
   }
 
