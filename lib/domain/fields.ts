@@ -4,7 +4,7 @@ import type { CurrencyCode } from '@/types/basics';
 import { isDay } from './days';
 import { isTooLarge } from './money/decimal';
 import { readAmount } from './money/readAmount';
-import { tidyText } from './text';
+import { tidySpaces, tidyText } from './text';
 
 // Each input's rule is declared here once, for the forms and for the store.
 
@@ -12,8 +12,11 @@ const fitsIn = (limit: number) => (text: string) => text.length <= limit * 2 && 
 
 const atMost = (limit: number) => z.refine<string>(fitsIn(limit), `Use ${limit.toLocaleString()} characters at most.`);
 
-export const requiredLine = (limit: number, whenEmpty: string) =>
-  z.string().check(z.overwrite(tidyText), z.minLength(1, whenEmpty), atMost(limit));
+export const requiredLine = (limit: number, whenEmpty: string, tidy = tidyText) =>
+  z.string().check(z.overwrite(tidy), z.minLength(1, whenEmpty), atMost(limit));
+
+/** Takes a name that shows nothing, which no form does: version 1.0 stored them, and those records must stay usable. */
+export const storedLine = (limit: number) => requiredLine(limit, 'Enter a name.', tidySpaces);
 
 export const optionalText = (limit: number) => z.string().check(z.trim(), atMost(limit));
 

@@ -1,9 +1,22 @@
-/** Text as typed, without stray spaces. */
-export const tidyText = (text: string): string => text.replace(/\s+/g, ' ').trim();
+// U+2800 is the empty Braille cell.
+const VISIBLE = /[^\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/u;
 
-/** The form in which names compare and searches match: no letter case, Latin accents or stray spaces. */
+// Unlike joiners and variation selectors, these change no letter's shape.
+const UNSEEN_MARKS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]/g;
+
+export const tidySpaces = (text: string): string => text.replace(/\s+/g, ' ').trim();
+
+/** Text as typed, without stray spaces or words that show nothing. A joiner inside a word or an emoji stays. */
+export const tidyText = (text: string): string =>
+  text
+    .split(/\s+/)
+    .filter((word) => VISIBLE.test(word))
+    .join(' ');
+
+/** The form in which names compare and searches match: no letter case, Latin accents, unseen marks or stray spaces. */
 export const foldText = (text: string): string =>
   tidyText(text)
+    .replace(UNSEEN_MARKS, '')
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .normalize('NFC')

@@ -3,11 +3,11 @@ import { LIMITS } from '@/lib/constants/limits';
 import {
   coordinateFields,
   idField,
-  itemField,
   noteField,
   optionalText,
   placeNameField,
   sharingFields,
+  storedLine,
 } from '@/lib/domain/fields';
 import type { Expense } from '@/types/expense';
 import type { Shares } from '@/types/people';
@@ -24,7 +24,7 @@ export const expenses: Table<Expense> = {
   schema: z.object({
     id: idField,
     tripId: idField,
-    item: itemField,
+    item: storedLine(LIMITS.item),
     note: noteField,
     categoryId: idField,
     paymentMethodId: idField,

@@ -1,11 +1,12 @@
 import * as z from 'zod/mini';
-import { idField, listNameField } from '@/lib/domain/fields';
+import { LIMITS } from '@/lib/constants/limits';
+import { idField, storedLine } from '@/lib/domain/fields';
 import type { Category, ItemCategory, PaymentMethod } from '@/types/lists';
 import { json, orderField, type Table } from './table';
 
 const entryFields = {
   id: idField,
-  name: listNameField,
+  name: storedLine(LIMITS.listName),
   sortOrder: orderField,
   removedAs: z._default(z.nullable(z.enum(['deleted', 'merged'])), null),
   heirId: z._default(z.nullable(idField), null),
@@ -24,7 +25,7 @@ export const categories: Table<Category> = {
 };
 
 export const paymentMethods: Table<PaymentMethod> = {
-  schema: z.object({ ...entryFields, aliases: z.array(listNameField) }),
+  schema: z.object({ ...entryFields, aliases: z.array(storedLine(LIMITS.listName)) }),
   groups: { name: ['name'], aliases: ['aliases'], order: ['sortOrder'], removal: ['removedAs', 'heirId'] },
   // Two devices can delete every method between them, and then one stays.
   listed: `removedAs IS NULL OR EXISTS (SELECT 1 FROM expenses WHERE paymentMethodId = paymentMethods.id)

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
-import { dayField, idField, noteField, personNameField } from '@/lib/domain/fields';
+import { LIMITS } from '@/lib/constants/limits';
+import { dayField, idField, noteField, storedLine } from '@/lib/domain/fields';
 import type { Handover, Person } from '@/types/people';
 import { PRICED_GROUP, pricedCodecs, pricedFields } from './rates';
 import { flag, orderField, timestampFields, type Table } from './table';
@@ -8,7 +9,7 @@ export const people: Table<Person> = {
   schema: z.object({
     id: idField,
     tripId: idField,
-    name: personNameField,
+    name: storedLine(LIMITS.personName),
     joinedOn: z.nullable(dayField),
     leftOn: z.nullable(dayField),
     sortOrder: orderField,

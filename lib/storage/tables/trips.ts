@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
-import { currencyField, dayField, endsAfterStart, idField, moneyField, tripNameField } from '@/lib/domain/fields';
+import { LIMITS } from '@/lib/constants/limits';
+import { currencyField, dayField, endsAfterStart, idField, moneyField, storedLine } from '@/lib/domain/fields';
 import type { Budget, Trip } from '@/types/trip';
 import { flag, thousandths, timestampFields, type Table } from './table';
 
@@ -7,7 +8,7 @@ export const trips: Table<Trip> = {
   schema: z
     .object({
       id: idField,
-      name: tripNameField,
+      name: storedLine(LIMITS.tripName),
       startDate: dayField,
       endDate: z.nullable(dayField),
       homeCurrency: currencyField,
