@@ -33,7 +33,13 @@ function mockOpen(name: string) {
 
   return {
     execAsync: async (sql: string) => void database.exec(sql),
-    getAllAsync: async (sql: string, ...parameters: unknown[]) => execute(sql, parameters),
+    prepareAsync: async (sql: string) => ({
+      async executeAsync(...parameters: unknown[]) {
+        const rows = execute(sql, parameters);
+        return { getAllAsync: async () => rows };
+      },
+      finalizeAsync: async () => {},
+    }),
     getFirstAsync: async (sql: string, ...parameters: unknown[]) => execute(sql, parameters)[0] ?? null,
     runAsync: async (sql: string, ...parameters: unknown[]) => {
       execute(sql, parameters);
