@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback } from 'react';
 import { View } from 'react-native';
 import { LocationOffer } from '@/components/Place/LocationOffer';
 import { EmptyState } from '@/components/Shared/EmptyState';
+import { List } from '@/components/Shared/List';
 import { BulkSharingBar } from '@/components/Sharing/BulkSharingBar';
 import { VoiceCapture } from '@/components/VoiceCapture';
 import { Examples } from '@/components/VoiceCapture/Examples';
@@ -72,7 +72,7 @@ export function ExpensesTab({ trip, filter = ALL, onFilter }: Props) {
 
   return (
     <View style={styles.fill}>
-      <FlashList
+      <List
         ref={listRef}
         data={lines}
         renderItem={renderLine}

@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { List } from '@/components/Shared/List';
 import { ListRow } from '@/components/Shared/ListRow';
 import { Sheet } from '@/components/Shared/Sheet';
 import { formatDay, timeOf } from '@/lib/domain/days';
@@ -12,7 +12,7 @@ export function StopsSheet({ control, onOpen }: { control: SheetControl<Stop[]>;
   const stops = control.subject ?? [];
   return (
     <Sheet control={control} title={`${countOf(stops.length, 'expense')} here`} isTall>
-      <FlashList
+      <List
         data={stops}
         keyExtractor={({ id }) => id}
         renderItem={({ item: stop }) => {

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { currencyOf } from '@/lib/constants/currencies';
 import { searchCurrencies } from '@/lib/domain/money/searchCurrencies';
@@ -6,6 +5,7 @@ import { useSheet, type AnySheetControl } from '@/lib/hooks/useSheet';
 import type { CurrencyCode } from '@/types/basics';
 import { AppText } from './AppText';
 import { PickerField, TextField, type FieldProps } from './Field';
+import { List } from './List';
 import { OptionRow } from './OptionField';
 import { Sheet } from './Sheet';
 
@@ -30,7 +30,7 @@ function CurrencyList({ value, likely = [], onChange }: Choice) {
         autoCorrect={false}
         autoCapitalize="none"
       />
-      <FlashList
+      <List
         key={search}
         data={found}
         keyExtractor={({ code }) => code}

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { HandoverSheet } from '@/components/HandoversScreen/HandoverSheet';
 import { FigureRow } from '@/components/PeopleTab/FigureRow';
 import { AppText } from '@/components/Shared/AppText';
 import { IconButton } from '@/components/Shared/Button';
 import { EmptyState } from '@/components/Shared/EmptyState';
+import { List } from '@/components/Shared/List';
 import { Loading } from '@/components/Shared/Loading';
 import { Screen } from '@/components/Shared/Screen';
 import { SIZE } from '@/lib/constants/theme';
@@ -32,7 +32,7 @@ function StatementList({ trip, statement }: { trip: Trip; statement: Statement }
   const home = statement.settlement.homeCurrency;
   return (
     <>
-      <FlashList
+      <List
         data={statement.lines}
         keyExtractor={({ expenseId }) => expenseId}
         contentContainerStyle={{
