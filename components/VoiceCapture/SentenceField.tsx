@@ -28,7 +28,10 @@ export function SentenceField({ typing }: { typing: Typing }) {
           placeholderTextColor={colors.secondary}
           selectionColor={colors.accent}
           keyboardAppearance={colors.scheme}
-          enterKeyHint="done"
+          enterKeyHint="send"
+          // Ready for the next sentence. A browser knows only the older of these two.
+          submitBehavior="submit"
+          blurOnSubmit={false}
           autoComplete="off"
           value={sentence}
           onChangeText={typing.change}

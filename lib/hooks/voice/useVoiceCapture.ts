@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { messageOf, Refusal } from '@/lib/domain/errors';
+import { tidyText } from '@/lib/domain/text';
 import type { Id } from '@/types/basics';
 import { useAction } from '../useAction';
 import { useServices } from '../useServices';
@@ -55,11 +56,13 @@ export function useVoiceCapture(tripId: Id) {
     isFree.current = isFocused && talk.hold === null && question.phase !== 'open';
   });
 
-  const submit = useAction(async () => {
-    if (sentence.trim() === '') return setProblem('Type what you bought, its price and how you paid.');
-    setSentence('');
-    await log(sentence);
-  });
+  const submit = useAction(log, { isRepeatable: true });
+  function submitSentence() {
+    if (tidyText(sentence) !== '') {
+      setSentence('');
+      void submit.run(sentence);
+    } else if (!submit.isBusy) setProblem('Type what you bought, its price and how you paid.');
+  }
 
   // The banner takes the entries in turn, so that one put off does not hide the rest.
   const next = entries[entries.findIndex(({ id }) => id === lastOpenedId) + 1] ?? entries[0];
@@ -87,7 +90,7 @@ export function useVoiceCapture(tripId: Id) {
         setSentence(text);
         setProblem(null);
       },
-      submit: () => void submit.run(),
+      submit: submitSentence,
     },
   };
 }
