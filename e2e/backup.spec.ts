@@ -92,14 +92,48 @@ test('a trip deleted since the backup comes back only when asked for, and only o
 
   await button(page, 'Settings').click();
   await restore(page, backup);
-  await expect(page.getByRole('dialog')).toContainText('“Lisbon 2025”');
+  await expect(page.getByRole('dialog')).toContainText(/Lisbon 2025.*With 1 expense and 2 photos/);
   await expectAccessible(page);
-  await button(page, 'Leave deleted').click();
-  await expect(page.getByText('It added no trips')).toBeVisible();
+  await button(page, 'Restore').click();
+  await expect(page.getByText('added no trips')).toBeVisible();
   await restore(page, backup);
-  await button(page, 'Bring back').click();
+  await page.getByRole('checkbox', { name: /Lisbon 2025/ }).click();
+  await button(page, 'Restore').click();
   await expect(page.getByText('Restored 1 trip, 1 expense and 2 photos.')).toBeVisible();
   await restore(page, backup);
-  await expect(page.getByText('It added no trips')).toBeVisible();
+  await expect(page.getByText('added no trips')).toBeVisible();
   expect(await whatIsKept(page)).toEqual(before);
+});
+
+test("another device's deletions are shown, and only what is picked happens", async ({ page, browser }) => {
+  const first = await backedUpTrip(page);
+  const before = await whatIsKept(page);
+
+  const other = await (await browser.newContext({ baseURL: new URL(page.url()).origin })).newPage();
+  await openSettings(other);
+  await restore(other, first);
+  await expect(other.getByText('Restored 1 trip')).toBeVisible();
+  await button(other, 'Back').click();
+  await openTrip(other);
+  await expenseRow(other, 'Dinner').click();
+  await button(other, /^Delete/).click();
+  await other.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await button(other, 'Settings').click();
+  const second = await download(other, 'Back up to a file');
+  await other.context().close();
+
+  await openSettings(page);
+  await restore(page, second);
+  const dinner = page.getByRole('checkbox', { name: /Dinner.*€30\.01.*With 2 photos/ });
+  await expect(dinner).not.toBeChecked();
+  await button(page, 'Restore').click();
+  await expect(page.getByText('Kept 1 thing')).toBeVisible();
+  expect(await whatIsKept(page)).toEqual(before);
+
+  await openSettings(page);
+  await restore(page, second);
+  await dinner.click();
+  await button(page, 'Restore and delete 1').click();
+  await expect(page.getByText('Made 1 deletion.')).toBeVisible();
+  expect((await download(page, 'Export all trips')).toString()).not.toContain('Dinner');
 });

@@ -25,6 +25,7 @@ test('check 12: a trip with 2 expenses exports a header and 2 rows', async ({ pa
 test('deleting a category or payment method in use moves its expenses', async ({ page }) => {
   await createTrip(page);
   await addExpense(page, { item: 'Lunch', amount: '15', category: 'Food', payment: 'Card' });
+  await button(page, 'Food').click();
   await button(page, 'Settings').click();
 
   await button(page, 'Categories').click();

@@ -66,11 +66,45 @@ export type SyncStatus =
       reason: string | null;
     };
 
-/** What a backup added to this device. */
-export interface Restored {
+/** Something that a restore does only if the user picks it. */
+export interface RestoreChoice {
+  key: string;
+  action: 'bringBack' | 'change' | 'delete';
+  title: string;
+  detail: string;
+}
+
+export interface RestoreCounts {
   trips: number;
   expenses: number;
   photos: number;
-  /** In the backup but deleted since, which is final. */
-  expensesLeftDeleted: number;
+}
+
+export interface RestoreReview {
+  /** What this device has never had, and gets whatever is picked. */
+  additions: RestoreCounts;
+  choices: RestoreChoice[];
+}
+
+export interface RestoreProgress {
+  step: 'checking' | 'restoring';
+  /** 0 to 1. */
+  done: number;
+}
+
+/** The user's side of a restore. */
+export interface RestoreGuide {
+  /** Gives the keys of the choices that they pick. Not called when there are none. */
+  choose(review: RestoreReview): Promise<Set<string>>;
+  onProgress(progress: RestoreProgress): void;
+  isCancelled(): boolean;
+}
+
+/** What a restore added, and what else it did or left. */
+export interface Restored extends RestoreCounts {
+  /** Sentences that wait for an answer. */
+  questions: number;
+  changed: number;
+  deleted: number;
+  declined: number;
 }

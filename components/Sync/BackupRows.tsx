@@ -1,17 +1,15 @@
 import { View } from 'react-native';
-import { AppText } from '@/components/Shared/AppText';
-import { Button, ButtonRow } from '@/components/Shared/Button';
+import { Button } from '@/components/Shared/Button';
 import { Notice } from '@/components/Shared/Notice';
-import { Sheet } from '@/components/Shared/Sheet';
-import { joinWithAnd } from '@/lib/domain/text';
 import { useBackup } from '@/lib/hooks/sync/useBackup';
 import { ActionRow } from './ActionRow';
+import { RestoreSheet } from './RestoreSheet';
 import { styles } from './style';
 
+const INTERRUPTED = 'The last restore was interrupted, so nothing was restored. Restore the file again.';
+
 export function BackupRows() {
-  const { saving, restoring, question, answer, outcome, error } = useBackup();
-  const tripNames = question.subject?.tripNames ?? [];
-  const isOne = tripNames.length === 1;
+  const { saving, restoring, sheet, stage, cancel, wasInterrupted, forgetting, outcome, error } = useBackup();
   return (
     <>
       <ActionRow
@@ -23,11 +21,18 @@ export function BackupRows() {
       />
       <ActionRow
         title="Restore from a file"
-        detail="Merges a backup with what is here."
+        detail="Adds what is missing, and asks about the rest."
         icon="folder-open-outline"
         action={restoring}
         disabled={saving.isBusy}
       />
+      {wasInterrupted && (
+        <View style={styles.notice}>
+          <Notice tone="warning" message={INTERRUPTED}>
+            <Button kind="quiet" label="Dismiss" onPress={forgetting.run} />
+          </Notice>
+        </View>
+      )}
       {(error || outcome) && (
         <View style={styles.notice} aria-live="polite">
           <Notice tone="bad" message={error} />
@@ -38,22 +43,7 @@ export function BackupRows() {
           />
         </View>
       )}
-      <Sheet
-        control={question}
-        title={isOne ? 'Bring back a deleted trip?' : 'Bring back deleted trips?'}
-        onDismiss={() => answer(false)}
-        footer={
-          <ButtonRow>
-            <Button kind="plain" label="Leave deleted" onPress={() => answer(false)} />
-            <Button label="Bring back" onPress={() => answer(true)} />
-          </ButtonRow>
-        }
-      >
-        <AppText tone="secondary">
-          This backup holds {joinWithAnd(tripNames.map((name) => `“${name}”`))}, which you have deleted since. The rest
-          of the backup is restored either way.
-        </AppText>
-      </Sheet>
+      {sheet.phase !== 'closed' && <RestoreSheet control={sheet} stage={stage} onCancel={cancel} />}
     </>
   );
 }

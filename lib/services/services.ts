@@ -43,7 +43,8 @@ export interface Doors {
 /** Each service names the parts that it needs, and is handed them all. */
 export function createServices(core: Core, doors: Doors) {
   const expenses = createExpenseService(core);
-  const parts = { ...doors, expenses };
+  const voice = createVoiceService(core, { ...doors, expenses });
+  const parts = { ...doors, expenses, voice };
   return {
     ...core,
     doors,
@@ -52,7 +53,7 @@ export function createServices(core: Core, doors: Doors) {
     budgets: createBudgetService(core),
     lists: createListService(core),
     csv: createCsvService(core, parts),
-    voice: createVoiceService(core, parts),
+    voice,
     rates: createRateService(core, parts),
     people: createPeopleService(core),
     handovers: createHandoverService(core),

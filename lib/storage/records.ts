@@ -36,14 +36,15 @@ export type Row = Record<string, SqlValue>;
 
 export const KINDS = Object.keys(DEFINITIONS) as Kind[];
 
+export const byKind = <Value>(valueOf: (kind: Kind) => Value) =>
+  Object.fromEntries(KINDS.map((kind) => [kind, valueOf(kind)])) as Record<Kind, Value>;
+
 /** The scope of the records that belong to no trip. */
 export const LISTS_SCOPE = 'lists';
 
 export const tableOf = <K extends Kind>(kind: K) => DEFINITIONS[kind] as unknown as Table<RecordOf<K>>;
 
-const FIELDS = Object.fromEntries(
-  KINDS.map((kind) => [kind, ['id', ...Object.values(DEFINITIONS[kind].groups).flat()]]),
-) as Record<Kind, string[]>;
+const FIELDS = byKind((kind) => ['id', ...Object.values(DEFINITIONS[kind].groups).flat()]);
 
 export const fieldsOf = (kind: Kind): readonly string[] => FIELDS[kind];
 

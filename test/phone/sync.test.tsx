@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -86,6 +86,43 @@ test('a backup goes to the share sheet as a file, and comes back through the pic
   await screen.findByText('Restored 1 trip and 1 expense.');
   expect(await storedItems()).toEqual([{ item: 'Lunch' }]);
   expect([letter.exists, new File(uri).exists]).toEqual([false, false]);
+});
+
+test('a restore offers an expense that was deleted since, and can be cancelled', async () => {
+  mockCloud.account = null;
+  shareAsync.mockClear();
+  await withLunchInSettings();
+  await press('Back up to a file');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const bytes = await new File(shareAsync.mock.lastCall[0]).bytes();
+  await (await openDatabase()).exec('DELETE FROM expenses');
+
+  async function pickLunch() {
+    const copy = new File(Paths.cache, 'picked.zip');
+    copy.create();
+    copy.write(bytes);
+    getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: copy.uri }] });
+    await press('Restore from a file');
+    fireEvent.press(await screen.findByRole('checkbox', { name: /Lunch/, checked: false }));
+  }
+  await pickLunch();
+  await press('Cancel');
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen());
+  expect(await storedItems()).toEqual([]);
+
+  await pickLunch();
+  await press('Restore');
+  await screen.findByText('Restored 1 expense.');
+  expect(await storedItems()).toEqual([{ item: 'Lunch' }]);
+});
+
+test('a restore that the app did not live to finish is told of at the next launch', async () => {
+  await renderApp();
+  await (await openDatabase()).exec("INSERT INTO unfinishedRestore VALUES ('2026-06-10T12:00:00.000Z')");
+  await press('Settings');
+  await screen.findByText(/The last restore was interrupted/);
+  await press('Dismiss');
+  await waitFor(() => expect(screen.queryByText(/was interrupted/)).not.toBeOnTheScreen());
 });
 
 function describeICloud() {

@@ -6,6 +6,7 @@ import { createPeopleService } from '@/lib/services/people/peopleService';
 import { sweepPhotoFiles, withPhotoFiles } from '@/lib/services/photos/photoFolder';
 import { createBackupService } from '@/lib/services/sync/backupService';
 import { createSyncService } from '@/lib/services/sync/syncService';
+import { createVoiceService } from '@/lib/services/voice/voiceService';
 import { KINDS } from '@/lib/storage/records';
 import { createTestCore, tripInput } from '@/test/support/core';
 import { createTestPhotoFiles } from '@/test/support/photoFiles';
@@ -27,12 +28,14 @@ export async function createDevice(
   const core = await createTestCore(setup);
   const { repository, newId } = core;
   const folder = { repository, photoFiles };
+  const voice = createVoiceService(core, core);
   const connectivity = { isOnline: async () => replica.isOnline, onChanceToRetry: () => () => {} };
 
   return {
     ...core,
     replica,
     photoFiles,
+    voice,
     lists: createListService(core),
     people: createPeopleService(core),
     handovers: createHandoverService(core),
@@ -56,13 +59,19 @@ export async function createDevice(
     async backUp() {
       const pieces = [];
       const share = { shareFile: ({ content }) => content((piece) => pieces.push(piece)) };
-      await createBackupService(core, { photoFiles, share }).save();
+      await createBackupService(core, { photoFiles, share, voice }).save();
       return Buffer.concat(pieces);
     },
 
-    restore(file, ask = async () => Promise.reject(new Error('Nothing should be asked'))) {
+    /** `pick` is given the choices, and answers with those to take. */
+    restore(file, pick = (choices) => assert.deepEqual(choices, []), guide = {}) {
       const filePicker = { pick: async () => (file instanceof Uint8Array ? pickedFile(file) : file) };
-      return createBackupService(core, { photoFiles, filePicker }).restore(ask);
+      return createBackupService(core, { photoFiles, filePicker, voice }).restore({
+        choose: async ({ choices }) => new Set(pick(choices).map(({ key }) => key)),
+        onProgress() {},
+        isCancelled: () => false,
+        ...guide,
+      });
     },
 
     /** Everything that devices must agree on. */

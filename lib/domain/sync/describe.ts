@@ -1,7 +1,7 @@
 import { formatDayFrom, momentAt, timeOf } from '@/lib/domain/days';
 import { countOf, joinWithAnd } from '@/lib/domain/text';
 import type { Instant, Moment } from '@/types/basics';
-import type { FileFault, Restored, SetAsideFile, SyncStatus } from '@/types/sync';
+import type { FileFault, RestoreCounts, Restored, SetAsideFile, SyncStatus } from '@/types/sync';
 import { megabytes, SYNC_LIMITS } from './faults';
 
 const counted = (counts: Record<string, number>) =>
@@ -68,10 +68,17 @@ export function describeSetAside(files: SetAsideFile[]): string {
   );
 }
 
-export function describeRestored({ trips, expenses, photos, expensesLeftDeleted }: Restored): string {
-  const added = counted({ trip: trips, expense: expenses, photo: photos });
+/** Empty when all are zero. */
+export const describeCounts = ({ trips = 0, expenses = 0, photos = 0 }: Partial<RestoreCounts>): string =>
+  counted({ trip: trips, expense: expenses, photo: photos });
+
+export function describeRestored({ questions, changed, deleted, declined, ...counts }: Restored): string {
+  const added = describeCounts(counts);
   return sentences(
-    added ? `Restored ${added}.` : 'The backup has been merged. It added no trips, expenses or photos.',
-    expensesLeftDeleted > 0 && `Left out: ${countOf(expensesLeftDeleted, 'expense')} that you have deleted since.`,
+    added ? `Restored ${added}.` : 'The backup added no trips, expenses or photos.',
+    questions > 0 && `${countOf(questions, 'entry waits', 'entries wait')} for your answer.`,
+    changed > 0 && `Made ${countOf(changed, 'change')}.`,
+    deleted > 0 && `Made ${countOf(deleted, 'deletion')}.`,
+    declined > 0 && `Kept ${countOf(declined, 'thing')} the way this device has ${declined === 1 ? 'it' : 'them'}.`,
   );
 }

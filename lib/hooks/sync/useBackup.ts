@@ -3,16 +3,10 @@ import { describeRestored } from '@/lib/domain/sync/describe';
 import { countOf } from '@/lib/domain/text';
 import { useAction } from '@/lib/hooks/useAction';
 import { useServices } from '@/lib/hooks/useServices';
-import { useSheet } from '@/lib/hooks/useSheet';
-
-interface Question {
-  tripNames: string[];
-  answer: (bringsBack: boolean) => void;
-}
+import { useRestore } from './useRestore';
 
 export function useBackup() {
   const { backup } = useServices();
-  const question = useSheet<Question>();
   const [outcome, setOutcome] = useState<{ message: string; tone: 'good' | 'warning' } | null>(null);
   const [latest, setLatest] = useState<'saving' | 'restoring'>('saving');
 
@@ -28,22 +22,13 @@ export function useBackup() {
     { failure: 'The backup could not be made.', isInline: true },
   );
 
-  const restoring = useAction(
-    async () => {
+  const restore = useRestore({
+    onStart() {
       setLatest('restoring');
       setOutcome(null);
-      const restored = await backup.restore(
-        (tripNames) => new Promise((answer) => question.open({ tripNames, answer })),
-      );
-      if (restored) setOutcome({ message: describeRestored(restored), tone: 'good' });
     },
-    { failure: 'The restore did not finish. Restoring the same file again completes it.', isInline: true },
-  );
+    onRestored: (restored) => setOutcome({ message: describeRestored(restored), tone: 'good' }),
+  });
 
-  function answer(bringsBack: boolean) {
-    question.subject?.answer(bringsBack);
-    question.close();
-  }
-
-  return { saving, restoring, question, answer, outcome, error: { saving, restoring }[latest].error };
+  return { saving, ...restore, outcome, error: { saving, restoring: restore.restoring }[latest].error };
 }

@@ -1,6 +1,8 @@
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 import * as z from 'zod/mini';
+import { LIMITS } from '@/lib/constants/limits';
 import { Refusal } from '@/lib/domain/errors';
+import { idField, momentFields, optionalText } from '@/lib/domain/fields';
 import { BadFile, decodeOr, megabytes, SYNC_LIMITS } from '@/lib/domain/sync/faults';
 import type { PhotoFolder } from '@/lib/services/photos/photoFolder';
 import { allPhotoFiles } from '@/lib/storage/queries/syncRecords';
@@ -15,7 +17,23 @@ import { openZip } from './zipReader';
 
 const MANIFEST = 'backup.json';
 
-const manifestSchema = z.object({ snapshots: z.array(z.string()), photos: z.array(z.string()) });
+/** An unanswered entry as it was said. It is read again on restoring, so it outlasts any change to the parser. */
+const sentenceSchema = z.object({
+  id: idField,
+  tripId: idField,
+  transcript: optionalText(LIMITS.transcript),
+  moment: z.object(momentFields),
+  country: z.nullable(z.string().check(z.length(2))),
+  isCutOff: z.boolean(),
+});
+
+export type WaitingSentence = z.infer<typeof sentenceSchema>;
+
+const manifestSchema = z.object({
+  snapshots: z.array(z.string()),
+  photos: z.array(z.string()),
+  waiting: z._default(z.array(sentenceSchema), []),
+});
 
 // More than the two headers and the manifest's line that each file in the zip brings.
 const ENTRY_OVERHEAD = 500;
@@ -26,8 +44,12 @@ async function settledSnapshot(repository: Repository, id: string): Promise<Uint
 }
 
 /** Writes nothing that `readBackup` would refuse. Gives the number of photos whose files are not on this device. */
-export async function writeBackup({ repository, photoFiles }: PhotoFolder, append: (piece: Uint8Array) => void) {
-  const manifest: z.infer<typeof manifestSchema> = { snapshots: [], photos: [] };
+export async function writeBackup(
+  { repository, photoFiles }: PhotoFolder,
+  waiting: WaitingSentence[],
+  append: (piece: Uint8Array) => void,
+) {
+  const manifest: z.infer<typeof manifestSchema> = { snapshots: [], photos: [], waiting };
   const used = { backupBytes: 0, backupFiles: 0, textBytes: 0 };
   const zip = new Zip((error, piece) => {
     if (error) throw error;
@@ -75,12 +97,14 @@ export async function writeBackup({ repository, photoFiles }: PhotoFolder, appen
 
 export interface Backup {
   snapshots: Snapshot[];
-  /** Null when the backup was made without that file. */
-  readPhoto(fileName: string): Promise<Uint8Array | null>;
+  waiting: WaitingSentence[];
+  /** A backup lacks the files that its device had not received. */
+  photos: Set<string>;
+  readPhoto(fileName: string): Promise<Uint8Array>;
 }
 
 /** Checks every byte that a restore would use, so that a bad file changes nothing. */
-export async function readBackup(file: PickedFile): Promise<Backup> {
+export async function readBackup(file: PickedFile, onProgress: (done: number) => void): Promise<Backup> {
   const zip = await openZip(file);
   if (!zip.has(MANIFEST)) throw new BadFile('foreign');
   const signed = readSigned(await zip.read(MANIFEST));
@@ -89,14 +113,20 @@ export async function readBackup(file: PickedFile): Promise<Backup> {
   const size = names.reduce((sum, name) => sum + zip.sizeOf(name), 0);
   if (size > SYNC_LIMITS.backupBytes || names.length > SYNC_LIMITS.backupFiles) throw new BadFile('tooLarge');
 
+  let checked = 0;
+  function read(name: string) {
+    onProgress(checked / size);
+    checked += zip.sizeOf(name);
+    return zip.read(name);
+  }
   const snapshots = [];
   let room = SYNC_LIMITS.textBytes;
   for (const name of manifest.snapshots) {
-    const snapshot = await readSnapshot(await zip.read(name), room);
+    const snapshot = await readSnapshot(await read(name), room);
     room -= snapshot.textBytes;
     snapshots.push(snapshot);
   }
   const photos = new Set(manifest.photos);
-  for (const name of photos) await zip.read(name);
-  return { snapshots, readPhoto: async (fileName) => (photos.has(fileName) ? zip.read(fileName) : null) };
+  for (const name of photos) await read(name);
+  return { snapshots, waiting: manifest.waiting, photos, readPhoto: zip.read };
 }

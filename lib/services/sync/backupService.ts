@@ -1,38 +1,55 @@
 import type { Core } from '@/lib/services/core';
+import type { createVoiceService } from '@/lib/services/voice/voiceService';
+import { endRestore } from '@/lib/storage/queries/syncState';
 import type { ShareDoor } from '@/types/doors';
 import type { PhotoFiles } from '@/types/photoDoors';
-import type { FilePicker, Restored } from '@/types/sync';
-import type { AskToBringBack } from './restore';
+import type { FilePicker, Restored, RestoreGuide } from '@/types/sync';
 
 interface BackupParts {
   filePicker: FilePicker;
   photoFiles: PhotoFiles;
   share: ShareDoor;
+  voice: Pick<ReturnType<typeof createVoiceService>, 'waiting' | 'reopen'>;
 }
 
-export const createBackupService = ({ repository, clock }: Core, { filePicker, photoFiles, share }: BackupParts) => ({
-  /** Every trip and photo in one zip, handed to the share sheet. */
+export const createBackupService = (
+  { repository, clock }: Core,
+  { filePicker, photoFiles, share, voice }: BackupParts,
+) => ({
+  /** Every trip, photo and unanswered entry in one zip, handed to the share sheet. */
   async save(): Promise<{ photosLeftOut: number }> {
     const { writeBackup } = await import('./engine');
+    await voice.waiting.load();
+    const waiting = voice.waiting.all().map(({ id, tripId, heard, moment, country, isCutOff }) => ({
+      id,
+      tripId,
+      transcript: heard.transcript,
+      moment,
+      country,
+      isCutOff,
+    }));
     let outcome = { photosLeftOut: 0 };
     await share.shareFile({
       name: `Voice-Ledger-backup-${clock.now().day}.zip`,
       mimeType: 'application/zip',
       uti: 'public.zip-archive',
       content: async (append) => {
-        outcome = await writeBackup({ repository, photoFiles }, append);
+        outcome = await writeBackup({ repository, photoFiles }, waiting, append);
       },
     });
     return outcome;
   },
 
-  /** Merges the file that the user picks into what is here. Null when they pick none. */
-  async restore(ask: AskToBringBack): Promise<Restored | null> {
+  /** The user has read that a restore was interrupted. */
+  forgetInterruption: () => repository.write(endRestore),
+
+  /** Merges the file that the user picks into what is here. Null when they pick none, or cancel. */
+  async restore(guide: RestoreGuide): Promise<Restored | null> {
     const file = await filePicker.pick();
     if (!file) return null;
     try {
       const { restoreBackup } = await import('./engine');
-      return await restoreBackup({ repository, photoFiles }, file, ask);
+      return await restoreBackup({ repository, photoFiles, reopen: voice.reopen }, file, guide);
     } finally {
       file.close();
     }

@@ -10,6 +10,7 @@ import { LIST_KINDS } from '@/lib/storage/queries/lists';
 import { deletedInScopes, idsInScopes, kindsOf, stampedByIds } from '@/lib/storage/queries/syncRecords';
 import { isUnchanged, type Subject } from '@/lib/storage/queries/syncState';
 import {
+  byKind,
   fieldsOf,
   KINDS,
   LISTS_SCOPE,
@@ -120,7 +121,7 @@ function upgradeLists<K extends ListKind>({ records, deleted }: Snapshot, kind: 
   for (const id of deleted[kind].splice(0)) records[kind].push(deletedEntry(kind, id));
 }
 
-const emptyByKind = () => Object.fromEntries(KINDS.map((kind) => [kind, []])) as Record<Kind, never[]>;
+const emptyByKind = () => byKind((): never[] => []);
 
 /** Checks all of it, so that a bad file is refused before it has changed anything. */
 export async function readSnapshot(

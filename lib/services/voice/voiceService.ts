@@ -126,6 +126,15 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
     log,
     waiting,
 
+    /** Puts a sentence from a backup among the waiting ones. False when it is there already. */
+    async reopen({ transcript, ...said }: Omit<Entry, 'heard' | 'asked' | 'answers'> & { transcript: string }) {
+      await waiting.load();
+      if (waiting.find(said.id)) return false;
+      const heard = (await loadLanguage()).parse(transcript, await contextAt(said.tripId, said.moment));
+      await waiting.add(newEntry({ ...said, heard }));
+      return true;
+    },
+
     /** Words for the recogniser to favour. Asking also readies the parser for the first sentence. */
     async hints(tripId: Id): Promise<string[]> {
       const [language, context] = await Promise.all([loadLanguage(), contextAt(tripId, clock.now())]);

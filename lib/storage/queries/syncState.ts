@@ -65,3 +65,12 @@ export const dropStates = (ledger: Writer, subject: string, states: string[]): P
     subject,
     JSON.stringify(states),
   ]);
+
+export const isRestoreUnfinished = async (ledger: Reader): Promise<boolean> =>
+  (await ledger.select('SELECT 1 FROM unfinishedRestore')).length > 0;
+
+export const beginRestore = (ledger: Writer): Promise<void> =>
+  ledger.execute('unfinishedRestore', 'INSERT INTO unfinishedRestore VALUES (?)', [ledger.now]);
+
+export const endRestore = (ledger: Writer): Promise<void> =>
+  ledger.execute('unfinishedRestore', 'DELETE FROM unfinishedRestore');

@@ -1,0 +1,152 @@
+import { formatDay, formatDayRange, timeOf } from '@/lib/domain/days';
+import { formatMoney, formatNumber } from '@/lib/domain/money/format';
+import type { CurrencyCode, Id, Money } from '@/types/basics';
+import type { Expense, Photo, Place } from '@/types/expense';
+import type { Category, ListEntry, PaymentMethod } from '@/types/lists';
+import type { Handover, Person, Sharing } from '@/types/people';
+import type { Exchange, Priced } from '@/types/rates';
+import type { Budget, Trip } from '@/types/trip';
+
+/** What it takes to put a record into words. */
+export interface Wording {
+  /** Of a person, an entry of the lists, or an expense. */
+  nameOf(id: Id): string;
+  home: CurrencyCode;
+}
+
+interface Portrait {
+  title: string;
+  /** Tells it from others with its title. */
+  summary?: string;
+  /** All that the user would notice changing, by label. Empty when it has none. */
+  aspects: Record<string, string>;
+}
+
+interface Portrayed {
+  categories: Category;
+  paymentMethods: PaymentMethod;
+  itemCategories: unknown;
+  trips: Trip;
+  people: Person;
+  budgets: Budget;
+  exchanges: Exchange;
+  handovers: Handover;
+  expenses: Expense;
+  photos: Photo;
+}
+
+const money = ({ amount, currency }: Money, { home }: Wording) => formatMoney(amount, currency, home);
+
+const named = (id: Id | null, { nameOf }: Wording) => (id === null ? '' : nameOf(id));
+
+const position = ({ lat, lng }: Omit<Place, 'placeName'>) =>
+  lat === null || lng === null ? '' : `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+
+const priced = (entry: Priced, words: Wording) => ({
+  Amount: money(entry, words),
+  Converted:
+    entry.convertedAmount === null || entry.rateStatus === 'same'
+      ? ''
+      : money({ amount: entry.convertedAmount, currency: entry.homeCurrency }, words),
+  Date: `${formatDay(entry.day)} ${timeOf(entry)}`,
+});
+
+const sharers = ({ shares, splitMode }: Sharing, { nameOf }: Wording) =>
+  Object.entries(shares)
+    .map(([id, weight]) => (splitMode === 'equal' ? nameOf(id) : `${nameOf(id)} (${formatNumber(weight)})`))
+    .sort()
+    .join(', ');
+
+function listed({ name, removedAs, heirId }: ListEntry, words: Wording) {
+  const deleted = heirId ? `replaced by ${words.nameOf(heirId)}` : 'deleted';
+  return { Name: name, Status: removedAs === 'deleted' ? deleted : 'in use' };
+}
+
+const PORTRAITS: { [K in keyof Portrayed]: (record: Portrayed[K], words: Wording) => Portrait } = {
+  categories: (category, words) => ({
+    title: `Category “${category.name}”`,
+    aspects: { ...listed(category, words), Icon: category.icon.replace('-outline', '') },
+  }),
+  paymentMethods: (method, words) => ({
+    title: `Payment method “${method.name}”`,
+    aspects: { ...listed(method, words), Aliases: method.aliases.join(', ') },
+  }),
+  itemCategories: () => ({ title: '', aspects: {} }),
+  trips: (trip, words) => ({
+    title: trip.name,
+    aspects: {
+      Name: trip.name,
+      Dates: formatDayRange(trip.startDate, trip.endDate),
+      'Home currency, for every total': trip.homeCurrency,
+      Me: named(trip.mePersonId, words),
+      'Usual payer': named(trip.usualPayerId, words),
+      'Usual payment': named(trip.usualPaymentMethodId, words),
+      'Share with everyone': trip.shareWithEveryone ? 'on' : 'off',
+    },
+  }),
+  people: ({ name, joinedOn, leftOn }) => ({
+    title: name,
+    summary: 'A person, with their part in every expense',
+    aspects: { Name: name, Joined: joinedOn ? formatDay(joinedOn) : '', Left: leftOn ? formatDay(leftOn) : '' },
+  }),
+  budgets: ({ categoryId, amount }, words) => {
+    const budget = amount === null ? '' : money({ amount, currency: words.home }, words);
+    return { title: `Budget for ${words.nameOf(categoryId)}`, summary: budget, aspects: { Amount: budget } };
+  },
+  exchanges: (exchange, words) => {
+    const Gave = money({ amount: exchange.gaveAmount, currency: exchange.gaveCurrency }, words);
+    const Got = money({ amount: exchange.gotAmount, currency: exchange.gotCurrency }, words);
+    const aspects = { Gave, Got, Date: formatDay(exchange.day) };
+    return {
+      title: `Exchange of ${Gave} for ${Got}`,
+      summary: `${aspects.Date} · Sets the rate of cash expenses`,
+      aspects,
+    };
+  },
+  handovers: (handover, words) => {
+    const [From, To] = [words.nameOf(handover.fromId), words.nameOf(handover.toId)];
+    return {
+      title: `Money from ${From} to ${To}`,
+      summary: `${money(handover, words)} · ${formatDay(handover.day)}`,
+      aspects: { ...priced(handover, words), From, To, Note: handover.note },
+    };
+  },
+  expenses: (expense, words) => ({
+    title: expense.item,
+    summary: `${money(expense, words)} · ${formatDay(expense.day)}`,
+    aspects: {
+      Item: expense.item,
+      ...priced(expense, words),
+      Category: words.nameOf(expense.categoryId),
+      Payment: words.nameOf(expense.paymentMethodId),
+      'Paid by': named(expense.payerId, words),
+      'Shared by': sharers(expense, words),
+      Place: [expense.placeName, position(expense)].filter(Boolean).join(' at '),
+      Note: expense.note,
+    },
+  }),
+  photos: (photo, words) => ({
+    title: `Photo ${photo.position + 1} of ${words.nameOf(photo.expenseId)}`,
+    aspects: { Place: position(photo) },
+  }),
+};
+
+export const portraitOf = <K extends keyof Portrayed>(kind: K, record: Portrayed[K], words: Wording): Portrait =>
+  PORTRAITS[kind](record, words);
+
+export interface Difference {
+  label: string;
+  before: string;
+  after: string;
+}
+
+export const differencesOf = (before: Portrait, after: Portrait): Difference[] =>
+  Object.entries(before.aspects)
+    .map(([label, value]) => ({ label, before: value, after: after.aspects[label] ?? '' }))
+    .filter((each) => each.before !== each.after);
+
+/** A rate for an entry that had none replaces nothing. */
+export const isOnlyConversion = ({ label, before }: Difference): boolean => label === 'Converted' && before === '';
+
+export const describeDifference = ({ label, before, after }: Difference): string =>
+  `${label}: ${before || 'none'} → ${after || 'none'}`;

@@ -1,0 +1,56 @@
+import { useRef, useState } from 'react';
+import { useAction } from '@/lib/hooks/useAction';
+import { useLedgerQuery } from '@/lib/hooks/useLedgerQuery';
+import { useServices } from '@/lib/hooks/useServices';
+import { useSheet } from '@/lib/hooks/useSheet';
+import { isRestoreUnfinished } from '@/lib/storage/queries/syncState';
+import type { Restored, RestoreProgress, RestoreReview } from '@/types/sync';
+
+export type RestoreStage = RestoreProgress | (RestoreReview & { step: 'choosing'; answer(picked: Set<string>): void });
+
+const PERCENT = 100;
+
+/** A restore from the picking of its file to its end, in one sheet. */
+export function useRestore({ onStart, onRestored }: { onStart(): void; onRestored(restored: Restored): void }) {
+  const { backup } = useServices();
+  const sheet = useSheet();
+  const [stage, setStage] = useState<RestoreStage>({ step: 'checking', done: 0 });
+  const isCancelled = useRef(false);
+  const { data: isUnfinished } = useLedgerQuery({
+    key: ['unfinishedRestore'],
+    reads: ['unfinishedRestore'],
+    read: isRestoreUnfinished,
+  });
+
+  const restoring = useAction(
+    async () => {
+      onStart();
+      isCancelled.current = false;
+      let shown: RestoreProgress | undefined;
+      try {
+        const restored = await backup.restore({
+          isCancelled: () => isCancelled.current,
+          choose: (review) => new Promise((answer) => setStage({ ...review, step: 'choosing', answer })),
+          onProgress({ step, done: exact }) {
+            const done = Math.floor(exact * PERCENT) / PERCENT;
+            if (!shown) sheet.open();
+            if (shown?.step !== step || shown.done !== done) setStage((shown = { step, done }));
+          },
+        });
+        if (restored) onRestored(restored);
+      } finally {
+        if (shown) sheet.close();
+      }
+    },
+    { failure: 'The restore did not finish. Try the same file again.', isInline: true },
+  );
+
+  function cancel() {
+    isCancelled.current = true;
+    if (stage.step === 'choosing') stage.answer(new Set());
+  }
+
+  const forgetting = useAction(backup.forgetInterruption);
+
+  return { restoring, forgetting, sheet, stage, cancel, wasInterrupted: !!isUnfinished && !restoring.isBusy };
+}
