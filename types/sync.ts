@@ -11,11 +11,17 @@ export interface CloudEntry {
   problem: TransferProblem | null;
 }
 
+export interface CloudListing {
+  entries: CloudEntry[];
+  /** False while the system is still finding out what iCloud holds. */
+  isComplete: boolean;
+}
+
 /** One account's iCloud folder. Names are bare file names. Every call fails once the account has changed. */
 export interface AccountFolder {
   /** Stands for the account, and says nothing about it. */
   account: string;
-  list(): Promise<CloudEntry[]>;
+  list(): Promise<CloudListing>;
   /** Asks for the file, without waiting for it. */
   download(name: string): Promise<void>;
   read(name: string): Promise<Uint8Array>;
@@ -54,7 +60,7 @@ export interface SetAsideFile {
 export type SyncStatus =
   | { state: 'deviceOnly' | 'checking' | 'signedOut' | 'accountChanged' }
   | {
-      state: 'upToDate' | 'waiting' | 'receiving' | 'setAside' | TransferProblem['kind'];
+      state: 'upToDate' | 'searching' | 'empty' | 'waiting' | 'receiving' | 'setAside' | TransferProblem['kind'];
       /** When everything was last up to date. */
       syncedAt: Instant | null;
       changesWaiting: number;

@@ -15,6 +15,8 @@ import { styles } from './style';
 const LOOKS: Record<SyncStatus['state'], { name: IconName; tone: Tone }> = {
   deviceOnly: { name: 'phone-portrait-outline', tone: 'secondary' },
   checking: { name: 'cloud-outline', tone: 'secondary' },
+  searching: { name: 'cloud-outline', tone: 'secondary' },
+  empty: { name: 'cloud-outline', tone: 'secondary' },
   upToDate: { name: 'cloud-done-outline', tone: 'good' },
   waiting: { name: 'cloud-upload-outline', tone: 'accentText' },
   receiving: { name: 'cloud-download-outline', tone: 'accentText' },

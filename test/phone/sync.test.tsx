@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { NativeModules, Platform } from 'react-native';
+import { cloudFolder } from '@/lib/platform/cloudFolder';
 import { openDatabase } from '@/lib/platform/database';
 import { addExpense, createTrip, press } from './ledger';
 import { renderApp } from './renderApp';
@@ -16,10 +17,13 @@ jest.mock('expo', () => {
     isEntitled: true,
     account: async () => mockCloud.account,
     list: async (account) =>
-      [...mockCloud[account]].map(([name, { length }]) => ({
-        ...{ name, size: length, isDownloaded: true, isUploaded: false },
-        ...mockCloud.listing(name),
-      })),
+      [...mockCloud[account]]
+        .filter(([name]) => !mockCloud.unlisted.has(name))
+        .map(([name, { length }]) => ({
+          ...{ name, size: length, isDownloaded: true, isUploaded: false },
+          ...mockCloud.listing(name),
+        })),
+    discover: async (account) => mockCloud.discover([...mockCloud[account].keys()]),
     read: async (account, name) => mockCloud[account].get(name),
     write: async (account, name, bytes) => void mockCloud[account].set(name, bytes),
     remove: async (account, name) => void mockCloud[account].delete(name),
@@ -61,6 +65,7 @@ const storedItems = async () => (await openDatabase()).query('SELECT item FROM e
 
 beforeEach(() => {
   Object.assign(mockCloud, { account: 'ana', ana: new Map(), ben: new Map(), downloads: new Set() });
+  Object.assign(mockCloud, { unlisted: new Set(), discover: (names) => names });
   flagAll({});
 });
 
@@ -156,6 +161,31 @@ function describeICloud() {
     flagAll({ isUploaded: true });
     await syncUntil('Up to date');
     expect(await storedItems()).toEqual([{ item: 'Lunch' }]);
+  });
+
+  test('a new phone is not up to date before it has the files that only the metadata query knows of', async () => {
+    flagAll({ isUploaded: true });
+    await withLunchInSettings();
+    await syncUntil('Up to date');
+    Object.assign(mockCloud, { unlisted: new Set(mockCloud.ana.keys()), discover: () => null });
+    await reinstall();
+    await syncUntil('Looking for your trips in iCloud…');
+    mockCloud.discover = () => [];
+    await syncUntil('Nothing in iCloud yet');
+    mockCloud.discover = (names) => names;
+    await syncUntil('1 file still to come');
+    expect(mockCloud.downloads).toEqual(mockCloud.unlisted);
+    mockCloud.unlisted.clear();
+    await syncUntil('Up to date');
+    expect(await storedItems()).toEqual([{ item: 'Lunch' }]);
+  });
+
+  test('a removed file that the query still reports is not taken for one in iCloud', async () => {
+    const folder = await cloudFolder.open(null);
+    await folder.write('old', new Uint8Array(1));
+    mockCloud.discover = () => ['old', 'new'];
+    await folder.remove('old');
+    for (const _ of [1, 2]) expect((await folder.list()).entries).toMatchObject([{ name: 'new', size: null }]);
   });
 
   test('another account is asked about before anything is sent to it', async () => {

@@ -76,13 +76,15 @@ export function createCloud() {
     }
 
     const folder = {
-      list: async () =>
-        [...files].map(([name, { bytes, isUploaded, problem = null }]) => ({
+      list: async () => ({
+        isComplete: true,
+        entries: [...files].map(([name, { bytes, isUploaded, problem = null }]) => ({
           name,
           size: bytes?.length ?? null,
           isUploaded,
           problem,
         })),
+      }),
       async download(name) {
         const run = () => void (files.has(name) && server.has(name) && (files.get(name).bytes = server.get(name)));
         replica.transfers.push({ name, run });

@@ -43,6 +43,8 @@ export function describeStatus(status: SyncStatus, now: Moment): { title: string
       'From iCloud, or from your other devices.',
       last,
     ],
+    searching: ['Looking for your trips in iCloud…', last],
+    empty: ['Nothing in iCloud yet', 'Trips from another device can take a few minutes to appear.'],
     setAside: ['Not everything could be read', last],
     offline: ['Offline', waiting, 'Sync resumes when you are back online.', last],
     full: ['iCloud storage is full', waiting, 'Free some space in iCloud, and sync resumes.', last],

@@ -16,6 +16,8 @@ export interface Outcome {
   filesComing: number;
   setAside: SetAsideFile[];
   problems: TransferProblem[];
+  /** What the listing showed. Only a whole one with files in it can vouch that nothing is still to come. */
+  listing: 'partial' | 'empty' | 'whole';
 }
 
 /** Files never change, so what was found out about one holds for as long as the app runs. */
@@ -30,14 +32,23 @@ export interface RoundSetup extends Pick<Core, 'repository' | 'newId'> {
 /** The folder as listed once, and the ways to move files that snapshots and photos share. */
 export async function beginRound(setup: RoundSetup) {
   const { folder, verdicts, newId } = setup;
-  const outcome: Outcome = { subjectsWaiting: 0, photosWaiting: 0, filesComing: 0, setAside: [], problems: [] };
+  const { entries, isComplete } = await folder.list();
   const files = { snapshot: new Map<string, CloudFile[]>(), jpg: new Map<string, CloudFile[]>() };
-  for (const entry of (await folder.list()).sort((one, other) => (one.name < other.name ? -1 : 1))) {
+  for (const entry of entries.sort((one, other) => (one.name < other.name ? -1 : 1))) {
     const parts = parseCloudName(entry.name);
     if (!parts) continue;
     const bySubject = files[parts.type];
     bySubject.set(parts.subject, [...(bySubject.get(parts.subject) ?? []), { ...entry, ...parts }]);
   }
+  const listing = !isComplete ? 'partial' : files.snapshot.size === 0 ? 'empty' : 'whole';
+  const outcome: Outcome = {
+    subjectsWaiting: 0,
+    photosWaiting: 0,
+    filesComing: 0,
+    setAside: [],
+    problems: [],
+    listing,
+  };
 
   /** What is known against a file without reading it. */
   function faultOf({ name, size, check }: CloudFile): FileFault | null {

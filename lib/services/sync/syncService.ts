@@ -17,7 +17,16 @@ interface SyncParts {
 const ACCOUNT_KEY = 'sync.account';
 const SYNCED_AT_KEY = 'sync.syncedAt';
 
-const NOTHING_LEFT: Outcome = { subjectsWaiting: 0, photosWaiting: 0, filesComing: 0, setAside: [], problems: [] };
+const NOTHING_LEFT: Outcome = {
+  subjectsWaiting: 0,
+  photosWaiting: 0,
+  filesComing: 0,
+  setAside: [],
+  problems: [],
+  listing: 'partial',
+};
+
+const ON_THE_MOVE: SyncStatus['state'][] = ['waiting', 'receiving', 'searching', 'empty'];
 
 export function createSyncService(core: Core, { cloudFolder, connectivity, photoFiles }: SyncParts) {
   const { repository, settings, clock, newId } = core;
@@ -30,7 +39,7 @@ export function createSyncService(core: Core, { cloudFolder, connectivity, photo
   async function status(): Promise<SyncStatus> {
     if (!cloudFolder.isSupported) return { state: 'deviceOnly' };
     if (typeof last === 'string') return { state: last };
-    const { subjectsWaiting, photosWaiting, filesComing, setAside, problems } = last;
+    const { subjectsWaiting, photosWaiting, filesComing, setAside, problems, listing } = last;
     const unsent = (await repository.read(listSubjects)).filter(({ isUploaded }) => !isUploaded);
     const usersChanges = unsent.reduce((sum, { changes }) => sum + changes, 0);
     const changesWaiting = usersChanges || Math.max(subjectsWaiting, unsent.length);
@@ -43,6 +52,8 @@ export function createSyncService(core: Core, { cloudFolder, connectivity, photo
       waiting: changesWaiting + photosWaiting > 0,
       setAside: setAside.length > 0,
       receiving: filesComing > 0,
+      searching: listing === 'partial',
+      empty: listing === 'empty',
     };
     const state = (Object.keys(states) as (keyof typeof states)[]).find((each) => states[each]) ?? 'upToDate';
     const syncedAt = await settings.get<Instant>(SYNCED_AT_KEY);
@@ -101,7 +112,7 @@ export function createSyncService(core: Core, { cloudFolder, connectivity, photo
 
     start(): () => void {
       if (!cloudFolder.isSupported) return () => {};
-      const schedule = createSchedule(async () => ['waiting', 'receiving'].includes((await sync()).state));
+      const schedule = createSchedule(async () => ON_THE_MOVE.includes((await sync()).state));
       const stops = [
         schedule.stop,
         connectivity.onChanceToRetry(schedule.soon),
