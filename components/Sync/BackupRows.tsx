@@ -21,7 +21,7 @@ export function BackupRows() {
       />
       <ActionRow
         title="Restore from a file"
-        detail="Adds what is missing, and asks about the rest."
+        detail="Asks before it changes anything here."
         icon="folder-open-outline"
         action={restoring}
         disabled={saving.isBusy}

@@ -1,8 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { Button } from '@/components/Shared/Button';
 import { CheckRow } from '@/components/Shared/ListRow';
+import { SIZE } from '@/lib/constants/theme';
+import { themedStyles } from '@/lib/hooks/useTheme';
 import type { RestoreChoice } from '@/types/sync';
 
 const GROUPS: [RestoreChoice['action'], { heading: string; hint: string }][] = [
@@ -20,6 +22,7 @@ interface Props {
 }
 
 function Group({ heading, hint, choices, picked, onChange }: Props & { heading: string; hint: string }) {
+  const styles = useStyles();
   const [shown, setShown] = useState(FIRST_ROWS);
   if (choices.length === 0) return null;
   const hasAll = choices.every(({ key }) => picked.has(key));
@@ -34,7 +37,7 @@ function Group({ heading, hint, choices, picked, onChange }: Props & { heading: 
   return (
     <View>
       <View style={styles.top}>
-        <AppText variant="name" role="heading" aria-level={3}>
+        <AppText variant="label" tone="text" role="heading" aria-level={3}>
           {heading}
         </AppText>
         {choices.length > 1 && (
@@ -77,8 +80,16 @@ export function ChoiceGroups({ choices, ...picks }: Props) {
   ));
 }
 
-const styles = StyleSheet.create({
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', paddingTop: 8 },
-  all: { marginRight: -12, marginVertical: -12 },
-  hint: { paddingTop: 2, paddingBottom: 6 },
-});
+const useStyles = themedStyles((colors) => ({
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: SIZE.touch,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+  all: { paddingHorizontal: 0 },
+  hint: { marginTop: -8, paddingBottom: 8, pointerEvents: 'none' },
+}));

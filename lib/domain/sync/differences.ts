@@ -73,7 +73,7 @@ const PORTRAITS: { [K in keyof Portrayed]: (record: Portrayed[K], words: Wording
   }),
   itemCategories: () => ({ title: '', aspects: {} }),
   trips: (trip, words) => ({
-    title: trip.name,
+    title: `Trip “${trip.name}”`,
     aspects: {
       Name: trip.name,
       Dates: formatDayRange(trip.startDate, trip.endDate),
@@ -146,7 +146,10 @@ export const differencesOf = (before: Portrait, after: Portrait): Difference[] =
     .filter((each) => each.before !== each.after);
 
 /** A rate for an entry that had none replaces nothing. */
-export const isOnlyConversion = ({ label, before }: Difference): boolean => label === 'Converted' && before === '';
+export const isFirstConversion = (record: object, differences: Difference[]): boolean =>
+  'convertedAmount' in record &&
+  record.convertedAmount === null &&
+  differences.every(({ label }) => label === 'Converted');
 
 export const describeDifference = ({ label, before, after }: Difference): string =>
   `${label}: ${before || 'none'} → ${after || 'none'}`;

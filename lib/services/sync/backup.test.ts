@@ -63,7 +63,7 @@ test('a trip deleted since comes back only if the user says so, whole, and only 
   const ask = vi.fn(() => []);
   await phone.restore(file, ask);
   expect([ask.mock.calls, await phone.list('trips')]).toMatchObject([
-    [[[{ action: 'bringBack', title: 'Lisbon' }]]],
+    [[[{ action: 'bringBack', title: 'Trip “Lisbon”' }]]],
     [],
   ]);
 

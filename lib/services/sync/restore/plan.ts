@@ -3,7 +3,7 @@ import { describeCounts } from '@/lib/domain/sync/describe';
 import {
   describeDifference,
   differencesOf,
-  isOnlyConversion,
+  isFirstConversion,
   portraitOf,
   type Wording,
 } from '@/lib/domain/sync/differences';
@@ -110,7 +110,7 @@ export async function planSnapshot(comparison: Comparison): Promise<Plan> {
     if (isNobodysWork(here, comparison.hasTrips)) return true;
     const differences = differencesOf(portraitOf(kind, here, words), portraitOf(kind, merged, words));
     if (differences.length === 0) return undefined;
-    if (differences.every(isOnlyConversion)) return true;
+    if (isFirstConversion(here, differences)) return true;
     const isDeletion =
       'removedAs' in merged && 'removedAs' in here && merged.removedAs === 'deleted' && !here.removedAs;
     return offer(isDeletion ? 'delete' : 'change', kind, here, differences.map(describeDifference));

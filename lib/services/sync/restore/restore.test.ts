@@ -42,8 +42,8 @@ async function twoCopies() {
 
 const THE_THREE = [
   'Photo 1 of Lunch: Lisbon',
-  'Porto: With 1 expense and 1 photo',
   'Taxi: Lisbon · €15.00 · 10 Jun 2026\nWith 1 photo',
+  'Trip “Porto”: With 1 expense and 1 photo',
 ];
 
 test('what was deleted where the backup was made is shown, and goes only if it is picked', async () => {
@@ -100,8 +100,8 @@ test('a later edit is shown with both values, and overwrites only if it is picke
   await tablet.expenses.add(lisbon.id, expenseInput({ item: 'Tram' }));
   const file = await tablet.backUp();
   expect(await offered(phone, file)).toEqual([
-    'change Lisbon: Name: Lisbon → Lisboa',
     'change Lunch: Lisbon · €15.00 · 10 Jun 2026\nAmount: €15.00 → €50.00\nCategory: Food → Other',
+    'change Trip “Lisbon”: Name: Lisbon → Lisboa',
     'delete Payment method “Transfer”: Status: in use → deleted',
   ]);
   expect(await phone.list('expenses')).toEqual(
