@@ -4,6 +4,7 @@ import { chromium, type Page } from '@playwright/test';
 import { expect } from './support/app';
 import {
   addExpense,
+  addTrip,
   button,
   createTrip,
   expenseRow,
@@ -28,6 +29,11 @@ async function launch(page: Page) {
 async function loadSpeech(page: Page) {
   expect(await fetchSamples(page, ['model', 'worker-one'])).toEqual(['model', 'worker-one']);
   await expect.poll(() => storedSamples(page)).toEqual(['model', 'worker-one']);
+}
+
+async function forceReload(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  await Promise.all([page.waitForEvent('load'), session.send('Page.reload', { ignoreCache: true })]);
 }
 
 const timesSent = (downloads: string[], part: string) => downloads.filter((path) => path.includes(part)).length;
@@ -124,12 +130,22 @@ for (const [fault, spoil] of Object.entries({
   });
 }
 
-test('speech is kept after a forced reload too, which goes round the service worker', async ({ page, context }) => {
+test('speech is kept after a forced reload too, which goes round the service worker', async ({ page }) => {
   await launch(page);
-  const session = await context.newCDPSession(page);
-  await Promise.all([page.waitForEvent('load'), session.send('Page.reload', { ignoreCache: true })]);
+  await forceReload(page);
   await untilStored(page);
   await loadSpeech(page);
+});
+
+test('a forced reload into a new version gets no file of the old one', async ({ page, host }) => {
+  await launch(page);
+  await loadSpeech(page);
+  // This keeps the old service worker in place.
+  host.publish('two', ['model', 'worker-two']);
+  rmSync(join(host.folder, 'speech/worker-two.sample'));
+  await forceReload(page);
+  await addTrip(page);
+  expect(await page.evaluate(async () => (await fetch('index.html')).text())).toContain("version = 'two'");
 });
 
 test('the browser finds the app installable, and the first visit downloads it once', async ({

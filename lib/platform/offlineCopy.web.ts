@@ -43,10 +43,14 @@ async function comeUnderControl() {
   const registering = workers.register(`${APP_PATH}sw.js`);
   if (workers.controller) return void registering.catch(() => {});
   const controlled = controllerChange();
-  const { active, waiting, installing } = await registering;
-  // A forced reload goes round the service worker.
-  if (active) tell(active, 'claim');
-  const worker = active ?? waiting ?? installing;
+  const registration = await registering;
+  // A forced reload goes round the service worker, which may serve this page only if it is of the same version.
+  if (registration.active) {
+    await registration.update();
+    if (registration.installing || registration.waiting) return;
+    tell(registration.active, 'claim');
+  }
+  const worker = registration.active ?? registration.waiting ?? registration.installing;
   if (!worker) return;
   const failed = new Promise<void>((resolve) =>
     worker.addEventListener('statechange', () => worker.state === 'redundant' && resolve()),
