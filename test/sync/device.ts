@@ -28,14 +28,18 @@ export async function createDevice(
   const core = await createTestCore(setup);
   const { repository, newId } = core;
   const folder = { repository, photoFiles };
-  const voice = createVoiceService(core, core);
+  // Made on first use, since its work after each save would run outside the simulation's steps.
+  let voiceService;
+  const voice = () => (voiceService ??= createVoiceService(core, core));
   const connectivity = { isOnline: async () => replica.isOnline, onChanceToRetry: () => () => {} };
 
   return {
     ...core,
     replica,
     photoFiles,
-    voice,
+    get voice() {
+      return voice();
+    },
     lists: createListService(core),
     people: createPeopleService(core),
     handovers: createHandoverService(core),
@@ -59,14 +63,14 @@ export async function createDevice(
     async backUp() {
       const pieces = [];
       const share = { shareFile: ({ content }) => content((piece) => pieces.push(piece)) };
-      await createBackupService(core, { photoFiles, share, voice }).save();
+      await createBackupService(core, { photoFiles, share, voice: voice() }).save();
       return Buffer.concat(pieces);
     },
 
     /** `pick` is given the choices, and answers with those to take. */
     restore(file, pick = (choices) => assert.deepEqual(choices, []), guide = {}) {
       const filePicker = { pick: async () => (file instanceof Uint8Array ? pickedFile(file) : file) };
-      return createBackupService(core, { photoFiles, filePicker, voice }).restore({
+      return createBackupService(core, { photoFiles, filePicker, voice: voice() }).restore({
         choose: async ({ choices }) => new Set(pick(choices).map(({ key }) => key)),
         onProgress() {},
         isCancelled: () => false,

@@ -29,6 +29,6 @@ const METHODS = `
 export const LISTS = `
 ${keepDeleted('categories', CATEGORIES, "'shapes-outline', '#64748b'")}
 ${keepDeleted('paymentMethods', METHODS, "'[]'")}
-CREATE INDEX expensesByCategory ON expenses (categoryId);
+CREATE INDEX expensesByCategory ON expenses (categoryId, tripId, day, occurredAt, id);
 CREATE INDEX expensesByMethod ON expenses (paymentMethodId);
 `;
