@@ -1,6 +1,6 @@
 import type { Id, Instant, Moment, Money, Timestamps } from './basics';
 import type { Sharing } from './people';
-import type { Priced } from './rates';
+import type { GivenRate, Priced } from './rates';
 
 export interface Place {
   lat: number | null;
@@ -15,6 +15,9 @@ export interface ExpenseInput extends Money, Moment, Place, Sharing {
   categoryId: Id;
   paymentMethodId: Id;
 }
+
+/** A null `ownRate` takes the own rate away. */
+export type ExpenseChanges = Partial<ExpenseInput> & { ownRate?: GivenRate | null };
 
 export interface Expense extends ExpenseInput, Priced, Timestamps {
   id: Id;

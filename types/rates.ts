@@ -33,6 +33,9 @@ export interface Spending extends Money {
 
 export type OwnRate = { source: 'typed'; rate: Decimal } | { source: 'charged'; charged: Decimal };
 
+/** An own rate in a form, with the money and the home currency that it was given for. */
+export type GivenRate = OwnRate & Money & { homeCurrency: CurrencyCode };
+
 export interface ExchangeInput {
   day: Day;
   gaveAmount: Decimal;

@@ -50,7 +50,9 @@ interface Props {
 
 export function ExchangeSheet({ control, trip, saved, likely }: Props) {
   const { rates } = useServices();
-  const { draft, save, rate } = useExchangeForm(trip, saved, likely, () => control.close());
+  const { draft, save, rate, effectOfSaving, effectOfDeleting } = useExchangeForm(trip, saved, likely, () =>
+    control.close(),
+  );
   const deleting = useSheet();
   const footer = (
     <ButtonRow>
@@ -69,12 +71,13 @@ export function ExchangeSheet({ control, trip, saved, likely }: Props) {
       <Side side="got" draft={draft} likely={likely} />
       <Notice icon="swap-horizontal" message={rate} />
       <DayField label="Date" value={draft.values.day} onChange={(day) => draft.set({ day })} />
+      <Notice tone="warning" message={effectOfSaving} />
       <Notice tone="bad" message={save.error} />
       {saved && (
         <ConfirmSheet
           control={deleting}
           title="Delete this exchange?"
-          message="Cash is converted again, at the average of the other exchanges or else at the rate of its day."
+          message={effectOfDeleting ?? 'No expense changes its figure.'}
           confirmLabel="Delete exchange"
           onConfirm={() => rates.removeExchange(trip.id, saved.id)}
           onDone={() => control.close()}

@@ -2,8 +2,10 @@ import { View } from 'react-native';
 import { PhotoStrip } from '@/components/Photos/PhotoStrip';
 import { PlaceField } from '@/components/Place/PlaceField';
 import { ConversionPanel } from '@/components/Rates/ConversionPanel';
+import { OwnRateNotice } from '@/components/Rates/OwnRateNotice';
 import { AmountField } from '@/components/Shared/AmountField';
 import { AppText } from '@/components/Shared/AppText';
+import { Button } from '@/components/Shared/Button';
 import { CurrencyField } from '@/components/Shared/CurrencyField';
 import { DayField } from '@/components/Shared/DayField';
 import { Field, FieldRow, TextField } from '@/components/Shared/Field';
@@ -15,13 +17,15 @@ import { SharingFields } from '@/components/Sharing/SharingFields';
 import { momentOn, moveToDay, timeOf } from '@/lib/domain/days';
 import type { ExpenseForm } from '@/lib/hooks/useExpenseForm';
 import type { Expense } from '@/types/expense';
+import type { GivenRate } from '@/types/rates';
 import type { Trip } from '@/types/trip';
 import { styles } from './style';
 
 export function ExpenseFields({ trip, expense, form }: { trip: Trip; expense?: Expense; form: ExpenseForm }) {
-  const { amount, categories, methods, likelyCurrencies } = form;
+  const { amount, categories, methods, likelyCurrencies, sharing } = form;
   const { values, errors, set } = form.draft;
-  const { currency, moment, paymentMethodId } = values;
+  const { currency, moment, ownRate, paymentMethodId } = values;
+  const setOwnRate = (given: GivenRate | null) => set({ ownRate: given });
   return (
     <View style={styles.fields}>
       <TextField
@@ -51,7 +55,22 @@ export function ExpenseFields({ trip, expense, form }: { trip: Trip; expense?: E
           />
         </View>
       </View>
-      <ConversionPanel trip={trip} entry={{ amount, currency, day: moment.day, paymentMethodId }} saved={expense} />
+      {ownRate && (
+        <OwnRateNotice
+          given={ownRate}
+          money={{ amount, currency }}
+          home={trip.homeCurrency}
+          error={errors.ownRate}
+          onChange={setOwnRate}
+        />
+      )}
+      <ConversionPanel
+        trip={trip}
+        entry={{ amount, currency, day: moment.day, paymentMethodId }}
+        saved={expense}
+        ownRate={ownRate}
+        onOwnRate={setOwnRate}
+      />
       <FieldRow>
         <OptionField
           label="Category"
@@ -74,15 +93,20 @@ export function ExpenseFields({ trip, expense, form }: { trip: Trip; expense?: E
           onChange={(time) => set({ moment: momentOn(moment.day, time, moment.utcOffset) })}
         />
       </FieldRow>
+      {sharing.notice && (
+        <Notice tone="warning" icon="people-outline" message={sharing.notice.message}>
+          <Button kind="quiet" label={sharing.notice.label} onPress={sharing.notice.onPress} />
+        </Notice>
+      )}
       {expense && <PhotoStrip expense={expense} />}
       <SharingFields
         trip={trip}
         amount={amount}
         currency={currency}
         day={moment.day}
-        value={values.sharing}
+        value={sharing.value}
         error={errors.sharing}
-        onChange={(sharing) => set({ sharing })}
+        onChange={sharing.choose}
       />
       <PlaceField trip={trip} value={values.place} onChange={(place) => set({ place })} />
       <Notice tone="bad" message={errors.place} />

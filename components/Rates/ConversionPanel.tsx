@@ -5,7 +5,7 @@ import { describeSource, PROBLEM_WORDS } from '@/lib/domain/rates/describe';
 import { formatEstimate, formatRate } from '@/lib/domain/rates/formatRate';
 import { useConversion, type TypedEntry } from '@/lib/hooks/rates/useConversion';
 import type { Expense } from '@/types/expense';
-import type { Conversion } from '@/types/rates';
+import type { Conversion, GivenRate } from '@/types/rates';
 import type { Trip } from '@/types/trip';
 import { RateActions } from './RateActions';
 import { RateCard } from './RateCard';
@@ -14,6 +14,8 @@ interface Props {
   trip: Trip;
   entry: TypedEntry;
   saved?: Expense;
+  ownRate: GivenRate | null;
+  onOwnRate: (ownRate: GivenRate | null) => void;
 }
 
 const BLANK_LINE = '\u00a0';
@@ -26,8 +28,8 @@ function StatusBadge({ conversion: { rateStatus, rateSource, rateProvisional } }
   return rateProvisional ? <Badge label="Provisional" /> : <Badge label="Day’s rate" tone="good" />;
 }
 
-export function ConversionPanel({ trip, entry, saved }: Props) {
-  const { conversion, estimate, stored } = useConversion(trip, entry, saved);
+export function ConversionPanel({ trip, entry, saved, ownRate, onOwnRate }: Props) {
+  const { conversion, estimate } = useConversion(trip, entry, ownRate, saved);
   const { amount, currency } = entry;
   const home = trip.homeCurrency;
   if (currency === home && !saved) return null;
@@ -49,7 +51,15 @@ export function ConversionPanel({ trip, entry, saved }: Props) {
       figure={figure || '–'}
       lines={currency === home ? [] : [basis || BLANK_LINE, origin || BLANK_LINE]}
     >
-      {stored && currency !== home && <RateActions expense={stored} suggested={rate ?? guess?.rate} />}
+      {currency !== home && (
+        <RateActions
+          trip={trip}
+          entry={amount === null ? null : { ...entry, amount }}
+          conversion={conversion}
+          suggested={rate ?? guess?.rate}
+          onChange={onOwnRate}
+        />
+      )}
     </RateCard>
   );
 }

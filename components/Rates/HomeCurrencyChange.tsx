@@ -8,19 +8,21 @@ import { formatDay } from '@/lib/domain/days';
 import { formatRate } from '@/lib/domain/rates/formatRate';
 import { countOf } from '@/lib/domain/text';
 import { useHomeChange } from '@/lib/hooks/rates/useHomeChange';
-import type { CurrencyCode } from '@/types/basics';
+import type { TripInput } from '@/lib/services/trips';
 import type { Trip } from '@/types/trip';
 import { styles } from './style';
 
 interface Props {
   trip: Trip;
-  currency: CurrencyCode;
+  /** The whole form, none of which is stored until the user agrees. */
+  input: TripInput;
   onChanged: () => void;
   onCancel: () => void;
 }
 
-export function HomeCurrencyChange({ trip, currency, onChanged, onCancel }: Props) {
-  const { plan, former, isFetching, change } = useHomeChange(trip, currency, onChanged);
+export function HomeCurrencyChange({ trip, input, onChanged, onCancel }: Props) {
+  const currency = input.homeCurrency;
+  const { plan, former, isFetching, change } = useHomeChange(trip, input, onChanged);
   if (!plan) return <Loading />;
   const { expenses, handovers, budgets, budgetRate, ownRates, exchanges } = plan;
   const budgetFate = budgetRate

@@ -21,7 +21,7 @@ export function TripForm(props: Props) {
 
 function OpenTripForm({ control, subject, onSaved }: Props & { subject: TripFormSubject }) {
   const finish = () => control.close(onSaved);
-  const { trip, draft, save, isChangingHome, cancelHomeChange } = useTripForm(subject, finish);
+  const { trip, draft, save, homeChange, cancelHomeChange } = useTripForm(subject, finish);
   const { values, errors, set } = draft;
   const footer = (
     <>
@@ -32,12 +32,12 @@ function OpenTripForm({ control, subject, onSaved }: Props & { subject: TripForm
   return (
     <FormSheet
       control={control}
-      title={isChangingHome ? 'Change the home currency?' : trip ? 'Edit trip' : 'New trip'}
-      isDirty={draft.isDirty && !isChangingHome}
-      footer={!isChangingHome && footer}
+      title={homeChange ? 'Change the home currency?' : trip ? 'Edit trip' : 'New trip'}
+      isDirty={draft.isDirty}
+      footer={!homeChange && footer}
     >
-      {trip && isChangingHome ? (
-        <HomeCurrencyChange trip={trip} currency={values.homeCurrency} onChanged={finish} onCancel={cancelHomeChange} />
+      {trip && homeChange ? (
+        <HomeCurrencyChange trip={trip} input={homeChange} onChanged={finish} onCancel={cancelHomeChange} />
       ) : (
         <>
           <TextField

@@ -20,6 +20,7 @@ function DeleteTripSheet({ control, trip }: { control: AnySheetControl; trip: Tr
     ...(contents.handovers > 0
       ? [countOf(contents.handovers, 'record of money handed over', 'records of money handed over')]
       : []),
+    ...(contents.exchanges > 0 ? [countOf(contents.exchanges, 'cash exchange')] : []),
   ];
   return (
     <ConfirmSheet

@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
 import type { CurrencyCode, Id, Moment } from '@/types/basics';
-import type { Expense, ExpenseInput, Place } from '@/types/expense';
+import type { Expense, ExpenseChanges, ExpenseInput, Place } from '@/types/expense';
 import type { Sharing } from '@/types/people';
+import type { GivenRate } from '@/types/rates';
 import {
   coordinateFields,
   currencyField,
@@ -12,6 +13,7 @@ import {
   typedAmountField,
 } from './fields';
 import { toTypedAmount } from './money/format';
+import { fateOf, givenRateOf } from './rates/givenRate';
 import { splitProblem } from './sharing/split';
 
 /** The expense form's values. Fields that only make sense together are one value. */
@@ -20,6 +22,7 @@ export interface ExpenseDraft {
   /** As typed. */
   amount: string;
   currency: CurrencyCode;
+  ownRate: GivenRate | null;
   categoryId: Id;
   paymentMethodId: Id;
   moment: Moment;
@@ -37,6 +40,7 @@ export function draftOf(expense: Expense): ExpenseDraft {
     item,
     amount: toTypedAmount(amount, currency),
     currency,
+    ownRate: givenRateOf(expense),
     categoryId,
     paymentMethodId,
     moment: { occurredAt, utcOffset, day },
@@ -46,12 +50,13 @@ export function draftOf(expense: Expense): ExpenseDraft {
   };
 }
 
-export const draftSchema = ({ currency }: ExpenseDraft) =>
+export const draftSchema = ({ currency }: ExpenseDraft, home: CurrencyCode) =>
   z
     .object({
       item: itemField,
       amount: typedAmountField(currency),
       currency: currencyField,
+      ownRate: z.custom<GivenRate | null>(),
       categoryId: idField,
       paymentMethodId: idField,
       moment: z.custom<Moment>(),
@@ -59,24 +64,25 @@ export const draftSchema = ({ currency }: ExpenseDraft) =>
       sharing: z.custom<Sharing>(),
       note: noteField,
     })
-    .check(({ value: { amount, sharing }, issues }) => {
+    .check(({ value: { amount, ownRate, sharing }, issues }) => {
+      if (ownRate && fateOf(ownRate, { amount, currency }, home) === 'inDoubt') {
+        issues.push({ code: 'custom', path: ['ownRate'], message: 'Say what the card charged.', input: ownRate });
+      }
       const message = splitProblem(sharing, { amount, currency });
       if (message) issues.push({ code: 'custom', path: ['sharing'], message, input: sharing });
     });
 
-export const inputOf = ({ moment, place, sharing, ...fields }: ExpenseDraft): ExpenseInput => ({
+export const inputOf = ({ moment, place, sharing, ownRate, ...fields }: ExpenseDraft): ExpenseInput => ({
   ...fields,
   ...moment,
   ...place,
   ...sharing,
 });
 
-/** Only what the user changed. An amount always goes with its currency. */
-export function changesOf(draft: ExpenseDraft, changed: (keyof ExpenseDraft)[]): Partial<ExpenseInput> {
-  const isMoneyChanged = changed.includes('amount') || changed.includes('currency');
-  const fields = isMoneyChanged ? [...changed, 'amount' as const, 'currency' as const] : changed;
-  return Object.assign(
-    {},
-    ...fields.map((field) => (typeof draft[field] === 'string' ? { [field]: draft[field] } : draft[field])),
-  );
+/** Only what the user changed. An amount always goes with its currency and its own rate. */
+export function changesOf(draft: ExpenseDraft, changed: (keyof ExpenseDraft)[]): ExpenseChanges {
+  const money = ['amount', 'currency', 'ownRate'] as const;
+  const fields = money.some((field) => changed.includes(field)) ? [...changed, ...money] : changed;
+  const isGroup = (field: keyof ExpenseDraft) => field === 'moment' || field === 'place' || field === 'sharing';
+  return Object.assign({}, ...fields.map((field) => (isGroup(field) ? draft[field] : { [field]: draft[field] })));
 }

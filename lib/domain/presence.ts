@@ -2,13 +2,13 @@ import type { Day, Id } from '@/types/basics';
 import type { Person, Shares, Sharing } from '@/types/people';
 import type { Trip } from '@/types/trip';
 
-/** "Everyone" on a day: the people then on the trip, or all of them for what is booked before it starts. */
+/** "Everyone" on a day: the people then on the trip, or for what is booked before it starts, all who go. */
 export function everyoneOn<Member extends Pick<Person, 'joinedOn' | 'leftOn'>>(
   people: Member[],
   day: Day,
   tripStart: Day,
 ): Member[] {
-  if (day < tripStart) return people;
+  if (day < tripStart) return people.filter(({ leftOn }) => (leftOn ?? tripStart) >= tripStart);
   return people.filter(({ joinedOn, leftOn }) => (joinedOn ?? day) <= day && day <= (leftOn ?? day));
 }
 

@@ -5,11 +5,13 @@ import { OTHER_CATEGORY_ID } from '@/lib/constants/seeds';
 import { changesOf, draftOf, draftSchema, inputOf, NO_PLACE, type ExpenseDraft } from '@/lib/domain/expenseDraft';
 import { readAmount } from '@/lib/domain/money/readAmount';
 import { defaultSharing } from '@/lib/domain/presence';
+import { rateInForce } from '@/lib/domain/rates/givenRate';
 import type { Expense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 import { useRecentChoices } from './queries/expenses';
 import { useCategories, usePaymentMethods } from './queries/lists';
 import { usePeople } from './queries/people';
+import { useDatedSharing } from './sharing/useDatedSharing';
 import { useAction } from './useAction';
 import { useDraft } from './useDraft';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -34,6 +36,7 @@ export function useExpenseForm(trip: Trip, expense: Expense | undefined) {
     item: '',
     amount: '',
     currency: recent?.usedCurrencies[0] ?? trip.homeCurrency,
+    ownRate: null,
     categoryId: categoryOf?.(item.slice(0, LIMITS.item)) ?? OTHER_CATEGORY_ID,
     paymentMethodId: trip.usualPaymentMethodId ?? recent?.lastPaymentMethodId ?? methods[0]?.id ?? '',
     moment: entry.moment,
@@ -42,17 +45,28 @@ export function useExpenseForm(trip: Trip, expense: Expense | undefined) {
     note: '',
   });
 
-  const draft = useDraft(expense ? draftOf(expense) : blank, draftSchema);
+  const draft = useDraft(expense ? draftOf(expense) : blank, (values) => draftSchema(values, trip.homeCurrency));
+  const { day } = draft.values.moment;
+  const sharing = useDatedSharing(trip, {
+    chosen: draft.values.sharing,
+    day,
+    firstDay: expense?.day ?? day,
+    onChange: (chosen) => draft.set({ sharing: chosen }),
+  });
   const guard = useLeaveGuard(draft.isDirty);
 
   const save = useAction(
     async () => {
-      const valid = draft.check();
-      if (!valid) return;
-      if (expense) await expenses.edit(expense.id, changesOf(valid, draft.changed));
+      const checked = draft.check();
+      if (!checked) return;
+      const ownRate = rateInForce(checked.ownRate, checked, trip.homeCurrency);
+      const valid = { ...checked, ownRate, sharing: sharing.value };
+      const changed = sharing.hasFollowed ? [...draft.changed, 'sharing' as const] : draft.changed;
+      if (expense) await expenses.edit(expense.id, changesOf(valid, changed));
       else
         await expenses.add(trip.id, inputOf(valid), {
           id: entry.id,
+          ownRate,
           isCategoryChosen: draft.changed.includes('categoryId'),
         });
       guard.leave();
@@ -62,6 +76,7 @@ export function useExpenseForm(trip: Trip, expense: Expense | undefined) {
 
   return {
     draft,
+    sharing,
     save,
     guard,
     categories,

@@ -20,7 +20,7 @@ export function useTripForm(subject: TripFormSubject, onSaved: () => void) {
   const { trips } = useServices();
   const today = useToday();
   const trip = 'id' in subject ? subject : null;
-  const [isChangingHome, setIsChangingHome] = useState(false);
+  const [homeChange, setHomeChange] = useState<TripInput | null>(null);
   const draft = useDraft<TripInput, TripInput>(
     {
       name: subject.name ?? '',
@@ -36,12 +36,12 @@ export function useTripForm(subject: TripFormSubject, onSaved: () => void) {
       const input = draft.check();
       if (!input) return;
       const { homeCurrency, ...changes } = input;
+      if (trip && homeCurrency !== trip.homeCurrency) return setHomeChange(input);
       await (trip ? trips.edit(trip.id, changes) : trips.add(input));
-      if (trip && homeCurrency !== trip.homeCurrency) setIsChangingHome(true);
-      else onSaved();
+      onSaved();
     },
     { failure: 'The trip could not be saved.', isInline: true },
   );
 
-  return { trip, draft, save, isChangingHome, cancelHomeChange: () => setIsChangingHome(false) };
+  return { trip, draft, save, homeChange, cancelHomeChange: () => setHomeChange(null) };
 }

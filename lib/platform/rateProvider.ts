@@ -2,6 +2,7 @@ import axios from 'axios';
 import { BASE_CURRENCY } from '@/lib/domain/rates/dayRate';
 import { readAnswer } from '@/lib/domain/rates/readAnswer';
 import type { RateProvider } from '@/types/rates';
+import { UNCACHED } from './uncached';
 
 const FRANKFURTER = 'https://api.frankfurter.dev/v2/rates';
 const TIME_LIMIT_MS = 8_000;
@@ -13,7 +14,8 @@ export const createRateProvider = (address: string): RateProvider => ({
     const timer = setTimeout(() => limit.abort(), TIME_LIMIT_MS);
     try {
       const params = { base: BASE_CURRENCY, date: day };
-      const { data } = await axios.get<unknown>(address, { params, signal: limit.signal });
+      // The provider lets an answer be cached for a day, also one given before the day's rates were published.
+      const { data } = await axios.get<unknown>(address, { ...UNCACHED, params, signal: limit.signal });
       return readAnswer(data, day);
     } finally {
       clearTimeout(timer);

@@ -6,9 +6,10 @@ import { requireTrip } from '@/lib/storage/queries/trips';
 import type { Reader } from '@/lib/storage/reader';
 import type { Writer } from '@/lib/storage/writer';
 import type { Id } from '@/types/basics';
-import type { Expense, ExpenseInput } from '@/types/expense';
+import type { Expense, ExpenseChanges, ExpenseInput } from '@/types/expense';
 import type { ItemCategory } from '@/types/lists';
 import { FUND } from '@/types/people';
+import type { GivenRate } from '@/types/rates';
 import type { Core } from './core';
 import { movePhotosWith } from './places/photoPlaces';
 import { priceEntry } from './rates/pricing';
@@ -20,6 +21,7 @@ export interface AddOptions {
   transcript?: string;
   /** The user picked the category, so it is remembered for this item. */
   isCategoryChosen?: boolean;
+  ownRate?: GivenRate | null;
   /** Further writes that stand or fall with the expense. */
   alongside?: (ledger: Writer) => Promise<void>;
 }
@@ -54,7 +56,7 @@ export function createExpenseService({ repository, newId }: Core) {
       await checkInput(ledger, tripId, input);
       const added: Expense = {
         ...input,
-        ...(await priceEntry(ledger, { trip, entry: input })),
+        ...(await priceEntry(ledger, { trip, entry: input, ownRate: options.ownRate })),
         id,
         tripId,
         source: transcript === null ? 'manual' : 'voice',
@@ -76,14 +78,15 @@ export function createExpenseService({ repository, newId }: Core) {
   }
 
   /** Takes only what changed, so that a rate or position that arrived meanwhile is kept. */
-  const edit = (id: Id, changes: Partial<ExpenseInput>): Promise<void> =>
+  const edit = (id: Id, { ownRate, ...changes }: ExpenseChanges): Promise<void> =>
     repository.write(async (ledger) => {
       const previous = await ledger.get('expenses', id);
       if (!previous) throw new Refusal('This expense has been deleted.');
       const entry = { ...previous, ...changes };
       const trip = await requireTrip(ledger, previous.tripId);
       await checkInput(ledger, trip.id, entry);
-      const conversion = isRepriced(entry, previous) && (await priceEntry(ledger, { trip, entry, previous }));
+      const isPricedAgain = ownRate !== undefined || isRepriced(entry, previous);
+      const conversion = isPricedAgain && (await priceEntry(ledger, { trip, entry, previous, ownRate }));
       await ledger.update('expenses', [{ ...changes, ...conversion, id }]);
       await movePhotosWith(ledger, previous, entry);
       if (entry.categoryId !== previous.categoryId) await learnCategory(ledger, entry);

@@ -47,12 +47,14 @@ function convertedBy(basis: Basis, { amount }: Spending, home: CurrencyCode): Co
   return { ...unconverted(home, null), ...basis, convertedAmount, rateStatus: 'ok' };
 }
 
-/** A rate stays with its entry for as long as the day and both currencies do. */
+/** A rate stays with its entry for as long as both currencies do, and a fetched one for as long as the day does. */
 function keptBasis(entry: Spending, home: CurrencyCode, previous: Priced | undefined): Basis | null {
-  if (previous?.day !== entry.day || previous.currency !== entry.currency || previous.homeCurrency !== home)
-    return null;
-  const { rate, rateDate, rateSource, rateProvisional, convertedAmount } = previous;
+  if (previous?.currency !== entry.currency || previous.homeCurrency !== home) return null;
+  const { rate, rateSource, rateProvisional, convertedAmount } = previous;
   if (rate === null || rateSource === null) return null;
+  const isMoved = previous.day !== entry.day;
+  if (isMoved && !hasOwnRate(previous)) return null;
+  const rateDate = isMoved ? entry.day : previous.rateDate;
   if (previous.amount === entry.amount) return { rate, rateDate, rateSource, rateProvisional, convertedAmount };
   // With another amount, the result is no longer a figure from the card's statement.
   return { rate, rateDate, rateProvisional, rateSource: rateSource === 'charged' ? 'typed' : rateSource };
@@ -70,7 +72,7 @@ function chooseBasis(entry: Spending, { home, cash, tables }: KnownRates, previo
   if (fetched && !(fetched.rateProvisional && table?.isFinal)) return fetched;
 
   const found = dayRate(table?.quotes, entry.currency, home);
-  if (!found) return fetched && { ...fetched, rateProvisional: false };
+  if (!found) return fetched;
   const rateProvisional = found.date < entry.day && !table?.isFinal;
   return { rate: found.rate, rateDate: found.date, rateSource: 'provider', rateProvisional };
 }
@@ -101,11 +103,24 @@ export function refuseTooLarge(conversion: Conversion): Conversion {
   return conversion;
 }
 
+const ownBasis = (own: OwnRate, { amount, day }: Spending): Basis =>
+  own.source === 'typed'
+    ? { rate: own.rate, rateSource: 'typed', rateDate: day }
+    : { rate: rateOf(own.charged, amount), rateSource: 'charged', rateDate: day, convertedAmount: own.charged };
+
+/** `convert` for a form, which can set an own rate, take it away (null) or leave that as it is (undefined). */
+export function convertWith(
+  own: OwnRate | null | undefined,
+  entry: Spending,
+  known: KnownRates,
+  previous?: Priced,
+): Conversion {
+  if (own && entry.currency !== known.home) return convertedBy(ownBasis(own, entry), entry, known.home);
+  return convert(entry, known, own === null && previous && hasOwnRate(previous) ? undefined : previous);
+}
+
 export function convertAtOwnRate(entry: Spending, home: CurrencyCode, own: OwnRate): Conversion {
-  const basis: Basis =
-    own.source === 'typed'
-      ? { rate: own.rate, rateSource: 'typed' }
-      : { rate: rateOf(own.charged, entry.amount), rateSource: 'charged', convertedAmount: own.charged };
+  const basis = ownBasis(own, entry);
   if (!isPlausibleRate(basis.rate)) throw new Refusal('No currency has such a rate. Check the figure.');
-  return refuseTooLarge(convertedBy({ ...basis, rateDate: entry.day }, entry, home));
+  return refuseTooLarge(convertedBy(basis, entry, home));
 }

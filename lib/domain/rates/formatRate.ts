@@ -31,6 +31,9 @@ export function formatRate(rate: Decimal, currency: CurrencyCode, home: Currency
 export const formatExchangeRate = ({ gaveAmount, gaveCurrency, gotAmount, gotCurrency }: ExchangeInput): string =>
   formatRate(rateOf(gaveAmount, gotAmount), gotCurrency, gaveCurrency);
 
+export const formatAtRate = (amount: Decimal, rate: Decimal, home: CurrencyCode): string =>
+  formatMoney(inRealUnits(convertAt(amount, rate, home), home), home);
+
 /** "≈ €17.80". */
 export const formatEstimate = (amount: Decimal, rate: Decimal, home: CurrencyCode): string =>
-  `≈\u00a0${formatMoney(inRealUnits(convertAt(amount, rate, home), home), home)}`;
+  `≈\u00a0${formatAtRate(amount, rate, home)}`;

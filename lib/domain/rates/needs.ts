@@ -11,6 +11,12 @@ export interface Need {
 
 const DAY_MS = 86_400_000;
 
+const FIRST_DELAY_MS = 5_000;
+const LONGEST_DELAY_MS = 10 * 60_000;
+
+/** How long to wait before asking again, after this many retries. */
+export const retryDelay = (retries: number): number => Math.min(FIRST_DELAY_MS * 3 ** retries, LONGEST_DELAY_MS);
+
 export function needOf(entry: Priced, table: RateTable | undefined): Need | null {
   const { day, rateStatus } = entry;
   if (entry.rateProvisional) return { day, reason: 'provisional', table };
@@ -20,7 +26,7 @@ export function needOf(entry: Priced, table: RateTable | undefined): Need | null
 
 /** Whether a request now could tell anything new. */
 export function isWorthAsking({ day, reason, table }: Need, now: Moment): boolean {
-  if (reason === 'provisional') return hasPassed(day, now);
+  if (reason === 'provisional' && !hasPassed(day, now)) return false;
   // A currency that a finished day lacks seldom turns up later, and roaming data is dear.
   const isFresh = table?.isFinal && Math.abs(Date.parse(now.occurredAt) - Date.parse(table.fetchedAt)) < DAY_MS;
   return reason === 'pending' || !isFresh;

@@ -12,7 +12,7 @@ export const useTrip = (tripId: Id) =>
 export const useTripContents = (tripId: Id) =>
   useLedgerQuery({
     key: ['tripContents', tripId],
-    reads: ['expenses', 'photos', 'people', 'budgets', 'handovers'],
+    reads: ['expenses', 'photos', 'people', 'budgets', 'handovers', 'exchanges'],
     read: (ledger) => tripContents(ledger, tripId),
   }).data;
 

@@ -2,8 +2,9 @@ import { awaitingDayRate, cashRatesOf } from '@/lib/domain/rates/cashRates';
 import { useLedgerQuery } from '@/lib/hooks/useLedgerQuery';
 import { planHomeChange } from '@/lib/services/rates/homeCurrency';
 import { estimateRate, knownRates } from '@/lib/services/rates/pricing';
+import { cashCounts } from '@/lib/storage/queries/rates';
 import { RATE_CACHE } from '@/lib/storage/queries/ratesCache';
-import type { CurrencyCode, Day } from '@/types/basics';
+import type { CurrencyCode, Day, Id } from '@/types/basics';
 import type { Spending } from '@/types/rates';
 import type { Trip } from '@/types/trip';
 
@@ -34,6 +35,13 @@ export const useExchanges = ({ id, homeCurrency }: Trip) =>
       const rates = cashRatesOf(exchanges, homeCurrency);
       return { exchanges, averages: [...rates], waiting: awaitingDayRate(exchanges, homeCurrency, rates) };
     },
+  }).data;
+
+export const useCashCounts = (tripId: Id) =>
+  useLedgerQuery({
+    key: ['cashCounts', tripId],
+    reads: ['expenses', 'handovers'],
+    read: (ledger) => cashCounts(ledger, tripId),
   }).data;
 
 export const useHomeChangePlan = (trip: Trip, currency: CurrencyCode, today: Day) =>

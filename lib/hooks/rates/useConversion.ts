@@ -1,25 +1,26 @@
-import { convert, isRepriced } from '@/lib/domain/rates/conversion';
-import type { Decimal } from '@/types/basics';
+import { convertWith, hasOwnRate, isRepriced } from '@/lib/domain/rates/conversion';
+import { rateInForce, type TypedMoney } from '@/lib/domain/rates/givenRate';
 import type { Expense } from '@/types/expense';
-import type { Conversion, Spending } from '@/types/rates';
+import type { Conversion, GivenRate, Spending } from '@/types/rates';
 import type { Trip } from '@/types/trip';
 import { useEstimatedRate, useKnownRates } from './queries';
 import { useDayFetch } from './useDayFetch';
 
-/** A form's money as it stands. The amount is null while it is empty or invalid. */
-export type TypedEntry = Omit<Required<Spending>, 'amount'> & { amount: Decimal | null };
+export type TypedEntry = Omit<Required<Spending>, 'amount'> & TypedMoney;
 
 /** The conversion that saving the form would store, by the rule that the save itself uses. */
-export function useConversion(trip: Trip, typed: TypedEntry, saved: Expense | undefined) {
+export function useConversion(trip: Trip, typed: TypedEntry, ownRate: GivenRate | null, saved: Expense | undefined) {
+  const own = rateInForce(ownRate, typed, trip.homeCurrency);
   // Without an amount there is still a rate to show.
-  const entry = { ...typed, amount: typed.amount ?? '1' };
+  const entry = { ...typed, amount: typed.amount ?? own?.amount ?? '1' };
   const known = useKnownRates(trip, entry);
-  const stored = saved && typed.amount !== null && !isRepriced(entry, saved) ? saved : undefined;
-  const preview = known && convert(entry, known, saved);
+  const isAsSaved = saved && typed.amount !== null && !own && !hasOwnRate(saved) && !isRepriced(entry, saved);
+  const stored = isAsSaved ? saved : undefined;
+  const preview = known && convertWith(own, entry, known, saved);
   const isWaiting = !stored && typed.amount !== null && preview?.rateStatus === 'pending';
   const problem = useDayFetch(entry.day, isWaiting);
   const conversion: Conversion | undefined =
     stored ?? (isWaiting && problem ? { ...preview, rateStatus: 'missing', rateProblem: problem } : preview);
   const estimate = useEstimatedRate(entry.currency, trip.homeCurrency, entry.day, conversion?.rate === null);
-  return { conversion, estimate, stored };
+  return { conversion, estimate };
 }

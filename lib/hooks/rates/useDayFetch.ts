@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { retryDelay } from '@/lib/domain/rates/needs';
 import { useServices } from '@/lib/hooks/useServices';
 import type { Day } from '@/types/basics';
 import type { RateProblem } from '@/types/rates';
@@ -6,23 +7,26 @@ import type { RateProblem } from '@/types/rates';
 // Long enough to pass over a choice that is corrected at once.
 const PAUSE_MS = 400;
 
-/** Fetches a day's table for something not stored yet. Null until the answer, then the reason for any rate still absent. */
+/**
+ * Fetches a day's table for something not stored yet, and keeps trying while that fails. Null until the first
+ * answer, then the reason for any rate still absent.
+ */
 export function useDayFetch(day: Day, isWanted: boolean): RateProblem | null {
   const { rates, doors } = useServices();
-  const [answers, setAnswers] = useState<Record<Day, RateProblem>>({});
-  const answer = answers[day] ?? null;
-  const shouldAsk = isWanted && answer === null;
+  const [answers, setAnswers] = useState<Record<Day, { problem: RateProblem; retries: number }>>({});
+  const answer = answers[day];
 
   useEffect(() => {
-    if (!shouldAsk) return;
-    const timer = setTimeout(async () => {
+    if (!isWanted || answer?.problem === 'unsupported') return;
+    async function ask() {
       const problem = await rates.fetchDay(day);
-      setAnswers((earlier) => ({ ...earlier, [day]: problem }));
-    }, PAUSE_MS);
+      setAnswers((earlier) => ({ ...earlier, [day]: { problem, retries: answer ? answer.retries + 1 : 0 } }));
+    }
+    const timer = setTimeout(ask, answer ? retryDelay(answer.retries) : PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [rates, day, shouldAsk]);
+  }, [rates, day, isWanted, answer]);
 
   useEffect(() => doors.connectivity.onChanceToRetry(() => setAnswers({})), [doors]);
 
-  return answer;
+  return answer?.problem ?? null;
 }

@@ -2,12 +2,16 @@ import { useState } from 'react';
 import { useAction } from '@/lib/hooks/useAction';
 import { useServices } from '@/lib/hooks/useServices';
 import { useToday } from '@/lib/hooks/useToday';
-import type { CurrencyCode } from '@/types/basics';
+import type { TripInput } from '@/lib/services/trips';
 import type { Trip } from '@/types/trip';
 import { useHomeChangePlan } from './queries';
 import { useDayFetch } from './useDayFetch';
 
-export function useHomeChange(current: Trip, currency: CurrencyCode, onChanged: () => void) {
+export function useHomeChange(
+  current: Trip,
+  { homeCurrency: currency, ...alongside }: TripInput,
+  onChanged: () => void,
+) {
   const { rates } = useServices();
   const today = useToday();
   // Held, so that the wording stays put while the sheet closes over the changed trip.
@@ -17,7 +21,7 @@ export function useHomeChange(current: Trip, currency: CurrencyCode, onChanged: 
   const isFetching = useDayFetch(today, wantsRate) === null && wantsRate;
   const change = useAction(
     async () => {
-      await rates.changeHomeCurrency(trip.id, currency);
+      await rates.changeHomeCurrency(trip.id, currency, alongside);
       onChanged();
     },
     { failure: 'Nothing was changed.', isInline: true },

@@ -11,6 +11,8 @@ import type { OwnRate } from '@/types/rates';
 export interface OwnRateSubject {
   money: Money;
   home: CurrencyCode;
+  /** The way of giving it to start on. */
+  source?: OwnRate['source'];
   /** The rate in use or the estimate, to start from. */
   suggested: Decimal | null | undefined;
   onSubmit: (own: OwnRate) => Promise<unknown>;
@@ -18,9 +20,9 @@ export interface OwnRateSubject {
 
 type Reading = { own: OwnRate; rate: Decimal; converted: Decimal; problem?: undefined } | { problem: string };
 
-export function useOwnRateForm({ money, home, suggested, onSubmit }: OwnRateSubject) {
+export function useOwnRateForm({ money, home, suggested, onSubmit, source: first = 'typed' }: OwnRateSubject) {
   const start = suggested ? readableRate(suggested, money.currency, home) : null;
-  const [source, setSource] = useState<OwnRate['source']>('typed');
+  const [source, setSource] = useState(first);
   const [edited, setEdited] = useState<{ figure: string; unit: CurrencyCode } | null>(null);
   const [charged, setCharged] = useState('');
   const [isTried, setIsTried] = useState(false);

@@ -4,7 +4,7 @@ import type { Core } from '@/lib/services/core';
 import { requireTrip } from '@/lib/storage/queries/trips';
 import type { Writer } from '@/lib/storage/writer';
 import type { Id } from '@/types/basics';
-import type { ExchangeInput } from '@/types/rates';
+import type { Exchange, ExchangeInput } from '@/types/rates';
 import { repriceTrip } from './reprice';
 
 export const SAME_CURRENCY = 'Choose two different currencies.';
@@ -14,6 +14,9 @@ function check({ gaveAmount, gaveCurrency, gotAmount, gotCurrency }: ExchangeInp
   const problem = decimalsProblem(gaveAmount, gaveCurrency) ?? decimalsProblem(gotAmount, gotCurrency);
   if (problem) throw new Refusal(problem);
 }
+
+export const keptGaveRate = (previous: Exchange | null, { day, gaveCurrency }: ExchangeInput) =>
+  previous?.day === day && previous.gaveCurrency === gaveCurrency ? previous.gaveRate : null;
 
 /** Each change resolves once the trip's cash has its new rate. */
 export function createExchanges({ repository, newId }: Core) {
@@ -38,8 +41,7 @@ export function createExchanges({ repository, newId }: Core) {
         check(input);
         const previous = await ledger.get('exchanges', id);
         if (!previous) throw new Refusal('This exchange has been deleted.');
-        const keepsRate = previous.day === input.day && previous.gaveCurrency === input.gaveCurrency;
-        await ledger.update('exchanges', [{ ...input, id, gaveRate: keepsRate ? previous.gaveRate : null }]);
+        await ledger.update('exchanges', [{ ...input, id, gaveRate: keptGaveRate(previous, input) }]);
       }),
 
     removeExchange: (tripId: Id, id: Id) => change(tripId, (ledger) => ledger.remove('exchanges', [id])),

@@ -3,6 +3,7 @@ import { Refusal } from '@/lib/domain/errors';
 import { inRealUnits, isTooLarge } from '@/lib/domain/money/decimal';
 import type { DayRate } from '@/lib/domain/rates/dayRate';
 import type { Core } from '@/lib/services/core';
+import type { TripChanges } from '@/lib/services/trips';
 import { dropFormerHomeFigures, ownRateIds, PRICED_KINDS } from '@/lib/storage/queries/rates';
 import { requireTrip, tripContents, type TripContents } from '@/lib/storage/queries/trips';
 import type { Reader } from '@/lib/storage/reader';
@@ -13,7 +14,6 @@ import { estimateRate } from './pricing';
 /** What a change of home currency will do, for the user to agree to. */
 export interface HomeChangePlan extends TripContents {
   ownRates: number;
-  exchanges: number;
   /** A budget has no day of its own, so it takes the latest rate known. Without one, budgets are cleared. */
   budgetRate: DayRate | null;
 }
@@ -22,17 +22,25 @@ export async function planHomeChange(ledger: Reader, trip: Trip, currency: Curre
   const plan: HomeChangePlan = {
     ...(await tripContents(ledger, trip.id)),
     ownRates: 0,
-    exchanges: (await ledger.list('exchanges', trip.id)).length,
     budgetRate: await estimateRate(ledger, trip.homeCurrency, currency, today),
   };
   for (const kind of PRICED_KINDS) plan.ownRates += (await ownRateIds(ledger, kind, trip.id)).length;
   return plan;
 }
 
-/** One transaction leaves nothing in the old currency. The entries then get their new rates like any that wait. */
-export const changeHomeCurrency = ({ repository, clock }: Core, tripId: Id, currency: CurrencyCode): Promise<void> =>
+/**
+ * One transaction leaves nothing in the old currency, and stores the rest of the trip's form. The entries then get
+ * their new rates like any that wait.
+ */
+export const changeHomeCurrency = (
+  { repository, clock }: Core,
+  tripId: Id,
+  currency: CurrencyCode,
+  alongside: TripChanges = {},
+): Promise<void> =>
   repository.write(async (ledger) => {
     const trip = await requireTrip(ledger, tripId);
+    await ledger.update('trips', [{ ...alongside, id: tripId }]);
     if (trip.homeCurrency === currency) return;
     const found = await estimateRate(ledger, trip.homeCurrency, currency, clock.now().day);
     const budgets = (await ledger.list('budgets', tripId)).map(({ id, amount }) => ({

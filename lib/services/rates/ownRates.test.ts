@@ -5,31 +5,54 @@ import { rowsOf } from '@/test/support/rateServer';
 
 const CASH = { amount: '370', currency: 'GTQ', paymentMethodId: 'cash' };
 
+const give = (expenses, { id, amount, currency, homeCurrency }, own) =>
+  expenses.edit(id, { ownRate: { ...own, amount, currency, homeCurrency } });
+
 describe("an expense's own rate", () => {
   test('converts a currency that the provider lacks, outlasts an edit of the amount, and can be undone', async () => {
-    const { rates, expenses, trip, spend, settled } = await startRatesTrip();
+    const { expenses, spend, settled } = await startRatesTrip();
     const expense = await spend({ amount: '100', currency: 'MOP' });
-    await rates.setOwnRate(expense, { source: 'typed', rate: '0.11' });
+    await give(expenses, expense, { source: 'typed', rate: '0.11' });
     await expenses.edit(expense.id, { amount: '200' });
     expect(await settled(expense.id)).toMatchObject({ convertedAmount: '22', rateStatus: 'ok', rateSource: 'typed' });
-    await rates.clearOwnRates(trip.id, { expenses: [expense.id] });
+    await expenses.edit(expense.id, { ownRate: null });
     expect(await settled(expense.id)).toMatchObject({ rateStatus: 'missing', rateSource: null });
   });
 
-  test('is exactly what the card charged, until the day changes', async () => {
-    const { rates, expenses, spend, settled } = await startRatesTrip();
+  test('is exactly what the card charged, whatever the payment method', async () => {
+    const { expenses, spend, settled } = await startRatesTrip();
     const expense = await spend({ amount: '300000000007' });
-    await rates.setOwnRate(expense, { source: 'charged', charged: '290000000000.01' });
+    await give(expenses, expense, { source: 'charged', charged: '290000000000.01' });
     await expenses.edit(expense.id, { paymentMethodId: 'transfer' });
     expect(await settled(expense.id)).toMatchObject({ convertedAmount: '290000000000.01', rateSource: 'charged' });
+  });
+
+  test.each([
+    [{ source: 'charged', charged: '103.45' }, '103.45'],
+    [{ source: 'typed', rate: '0.14' }, '106.4'],
+  ])('%j survives a change of date', async (own, convertedAmount) => {
+    const { expenses, spend, settled } = await startRatesTrip({ home: 'USD' });
+    const expense = await spend({ amount: '760', currency: 'GTQ' });
+    await give(expenses, expense, own);
     await expenses.edit(expense.id, { day: '2026-06-02' });
-    expect(await settled(expense.id)).toMatchObject({ rate: '0.89057', rateSource: 'provider' });
+    expect(await settled(expense.id)).toMatchObject({
+      convertedAmount,
+      rateSource: own.source,
+      rateDate: '2026-06-02',
+    });
+  });
+
+  test('as a charge is refused for another sum than the one it was given for', async () => {
+    const { expenses, spend } = await startRatesTrip();
+    const expense = await spend();
+    await expenses.edit(expense.id, { amount: '200' });
+    await expect(give(expenses, expense, { source: 'charged', charged: '18' })).rejects.toThrow('changed meanwhile');
   });
 
   test('is refused when it is absurd, or was typed for another currency', async () => {
-    const { rates, expenses, spend } = await startRatesTrip();
+    const { expenses, spend } = await startRatesTrip();
     const expense = await spend();
-    const type = (rate) => rates.setOwnRate(expense, { source: 'typed', rate });
+    const type = (rate) => give(expenses, expense, { source: 'typed', rate });
     await expect(type('999999999999')).rejects.toThrow('too large in EUR');
     await expect(type(`0.${'0'.repeat(40)}1`)).rejects.toThrow('No currency has such a rate');
     await expenses.edit(expense.id, { currency: 'JPY' });
@@ -108,12 +131,12 @@ describe('a change of home currency', () => {
   }
 
   test('converts each expense again at its own day, drops own rates and converts budgets', async () => {
-    const { server, rates, trip, spend, settled } = await withBudget();
+    const { server, rates, expenses, trip, spend, settled } = await withBudget();
     server.rowsFor = (day) => rowsOf(day, { JPY: 158.08, EUR: day === TODAY ? 0.9 : 0.8 });
     const euros = await spend({ amount: '10', currency: 'EUR' });
     const yen = await spend({ amount: '15808', currency: 'JPY', day: '2026-06-02' });
     const own = await spend();
-    await rates.setOwnRate(own, { source: 'typed', rate: '150' });
+    await give(expenses, own, { source: 'typed', rate: '150' });
     await rates.changeHomeCurrency(trip.id, 'EUR');
     expect(await settled(euros.id)).toMatchObject({ convertedAmount: '10', rateStatus: 'same', homeCurrency: 'EUR' });
     expect((await settled(yen.id)).convertedAmount).toBe('80');

@@ -11,9 +11,7 @@ import {
 import { requireTrip } from '@/lib/storage/queries/trips';
 import { writeInChunks } from '@/lib/storage/repository';
 import type { CurrencyCode, Decimal, Id } from '@/types/basics';
-import type { Expense } from '@/types/expense';
-import type { OwnRate } from '@/types/rates';
-import { knownRates } from './pricing';
+import { CHANGED_MEANWHILE, knownRates } from './pricing';
 
 export type EntryIds = Partial<Record<PricedKind, Id[]>>;
 
@@ -22,21 +20,7 @@ export interface RatePair {
   homeCurrency: CurrencyCode;
 }
 
-const CHANGED_MEANWHILE = 'This has been changed meanwhile. Check it and try again.';
-
 export const createOwnRates = ({ repository }: Core) => ({
-  /** `seen` is the expense as the user saw it: a rate typed for one pair of currencies must not land on another. */
-  setOwnRate: (seen: Expense, own: OwnRate): Promise<void> =>
-    repository.write(async (ledger) => {
-      const expense = await ledger.get('expenses', seen.id);
-      if (!expense) throw new Refusal('This expense has been deleted.');
-      const { homeCurrency } = await requireTrip(ledger, expense.tripId);
-      if (expense.currency === homeCurrency) throw new Refusal('This expense is already in the home currency.');
-      if (homeCurrency !== seen.homeCurrency || expense.currency !== seen.currency)
-        throw new Refusal(CHANGED_MEANWHILE);
-      await ledger.update('expenses', [{ ...convertAtOwnRate(expense, homeCurrency, own), id: expense.id }]);
-    }),
-
   /** Gives a typed rate to all that is unconverted in one currency. Returns what it changed, for Undo. */
   async setRateOfUnconverted(tripId: Id, { currency, homeCurrency }: RatePair, rate: Decimal): Promise<EntryIds> {
     const changed: EntryIds = {};

@@ -1,17 +1,23 @@
+import { Refusal } from '@/lib/domain/errors';
 import { cashRatesOf } from '@/lib/domain/rates/cashRates';
-import { convert, isCash, refuseTooLarge, type KnownRates } from '@/lib/domain/rates/conversion';
+import { convertAtOwnRate, convertWith, isCash, refuseTooLarge, type KnownRates } from '@/lib/domain/rates/conversion';
 import { dayRate, type DayRate } from '@/lib/domain/rates/dayRate';
+import { fateOf } from '@/lib/domain/rates/givenRate';
 import { cachedTables, nearestTable } from '@/lib/storage/queries/ratesCache';
 import type { Reader } from '@/lib/storage/reader';
 import type { CurrencyCode, Day } from '@/types/basics';
-import type { Conversion, Priced, Spending } from '@/types/rates';
+import type { Conversion, GivenRate, Priced, Spending } from '@/types/rates';
 import type { Trip } from '@/types/trip';
+
+export const CHANGED_MEANWHILE = 'This has been changed meanwhile. Check it and try again.';
 
 export interface PriceRequest {
   trip: Trip;
   entry: Spending;
   /** The entry as stored, when this is an edit. */
   previous?: Priced;
+  /** An own rate that the user has just given, or null for one taken away. */
+  ownRate?: GivenRate | null;
 }
 
 /** Reads only as much as these entries need, which in the home currency is nothing. */
@@ -27,8 +33,14 @@ export async function knownRates(ledger: Reader, trip: Trip, entries: Spending[]
 }
 
 /** What an entry is worth at home, from what the device already knows. It never waits for the network. */
-export const priceEntry = async (ledger: Reader, { trip, entry, previous }: PriceRequest): Promise<Conversion> =>
-  refuseTooLarge(convert(entry, await knownRates(ledger, trip, [entry]), previous));
+export async function priceEntry(
+  ledger: Reader,
+  { trip, entry, previous, ownRate }: PriceRequest,
+): Promise<Conversion> {
+  if (!ownRate) return refuseTooLarge(convertWith(ownRate, entry, await knownRates(ledger, trip, [entry]), previous));
+  if (fateOf(ownRate, entry, trip.homeCurrency) !== 'holds') throw new Refusal(CHANGED_MEANWHILE);
+  return convertAtOwnRate(entry, trip.homeCurrency, ownRate);
+}
 
 /** The rate on the nearest cached day. It is for showing, and never enters a total. */
 export async function estimateRate(

@@ -16,10 +16,24 @@ test.each(['refuse', 'throttle', 'fail', 'drop', 'html'])('%s: missing, and noth
   await expectMissing(app, 'failed');
 });
 
-test.each([0, -1, '0.89', null, 1e-300, 1e300])('a rate of %j spoils the whole answer', async (rate) => {
-  const app = await startRatesTrip();
-  app.server.rowsFor = (day) => rowsOf(day, { EUR: 0.89, JPY: rate });
-  await expectMissing(app, 'failed');
+test.each([0, -1, '0.89', null, 1e-300, 1e300])('a rate of %j spoils its own currency and no other', async (rate) => {
+  const { server, spend } = await startRatesTrip();
+  server.rowsFor = (day) => [null, ...rowsOf(day, { JPY: rate, EUR: 0.89, '?': 1 })];
+  expect(await spend()).toMatchObject({ convertedAmount: '17.8', rateStatus: 'ok' });
+  expect(await spend({ currency: 'JPY' })).toMatchObject({ convertedAmount: null, rateStatus: 'missing' });
+});
+
+test('a provisional rate is not made final by an answer whose row for it is bad', async () => {
+  const { server, clock, rates, spend, settled } = await startRatesTrip();
+  server.rowsFor = () => rowsOf('2026-06-09', { EUR: 0.8, JPY: 150 });
+  const { id } = await spend();
+  clock.set('2026-06-11T12:00:00.000Z');
+  server.rowsFor = (day) => rowsOf(day, { EUR: null, JPY: 151 });
+  await rates.fetchDay(TODAY);
+  expect(await settled(id)).toMatchObject({ convertedAmount: '16', rateProvisional: true });
+  server.rowsFor = (day) => rowsOf(day, { EUR: 0.9 });
+  await rates.fetchDay(TODAY);
+  expect(await settled(id)).toMatchObject({ convertedAmount: '18', rateProvisional: false });
 });
 
 test.each([

@@ -1,4 +1,5 @@
 import type { Core } from '@/lib/services/core';
+import type { TripChanges } from '@/lib/services/trips';
 import { sampleEntries } from '@/lib/storage/queries/rates';
 import { cachedTables } from '@/lib/storage/queries/ratesCache';
 import type { CurrencyCode, Day, Id } from '@/types/basics';
@@ -32,7 +33,8 @@ export function createRateService(core: Core, doors: RateDoors) {
   return {
     ...createOwnRates(core),
     ...createExchanges(core),
-    changeHomeCurrency: (tripId: Id, currency: CurrencyCode) => changeHomeCurrency(core, tripId, currency),
+    changeHomeCurrency: (tripId: Id, currency: CurrencyCode, alongside?: TripChanges) =>
+      changeHomeCurrency(core, tripId, currency, alongside),
     fetchDay: resolver.ask,
     whenIdle: resolver.whenIdle,
 

@@ -1,4 +1,4 @@
-import { isWorthAsking, type Need } from '@/lib/domain/rates/needs';
+import { isWorthAsking, retryDelay, type Need } from '@/lib/domain/rates/needs';
 import type { Core } from '@/lib/services/core';
 import { LISTS_SCOPE } from '@/lib/storage/records';
 import type { Change } from '@/lib/storage/writer';
@@ -7,8 +7,6 @@ import type { RateProblem } from '@/types/rates';
 import { createDayFetcher, type RateDoors } from './fetchDay';
 import { breathe, repriceTrip, type Outcomes } from './reprice';
 
-const FIRST_DELAY_MS = 5_000;
-const LONGEST_DELAY_MS = 10 * 60_000;
 const WATCHED_TABLES = ['trips', 'expenses', 'handovers', 'exchanges'];
 
 /**
@@ -29,7 +27,7 @@ export function createResolver(core: Core, doors: RateDoors) {
   let lastSweep = Promise.resolve();
   let isSweepQueued = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let delay = FIRST_DELAY_MS;
+  let retries = 0;
 
   async function sweep() {
     const answered = outcomes;
@@ -88,7 +86,7 @@ export function createResolver(core: Core, doors: RateDoors) {
   function restartBackOff() {
     clearTimeout(timer);
     timer = undefined;
-    delay = FIRST_DELAY_MS;
+    retries = 0;
   }
 
   // A hotel's log-in page looks like a connection, and no event tells when the real one begins.
@@ -97,9 +95,9 @@ export function createResolver(core: Core, doors: RateDoors) {
     if (!isRunning || timer !== undefined || requests.size > 0) return;
     timer = setTimeout(() => {
       timer = undefined;
-      delay = Math.min(delay * 3, LONGEST_DELAY_MS);
+      retries++;
       attempt();
-    }, delay);
+    }, retryDelay(retries));
   }
 
   function onChange({ tables, scopes }: Change) {

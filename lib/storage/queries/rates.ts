@@ -1,3 +1,5 @@
+import { CASH_METHOD_ID } from '@/lib/constants/seeds';
+import type { CashCounts } from '@/lib/domain/rates/exchangeEffect';
 import type { CurrencyCode, Id } from '@/types/basics';
 import type { Conversion, Priced, Spending } from '@/types/rates';
 import { RATE_STATE } from '../migrations/first/rates';
@@ -66,6 +68,15 @@ export const unconvertedIds = (ledger: Reader, kind: PricedKind, tripId: Id, cur
 
 export const ownRateIds = (ledger: Reader, kind: PricedKind, tripId: Id) =>
   idsWhere(ledger, kind, "tripId = ? AND rateSource IN ('typed', 'charged')", [tripId]);
+
+export const cashCounts = (ledger: Reader, tripId: Id): Promise<CashCounts> =>
+  ledger.select(
+    `SELECT currency, COUNT(*) AS count FROM (
+       SELECT currency, rateStatus, rateSource FROM expenses WHERE tripId = ? AND paymentMethodId = ?
+       UNION ALL SELECT currency, rateStatus, rateSource FROM handovers WHERE tripId = ?)
+     WHERE rateStatus != 'same' AND COALESCE(rateSource, '') NOT IN ('typed', 'charged') GROUP BY currency`,
+    [tripId, CASH_METHOD_ID, tripId],
+  );
 
 /**
  * Takes every figure in a former home currency out of a trip, at one stroke, so that no total ever mixes two.

@@ -52,6 +52,8 @@ export async function cacheTable(ledger: Writer, day: Day, quotes: Quotes, isFin
     ledger.now,
     Number(isFinal),
   ]);
+  // A stand-in that the last answer did not replace must not pass for the day's own figure.
+  if (isFinal) await ledger.execute(RATE_CACHE, 'DELETE FROM rateCache WHERE date = ? AND published < date', [day]);
   await ledger.execute(
     RATE_CACHE,
     "INSERT OR REPLACE INTO rateCache SELECT ?, ?, key, value ->> 'rate', value ->> 'date' FROM json_each(?)",

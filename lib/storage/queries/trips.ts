@@ -15,6 +15,7 @@ export interface TripContents {
   people: number;
   budgets: number;
   handovers: number;
+  exchanges: number;
 }
 
 /** Latest first. */
@@ -39,6 +40,7 @@ export async function tripContents(ledger: Reader, tripId: Id): Promise<TripCont
     people: await count('people WHERE tripId = ?'),
     budgets: await count('budgets WHERE tripId = ? AND amount IS NOT NULL'),
     handovers: await count('handovers WHERE tripId = ?'),
+    exchanges: await count('exchanges WHERE tripId = ?'),
   };
 }
 

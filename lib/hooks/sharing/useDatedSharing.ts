@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { absentSharers, describeAbsent, describeFollowing, followDay } from '@/lib/domain/sharing/everyone';
+import { withSharers } from '@/lib/domain/sharing/split';
+import { usePeople } from '@/lib/hooks/queries/people';
+import type { Day } from '@/types/basics';
+import type { Sharing } from '@/types/people';
+import type { Trip } from '@/types/trip';
+
+interface Form {
+  /** As it was stored or last chosen. */
+  chosen: Sharing;
+  day: Day;
+  /** The day that `chosen` is for until the user chooses again. */
+  firstDay: Day;
+  onChange: (sharing: Sharing) => void;
+}
+
+/** A form's sharing on the form's day. It is worked out from the last choice, so moving the date back undoes a move. */
+export function useDatedSharing(trip: Trip, { chosen, day, firstDay, onChange }: Form) {
+  const people = usePeople(trip.id) ?? [];
+  const [chosenOn, setChosenOn] = useState<Day | null>(null);
+  const value = followDay(chosen, trip, people, chosenOn ?? firstDay, day);
+  const hasFollowed = value !== chosen;
+
+  function choose(sharing: Sharing) {
+    setChosenOn(day);
+    onChange(sharing);
+  }
+
+  function notice() {
+    if (hasFollowed) {
+      const message = describeFollowing(chosen.shares, value.shares, people, day);
+      return { message, label: 'Keep the same people', onPress: () => choose(chosen) };
+    }
+    const absent = absentSharers(value.shares, trip, people, day);
+    if (absent.length === 0) return null;
+    const present = Object.keys(value.shares).filter((id) => !absent.some((person) => person.id === id));
+    const onPress = () => choose({ ...value, ...withSharers(value, present) });
+    return { message: describeAbsent(absent, day), label: 'Leave them out', onPress };
+  }
+
+  return { value, hasFollowed, choose, notice: notice() };
+}
