@@ -14,6 +14,8 @@ export interface Person {
   joinedOn: Day | null;
   leftOn: Day | null;
   sortOrder: number;
+  /** Off the trip, but kept in its books for money that they paid, handed over or received. */
+  isRemoved?: boolean;
 }
 
 /** Each sharer's weight by person id. Empty means unassigned. */

@@ -117,14 +117,13 @@ export interface Statement {
 /** What removing a person would change. */
 export interface RemovalEffect {
   sharedCount: number;
+  /** Expenses that they paid, and records of money handed to or from them. With either they stay in the books. */
   paidCount: number;
-  /** Money that they handed over or received, which is deleted. */
   handoverCount: number;
-  /** What that does to the money left in the fund. */
-  fundChange: Decimal;
   /** Their share, which passes to the others or to Unassigned. */
   share: Decimal;
   /** Expenses that only they shared. */
   unassignedCount: number;
   rises: { person: Person; to: Decimal }[];
+  balances: { person: Person; from: Decimal; to: Decimal }[];
 }

@@ -5,6 +5,7 @@ import { CurrencyField } from '@/components/Shared/CurrencyField';
 import { DayField } from '@/components/Shared/DayField';
 import { FieldRow, TextField } from '@/components/Shared/Field';
 import { OptionField } from '@/components/Shared/OptionField';
+import { currentPeople } from '@/lib/domain/presence';
 import { hasGiver, hasTaker } from '@/lib/domain/settlement/forms';
 import type { HandoverKind } from '@/lib/domain/settlement/handovers';
 import type { HandoverForm } from '@/lib/hooks/people/useHandoverForm';
@@ -59,7 +60,12 @@ export function HandoverFields({ form, people, home }: { form: HandoverForm; peo
         />
       </FieldRow>
       {!form.saved && kind === 'contribution' ? (
-        <Givers people={people} value={giverIds} error={errors.giverIds} onChange={(ids) => set({ giverIds: ids })} />
+        <Givers
+          people={currentPeople(people, giverIds)}
+          value={giverIds}
+          error={errors.giverIds}
+          onChange={(ids) => set({ giverIds: ids })}
+        />
       ) : (
         hasGiver(kind) && (
           <OptionField

@@ -3,6 +3,7 @@ import { Platform, type TextInput, type TextInputKeyPressEvent } from 'react-nat
 import { Button, IconButton } from '@/components/Shared/Button';
 import { Card, SectionHeading } from '@/components/Shared/Card';
 import { TextField } from '@/components/Shared/Field';
+import { Notice } from '@/components/Shared/Notice';
 import { useAddPeople } from '@/lib/hooks/people/useAddPeople';
 import type { Id } from '@/types/basics';
 import { useStyles } from './style';
@@ -21,7 +22,7 @@ const browserProps = (text: string, submit: () => void) => ({
 export function AddPeople({ tripId, isFirst }: { tripId: Id; isFirst: boolean }) {
   const styles = useStyles();
   const field = useRef<TextInput>(null);
-  const { isOpen, text, error, added, open, close, type, submit } = useAddPeople(tripId);
+  const { isOpen, text, error, added, reading, open, close, type, submit } = useAddPeople(tripId);
   const isBlank = text.trim() === '';
 
   function addPerson() {
@@ -39,7 +40,7 @@ export function AddPeople({ tripId, isFirst }: { tripId: Id; isFirst: boolean })
         </SectionHeading>
       )}
       {isOpen && (
-        <Card>
+        <Card style={styles.stack}>
           <TextField
             ref={field}
             label="Name"
@@ -65,6 +66,11 @@ export function AddPeople({ tripId, isFirst }: { tripId: Id; isFirst: boolean })
               )
             }
           />
+          {reading && (
+            <Notice icon="people-outline" message={reading.message}>
+              <Button kind="quiet" label={reading.label} onPress={reading.onPress} />
+            </Notice>
+          )}
         </Card>
       )}
       {isFirst && <Button {...button} style={styles.firstButton} />}

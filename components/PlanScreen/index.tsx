@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { UnsettledNote } from '@/components/PeopleTab/UnsettledNote';
 import { IconButton } from '@/components/Shared/Button';
 import { SectionHeading } from '@/components/Shared/Card';
@@ -8,6 +9,7 @@ import { Notice } from '@/components/Shared/Notice';
 import { Screen } from '@/components/Shared/Screen';
 import { sumOf } from '@/lib/domain/money/decimal';
 import { formatMoney } from '@/lib/domain/money/format';
+import { openFirst } from '@/lib/domain/settlement/plan';
 import { planText } from '@/lib/domain/settlement/sharedText';
 import { describeGiftsLeft, describeProgress, describeUnsettled, peopleOf } from '@/lib/domain/settlement/wording';
 import { useSettlement } from '@/lib/hooks/people/queries';
@@ -18,6 +20,8 @@ import { PlanCard } from './PlanCard';
 
 function Plan({ trip, settlement }: { trip: Trip; settlement: Settlement }) {
   const { plan, homeCurrency, hasBalances } = settlement;
+  // A line ticked during this visit keeps its place, or the next one would slide under the finger.
+  const [paidBefore] = useState(() => new Set(plan.map(({ handoverId }) => handoverId)));
   const notes = (
     <>
       <UnsettledNote tripId={trip.id} settlement={settlement} />
@@ -45,7 +49,7 @@ function Plan({ trip, settlement }: { trip: Trip; settlement: Settlement }) {
       <Headline label="Still to hand over" value={formatMoney(sumOf(open.map(({ amount }) => amount)), homeCurrency)} />
       {notes}
       <SectionHeading title={describeProgress(settlement)} />
-      {plan.map((line, index) => (
+      {openFirst(plan, (id) => !paidBefore.has(id)).map((line, index) => (
         // By position, so that a line keeps the screen reader's focus when it is ticked.
         <PlanCard key={index} trip={trip} line={line} people={people} />
       ))}

@@ -11,6 +11,8 @@ interface Props {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** What will change is still being worked out, so it cannot be agreed to yet. */
+  isWaiting?: boolean;
   /** The sheet stays open, and says why, if this fails. */
   onConfirm?: () => Promise<unknown>;
   /** Runs once it is confirmed and the sheet has gone. */
@@ -30,7 +32,13 @@ export function ConfirmSheet({ control, title, message, confirmLabel, cancelLabe
   const footer = (
     <ButtonRow>
       <Button kind="plain" label={cancelLabel} onPress={() => control.close()} />
-      <Button kind="danger" label={confirmLabel} isBusy={confirm.isBusy} onPress={confirm.run} />
+      <Button
+        kind="danger"
+        label={confirmLabel}
+        disabled={props.isWaiting}
+        isBusy={confirm.isBusy}
+        onPress={confirm.run}
+      />
     </ButtonRow>
   );
   return (

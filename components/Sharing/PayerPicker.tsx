@@ -7,9 +7,9 @@ import { FUND } from '@/types/people';
 import type { Trip } from '@/types/trip';
 
 /** The fund leads on a trip that uses it. On any other it comes last, and choosing it starts one. */
-export function usePayerOptions(trip: Trip): Option<Id | null>[] {
+export function usePayerOptions(trip: Trip, payerId: Id | null = null): Option<Id | null>[] {
   const hasFund = useHasFund(trip.id);
-  const people = (usePeople(trip.id) ?? []).map(({ id, name }) => ({
+  const people = (usePeople(trip.id, [payerId]) ?? []).map(({ id, name }) => ({
     id,
     name,
     detail: id === trip.mePersonId ? 'Me' : undefined,
@@ -26,5 +26,5 @@ interface Props {
 }
 
 export function PayerPicker({ trip, label = 'Paid by', value, onChange }: Props) {
-  return <OptionField label={label} options={usePayerOptions(trip)} value={value} onChange={onChange} />;
+  return <OptionField label={label} options={usePayerOptions(trip, value)} value={value} onChange={onChange} />;
 }

@@ -33,8 +33,8 @@ interface Props {
 }
 
 export function SharingFields({ trip, amount, currency, day, value, onChange, error }: Props) {
-  const people = usePeople(trip.id);
-  if (!people?.length) return null;
+  const people = usePeople(trip.id, Object.keys(value.shares));
+  if (!people || (people.length === 0 && value.payerId === null)) return null;
   const sharers = sharersOf(value.shares, people);
   const isUneven = value.splitMode !== 'equal';
   const change = (changes: Partial<Sharing>) => onChange({ ...value, ...changes });

@@ -1,11 +1,11 @@
 import { AppText } from '@/components/Shared/AppText';
 import { sharingInBrief } from '@/lib/domain/sharing/describe';
-import { usePeople } from '@/lib/hooks/queries/people';
+import { useAllPeople } from '@/lib/hooks/queries/people';
 import type { Expense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 
 export function SharingLine({ trip, expense }: { trip: Trip; expense: Expense }) {
-  const people = usePeople(trip.id);
+  const people = useAllPeople(trip.id);
   if (!people?.length) return null;
   const isUnassigned = Object.keys(expense.shares).length === 0;
   return (

@@ -2,14 +2,21 @@ import type { Day, Id } from '@/types/basics';
 import type { Person, Shares, Sharing } from '@/types/people';
 import type { Trip } from '@/types/trip';
 
+/** Those who can be chosen. Someone removed is among them only where a record still names them. */
+export const currentPeople = <Member extends Pick<Person, 'id' | 'isRemoved'>>(
+  people: Member[],
+  named: (Id | null)[] = [],
+): Member[] => people.filter(({ id, isRemoved }) => !isRemoved || named.includes(id));
+
 /** "Everyone" on a day: the people then on the trip, or for what is booked before it starts, all who go. */
-export function everyoneOn<Member extends Pick<Person, 'joinedOn' | 'leftOn'>>(
+export function everyoneOn<Member extends Pick<Person, 'joinedOn' | 'leftOn' | 'isRemoved'>>(
   people: Member[],
   day: Day,
   tripStart: Day,
 ): Member[] {
-  if (day < tripStart) return people.filter(({ leftOn }) => (leftOn ?? tripStart) >= tripStart);
-  return people.filter(({ joinedOn, leftOn }) => (joinedOn ?? day) <= day && day <= (leftOn ?? day));
+  const isPresent = ({ joinedOn, leftOn }: Member) =>
+    day < tripStart ? tripStart <= (leftOn ?? tripStart) : (joinedOn ?? day) <= day && day <= (leftOn ?? day);
+  return people.filter((person) => !person.isRemoved && isPresent(person));
 }
 
 export const equalShares = (personIds: Id[]): Shares => Object.fromEntries(personIds.map((id) => [id, '1']));

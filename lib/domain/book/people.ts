@@ -2,6 +2,7 @@ import { formatDay } from '@/lib/domain/days';
 import { sumOf } from '@/lib/domain/money/decimal';
 import { figureIn, formatMoney } from '@/lib/domain/money/format';
 import { partyName } from '@/lib/domain/settlement/parties';
+import { openFirst } from '@/lib/domain/settlement/plan';
 import { countOf } from '@/lib/domain/text';
 import type { Book } from '@/types/book';
 import type { Person } from '@/types/people';
@@ -13,8 +14,10 @@ type Figure = Exclude<keyof PersonAccount, 'person'>;
 
 type Row = Partial<Record<Figure, string>> & { name: Content };
 
-const stay = ({ joinedOn, leftOn }: Person) =>
-  [joinedOn && `from ${formatDay(joinedOn)}`, leftOn && `until ${formatDay(leftOn)}`].filter(Boolean).join(' ');
+const stay = ({ joinedOn, leftOn, isRemoved }: Person) =>
+  isRemoved
+    ? 'removed from the trip'
+    : [joinedOn && `from ${formatDay(joinedOn)}`, leftOn && `until ${formatDay(leftOn)}`].filter(Boolean).join(' ');
 
 export function peopleSection({ settlement }: Book): Content {
   const { accounts, unassigned, hasBalances, homeCurrency: home, total, unsettled, fund } = settlement;
@@ -78,7 +81,7 @@ export function planSection({ people, settlement }: Book): Content {
     'Settling up',
     plan.length === 0
       ? remark('No payments are due.')
-      : table(plan, [
+      : table(openFirst(plan), [
           { head: 'From', width: 32, cell: ({ fromId }) => partyName(fromId, people) },
           { head: 'To', width: 32, cell: ({ toId }) => partyName(toId, people) },
           { head: home, width: 20, isFigure: true, cell: ({ amount }) => figureIn(home, amount) },

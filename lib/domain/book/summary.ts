@@ -1,6 +1,7 @@
 import { currencyOf } from '@/lib/constants/currencies';
 import { formatDay, formatDayRange } from '@/lib/domain/days';
 import { formatMoney } from '@/lib/domain/money/format';
+import { currentPeople } from '@/lib/domain/presence';
 import { countOf } from '@/lib/domain/text';
 import type { Day } from '@/types/basics';
 import type { Book } from '@/types/book';
@@ -53,7 +54,11 @@ export function summarySection(book: Book): Markup {
     ),
     fund && fact('Left in the fund', formatMoney(fund.left, trip.homeCurrency)),
     fact('Expenses', entries.length.toLocaleString(), `${receipted.toLocaleString()} with a receipt`),
-    fact('People', String(people.length), openPayments > 0 && `${countOf(openPayments, 'payment')} to make`),
+    fact(
+      'People',
+      String(currentPeople(people).length),
+      openPayments > 0 && `${countOf(openPayments, 'payment')} to make`,
+    ),
   ];
   return section(
     'Summary',

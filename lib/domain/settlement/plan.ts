@@ -30,7 +30,7 @@ function balancesBefore(balances: Balance[], ticks: Tick[]): Balance[] {
 /**
  * Who pays whom, with the paid lines ticked. No plan is stored. Instead the latest ticks are taken back, as many
  * as are all lines of the plan that then results, so ticking a line never moves the others. Ticks from before the
- * figures last changed fit no such plan, and are listed first.
+ * figures last changed fit no such plan, and come before it.
  */
 export function planFor(balances: Balance[], ticksInOrder: Tick[], hasFund: boolean): PlanLine[] {
   const settle = hasFund ? paymentsThroughFund : fewestPayments;
@@ -44,4 +44,10 @@ export function planFor(balances: Balance[], ticksInOrder: Tick[], hasFund: bool
       return [...ticksInOrder.slice(0, earlier).map((tick) => lineOf(tick, tick.id)), ...lines];
     }
   }
+}
+
+/** What is still to pay, then what is paid. `staysPut` holds lines just ticked among the open ones. */
+export function openFirst(plan: PlanLine[], staysPut: (handoverId: Id) => boolean = () => false): PlanLine[] {
+  const isAbove = ({ handoverId }: PlanLine) => handoverId === null || staysPut(handoverId);
+  return [...plan.filter(isAbove), ...plan.filter((line) => !isAbove(line))];
 }

@@ -2,44 +2,58 @@ import Big from 'big.js';
 import { formatMoney } from '@/lib/domain/money/format';
 import { countOf, joinWithAnd } from '@/lib/domain/text';
 import type { CurrencyCode, Id } from '@/types/basics';
+import type { Person } from '@/types/people';
 import type { RemovalEffect } from '@/types/settlement';
 import { settle, type TripMoney } from './settle';
 import type { ExpenseGroup } from './spending';
-import { sizeOf } from './wording';
+import { describeBalance } from './wording';
 
 const MOST_NAMED = 4;
 const MOST_RISES = 4;
 
-/** Settles the trip with and without the person, and compares. It needs every expense's own shares. */
+function groupWithout(personId: Id, group: ExpenseGroup): ExpenseGroup {
+  const { [personId]: _, ...shares } = group.shares ?? {};
+  return { ...group, shares };
+}
+
+/** Settles the trip with and without the person's shares, and compares. It needs every expense's own shares. */
 export function removalEffect(money: TripMoney, personId: Id): RemovalEffect {
   const before = settle(money);
-  const after = settle({ ...money, people: money.people.filter(({ id }) => id !== personId) });
-  const shareBefore = (id: Id) => before.accounts.find(({ person }) => person.id === id)?.share ?? '0';
+  const after = settle({ ...money, groups: money.groups.map((group) => groupWithout(personId, group)) });
+  const accounts = after.accounts.map((now, index) => ({ ...now, was: before.accounts[index] ?? now }));
   const countIn = (groups: ExpenseGroup[]) => groups.reduce((sum, { count }) => sum + count, 0);
-  const shared = money.groups.filter(({ shares }) => shares?.[personId]);
+  const paidCount = countIn(money.groups.filter(({ payerId }) => payerId === personId));
+  const handoverCount = money.handovers.filter(({ fromId, toId }) => fromId === personId || toId === personId).length;
   return {
-    sharedCount: countIn(shared),
-    paidCount: countIn(money.groups.filter(({ payerId }) => payerId === personId)),
-    handoverCount: money.handovers.filter(({ fromId, toId }) => fromId === personId || toId === personId).length,
-    fundChange: new Big(after.fund?.left ?? 0).minus(before.fund?.left ?? 0).toFixed(),
-    share: shareBefore(personId),
+    sharedCount: countIn(money.groups.filter(({ shares }) => shares?.[personId])),
+    paidCount,
+    handoverCount,
+    share: accounts.find(({ person }) => person.id === personId)?.was.share ?? '0',
     unassignedCount: after.unsettled.lacking.unassigned - before.unsettled.lacking.unassigned,
-    rises: after.accounts
-      .map(({ person, share }) => ({ person, to: share }))
-      .filter(({ person, to }) => new Big(to).gt(shareBefore(person.id))),
+    rises: accounts
+      .filter(({ share, was }) => new Big(share).gt(was.share))
+      .map(({ person, share }) => ({ person, to: share })),
+    balances: accounts
+      .filter(({ person }) => person.id !== personId || paidCount + handoverCount > 0)
+      .filter(({ balance, was }) => balance !== was.balance)
+      .map(({ person, balance, was }) => ({ person, from: was.balance, to: balance })),
   };
 }
 
+/** The names of those for whom the same thing is said. */
+function namesBy<Change extends { person: Person }>(changes: Change[], say: (change: Change) => string) {
+  const groups = new Map<string, string[]>();
+  for (const change of changes) groups.set(say(change), [...(groups.get(say(change)) ?? []), change.person.name]);
+  return [...groups];
+}
+
 function describeRises({ rises }: RemovalEffect, home: CurrencyCode): string[] {
-  const namesByShare = new Map<string, string[]>();
-  for (const { person, to } of rises) namesByShare.set(to, [...(namesByShare.get(to) ?? []), person.name]);
-  const groups = [...namesByShare];
-  const sentences = groups.slice(0, MOST_RISES).map(([share, names]) => {
+  const groups = namesBy(rises, ({ to }) => formatMoney(to, home));
+  const sentences = groups.slice(0, MOST_RISES).map(([amount, names]) => {
     const named =
       names.length > MOST_NAMED
         ? [...names.slice(0, MOST_NAMED - 1), `${names.length - MOST_NAMED + 1} others`]
         : names;
-    const amount = formatMoney(share, home);
     return names.length === 1 ? `${names[0]} rises to ${amount}.` : `${joinWithAnd(named)} rise to ${amount} each.`;
   });
   const others = groups.slice(MOST_RISES).flatMap(([, names]) => names).length;
@@ -48,17 +62,25 @@ function describeRises({ rises }: RemovalEffect, home: CurrencyCode): string[] {
     : [...sentences, `The share of ${countOf(others, 'other person', 'other people')} rises too.`];
 }
 
-/** The confirmation's text, a paragraph for each thing that changes. */
+/** The confirmation's text, a paragraph for each thing that changes or is kept. */
 export function describeRemoval(effect: RemovalEffect, name: string, home: CurrencyCode): string[] {
-  const { sharedCount, paidCount, handoverCount, unassignedCount, share, fundChange } = effect;
-  const sentences = [
-    sharedCount > 0 && `${name} comes off ${countOf(sharedCount, 'expense')}, a share of ${formatMoney(share, home)}.`,
+  const { sharedCount, paidCount, handoverCount, unassignedCount, share } = effect;
+  const kept = [
+    paidCount > 0 && `${countOf(paidCount, 'expense')} that they paid`,
+    handoverCount > 0 && `${countOf(handoverCount, 'record')} of money handed over`,
+  ].filter((part) => part !== false);
+  return [
+    sharedCount > 0
+      ? `${name} comes off ${countOf(sharedCount, 'expense')}, a share of ${formatMoney(share, home)}.`
+      : `${name} shares no expense, so no figure changes.`,
     effect.rises.length > 0 && describeRises(effect, home).join('\n'),
     unassignedCount > 0 && `${countOf(unassignedCount, 'expense')} will be Unassigned.`,
-    paidCount > 0 && `${countOf(paidCount, 'expense')} that ${name} paid will have no payer.`,
-    handoverCount > 0 && `${countOf(handoverCount, 'record')} of money handed to or from ${name} will be deleted.`,
-    fundChange !== '0' &&
-      `The team fund will show ${formatMoney(sizeOf(fundChange), home)} ${fundChange.startsWith('-') ? 'less' : 'more'} than now.`,
+    kept.length > 0 && `${name} stays in the table for ${joinWithAnd(kept)}.`,
   ].filter((sentence) => sentence !== false);
-  return sentences.length > 0 ? sentences : [`${name} is on no expense, so no figure changes.`];
 }
+
+/** Every balance that changes: whose, and "Settled → Owes €50.00". */
+export const describeBalanceChanges = ({ balances }: RemovalEffect, home: CurrencyCode) =>
+  namesBy(balances, ({ from, to }) => `${describeBalance(from, home)} → ${describeBalance(to, home)}`).map(
+    ([change, names]) => ({ names: joinWithAnd(names) + (names.length > 1 ? ', each' : ''), change }),
+  );

@@ -2,6 +2,7 @@ import { formatDay } from '@/lib/domain/days';
 import { formatMoney } from '@/lib/domain/money/format';
 import type { Settlement, Statement } from '@/types/settlement';
 import { describeEnds } from './handovers';
+import { openFirst } from './plan';
 import {
   balanceTerms,
   describeBalance,
@@ -22,7 +23,7 @@ const paragraphs = (blocks: (string | false | null)[][]) =>
 
 export function planText(tripName: string, settlement: Settlement): string {
   const { plan, homeCurrency: home } = settlement;
-  const lines = plan.map(
+  const lines = openFirst(plan).map(
     (line) =>
       `${describePayment(line, peopleOf(settlement))} ${formatMoney(line.amount, home)}${line.handoverId ? ' (paid)' : ''}`,
   );

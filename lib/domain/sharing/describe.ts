@@ -1,7 +1,8 @@
+import { currentPeople } from '@/lib/domain/presence';
 import { partyName } from '@/lib/domain/settlement/parties';
 import type { Person, Shares, Sharing } from '@/types/people';
 
-type Named = Pick<Person, 'id' | 'name'>;
+type Named = Pick<Person, 'id' | 'name' | 'isRemoved'>;
 
 const MOST_NAMES_IN_A_ROW = 2;
 
@@ -9,7 +10,8 @@ export const sharersOf = <Member extends Named>(shares: Shares, people: Member[]
   people.filter(({ id }) => id in shares);
 
 /** "Everyone", "10 of 12", "Ana, Ben" or "Unassigned". */
-export function sharersInBrief(shares: Shares, people: Named[], mostNames = MOST_NAMES_IN_A_ROW): string {
+export function sharersInBrief(shares: Shares, all: Named[], mostNames = MOST_NAMES_IN_A_ROW): string {
+  const people = currentPeople(all, Object.keys(shares));
   const sharers = sharersOf(shares, people);
   if (sharers.length === 0) return 'Unassigned';
   if (sharers.length === people.length && people.length > 1) return 'Everyone';
@@ -18,7 +20,8 @@ export function sharersInBrief(shares: Shares, people: Named[], mostNames = MOST
 }
 
 /** Names the sharers or those left out, whichever is the shorter list. */
-export function sharersInFull(shares: Shares, people: Named[]): string {
+export function sharersInFull(shares: Shares, all: Named[]): string {
+  const people = currentPeople(all, Object.keys(shares));
   const absent = people.filter(({ id }) => !(id in shares));
   const names = (list: Named[]) => list.map(({ name }) => name).join(', ');
   if (absent.length === 0 || absent.length === people.length) return sharersInBrief(shares, people);

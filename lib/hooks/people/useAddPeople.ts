@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { messageOf, Refusal } from '@/lib/domain/errors';
-import { splitNames } from '@/lib/domain/settlement/roster';
+import { readNames } from '@/lib/domain/settlement/nameList';
 import { countOf } from '@/lib/domain/text';
 import type { Id } from '@/types/basics';
 import { useServices } from '../useServices';
@@ -11,16 +11,20 @@ export function useAddPeople(tripId: Id) {
   const [isOpen, setIsOpen] = useState(false);
   const [text, setText] = useState('');
   const [outcome, setOutcome] = useState<{ added?: string; error?: string }>({});
+  const [isReadOtherwise, setIsReadOtherwise] = useState(false);
+  const { likely, other } = readNames(text);
+  const [names, otherNames] = other && isReadOtherwise ? [other, likely] : [likely, other];
 
   async function submit() {
-    const names = splitNames(text);
     setText('');
+    setIsReadOtherwise(false);
     try {
       await people.add(tripId, names);
       const added = `Added ${names.length === 1 ? names[0] : countOf(names.length, 'person', 'people')}. Who else?`;
       setOutcome((earlier) => ({ ...earlier, added }));
     } catch (cause) {
-      setText((next) => [text.trim(), next].filter(Boolean).join(', '));
+      setText((next) => [text.trim(), next].filter(Boolean).join('\n'));
+      setIsReadOtherwise(isReadOtherwise);
       setOutcome({ error: cause instanceof Refusal ? cause.message : `Nobody was added. ${messageOf(cause)}` });
     }
   }
@@ -29,6 +33,12 @@ export function useAddPeople(tripId: Id) {
     isOpen,
     text,
     ...outcome,
+    /** How the commas were read, where they could be read two ways. */
+    reading: otherNames && {
+      message: `Adds ${countOf(names.length, 'person', 'people')}: ${names.join(' · ')}`,
+      label: otherNames.length > names.length ? 'Split at the commas' : 'Keep commas in names',
+      onPress: () => setIsReadOtherwise(!isReadOtherwise),
+    },
     open: () => setIsOpen(true),
     close() {
       setIsOpen(false);

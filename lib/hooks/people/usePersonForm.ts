@@ -1,6 +1,6 @@
 import { formatDay } from '@/lib/domain/days';
 import { personForm, type PersonValues } from '@/lib/domain/settlement/forms';
-import { lastDayIfLeft } from '@/lib/domain/settlement/roster';
+import { stayIfLeft } from '@/lib/domain/settlement/roster';
 import type { Person } from '@/types/people';
 import type { Trip } from '@/types/trip';
 import { useAction } from '../useAction';
@@ -32,12 +32,27 @@ export function usePersonForm(trip: Trip, person: Person, everyone: Person[], sh
     { isInline: true },
   );
 
-  const lastDay = lastDayIfLeft(draft.values, trip.endDate, today);
+  const stay = stayIfLeft(draft.values, trip, today);
   const markAsLeft = useAction(async () => {
-    await people.edit(id, { ...draft.values, leftOn: lastDay });
+    await people.edit(id, { ...draft.values, ...stay });
     removal.close(() => sheet.close());
-    toast({ message: `${name}’s last day is ${formatDay(lastDay)}. After it, “everyone” leaves them out.` });
+    const when = stay.leftOn < trip.startDate ? 'That is before the trip, so' : 'After it,';
+    toast({ message: `${name}’s last day is ${formatDay(stay.leftOn)}. ${when} “everyone” leaves them out.` });
   });
 
-  return { draft, save, removal, lastDay, markAsLeft, remove: () => people.remove(id) };
+  const undo = useAction(people.undoRemoval, { failure: 'That could not be undone.' });
+  async function remove() {
+    const removed = await people.remove(id);
+    toast({ message: `Removed ${name}.`, action: { label: 'Undo', onPress: () => void undo.run(removed) } });
+  }
+
+  const putBack = useAction(async () => {
+    await people.edit(id, { isRemoved: false });
+    sheet.close();
+    toast({ message: `${name} is back on the trip, and shares nothing yet.` });
+  });
+
+  return { draft, save, removal, lastDay: stay.leftOn, markAsLeft, remove, putBack };
 }
+
+export type PersonForm = ReturnType<typeof usePersonForm>;

@@ -1,13 +1,14 @@
 import { Refusal } from '@/lib/domain/errors';
-import { datesProblem, namesProblem, sharingWithout } from '@/lib/domain/settlement/roster';
+import { datesProblem, namesProblem } from '@/lib/domain/settlement/roster';
 import { tidyText } from '@/lib/domain/text';
 import type { Core } from '@/lib/services/core';
-import { handoversNaming, requirePerson, sharingsNaming } from '@/lib/storage/queries/people';
+import { requirePerson } from '@/lib/storage/queries/people';
 import { requireTrip } from '@/lib/storage/queries/trips';
 import type { Id } from '@/types/basics';
 import type { Person } from '@/types/people';
+import { removePerson, undoRemoval, type Removal } from './removal';
 
-export type PersonChanges = Partial<Pick<Person, 'name' | 'joinedOn' | 'leftOn'> & { isMe: boolean }>;
+export type PersonChanges = Partial<Pick<Person, 'name' | 'joinedOn' | 'leftOn' | 'isRemoved'> & { isMe: boolean }>;
 
 export const createPeopleService = ({ repository, newId }: Core) => ({
   /** Adds all of the names, or none. */
@@ -47,27 +48,8 @@ export const createPeopleService = ({ repository, newId }: Core) => ({
     }),
 
   /** One transaction however many expenses it touches: half a removal would leave wrong shares. */
-  remove: (id: Id): Promise<void> =>
-    repository.write(async (ledger) => {
-      const person = await ledger.get('people', id);
-      if (!person) return;
-      const trip = await requireTrip(ledger, person.tripId);
-      const sharings = await sharingsNaming(ledger, person);
-      await ledger.update(
-        'expenses',
-        sharings.map((sharing) => ({ id: sharing.id, ...sharingWithout(id, sharing) })),
-      );
-      await ledger.remove(
-        'handovers',
-        (await handoversNaming(ledger, person)).map((handover) => handover.id),
-      );
-      await ledger.update('trips', [
-        {
-          id: trip.id,
-          ...(trip.mePersonId === id && { mePersonId: null }),
-          ...(trip.usualPayerId === id && { usualPayerId: null }),
-        },
-      ]);
-      await ledger.remove('people', [id]);
-    }),
+  remove: (id: Id): Promise<Removal> => repository.write((ledger) => removePerson(ledger, id)),
+
+  /** Gives the shares back, except on an expense whose sharers have been changed since. */
+  undoRemoval: (removal: Removal): Promise<void> => repository.write((ledger) => undoRemoval(ledger, removal, newId())),
 });

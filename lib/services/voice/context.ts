@@ -1,5 +1,6 @@
 import { withDaysInTransit } from '@/lib/domain/entry/defaultCurrency';
 import type { Surroundings } from '@/lib/domain/entry/expenses';
+import { currentPeople } from '@/lib/domain/presence';
 import { recentChoices } from '@/lib/storage/queries/expenses';
 import { categoriesWithFormer } from '@/lib/storage/queries/lists';
 import { requireTrip, tripHasFund } from '@/lib/storage/queries/trips';
@@ -23,7 +24,7 @@ export async function readContext(ledger: Reader, tripId: Id, now: Moment, here:
     lastCurrencyByDay(ledger, tripId, now.day),
     categoriesWithFormer(ledger),
     ledger.list('paymentMethods'),
-    ledger.list('people', tripId),
+    ledger.list('people', tripId).then(currentPeople),
     tripHasFund(ledger, tripId),
   ]);
   const existing = (id: Id | null, list: { id: Id }[]) => list.find((each) => each.id === id)?.id ?? null;

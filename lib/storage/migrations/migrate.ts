@@ -8,13 +8,14 @@ import { RATES } from './first/rates';
 import { SYNC } from './first/sync';
 import { TOTALS } from './first/totals';
 import { LISTS } from './second/lists';
+import { REMOVED_PEOPLE } from './second/people';
 import { SHOWN_AMOUNTS } from './second/shownAmounts';
 import { RESTORE } from './second/sync';
 
 // A released migration never changes: add the next one, and a stored database under test/released.
 const MIGRATIONS = [
   [LEDGER, TOTALS, RATES, PEOPLE, PHOTOS, SYNC].join('\n'),
-  [LISTS, RESTORE, SHOWN_AMOUNTS].join('\n'),
+  [LISTS, RESTORE, SHOWN_AMOUNTS, REMOVED_PEOPLE].join('\n'),
 ];
 
 // A new format gives the same records another fingerprint. Two devices that each held on to their old one would

@@ -13,8 +13,10 @@ export const people: Table<Person> = {
     joinedOn: z.nullable(dayField),
     leftOn: z.nullable(dayField),
     sortOrder: orderField,
+    isRemoved: z._default(z.boolean(), false),
   }),
-  groups: { origin: ['tripId', 'sortOrder'], name: ['name'], dates: ['joinedOn', 'leftOn'] },
+  groups: { origin: ['tripId', 'sortOrder'], name: ['name'], dates: ['joinedOn', 'leftOn'], removal: ['isRemoved'] },
+  codecs: { isRemoved: flag },
 };
 
 export const handovers: Table<Handover> = {

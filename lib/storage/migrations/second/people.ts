@@ -1,0 +1,1 @@
+export const REMOVED_PEOPLE = 'ALTER TABLE people ADD COLUMN isRemoved INTEGER NOT NULL DEFAULT 0;';
