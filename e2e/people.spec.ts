@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from './support/app';
 import {
   button,
+  chooseDay,
   chooseOption,
   createTrip,
   expenseRow,
@@ -47,7 +48,7 @@ test('a pasted list adds everyone, and a name that is taken stays in the field',
   await createTrip(page);
   await openTab(page, 'People');
   await button(page, 'Add person').click();
-  await page.evaluate(() => navigator.clipboard.writeText('Ana Lima\r\nBen, Zoë;Dara\n'));
+  await page.evaluate(() => navigator.clipboard.writeText('Ana Lima\r\nBen; Zoë;Dara\n'));
   await field(page, 'Name').press('ControlOrMeta+V');
   await field(page, 'Name').press('Enter');
   await expect(button(page, /^Edit (Ana Lima|Ben|Zoë|Dara)$/)).toHaveCount(4);
@@ -172,4 +173,45 @@ test('a double tap pays a line and leaves it paid, and a later tap opens it agai
   await page.clock.setFixedTime(now + 1000);
   await button(page, /^Mark as unpaid/).click();
   await expect(button(page, /^Mark as paid/)).toBeVisible();
+});
+
+test('someone removed stays in the table with the money that they repaid', async ({ page }) => {
+  await createTrip(page);
+  await addPeople(page, ['A', 'B', 'C']);
+  await spend(page, 'Hotel', '300', ['A', 'B', 'C'], 'A');
+  await openPlan(page);
+  await button(page, /^Mark as paid: B/).click();
+  await expect(button(page, /^Mark as/).first()).toHaveAccessibleName(/^Mark as unpaid: B/);
+  await button(page, 'Back').click();
+  await openPlan(page);
+  await expect(button(page, /^Mark as/).first()).toHaveAccessibleName(/^Mark as paid: C/);
+  await button(page, 'Back').click();
+
+  await button(page, 'Edit B').click();
+  await button(page, 'Remove').click();
+  await expect(shown(page, 'Settled → Gets back €100.00')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('dialog', { name: 'Remove B?' }).getByRole('button', { name: 'Remove' }).click();
+  await expect(personRow(page, 'B')).toContainText('Removed from the trip');
+  await expect(personRow(page, 'A')).toContainText('Received €100.00');
+  await button(page, 'Undo').click();
+  await expect(personRow(page, 'B')).toContainText('Settled');
+});
+
+test('choosing the payer and then an earlier date charges nobody who had not arrived', async ({ page }) => {
+  await createTrip(page, { start: '2026-06-01' });
+  await addPeople(page, ['A', 'B', 'C']);
+  await editPerson(page, 'C', { first: '2026-06-05' });
+  await button(page, 'Trip options').click();
+  await page.getByRole('checkbox', { name: 'Share new expenses with everyone' }).click();
+  await button(page, 'Close').click();
+  await openTab(page, 'Expenses');
+  await fillExpense(page, { item: 'Bus', amount: '30' });
+  await chooseOption(page, 'Paid by', 'A');
+  await chooseDay(page, 'Date', '2026-06-02');
+  await expect(shown(page, 'Shared by everyone on 2 Jun 2026: C comes off.')).toBeVisible();
+  await saveExpense(page);
+  await openTab(page, 'People');
+  await expect(personRow(page, 'B')).toContainText('Owes €15.00');
+  await expect(personRow(page, 'C')).toContainText('Settled');
 });

@@ -38,6 +38,7 @@ test('an exchange converts cash and leaves the card alone, until it is deleted',
   await button(page, 'Save').click();
   await expect(page.getByText('Enter an amount.')).toBeVisible();
   await field(page, 'I got').fill('7 400');
+  await expect(page.getByText('1 cash entry in GTQ will be converted again: at 1 USD = 7.4 GTQ, in')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -49,6 +50,7 @@ test('an exchange converts cash and leaves the card alone, until it is deleted',
   await openOption(page, 'Cash exchanges');
   await page.getByRole('button', { name: 'for $1,000.00' }).click();
   await button(page, 'Delete').click();
+  await expect(page.getByText('at the day’s rate, in place of 1 USD = 7.4 GTQ')).toBeVisible();
   await button(page, 'Delete exchange').click();
   await expect(page.getByText('No exchanges yet')).toBeVisible();
   await button(page, 'Back').click();
@@ -67,4 +69,19 @@ test('changing the home currency asks first, then converts everything again', as
   await button(page, 'Change to EUR').click();
   await expect(expenseRow(page, 'Train')).toContainText('€89.06');
   await expect(page.getByText('€99.06').first()).toBeVisible();
+});
+
+test('deleting a trip names its exchanges', async ({ page }) => {
+  await createTrip(page);
+  await openOption(page, 'Cash exchanges');
+  await button(page, 'Record an exchange').click();
+  await field(page, 'I gave').fill('100');
+  await chooseCurrency(page, 'To currency', 'COP');
+  await field(page, 'I got').fill('451234.56');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.goto('/');
+  await button(page, 'Edit or delete').click();
+  await button(page, 'Delete trip').click();
+  await expect(page.getByRole('dialog')).toContainText('and 1 cash exchange.');
 });

@@ -3,7 +3,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 
 export { expect };
 
-const RATES_ADDRESS = 'https://api.frankfurter.dev/v2/rates';
+export const RATES_ADDRESS = 'https://api.frankfurter.dev/v2/rates';
 
 /** For `page.route(isRateRequest, ...)`. A spec's own route wins over the refusal below. */
 export const isRateRequest = (url: URL) => url.origin + url.pathname === RATES_ADDRESS;

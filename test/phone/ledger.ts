@@ -32,3 +32,11 @@ export async function addExpense({ item, amount }: { item: string; amount: strin
   await fill('Amount', amount);
   await save();
 }
+
+/** Sets a date field to the 15th of the month before the one that its calendar opens on. */
+export async function moveBackAMonth(label: string) {
+  await press(new RegExp(`^${label},`));
+  await press('Previous month');
+  await press(/^15 \w+ \d{4}$/);
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Previous month' })).not.toBeOnTheScreen());
+}

@@ -1,7 +1,8 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { createTrip, fill, press, save } from './ledger';
+import { createTrip, fill, moveBackAMonth, press, save } from './ledger';
 import { renderApp } from './renderApp';
+import { addPeople } from './team';
 
 const choose = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
@@ -64,13 +65,56 @@ test('everyone pays into the fund in one form, and Undo takes it all back', asyn
   await screen.findByText('Nothing handed over yet');
 });
 
-test('removing a person says whose share rises, then closes both sheets', async () => {
+test('removing a person says whose share rises, closes both sheets, and can be undone', async () => {
   await tripWithPeople('Ana, Ben');
   await spend('30', 'Ana');
   await press('Edit Ben');
   await press('Remove');
   await screen.findByText(/^Ana rises to €30\.00/);
+  await screen.findByText('Gets back €15.00 → Settled');
   fireEvent.press(screen.getAllByRole('button', { name: 'Remove' })[0]);
   await waitFor(() => expect(screen.queryByText('Edit person')).not.toBeOnTheScreen());
   expect(screen.queryByRole('button', { name: 'Edit Ben' })).not.toBeOnTheScreen();
+  await press('Undo');
+  await screen.findByText('Owes €15.00');
+});
+
+test('a comma is shown as it will be read, and can be read the other way', async () => {
+  await tripWithPeople('Smith, John\nTom Lee, Jr.');
+  await fill('Name', 'Park, Mina');
+  await screen.findByText('Adds 2 people: Park · Mina');
+  await press('Keep commas in names');
+  await press('Add to the trip');
+  await screen.findByText('Added Park, Mina. Who else?');
+  await waitFor(() => expect(screen.getAllByRole('button', { name: /^Edit / })).toHaveLength(3));
+});
+
+test('"everyone" follows the date of a saved expense, and the form says so', async () => {
+  await renderApp();
+  await createTrip();
+  await press('Trip options');
+  await press(/Name, dates and currency/);
+  await moveBackAMonth('Start');
+  await save();
+  await addPeople('Ana, Ben, Cy');
+  await press('Edit Cy');
+  await press(/^First day,/);
+  await press(/^20 \w+ \d{4}$/);
+  await save();
+  await spend('30', 'Ana');
+  await screen.findByText('Gets back €20.00');
+
+  await choose('tab', 'Expenses');
+  await press(/^Dinner/);
+  await moveBackAMonth('Date');
+  await screen.findByText(/: Cy comes off\.$/);
+  await press('Keep the same people');
+  await screen.findByText(/^Cy shares this but is not on the trip on 15/);
+  await press('Back');
+  await press('Discard');
+  await press(/^Dinner/);
+  await moveBackAMonth('Date');
+  await save();
+  await choose('tab', 'People');
+  await screen.findByText('Gets back €15.00');
 });

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { sumOf } from '@/lib/domain/money/decimal';
 import { equalShares } from '@/lib/domain/presence';
 import { sharersInFull, sharingInBrief } from './describe';
+import { absentSharers, describeFollowing, followDay } from './everyone';
 import { splitProblem, UNFILLED, withRestSpread, withSharers } from './split';
 
 const people = [...'ABCDEFGHIJKL'].map((name) => ({ id: name, name }));
@@ -52,5 +53,29 @@ describe('an uneven split', () => {
         },
       ),
     );
+  });
+});
+
+describe('moving an expense to another day', () => {
+  const trip = { startDate: '2026-06-01' };
+  const person = (id, joinedOn = null, leftOn = null) => ({ id, name: id, joinedOn, leftOn });
+  const team = [person('A'), person('B', null, '2026-06-03'), person('C', '2026-06-05'), person('D')];
+  const move = (shares, splitMode) =>
+    followDay({ payerId: 'A', shares, splitMode }, trip, team, '2026-06-10', '2026-06-02');
+
+  test('takes "everyone" along, with the weights of those who stay', () => {
+    const before = { A: '2', C: '1', D: '1' };
+    expect(move(before, 'weights').shares).toEqual({ A: '2', B: '1', D: '1' });
+    expect(describeFollowing(before, move(before, 'weights').shares, team, '2026-06-02')).toMatch(
+      /C comes off, and B is added/,
+    );
+  });
+
+  test.each([
+    [{ A: '1', C: '1' }, 'equal'],
+    [{ A: '5', C: '6', D: '7' }, 'amounts'],
+  ])('leaves %j as chosen, and flags who was not there', (shares, splitMode) => {
+    expect(move(shares, splitMode).shares).toEqual(shares);
+    expect(absentSharers(shares, trip, team, '2026-06-02')).toEqual([team[2]]);
   });
 });
