@@ -63,7 +63,7 @@ describe('moving an expense to another day', () => {
   const move = (shares, splitMode) =>
     followDay({ payerId: 'A', shares, splitMode }, trip, team, '2026-06-10', '2026-06-02');
 
-  test('takes "everyone" along, with the weights of those who stay', () => {
+  it('takes "everyone" along, with the weights of those who stay', () => {
     const before = { A: '2', C: '1', D: '1' };
     expect(move(before, 'weights').shares).toEqual({ A: '2', B: '1', D: '1' });
     expect(describeFollowing(before, move(before, 'weights').shares, team, '2026-06-02')).toMatch(
@@ -71,7 +71,7 @@ describe('moving an expense to another day', () => {
     );
   });
 
-  test.each([
+  it.each([
     [{ A: '1', C: '1' }, 'equal'],
     [{ A: '5', C: '6', D: '7' }, 'amounts'],
   ])('leaves %j as chosen, and flags who was not there', (shares, splitMode) => {

@@ -1,5 +1,5 @@
 import { formatDay, formatDayRange, timeOf } from '@/lib/domain/days';
-import { formatMoney, formatNumber } from '@/lib/domain/money/format';
+import { formatConverted, formatMoney, formatNumber } from '@/lib/domain/money/format';
 import type { CurrencyCode, Id, Money } from '@/types/basics';
 import type { Expense, Photo, Place } from '@/types/expense';
 import type { Category, ListEntry, PaymentMethod } from '@/types/lists';
@@ -44,10 +44,7 @@ const position = ({ lat, lng }: Omit<Place, 'placeName'>) =>
 
 const priced = (entry: Priced, words: Wording) => ({
   Amount: money(entry, words),
-  Converted:
-    entry.convertedAmount === null || entry.rateStatus === 'same'
-      ? ''
-      : money({ amount: entry.convertedAmount, currency: entry.homeCurrency }, words),
+  Converted: entry.rateStatus === 'same' ? '' : (formatConverted(entry) ?? ''),
   Date: `${formatDay(entry.day)} ${timeOf(entry)}`,
 });
 
@@ -84,10 +81,15 @@ const PORTRAITS: { [K in keyof Portrayed]: (record: Portrayed[K], words: Wording
       'Share with everyone': trip.shareWithEveryone ? 'on' : 'off',
     },
   }),
-  people: ({ name, joinedOn, leftOn }) => ({
+  people: ({ name, joinedOn, leftOn, isRemoved }) => ({
     title: name,
     summary: 'A person, with their part in every expense',
-    aspects: { Name: name, Joined: joinedOn ? formatDay(joinedOn) : '', Left: leftOn ? formatDay(leftOn) : '' },
+    aspects: {
+      Name: name,
+      Joined: joinedOn ? formatDay(joinedOn) : '',
+      Left: leftOn ? formatDay(leftOn) : '',
+      Status: isRemoved ? 'removed' : 'on the trip',
+    },
   }),
   budgets: ({ categoryId, amount }, words) => {
     const budget = amount === null ? '' : money({ amount, currency: words.home }, words);

@@ -120,17 +120,20 @@ test('an exchange that would convert expenses here again is asked about', async 
   expect(await phone.list('exchanges')).toEqual([]);
 });
 
-test('a removed person stays on every expense and payment unless that is picked', async () => {
+test.each([
+  ['only shared', false, /^delete Anna/],
+  ['paid', true, /^change Anna.*on the trip → removed/s],
+])('a removed person who %s stays on every expense and payment unless that is picked', async (_, hasPaid, offer) => {
   const { phone, tablet, lisbon, lunch } = await twoCopies();
   const [{ id }] = await phone.people.add(lisbon.id, ['Anna']);
-  await phone.expenses.edit(lunch.id, { payerId: id, shares: { [id]: '1' } });
+  await phone.expenses.edit(lunch.id, { payerId: hasPaid ? id : null, shares: { [id]: '1' } });
   await tablet.restore(await phone.backUp(), all);
   await tablet.people.remove(id);
   await phone.handovers.add(lisbon.id, [
     { fromId: id, toId: 'fund', amount: '9', currency: 'EUR', day: TODAY, note: '' },
   ]);
   const before = await phone.contents();
-  expect(await offered(phone, await tablet.backUp())).toContainEqual(expect.stringMatching(/^delete Anna/));
+  expect(await offered(phone, await tablet.backUp())).toContainEqual(expect.stringMatching(offer));
   expect(await phone.contents()).toEqual(before);
 });
 
