@@ -38,7 +38,11 @@ export function useExpenseForm(trip: Trip, expense: Expense | undefined) {
     currency: recent?.usedCurrencies[0] ?? trip.homeCurrency,
     ownRate: null,
     categoryId: categoryOf?.(item.slice(0, LIMITS.item)) ?? OTHER_CATEGORY_ID,
-    paymentMethodId: trip.usualPaymentMethodId ?? recent?.lastPaymentMethodId ?? methods[0]?.id ?? '',
+    paymentMethodId:
+      methods.find(({ id }) => id === trip.usualPaymentMethodId)?.id ??
+      recent?.lastPaymentMethodId ??
+      methods[0]?.id ??
+      '',
     moment: entry.moment,
     place: NO_PLACE,
     sharing: defaultSharing(trip, people, moment.day),

@@ -58,11 +58,10 @@ async function passOnBudgets(ledger: Writer, id: Id, { heirId, isSame }: Success
 /** A trip's usual method is taken without a question, so it never becomes one that the user did not choose for that. */
 async function passOnHabits(ledger: Writer) {
   const successions = successionsOf(await allEntries(ledger, 'paymentMethods'));
-  const listed = new Set((await ledger.list('paymentMethods')).map(({ id }) => id));
+  // One without an heir is left alone and ignored: whether it is listed changes with its expenses, between merges.
   const patches = (await ledger.list('trips')).flatMap(({ id, usualPaymentMethodId: usualId }) => {
-    if (usualId === null || listed.has(usualId)) return [];
-    const succession = successions.get(usualId);
-    return [{ id, usualPaymentMethodId: succession?.isSame ? succession.heirId : null }];
+    const succession = successions.get(usualId ?? '');
+    return succession ? [{ id, usualPaymentMethodId: succession.isSame ? succession.heirId : null }] : [];
   });
   await ledger.update('trips', patches, BACKGROUND);
 }
