@@ -58,7 +58,7 @@ export function TripOptions({ control, trip, onEdit }: { control: AnySheetContro
           title="Usual payment"
           icon="card-outline"
           options={[ASK, ...methods]}
-          value={trip.usualPaymentMethodId}
+          value={methods.find(({ id }) => id === trip.usualPaymentMethodId)?.id ?? null}
           onChange={(usualPaymentMethodId) => change.run({ usualPaymentMethodId })}
         />
         {trip.iPaidMeans && (
