@@ -1,4 +1,4 @@
-import type { Id, Instant, Moment, Money, Timestamps } from './basics';
+import type { Day, Id, Instant, Moment, Money, Timestamps } from './basics';
 import type { Sharing } from './people';
 import type { GivenRate, Priced } from './rates';
 
@@ -8,8 +8,24 @@ export interface Place {
   placeName: string | null;
 }
 
+export type ExpenseKind = 'expense' | 'refund';
+
+/** What most expenses leave as `PLAIN_EXPENSE` has it. */
+export interface ExpenseTraits {
+  /** A refund's amount is above zero too, and counts negative. The kind never changes. */
+  kind: ExpenseKind;
+  /** The expense that a refund is for, which may have been deleted since. */
+  refundOf: Id | null;
+  /** The days over which the daily figures spread it, both included. */
+  spread: { from: Day; to: Day } | null;
+  /** An ISO 3166 code. Null when none was recorded. */
+  country: string | null;
+  /** On a trip that settles by dues: borne by its sharers, not by the fund. */
+  isPersonal: boolean;
+}
+
 /** What the user says or types about an expense. The rest is worked out. */
-export interface ExpenseInput extends Money, Moment, Place, Sharing {
+export interface ExpenseInput extends Money, Moment, Place, Sharing, Partial<ExpenseTraits> {
   item: string;
   note: string;
   categoryId: Id;
@@ -17,13 +33,15 @@ export interface ExpenseInput extends Money, Moment, Place, Sharing {
 }
 
 /** A null `ownRate` takes the own rate away. */
-export type ExpenseChanges = Partial<ExpenseInput> & { ownRate?: GivenRate | null };
+export type ExpenseChanges = Partial<Omit<ExpenseInput, 'kind' | 'refundOf'>> & { ownRate?: GivenRate | null };
 
-export interface Expense extends ExpenseInput, Priced, Timestamps {
+export interface Expense extends Required<ExpenseInput>, Priced, Timestamps {
   id: Id;
   tripId: Id;
   source: 'voice' | 'manual';
   transcript: string | null;
+  /** When the user picked its category, which later expenses of its name then take. */
+  categoryChosenAt: Instant | null;
 }
 
 export interface ListedExpense extends Expense {

@@ -27,10 +27,3 @@ export interface Category extends ListEntry {
 export interface PaymentMethod extends ListEntry {
   aliases: string[];
 }
-
-/** The category that the user last chose for an item. */
-export interface ItemCategory {
-  /** The item's `foldText`. */
-  id: string;
-  categoryId: Id;
-}

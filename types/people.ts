@@ -16,6 +16,8 @@ export interface Person {
   sortOrder: number;
   /** Off the trip, but kept in its books for money that they paid, handed over or received. */
   isRemoved?: boolean;
+  /** In place of the trip's dues. */
+  dues?: Money | null;
 }
 
 /** Each sharer's weight by person id. Empty means unassigned. */
@@ -40,6 +42,8 @@ export interface Handover extends Priced, Timestamps {
   note: string;
   /** Recorded by "Mark as paid" on a line of the plan. */
   settles: boolean;
+  /** Counts the lines marked as paid between these two, so that one marked on two devices is known to be one. */
+  tickNumber?: number | null;
 }
 
 /** What the user types about money handed over. */

@@ -1,4 +1,4 @@
-import type { CurrencyCode, Day, Decimal, Id, Timestamps } from './basics';
+import type { CurrencyCode, Day, Decimal, Id, Money, Timestamps } from './basics';
 
 export interface Trip extends Timestamps {
   id: Id;
@@ -18,12 +18,24 @@ export interface Trip extends Timestamps {
   iPaidMeans: 'fund' | 'me' | null;
   /** The country where the question of the default currency was last settled. */
   currencySettledIn: string | null;
+  settlesBy: 'shares' | 'dues';
+  /** What each member owes by dues, unless they have their own. */
+  dues: Money | null;
+  /** These three are empty until the user gives them. */
+  fundName: string;
+  organisation: string;
+  remarks: string;
 }
 
 export interface Budget {
   id: Id;
   tripId: Id;
-  categoryId: Id;
-  /** In the home currency. Null is no budget: the id is fixed, and a deleted id can never be used again. */
+  /** Null for the whole trip. */
+  categoryId: Id | null;
+  /** As typed. Null is no budget: the id is fixed, and a deleted id can never be used again. */
   amount: Decimal | null;
+  /** The home currency at the time of typing. */
+  currency: CurrencyCode;
+  /** Converts it once the trip has another home currency. It is stored, so that every device shows the same. */
+  homeRate: { home: CurrencyCode; rate: Decimal } | null;
 }

@@ -28,6 +28,8 @@ export const instantField = z.iso.datetime({ precision: 3 });
 
 export const currencyField = z.string().check(z.regex(/^[A-Z]{3}$/, 'Choose a currency.'));
 
+export const countryField = z.string().check(z.length(2));
+
 export const positiveField = z
   .string()
   .check(z.regex(/^(?=.*[1-9])\d{1,30}(\.\d{1,30})?$/, { error: 'The amount must be more than zero.', abort: true }));

@@ -1,5 +1,6 @@
 import { budgetIdOf } from '@/lib/domain/budget';
 import { livingId } from '@/lib/storage/queries/syncRecords';
+import { requireTrip } from '@/lib/storage/queries/trips';
 import type { Decimal, Id } from '@/types/basics';
 import type { Core } from './core';
 
@@ -9,6 +10,7 @@ export const createBudgetService = ({ repository }: Core) => ({
     repository.write(async (ledger) => {
       // A category can come back after its budget was deleted, and a deleted id is never used again.
       const id = await livingId(ledger, 'budgets', budgetIdOf(tripId, categoryId));
-      await ledger.put('budgets', [{ id, tripId, categoryId, amount }]);
+      const { homeCurrency: currency } = await requireTrip(ledger, tripId);
+      await ledger.put('budgets', [{ id, tripId, categoryId, amount, currency, homeRate: null }]);
     }),
 });

@@ -1,13 +1,12 @@
 import { Refusal } from '@/lib/domain/errors';
 import { decimalsProblem } from '@/lib/domain/money/readAmount';
 import { isRepriced } from '@/lib/domain/rates/conversion';
-import { foldText } from '@/lib/domain/text';
+import { PLAIN_EXPENSE } from '@/lib/domain/refunds';
 import { requireTrip } from '@/lib/storage/queries/trips';
 import type { Reader } from '@/lib/storage/reader';
 import type { Writer } from '@/lib/storage/writer';
 import type { Id } from '@/types/basics';
 import type { Expense, ExpenseChanges, ExpenseInput } from '@/types/expense';
-import type { ItemCategory } from '@/types/lists';
 import { FUND } from '@/types/people';
 import type { GivenRate } from '@/types/rates';
 import type { Core } from './core';
@@ -40,12 +39,8 @@ async function checkInput(ledger: Reader, tripId: Id, input: ExpenseInput) {
   if (!named.every((id) => people.has(id))) throw new Refusal('Someone on this expense is no longer on the trip.');
 }
 
-const learnCategory = (ledger: Writer, { item, categoryId }: ExpenseInput) =>
-  ledger.put('itemCategories', [{ id: foldText(item), categoryId }]);
-
 export function createExpenseService({ repository, newId }: Core) {
   const listeners = new Set<(expense: Expense) => void>();
-  let lastLesson: { expenseId: Id; item: string; before: ItemCategory | null } | null = null;
 
   async function add(tripId: Id, input: ExpenseInput, options: AddOptions = {}): Promise<Expense> {
     const { id = newId(), transcript = null } = options;
@@ -55,21 +50,18 @@ export function createExpenseService({ repository, newId }: Core) {
       const trip = await requireTrip(ledger, tripId);
       await checkInput(ledger, tripId, input);
       const added: Expense = {
+        ...PLAIN_EXPENSE,
         ...input,
         ...(await priceEntry(ledger, { trip, entry: input, ownRate: options.ownRate })),
         id,
         tripId,
         source: transcript === null ? 'manual' : 'voice',
         transcript,
+        categoryChosenAt: options.isCategoryChosen ? ledger.now : null,
         createdAt: ledger.now,
         updatedAt: ledger.now,
       };
       await ledger.put('expenses', [added]);
-      if (options.isCategoryChosen) {
-        const item = foldText(added.item);
-        lastLesson = { expenseId: id, item, before: await ledger.get('itemCategories', item) };
-        await learnCategory(ledger, added);
-      }
       await options.alongside?.(ledger);
       return added;
     });
@@ -87,24 +79,14 @@ export function createExpenseService({ repository, newId }: Core) {
       await checkInput(ledger, trip.id, entry);
       const isPricedAgain = ownRate !== undefined || isRepriced(entry, previous);
       const conversion = isPricedAgain && (await priceEntry(ledger, { trip, entry, previous, ownRate }));
-      await ledger.update('expenses', [{ ...changes, ...conversion, id }]);
+      const lesson = entry.categoryId !== previous.categoryId && { categoryChosenAt: ledger.now };
+      await ledger.update('expenses', [{ ...changes, ...conversion, ...lesson, id }]);
       await movePhotosWith(ledger, previous, entry);
-      if (entry.categoryId !== previous.categoryId) await learnCategory(ledger, entry);
-    });
-
-  /** Takes back an expense that was just added, with the category that it taught. */
-  const undo = (id: Id): Promise<void> =>
-    repository.write(async (ledger) => {
-      await ledger.remove('expenses', [id]);
-      if (lastLesson?.expenseId !== id) return;
-      const { item, before } = lastLesson;
-      await (before ? ledger.put('itemCategories', [before]) : ledger.remove('itemCategories', [item]));
     });
 
   return {
     add,
     edit,
-    undo,
     remove: (id: Id) => repository.write((ledger) => ledger.remove('expenses', [id])),
     /** For what follows a save and must never delay it. Returns the way to stop. */
     onAdded(listener: (expense: Expense) => void): () => void {

@@ -3,6 +3,7 @@ import { CASH_METHOD_ID, OTHER_CATEGORY_ID } from '@/lib/constants/seeds';
 import { budgetIdOf } from '@/lib/domain/budget';
 import { addDays, momentOn } from '@/lib/domain/days';
 import { equalShares } from '@/lib/domain/presence';
+import { PLAIN_EXPENSE } from '@/lib/domain/refunds';
 import type { Id } from '@/types/basics';
 import { FUND } from '@/types/people';
 import type { Core } from './core';
@@ -74,13 +75,29 @@ export const addSampleTrip = ({ repository, clock, newId }: Core): Promise<void>
       };
       const conversion = await priceEntry(ledger, { trip, entry });
       await ledger.put('expenses', [
-        { ...fresh(), ...entry, ...conversion, splitMode: 'equal', source: 'manual', transcript: null },
+        {
+          ...fresh(),
+          ...PLAIN_EXPENSE,
+          ...entry,
+          ...conversion,
+          splitMode: 'equal',
+          source: 'manual',
+          transcript: null,
+          categoryChosenAt: null,
+        },
       ]);
     }
 
     const budgets = Object.entries(SAMPLE_BUDGETS).filter(([categoryId]) => categories.includes(categoryId));
     await ledger.put(
       'budgets',
-      budgets.map(([categoryId, amount]) => ({ id: budgetIdOf(tripId, categoryId), tripId, categoryId, amount })),
+      budgets.map(([categoryId, amount]) => ({
+        id: budgetIdOf(tripId, categoryId),
+        tripId,
+        categoryId,
+        amount,
+        currency: trip.homeCurrency,
+        homeRate: null,
+      })),
     );
   });

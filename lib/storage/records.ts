@@ -2,7 +2,7 @@ import { Refusal } from '@/lib/domain/errors';
 import type { Stamp } from '@/lib/domain/stamps';
 import type { SqlValue } from '@/types/database';
 import { expenses } from './tables/expenses';
-import { categories, itemCategories, paymentMethods } from './tables/lists';
+import { categories, paymentMethods } from './tables/lists';
 import { handovers, people } from './tables/people';
 import { photos } from './tables/photos';
 import { exchanges } from './tables/rates';
@@ -13,7 +13,6 @@ import { budgets, trips } from './tables/trips';
 const DEFINITIONS = {
   categories,
   paymentMethods,
-  itemCategories,
   trips,
   people,
   budgets,

@@ -114,13 +114,14 @@ export function userActions(device, random, history) {
     }),
   );
 
-  const setBudget = on('trips', async ({ id: tripId }) => {
+  const setBudget = on('trips', async ({ id: tripId, homeCurrency: currency }) => {
     const { id: categoryId } = await any('categories');
     await put('budgets', {
       id: `${tripId}.${categoryId}`,
       tripId,
       categoryId,
       amount: random.pick([null, '50', '80']),
+      currency,
     });
   });
 

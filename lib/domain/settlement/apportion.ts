@@ -3,14 +3,18 @@ import { addUp, descending, roundToUnit, type Fine } from './units';
 // Division cuts each share short in its last decimal. Dropping that noise lets equal shares tie.
 const NOISE = 1_000_000n;
 
+const negated = (amounts: Fine[]) => amounts.map((amount) => -amount);
+
 /**
  * Rounds each amount down or up to a whole unit so that they add up to `total`: the largest remainders go up,
  * and the earlier of two equal ones. `leanings` are added to the remainders, to offset earlier rounding.
+ * A total below zero is rounded as its mirror image, so that a refund undoes its expense to the cent.
  */
 export function apportion(exact: Fine[], total: Fine, unit: Fine, leanings: Fine[] = []): Fine[] {
+  if (total < 0n) return negated(apportion(negated(exact), -total, unit, negated(leanings)));
   const parts = exact.map((amount, index) => {
     const steady = roundToUnit(amount, NOISE);
-    const remainder = steady % unit;
+    const remainder = ((steady % unit) + unit) % unit;
     const claim = roundToUnit(remainder + (leanings[index] ?? 0n), NOISE);
     return { index, rounded: steady - remainder, remainder, claim };
   });

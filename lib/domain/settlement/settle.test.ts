@@ -51,7 +51,6 @@ function trips(homeCurrency, digits, { hasFund }) {
 const settleTrip = ({ expenses, hasFund, ...trip }) =>
   settle({
     ...trip,
-    parts: [],
     groups: expenses.map((expense) => ({ ...expense, count: 1, amount: expense.amount && toFine(expense.amount) })),
     total: { converted: sumOf(expenses.map(({ amount }) => amount ?? '0')), count: expenses.length },
     // Its foreign money never comes out even, so the fund goes by its expenses.

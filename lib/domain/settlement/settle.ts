@@ -8,14 +8,13 @@ import { roundAccounts } from './accounts';
 import { fundByCurrency, type FundOutlay } from './envelope';
 import { listedSpending, realSpending, withRealSpending } from './fund';
 import { planFor } from './plan';
-import { addUpSpending, type ExpenseGroup, type SummedPart } from './spending';
+import { addUpSpending, type ExpenseGroup } from './spending';
 import { fromFine, roundToUnit, toFine, unitOf, type Fine } from './units';
 
 export interface TripMoney {
   homeCurrency: CurrencyCode;
   people: Person[];
   groups: ExpenseGroup[];
-  parts: SummedPart[];
   total: Total;
   /** In the order in which they were recorded. */
   handovers: Handover[];
@@ -30,7 +29,7 @@ const asDecimals = <Key extends string>(figures: Record<Key, Fine>) =>
   >;
 
 /** Shares, balances, the fund and the plan. Every screen and export shows this one result. */
-export function settle({ homeCurrency, people, groups, parts, total, fund, ...money }: TripMoney): Settlement {
+export function settle({ homeCurrency, people, groups, total, fund, ...money }: TripMoney): Settlement {
   const personIds = people.map(({ id }) => id);
   const parties = new Set([...personIds, FUND, OUTSIDE]);
   const handovers = money.handovers.filter(({ fromId, toId }) => parties.has(fromId) && parties.has(toId));
@@ -40,7 +39,7 @@ export function settle({ homeCurrency, people, groups, parts, total, fund, ...mo
     const amount = shownAmount(handover);
     return amount === null ? [] : [{ id, fromId, toId, settles, amount: toFine(amount) }];
   });
-  const spending = addUpSpending(groups, parts, personIds);
+  const spending = addUpSpending(groups, personIds);
   const unit = unitOf(homeCurrency, [
     toFine(total.converted),
     ...spending.paid.values(),

@@ -6,23 +6,13 @@ import type { Fine } from './units';
 /** Expenses that have the same payer and the same shares. */
 export interface ExpenseGroup {
   payerId: Id | null;
-  /** Null when they have sharers whose parts are given apart, as `SummedPart`s. */
-  shares: Shares | null;
+  shares: Shares;
   count: number;
   /** Their sum in the home currency, or null for those without a rate. */
   amount: Fine | null;
 }
 
 type Payer = 'person' | 'fund' | 'nobody';
-
-/** A person's part of many expenses at once: `weighted` ÷ `wholeWeight`. */
-export interface SummedPart {
-  personId: Id;
-  payer: Payer;
-  wholeWeight: number;
-  /** The sum of each amount times their weight in it. */
-  weighted: Fine;
-}
 
 /** Unrounded sums by person id, or by `FUND`. */
 export type Sums = Map<Id, Fine>;
@@ -41,7 +31,7 @@ export interface Spending {
 }
 
 /** Someone who is no longer on the trip counts as neither payer nor sharer. */
-export function addUpSpending(groups: ExpenseGroup[], parts: SummedPart[], personIds: Id[]): Spending {
+export function addUpSpending(groups: ExpenseGroup[], personIds: Id[]): Spending {
   const known = new Set(personIds);
   const spending: Spending = {
     shares: { person: new Map(), fund: new Map(), nobody: new Map() },
@@ -51,12 +41,9 @@ export function addUpSpending(groups: ExpenseGroup[], parts: SummedPart[], perso
     lacking: { unassigned: 0, noPayer: 0, rateMissing: 0 },
   };
   const { lacking, unassigned, unsettled } = spending;
-  for (const { personId, payer, wholeWeight, weighted } of parts) {
-    addTo(spending.shares[payer], personId, weighted / BigInt(wholeWeight));
-  }
   for (const { payerId, shares, count, amount } of groups) {
-    const sharerIds = Object.keys(shares ?? {}).filter((id) => known.has(id));
-    const isShared = shares === null || sharerIds.length > 0;
+    const sharerIds = Object.keys(shares).filter((id) => known.has(id));
+    const isShared = sharerIds.length > 0;
     const payer = payerId === FUND ? 'fund' : payerId !== null && known.has(payerId) ? 'person' : 'nobody';
     if (payer === 'nobody') lacking.noPayer += count;
     if (!isShared) lacking.unassigned += count;
@@ -65,7 +52,7 @@ export function addUpSpending(groups: ExpenseGroup[], parts: SummedPart[], perso
       unsettled.count += count;
       continue;
     }
-    for (const [id, part] of splitAmong(amount, shares ?? {}, sharerIds)) addTo(spending.shares[payer], id, part);
+    for (const [id, part] of splitAmong(amount, shares, sharerIds)) addTo(spending.shares[payer], id, part);
     if (!isShared) {
       unassigned.amount += amount;
       unassigned.count += count;

@@ -26,5 +26,6 @@ export const lesserOf = (one: bigint, other: bigint): bigint => (one < other ? o
 
 export const descending = (one: bigint, other: bigint): number => Number(other > one) - Number(other < one);
 
-/** For amounts of zero or more. Halves go up. */
-export const roundToUnit = (amount: Fine, unit: Fine): Fine => ((amount + unit / 2n) / unit) * unit;
+/** Halves go away from zero. */
+export const roundToUnit = (amount: Fine, unit: Fine): Fine =>
+  ((amount + (amount < 0n ? -unit : unit) / 2n) / unit) * unit;

@@ -25,7 +25,6 @@ interface Portrait {
 interface Portrayed {
   categories: Category;
   paymentMethods: PaymentMethod;
-  itemCategories: unknown;
   trips: Trip;
   people: Person;
   budgets: Budget;
@@ -68,7 +67,6 @@ const PORTRAITS: { [K in keyof Portrayed]: (record: Portrayed[K], words: Wording
     title: `Payment method “${method.name}”`,
     aspects: { ...listed(method, words), Aliases: method.aliases.join(', ') },
   }),
-  itemCategories: () => ({ title: '', aspects: {} }),
   trips: (trip, words) => ({
     title: `Trip “${trip.name}”`,
     aspects: {
@@ -91,9 +89,13 @@ const PORTRAITS: { [K in keyof Portrayed]: (record: Portrayed[K], words: Wording
       Status: isRemoved ? 'removed' : 'on the trip',
     },
   }),
-  budgets: ({ categoryId, amount }, words) => {
-    const budget = amount === null ? '' : money({ amount, currency: words.home }, words);
-    return { title: `Budget for ${words.nameOf(categoryId)}`, summary: budget, aspects: { Amount: budget } };
+  budgets: ({ categoryId, amount, currency }, words) => {
+    const budget = amount === null ? '' : money({ amount, currency }, words);
+    return {
+      title: `Budget for ${named(categoryId, words) || 'the whole trip'}`,
+      summary: budget,
+      aspects: { Amount: budget },
+    };
   },
   exchanges: (exchange, words) => {
     const Gave = money({ amount: exchange.gaveAmount, currency: exchange.gaveCurrency }, words);
@@ -114,7 +116,7 @@ const PORTRAITS: { [K in keyof Portrayed]: (record: Portrayed[K], words: Wording
     };
   },
   expenses: (expense, words) => ({
-    title: expense.item,
+    title: expense.kind === 'refund' ? `Refund: ${expense.item}` : expense.item,
     summary: `${money(expense, words)} · ${formatDay(expense.day)}`,
     aspects: {
       Item: expense.item,

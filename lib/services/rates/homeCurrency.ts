@@ -45,6 +45,7 @@ export const changeHomeCurrency = (
     const found = await estimateRate(ledger, trip.homeCurrency, currency, clock.now().day);
     const budgets = (await ledger.list('budgets', tripId)).map(({ id, amount }) => ({
       id,
+      currency,
       amount: found && amount && inRealUnits(new Big(amount).times(found.rate), currency),
     }));
     if (budgets.some(({ amount }) => amount !== null && isTooLarge(amount))) {

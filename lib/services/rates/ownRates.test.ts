@@ -125,7 +125,7 @@ describe("a trip's exchanges", () => {
 describe('a change of home currency', () => {
   async function withBudget(setup) {
     const app = await startRatesTrip({ home: 'JPY', ...setup });
-    const budget = { id: 'food', tripId: app.trip.id, categoryId: 'food', amount: '15808' };
+    const budget = { id: 'food', tripId: app.trip.id, categoryId: 'food', amount: '15808', currency: 'JPY' };
     await app.repository.write((ledger) => ledger.put('budgets', [budget]));
     return app;
   }

@@ -3,6 +3,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import { unzipSync, zipSync } from 'fflate';
 import { expect, test, vi } from 'vitest';
 import { expenseInput, TODAY, tripInput } from '@/test/support/core';
+import { releasedRecords } from '@/test/support/released';
 import { createDevice, pickedFile } from '@/test/sync/device';
 
 async function backedUp() {
@@ -21,7 +22,7 @@ async function backedUp() {
   await phone.handovers.add(trip.id, [
     { fromId: ben, toId: 'fund', amount: '9', currency: 'EUR', day: TODAY, note: '' },
   ]);
-  const budget = { id: `${trip.id}.food`, tripId: trip.id, categoryId: 'food', amount: '50' };
+  const budget = { id: `${trip.id}.food`, tripId: trip.id, categoryId: 'food', amount: '50', currency: 'EUR' };
   await phone.repository.write((ledger) => ledger.put('budgets', [budget]));
   return { phone, trip, expense, file: await phone.backUp(), contents: await phone.contents() };
 }
@@ -44,7 +45,7 @@ test('a backup that was unpacked and zipped again in a folder still restores', a
 test('a copy that Info-ZIP made with its 64-bit records restores', async () => {
   const empty = await createDevice();
   await empty.restore(readFileSync('test/sync/zip64.zip'));
-  expect(await empty.contents()).toMatchObject(JSON.parse(readFileSync('test/released/1/records.json', 'utf8')));
+  expect(await empty.contents()).toMatchObject(releasedRecords(1).records);
 });
 
 test('restoring keeps later edits and additions, and a deleted expense stays deleted', async () => {

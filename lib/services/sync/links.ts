@@ -107,7 +107,7 @@ export async function orphansAmong(ledger: Writer, kind: Kind, records: { id: Id
   await standInForUnknown(
     ledger,
     'categories',
-    budgets.map(({ categoryId }) => categoryId),
+    budgets.flatMap(({ categoryId }) => categoryId ?? []),
   );
   return budgets.filter((budget) => budget.tripId !== tripId).map(({ id }) => id);
 }

@@ -2,6 +2,7 @@ import { LIMITS } from '@/lib/constants/limits';
 import { mergeRecord, numberNamesakes } from '@/lib/domain/sync/merge';
 import { passOnSome, uniteNamesakes } from '@/lib/services/listHeirs';
 import { newTrip } from '@/lib/services/trips';
+import { keepFormerLessons } from '@/lib/storage/queries/lessons';
 import { dropFormerHomeFigures } from '@/lib/storage/queries/rates';
 import {
   CHILD_KINDS,
@@ -155,8 +156,9 @@ export async function mergeSnapshot(
   });
   for (const kind of kinds) if (kind !== 'trips' && kind !== 'people') await mergeKind(kind);
   if (!isTripDeleted) await applyAllDeletions();
-  await repository.write((ledger) =>
-    subject === LISTS_SCOPE ? uniteNamesakes(ledger) : numberPeople(ledger, subject),
-  );
+  await repository.write(async (ledger) => {
+    await keepFormerLessons(ledger, snapshot.formerLessons);
+    await (subject === LISTS_SCOPE ? uniteNamesakes(ledger) : numberPeople(ledger, subject));
+  });
   while (!(await repository.write(passOnSome))) await pace();
 }

@@ -6,6 +6,7 @@ import { STAMP_PATTERN } from '@/lib/domain/stamps';
 import { BadFile, decodeOr, SYNC_LIMITS } from '@/lib/domain/sync/faults';
 import { originOf } from '@/lib/domain/sync/lineage';
 import { SCHEMA_VERSION } from '@/lib/storage/migrations/migrate';
+import type { FormerLesson } from '@/lib/storage/queries/lessons';
 import { LIST_KINDS } from '@/lib/storage/queries/lists';
 import { deletedInScopes, idsInScopes, kindsOf, stampedByIds } from '@/lib/storage/queries/syncRecords';
 import { isUnchanged, type Subject } from '@/lib/storage/queries/syncState';
@@ -31,6 +32,7 @@ export interface Snapshot {
   subject: string;
   records: { [K in Kind]: Stamped<K>[] };
   deleted: Record<Kind, Id[]>;
+  formerLessons: FormerLesson[];
   textBytes: number;
 }
 
@@ -90,12 +92,20 @@ const pageSchema = z.object({
   ),
 });
 
-function addPage({ subject, records, deleted }: Snapshot, line: Uint8Array) {
-  const page = pageSchema.parse(JSON.parse(strFromU8(line)));
+const formerLessonsSchema = z.array(z.object({ id: z.string().check(z.maxLength(500)), categoryId: idField }));
+
+function addPage({ subject, records, deleted, formerLessons }: Snapshot, line: Uint8Array) {
+  const read = JSON.parse(strFromU8(line)) as { kind: unknown; records: unknown };
+  if (read.kind === 'itemCategories') return void formerLessons.push(...formerLessonsSchema.parse(read.records));
+  const page = pageSchema.parse(read);
+  // The first format's budgets name no currency.
+  const implied = page.kind === 'budgets' && { currency: records.trips[0]?.homeCurrency };
   if (!kindsOf(subject).includes(page.kind)) throw new BadFile('damaged');
   for (const id of page.deleted) deleted[page.kind].push(id);
   const addRecords = <K extends Kind>(kind: K) =>
-    page.records.forEach((record) => records[kind].push({ ...validate(kind, record), stamps: record.stamps }));
+    page.records.forEach((record) =>
+      records[kind].push({ ...validate(kind, { ...implied, ...record }), stamps: record.stamps }),
+    );
   addRecords(page.kind);
 }
 
@@ -139,7 +149,13 @@ export async function readSnapshot(
     return line;
   }
   const subject = decodeOr('damaged', () => idField.parse(readSigned(nextLine()).subject));
-  const snapshot: Snapshot = { subject, records: emptyByKind(), deleted: emptyByKind(), textBytes: text.length };
+  const snapshot: Snapshot = {
+    subject,
+    records: emptyByKind(),
+    deleted: emptyByKind(),
+    formerLessons: [],
+    textBytes: text.length,
+  };
   while (start < text.length) {
     decodeOr('damaged', () => addPage(snapshot, nextLine()));
     await pace();

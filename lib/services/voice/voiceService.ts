@@ -5,7 +5,7 @@ import { expenseIdOf, expensesOf, habitsOf, problemsOf } from '@/lib/domain/entr
 import { messageOf, Refusal } from '@/lib/domain/errors';
 import type { Core } from '@/lib/services/core';
 import type { ExpenseService } from '@/lib/services/expenses';
-import { learnedCategories } from '@/lib/storage/queries/voice';
+import { learnedCategories } from '@/lib/storage/queries/lessons';
 import type { CurrencyCode, Id, Moment } from '@/types/basics';
 import type { Entry } from '@/types/entry';
 import type { Expense } from '@/types/expense';
@@ -23,7 +23,6 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
   const { repository, clock, newId } = core;
   const waiting = createWaitingEntries(core);
   const memory = createTripMemory();
-  let learned: Map<string, Id> | null = null;
   let latest: { key: string; context: ReturnType<typeof readAt> } | null = null;
   let rereading: Promise<unknown> = Promise.resolve();
 
@@ -33,7 +32,7 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
     const here = await whereabouts();
     return repository.read(async (ledger) => ({
       ...(await readContext(ledger, tripId, moment, here)),
-      learnedCategories: (learned ??= await learnedCategories(ledger)),
+      learnedCategories: await learnedCategories(ledger),
       country: here.country,
     }));
   }
@@ -112,9 +111,8 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
     await repository.write((ledger) => memory.settleCurrency(ledger, expense, here, false));
   }
 
-  repository.subscribe(({ tables }) => {
+  repository.subscribe(() => {
     latest = null;
-    if (tables.has('itemCategories')) learned = null;
   });
 
   // If this fails, the currency is asked for once more.
@@ -158,7 +156,7 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
     async undo(expenseIds: Id[]): Promise<void> {
       for (const id of expenseIds) {
         await repository.write((ledger) => memory.forget(ledger, id));
-        await expenses.undo(id);
+        await expenses.remove(id);
       }
     },
 

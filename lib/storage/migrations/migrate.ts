@@ -7,15 +7,17 @@ import { PHOTOS } from './first/photos';
 import { RATES } from './first/rates';
 import { SYNC } from './first/sync';
 import { TOTALS } from './first/totals';
+import { BUDGETS } from './second/budgets';
+import { EXPENSES } from './second/expenses';
 import { LISTS } from './second/lists';
-import { REMOVED_PEOPLE } from './second/people';
-import { SHOWN_AMOUNTS } from './second/shownAmounts';
+import { TEAM } from './second/people';
 import { RESTORE } from './second/sync';
+import { SIGNED_TOTALS } from './second/totals';
 
 // A released migration never changes: add the next one, and a stored database under test/released.
 const MIGRATIONS = [
   [LEDGER, TOTALS, RATES, PEOPLE, PHOTOS, SYNC].join('\n'),
-  [LISTS, RESTORE, SHOWN_AMOUNTS, REMOVED_PEOPLE].join('\n'),
+  [LISTS, RESTORE, EXPENSES, SIGNED_TOTALS, BUDGETS, TEAM].join('\n'),
 ];
 
 // A new format gives the same records another fingerprint. Two devices that each held on to their old one would

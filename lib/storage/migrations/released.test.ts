@@ -9,7 +9,7 @@ const schemaOf = ({ database }) => database.query('SELECT name, sql FROM sqlite_
 
 describe.each(readdirSync('test/released'))('format %s', (version) => {
   const stored = (name) => readFileSync(`test/released/${version}/${name}`);
-  const records = JSON.parse(stored('records.json').toString());
+  const { itemCategories: _, ...records } = JSON.parse(stored('records.json').toString());
   const openStored = () => createDevice(undefined, { database: openTestDatabase(gunzipSync(stored('ledger.db.gz'))) });
 
   test('its database opens whole', async () => {

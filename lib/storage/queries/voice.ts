@@ -17,10 +17,6 @@ export async function lastCurrencyByDay(ledger: Reader, tripId: Id, today: Day):
   return Object.fromEntries(rows.map(({ day, currency }) => [day, currency]));
 }
 
-export async function learnedCategories(ledger: Reader): Promise<Map<string, Id>> {
-  return new Map((await ledger.list('itemCategories')).map(({ id, categoryId }) => [id, categoryId]));
-}
-
 /** Newest first. */
 export const expensesToRefund = (ledger: Reader, tripId: Id): Promise<Expense[]> =>
   ledger.find('expenses', `WHERE tripId = ? ORDER BY day DESC, occurredAt DESC LIMIT ${REFUND_SEARCH}`, [tripId]);

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { LIMITS } from '@/lib/constants/limits';
 import { idField, storedLine } from '@/lib/domain/fields';
-import type { Category, ItemCategory, PaymentMethod } from '@/types/lists';
+import type { Category, PaymentMethod } from '@/types/lists';
 import { json, orderField, type Table } from './table';
 
 const entryFields = {
@@ -31,9 +31,4 @@ export const paymentMethods: Table<PaymentMethod> = {
   listed: `removedAs IS NULL OR EXISTS (SELECT 1 FROM expenses WHERE paymentMethodId = paymentMethods.id)
     OR id = (SELECT id FROM paymentMethods ORDER BY removedAs IS NOT NULL, heirId IS NOT NULL, sortOrder, id)`,
   codecs: { aliases: json() },
-};
-
-export const itemCategories: Table<ItemCategory> = {
-  schema: z.object({ id: z.string().check(z.maxLength(500)), categoryId: idField }),
-  groups: { all: ['categoryId'] },
 };

@@ -3,7 +3,7 @@ import { LIMITS } from '@/lib/constants/limits';
 import { dayField, idField, noteField, storedLine } from '@/lib/domain/fields';
 import type { Handover, Person } from '@/types/people';
 import { PRICED_GROUP, pricedCodecs, pricedFields } from './rates';
-import { flag, orderField, timestampFields, type Table } from './table';
+import { duesField, flag, json, orderField, orNull, timestampFields, type Table } from './table';
 
 export const people: Table<Person> = {
   schema: z.object({
@@ -14,9 +14,16 @@ export const people: Table<Person> = {
     leftOn: z.nullable(dayField),
     sortOrder: orderField,
     isRemoved: z._default(z.boolean(), false),
+    dues: duesField,
   }),
-  groups: { origin: ['tripId', 'sortOrder'], name: ['name'], dates: ['joinedOn', 'leftOn'], removal: ['isRemoved'] },
-  codecs: { isRemoved: flag },
+  groups: {
+    origin: ['tripId', 'sortOrder'],
+    name: ['name'],
+    dates: ['joinedOn', 'leftOn'],
+    removal: ['isRemoved'],
+    dues: ['dues'],
+  },
+  codecs: { isRemoved: flag, dues: json() },
 };
 
 export const handovers: Table<Handover> = {
@@ -27,11 +34,12 @@ export const handovers: Table<Handover> = {
     toId: idField,
     note: noteField,
     settles: z.boolean(),
+    tickNumber: orNull(z.int()),
     ...pricedFields,
     ...timestampFields,
   }),
   groups: {
-    origin: ['tripId', 'settles', 'createdAt'],
+    origin: ['tripId', 'settles', 'tickNumber', 'createdAt'],
     money: PRICED_GROUP,
     people: ['fromId', 'toId'],
     text: ['note'],

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import * as z from 'zod/mini';
-import { instantField } from '@/lib/domain/fields';
+import { currencyField, instantField, moneyField } from '@/lib/domain/fields';
 import type { Decimal } from '@/types/basics';
 import type { SqlValue } from '@/types/database';
 
@@ -32,5 +32,10 @@ export const json = <Value>(): Codec<Value> => ({
 });
 
 export const timestampFields = { createdAt: instantField, updatedAt: instantField };
+
+/** For a field that the first format lacks. */
+export const orNull = <Field extends z.ZodMiniType>(field: Field) => z._default(z.nullable(field), null as never);
+
+export const duesField = orNull(z.object({ amount: moneyField, currency: currencyField }));
 
 export const orderField = z.int();

@@ -1,8 +1,19 @@
 import * as z from 'zod/mini';
 import { LIMITS } from '@/lib/constants/limits';
-import { currencyField, dayField, endsAfterStart, idField, moneyField, storedLine } from '@/lib/domain/fields';
+import {
+  countryField,
+  currencyField,
+  dayField,
+  endsAfterStart,
+  idField,
+  moneyField,
+  noteField,
+  optionalText,
+  positiveField,
+  storedLine,
+} from '@/lib/domain/fields';
 import type { Budget, Trip } from '@/types/trip';
-import { flag, thousandths, timestampFields, type Table } from './table';
+import { duesField, flag, json, orNull, thousandths, timestampFields, type Table } from './table';
 
 export const trips: Table<Trip> = {
   schema: z
@@ -18,7 +29,12 @@ export const trips: Table<Trip> = {
       usualPayerId: z.nullable(idField),
       usualPaymentMethodId: z.nullable(idField),
       iPaidMeans: z.nullable(z.enum(['fund', 'me'])),
-      currencySettledIn: z.nullable(z.string().check(z.length(2))),
+      currencySettledIn: z.nullable(countryField),
+      settlesBy: z._default(z.enum(['shares', 'dues']), 'shares'),
+      dues: duesField,
+      fundName: z._default(optionalText(LIMITS.personName), ''),
+      organisation: z._default(optionalText(LIMITS.placeName), ''),
+      remarks: z._default(noteField, ''),
       ...timestampFields,
     })
     .check(endsAfterStart),
@@ -29,13 +45,24 @@ export const trips: Table<Trip> = {
     home: ['homeCurrency'],
     people: ['mePersonId', 'shareWithEveryone', 'usualPayerId', 'iPaidMeans'],
     habits: ['usualPaymentMethodId', 'currencySettledIn'],
+    settling: ['settlesBy', 'dues'],
+    fund: ['fundName'],
+    organisation: ['organisation'],
+    remarks: ['remarks'],
     updated: ['updatedAt'],
   },
-  codecs: { isSample: flag, shareWithEveryone: flag },
+  codecs: { isSample: flag, shareWithEveryone: flag, dues: json() },
 };
 
 export const budgets: Table<Budget> = {
-  schema: z.object({ id: idField, tripId: idField, categoryId: idField, amount: z.nullable(moneyField) }),
-  groups: { all: ['tripId', 'categoryId', 'amount'] },
-  codecs: { amount: thousandths },
+  schema: z.object({
+    id: idField,
+    tripId: idField,
+    categoryId: z.nullable(idField),
+    amount: z.nullable(moneyField),
+    currency: currencyField,
+    homeRate: orNull(z.object({ home: currencyField, rate: positiveField })),
+  }),
+  groups: { all: ['tripId', 'categoryId', 'amount', 'currency', 'homeRate'] },
+  codecs: { amount: thousandths, homeRate: json() },
 };

@@ -1,4 +1,3 @@
-import { SEEDED_CATEGORIES, SEEDED_PAYMENT_METHODS } from '@/lib/constants/seeds';
 import { PRICED_COLUMNS, TRIP_CHILD_COLUMNS } from './columns';
 
 // References are checked at commit, so that a merge can store records first and mend their links after.
@@ -68,11 +67,16 @@ CREATE TABLE expenses (${TRIP_CHILD_COLUMNS}, ${PRICED_COLUMNS},
 CREATE INDEX expensesInOrder ON expenses (tripId, day, occurredAt, id);
 CREATE INDEX expensesByCurrency ON expenses (tripId, currency, occurredAt);
 
-INSERT INTO categories VALUES ${SEEDED_CATEGORIES.map(
-  ({ id, name, icon, color, sortOrder }) => `('${id}', '{}', '${name}', '${icon}', '${color}', ${sortOrder})`,
-).join(', ')};
+INSERT INTO categories VALUES
+  ('food', '{}', 'Food', 'restaurant-outline', '#22c55e', 0),
+  ('transport', '{}', 'Transport', 'bus-outline', '#f97316', 1),
+  ('lodging', '{}', 'Lodging', 'bed-outline', '#3b82f6', 2),
+  ('shopping', '{}', 'Shopping', 'bag-handle-outline', '#ec4899', 3),
+  ('activities', '{}', 'Activities', 'ticket-outline', '#14b8a6', 4),
+  ('other', '{}', 'Other', 'shapes-outline', '#64748b', 5);
 
-INSERT INTO paymentMethods VALUES ${SEEDED_PAYMENT_METHODS.map(
-  ({ id, name, aliases, sortOrder }) => `('${id}', '{}', '${name}', '${JSON.stringify(aliases)}', ${sortOrder})`,
-).join(', ')};
+INSERT INTO paymentMethods VALUES
+  ('cash', '{}', 'Cash', '["cash"]', 0),
+  ('card', '{}', 'Card', '["card","credit","debit"]', 1),
+  ('transfer', '{}', 'Transfer', '[]', 2);
 `;

@@ -1,4 +1,3 @@
-import { CASH_METHOD_ID } from '@/lib/constants/seeds';
 import { TRIP_CHILD_COLUMNS } from './columns';
 
 // Entries with the same state need the same thing done to their rate, so one of them speaks for all.
@@ -7,7 +6,7 @@ const rateState = (isCash: string) => `json_array(homeCurrency, currency, ${isCa
   IIF(rateProblem = 'tooLarge', id, NULL))`;
 
 /** A query must spell the expression exactly so to use its index. */
-export const RATE_STATE = { expenses: rateState(`paymentMethodId = '${CASH_METHOD_ID}'`), handovers: rateState('1') };
+export const RATE_STATE = { expenses: rateState("paymentMethodId = 'cash'"), handovers: rateState('1') };
 
 export const RATES = `
 CREATE TABLE exchanges (${TRIP_CHILD_COLUMNS},

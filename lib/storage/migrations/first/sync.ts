@@ -1,5 +1,5 @@
 // A marker is for good: a record stored under its id would be deleted again by the next merge.
-const markDeletions = (kind: string, scope: string) => `
+export const markDeletions = (kind: string, scope: string) => `
 CREATE TRIGGER ${kind}Deleted AFTER DELETE ON ${kind} BEGIN
   INSERT INTO deletions VALUES ('${kind}', old.id, ${scope}) ON CONFLICT DO NOTHING;
 END;

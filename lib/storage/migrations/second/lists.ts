@@ -1,4 +1,4 @@
-import { OLDEST_STAMP } from '@/lib/domain/stamps';
+const OLDEST_STAMP = '0000000000-0';
 
 // The first format kept only a marker of a deleted entry. It becomes a row again: as it was seeded, or else unnamed
 // until a device or a backup that knows its name is met.
