@@ -36,6 +36,8 @@ export interface Budget {
   amount: Decimal | null;
   /** The home currency at the time of typing. */
   currency: CurrencyCode;
+  /** When it was typed, which gives its rate. */
+  day: Day;
   /** Converts it once the trip has another home currency. It is stored, so that every device shows the same. */
   homeRate: { home: CurrencyCode; rate: Decimal } | null;
 }

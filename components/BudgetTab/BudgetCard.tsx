@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
+import { Badge } from '@/components/Shared/Badge';
 import { TappableCard } from '@/components/Shared/Card';
 import { IconTile } from '@/components/Shared/Icon';
 import type { BudgetLine } from '@/lib/domain/budget';
@@ -11,9 +12,12 @@ import { useStyles } from './style';
 export function BudgetCard({ line, home, onPress }: { line: BudgetLine; home: CurrencyCode; onPress: () => void }) {
   const styles = useStyles();
   const { bad } = useTheme();
-  const { category, spent, total, standing } = line;
+  const { category, spent, total, typed, standing } = line;
   const tone = standing?.isOver ? 'bad' : undefined;
   const unconverted = total && formatUnconverted(total, home);
+  const budget = standing
+    ? formatMoney(standing.budget, home)
+    : typed && formatMoney(typed.amount, typed.currency, home);
   return (
     <TappableCard
       onPress={onPress}
@@ -27,9 +31,7 @@ export function BudgetCard({ line, home, onPress }: { line: BudgetLine; home: Cu
             <AppText variant="name" tone={tone}>
               {category.name}
             </AppText>
-            <AppText variant="caption">
-              {`${formatMoney(spent, home)} ${standing ? `of ${formatMoney(standing.budget, home)}` : 'spent'}`}
-            </AppText>
+            <AppText variant="caption">{`${formatMoney(spent, home)} ${budget ? `of ${budget}` : 'spent'}`}</AppText>
           </View>
           {standing ? (
             <View style={styles.remaining}>
@@ -40,6 +42,8 @@ export function BudgetCard({ line, home, onPress }: { line: BudgetLine; home: Cu
                 {standing.isOver ? 'Over budget' : 'remaining'}
               </AppText>
             </View>
+          ) : typed ? (
+            <Badge label="Rate missing" tone="warning" />
           ) : (
             <AppText variant="control" tone="accentText">
               Set budget

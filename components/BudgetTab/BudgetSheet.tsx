@@ -2,15 +2,19 @@ import { AmountField } from '@/components/Shared/AmountField';
 import { Button, ButtonRow } from '@/components/Shared/Button';
 import { FormSheet } from '@/components/Shared/FormSheet';
 import type { BudgetLine } from '@/lib/domain/budget';
+import { formatAmounts } from '@/lib/domain/money/format';
 import { useBudgetForm } from '@/lib/hooks/useBudgets';
 import type { AnySheetControl } from '@/lib/hooks/useSheet';
 import type { Trip } from '@/types/trip';
 
 export function BudgetSheet({ control, trip, line }: { control: AnySheetControl; trip: Trip; line: BudgetLine }) {
   const { draft, save, clear } = useBudgetForm(trip, line, () => control.close());
+  const { typed } = line;
+  const home = trip.homeCurrency;
+  const origin = typed && typed.currency !== home ? ` It was set as ${formatAmounts([typed], home)}.` : '';
   const footer = (
     <ButtonRow>
-      {line.standing && <Button kind="plain" label="No budget" onPress={clear} />}
+      {line.typed && <Button kind="plain" label="No budget" onPress={clear} />}
       <Button label="Save" onPress={save} />
     </ButtonRow>
   );
@@ -20,8 +24,8 @@ export function BudgetSheet({ control, trip, line }: { control: AnySheetControl;
         autoFocus
         selectTextOnFocus
         value={draft.values.amount}
-        currency={trip.homeCurrency}
-        hint={`For the whole trip, in ${trip.homeCurrency}.`}
+        currency={home}
+        hint={`For the whole trip, in ${home}.${origin}`}
         error={draft.errors.amount}
         onChangeText={(amount) => draft.set({ amount })}
         onSubmitEditing={save}

@@ -5,6 +5,7 @@ import { AppText } from '@/components/Shared/AppText';
 import { fontSizeToFit, Stat } from '@/components/Shared/Headline';
 import type { BudgetLine, Standing } from '@/lib/domain/budget';
 import { formatMoney } from '@/lib/domain/money/format';
+import { countOf } from '@/lib/domain/text';
 import { useTheme } from '@/lib/hooks/useTheme';
 import type { CurrencyCode } from '@/types/basics';
 import type { Total } from '@/types/expense';
@@ -24,6 +25,7 @@ export function Overview({ lines, overall, total, home }: Props) {
   const styles = useStyles();
   const { hairline } = useTheme();
   const spent = formatMoney(total.converted, home);
+  const unrated = lines.filter(({ typed, standing }) => typed && !standing).length;
   const slices = [
     ...lines.map((line) => ({ value: Number(line.spent), color: line.category.color })),
     { value: Number(overall?.remaining ?? 0), color: hairline },
@@ -50,7 +52,7 @@ export function Overview({ lines, overall, total, home }: Props) {
           {spent}
         </AppText>
       </View>
-      {overall ? (
+      {overall && (
         <View style={styles.stats}>
           <Stat label="All budgets" value={formatMoney(overall.budget, home)} />
           <Stat
@@ -59,9 +61,12 @@ export function Overview({ lines, overall, total, home }: Props) {
             tone={overall.isOver ? 'bad' : 'good'}
           />
         </View>
-      ) : (
+      )}
+      {(unrated > 0 || !overall) && (
         <AppText tone="secondary" isCentered>
-          Tap a category to give it a budget.
+          {unrated > 0
+            ? `Waiting for a rate into ${home}: ${countOf(unrated, 'budget')}.`
+            : 'Tap a category to give it a budget.'}
         </AppText>
       )}
     </View>

@@ -10,7 +10,7 @@ import { BudgetSheet } from './BudgetSheet';
 import { Overview } from './Overview';
 
 export function BudgetTab({ trip }: { trip: Trip }) {
-  const budgets = useBudgets(trip.id);
+  const budgets = useBudgets(trip);
   const sheet = useSheet<BudgetLine>();
   if (!budgets) return <Loading />;
   return (

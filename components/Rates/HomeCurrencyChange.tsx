@@ -4,8 +4,6 @@ import { Button, ButtonRow } from '@/components/Shared/Button';
 import { ListRow } from '@/components/Shared/ListRow';
 import { Loading } from '@/components/Shared/Loading';
 import { Notice } from '@/components/Shared/Notice';
-import { formatDay } from '@/lib/domain/days';
-import { formatRate } from '@/lib/domain/rates/formatRate';
 import { countOf } from '@/lib/domain/text';
 import { useHomeChange } from '@/lib/hooks/rates/useHomeChange';
 import type { TripInput } from '@/lib/services/trips';
@@ -22,12 +20,9 @@ interface Props {
 
 export function HomeCurrencyChange({ trip, input, onChanged, onCancel }: Props) {
   const currency = input.homeCurrency;
-  const { plan, former, isFetching, change } = useHomeChange(trip, input, onChanged);
+  const { plan, former, change } = useHomeChange(trip, input, onChanged);
   if (!plan) return <Loading />;
-  const { expenses, handovers, budgets, budgetRate, ownRates, exchanges } = plan;
-  const budgetFate = budgetRate
-    ? `Converted at ${formatRate(budgetRate.rate, former, currency)}, the rate of ${formatDay(budgetRate.date)}.`
-    : `Cleared, since there is no rate from ${former} to ${currency} at hand. If you are offline, connect first.`;
+  const { expenses, handovers, budgets, ownRates, exchanges } = plan;
   return (
     <View style={styles.change}>
       <AppText tone="secondary">{`Totals and shares will be in ${currency}, not ${former}.`}</AppText>
@@ -41,8 +36,7 @@ export function HomeCurrencyChange({ trip, input, onChanged, onCancel }: Props) 
           <ListRow
             icon="pie-chart-outline"
             title={countOf(budgets, 'budget')}
-            tone={budgetRate || isFetching ? undefined : 'warning'}
-            detail={isFetching ? 'Fetching today’s rate…' : budgetFate}
+            detail="Kept as typed, and converted at the rate of the day each was set."
           />
         )}
         {ownRates > 0 && (
@@ -64,7 +58,7 @@ export function HomeCurrencyChange({ trip, input, onChanged, onCancel }: Props) 
       <Notice tone="bad" message={change.error} />
       <ButtonRow>
         <Button kind="plain" label="Cancel" onPress={onCancel} />
-        <Button label={`Change to ${currency}`} disabled={isFetching} isBusy={change.isBusy} onPress={change.run} />
+        <Button label={`Change to ${currency}`} isBusy={change.isBusy} onPress={change.run} />
       </ButtonRow>
     </View>
   );

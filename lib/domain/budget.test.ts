@@ -5,8 +5,9 @@ import { budgetLines, overallStanding } from './budget';
 const linesFor = (budgets, spending) =>
   budgetLines(
     SEEDED_CATEGORIES,
-    Object.entries(budgets).map(([categoryId, amount]) => ({ categoryId, amount })),
+    Object.entries(budgets).map(([categoryId, amount]) => ({ categoryId, amount, currency: 'EUR' })),
     Object.fromEntries(Object.entries(spending).map(([id, converted]) => [id, { converted }])),
+    'EUR',
   );
 
 test('categories over budget come first, by overrun, and one without a budget is never over', () => {
@@ -30,4 +31,9 @@ test('categories over budget come first, by overrun, and one without a budget is
 test('with no budget there is no standing, and an unspent budget of zero is empty', () => {
   expect(overallStanding(linesFor({}, { food: '1' }))).toBeNull();
   expect(overallStanding(linesFor({ food: '0' }, {}))).toMatchObject({ isOver: false, used: 0 });
+});
+
+test('refunds beyond the spending leave more than the budget, and an empty bar', () => {
+  expect(overallStanding(linesFor({ food: '50' }, { food: '-20' }))).toMatchObject({ remaining: '70', used: 0 });
+  expect(overallStanding(linesFor({ food: '0' }, { food: '-20' }))).toMatchObject({ remaining: '20', used: 0 });
 });

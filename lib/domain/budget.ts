@@ -1,12 +1,18 @@
 import Big from 'big.js';
-import type { Decimal, Id } from '@/types/basics';
+import type { CurrencyCode, Decimal, Id, Money } from '@/types/basics';
 import type { Total } from '@/types/expense';
 import type { Category } from '@/types/lists';
 import type { Budget } from '@/types/trip';
-import { sumOf } from './money/decimal';
+import { inRealUnits, sumOf } from './money/decimal';
 
 /** Fixed, so that two devices that budget the same category mean the same record. */
 export const budgetIdOf = (tripId: Id, categoryId: Id): Id => `${tripId}.${categoryId}`;
+
+/** What was typed, at its rate if that was in another currency. Null without a budget, or while it has no rate. */
+export function budgetAtHome({ amount, currency, homeRate }: Budget, home: CurrencyCode): Decimal | null {
+  if (amount === null || amount === '0' || currency === home) return amount;
+  return homeRate?.home === home ? inRealUnits(new Big(amount).times(homeRate.rate), home) : null;
+}
 
 export interface Standing {
   budget: Decimal;
@@ -20,29 +26,38 @@ export interface BudgetLine {
   category: Category;
   spent: Decimal;
   total: Total | undefined;
-  /** Null without a budget, and then the category cannot be over it. */
+  /** The budget as it was typed. */
+  typed: Money | null;
+  /** Null without a budget or its rate, and then the category cannot be over it. */
   standing: Standing | null;
 }
 
 function standingOf(budget: Decimal, spent: Decimal): Standing {
   const remaining = new Big(budget).minus(spent);
-  const used = remaining.gt(0) ? new Big(spent).div(budget).toNumber() : Number(spent !== '0');
+  const used = new Big(spent).lte(0) ? 0 : remaining.gt(0) ? new Big(spent).div(budget).toNumber() : 1;
   return { budget, remaining: remaining.toFixed(), isOver: remaining.lt(0), used };
 }
 
 /** Over budget first, by overrun. Then those with a budget, then the rest, each in the user's order. */
-export function budgetLines(categories: Category[], budgets: Budget[], totals: Record<Id, Total>): BudgetLine[] {
+export function budgetLines(
+  categories: Category[],
+  budgets: Budget[],
+  totals: Record<Id, Total>,
+  home: CurrencyCode,
+): BudgetLine[] {
   const lines = categories.map((category): BudgetLine => {
     const total = totals[category.id];
     const spent = total?.converted ?? '0';
-    const budget = budgets.find(({ categoryId }) => categoryId === category.id)?.amount ?? null;
-    return { category, spent, total, standing: budget === null ? null : standingOf(budget, spent) };
+    const stored = budgets.find(({ categoryId }) => categoryId === category.id);
+    const typed = stored?.amount ? { amount: stored.amount, currency: stored.currency } : null;
+    const budget = stored ? budgetAtHome(stored, home) : null;
+    return { category, spent, total, typed, standing: budget === null ? null : standingOf(budget, spent) };
   });
   const remaining = ({ standing }: BudgetLine) => new Big(standing?.remaining ?? 0);
   return [
     ...lines.filter(({ standing }) => standing?.isOver).sort((a, b) => remaining(a).cmp(remaining(b))),
-    ...lines.filter(({ standing }) => standing && !standing.isOver),
-    ...lines.filter(({ standing }) => !standing),
+    ...lines.filter(({ typed, standing }) => typed && !standing?.isOver),
+    ...lines.filter(({ typed }) => !typed),
   ];
 }
 

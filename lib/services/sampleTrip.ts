@@ -97,6 +97,7 @@ export const addSampleTrip = ({ repository, clock, newId }: Core): Promise<void>
         categoryId,
         amount,
         currency: trip.homeCurrency,
+        day: today,
         homeRate: null,
       })),
     );

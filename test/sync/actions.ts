@@ -122,6 +122,7 @@ export function userActions(device, random, history) {
       categoryId,
       amount: random.pick([null, '50', '80']),
       currency,
+      day: TODAY,
     });
   });
 

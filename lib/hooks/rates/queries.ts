@@ -44,9 +44,9 @@ export const useCashCounts = (tripId: Id) =>
     read: (ledger) => cashCounts(ledger, tripId),
   }).data;
 
-export const useHomeChangePlan = (trip: Trip, currency: CurrencyCode, today: Day) =>
+export const useHomeChangePlan = (trip: Trip) =>
   useLedgerQuery({
-    key: ['homeChangePlan', trip.id, trip.homeCurrency, currency, today],
-    reads: [RATE_CACHE, 'expenses', 'handovers', 'budgets', 'exchanges'],
-    read: (ledger) => planHomeChange(ledger, trip, currency, today),
+    key: ['homeChangePlan', trip.id],
+    reads: ['expenses', 'handovers', 'budgets', 'exchanges'],
+    read: (ledger) => planHomeChange(ledger, trip),
   }).data;

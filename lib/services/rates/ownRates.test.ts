@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { budgetAtHome } from '@/lib/domain/budget';
 import { TODAY } from '@/test/support/core';
 import { contribute, exchangeInput, startRatesTrip } from '@/test/support/rates';
 import { rowsOf } from '@/test/support/rateServer';
@@ -125,7 +126,14 @@ describe("a trip's exchanges", () => {
 describe('a change of home currency', () => {
   async function withBudget(setup) {
     const app = await startRatesTrip({ home: 'JPY', ...setup });
-    const budget = { id: 'food', tripId: app.trip.id, categoryId: 'food', amount: '15808', currency: 'JPY' };
+    const budget = {
+      id: 'food',
+      tripId: app.trip.id,
+      categoryId: 'food',
+      amount: '15808',
+      currency: 'JPY',
+      day: TODAY,
+    };
     await app.repository.write((ledger) => ledger.put('budgets', [budget]));
     return app;
   }
@@ -141,7 +149,7 @@ describe('a change of home currency', () => {
     expect(await settled(euros.id)).toMatchObject({ convertedAmount: '10', rateStatus: 'same', homeCurrency: 'EUR' });
     expect((await settled(yen.id)).convertedAmount).toBe('80');
     expect(await settled(own.id)).toMatchObject({ convertedAmount: '18', rateSource: 'provider' });
-    expect((await settled('food', 'budgets')).amount).toBe('90');
+    expect(budgetAtHome(await settled('food', 'budgets'), 'EUR')).toBe('90');
   });
 
   test('leaves no figure in the old currency, even offline and with the app killed at once', async () => {
@@ -150,7 +158,7 @@ describe('a change of home currency', () => {
     stop();
     await rates.changeHomeCurrency(trip.id, 'EUR');
     expect(await total()).toMatchObject({ converted: '0', unconverted: [{ amount: '5000', currency: 'JPY' }] });
-    expect((await stored('food', 'budgets')).amount).toBeNull();
+    expect(budgetAtHome(await stored('food', 'budgets'), 'EUR')).toBeNull();
   });
 
   test('made on another device is carried through here', async () => {

@@ -4,10 +4,11 @@ import { LISTS_SCOPE } from '@/lib/storage/records';
 import type { Change } from '@/lib/storage/writer';
 import type { Day, Id } from '@/types/basics';
 import type { RateProblem } from '@/types/rates';
+import { rateBudgets } from './budgetRates';
 import { createDayFetcher, type RateDoors } from './fetchDay';
 import { breathe, repriceTrip, type Outcomes } from './reprice';
 
-const WATCHED_TABLES = ['trips', 'expenses', 'handovers', 'exchanges'];
+const WATCHED_TABLES = ['trips', 'expenses', 'handovers', 'exchanges', 'budgets'];
 
 /**
  * Keeps every trip's conversions up to date. Sweeps run one at a time and never wait for the network:
@@ -37,7 +38,7 @@ export function createResolver(core: Core, doors: RateDoors) {
     if (!hasSeenAllTrips) for (const { id } of await repository.read((ledger) => ledger.list('trips'))) tripIds.add(id);
     hasSeenAllTrips = true;
     for (const tripId of tripIds) {
-      const needs = await repriceTrip(repository, tripId, answered);
+      const needs = [...(await repriceTrip(repository, tripId, answered)), ...(await rateBudgets(repository, tripId))];
       if (needs.length > 0) needsByTrip.set(tripId, needs);
       else needsByTrip.delete(tripId);
     }

@@ -22,7 +22,14 @@ async function backedUp() {
   await phone.handovers.add(trip.id, [
     { fromId: ben, toId: 'fund', amount: '9', currency: 'EUR', day: TODAY, note: '' },
   ]);
-  const budget = { id: `${trip.id}.food`, tripId: trip.id, categoryId: 'food', amount: '50', currency: 'EUR' };
+  const budget = {
+    id: `${trip.id}.food`,
+    tripId: trip.id,
+    categoryId: 'food',
+    amount: '50',
+    currency: 'EUR',
+    day: TODAY,
+  };
   await phone.repository.write((ledger) => ledger.put('budgets', [budget]));
   return { phone, trip, expense, file: await phone.backUp(), contents: await phone.contents() };
 }

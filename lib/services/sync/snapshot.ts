@@ -98,8 +98,9 @@ function addPage({ subject, records, deleted, formerLessons }: Snapshot, line: U
   const read = JSON.parse(strFromU8(line)) as { kind: unknown; records: unknown };
   if (read.kind === 'itemCategories') return void formerLessons.push(...formerLessonsSchema.parse(read.records));
   const page = pageSchema.parse(read);
-  // The first format's budgets name no currency.
-  const implied = page.kind === 'budgets' && { currency: records.trips[0]?.homeCurrency };
+  // The first format's budgets have neither a currency nor a day. The migration gives them the same.
+  const [trip] = records.trips;
+  const implied = page.kind === 'budgets' && { currency: trip?.homeCurrency, day: trip?.createdAt.slice(0, 10) };
   if (!kindsOf(subject).includes(page.kind)) throw new BadFile('damaged');
   for (const id of page.deleted) deleted[page.kind].push(id);
   const addRecords = <K extends Kind>(kind: K) =>

@@ -61,8 +61,9 @@ export const budgets: Table<Budget> = {
     categoryId: z.nullable(idField),
     amount: z.nullable(moneyField),
     currency: currencyField,
+    day: dayField,
     homeRate: orNull(z.object({ home: currencyField, rate: positiveField })),
   }),
-  groups: { all: ['tripId', 'categoryId', 'amount', 'currency', 'homeRate'] },
+  groups: { all: ['tripId', 'categoryId', 'amount', 'currency', 'day', 'homeRate'] },
   codecs: { amount: thousandths, homeRate: json() },
 };

@@ -9,9 +9,11 @@ CREATE TABLE budgets (${TRIP_CHILD_COLUMNS},
   categoryId TEXT REFERENCES categories ON DELETE CASCADE DEFERRABLE INITIALLY DEFERRED,
   amount INTEGER,
   currency TEXT NOT NULL,
+  day TEXT NOT NULL,
   homeRate TEXT
 ) STRICT;
-INSERT INTO budgets SELECT *, (SELECT homeCurrency FROM trips WHERE id = tripId), NULL FROM formerBudgets;
+INSERT INTO budgets SELECT formerBudgets.*, homeCurrency, substr(createdAt, 1, 10), NULL
+  FROM formerBudgets JOIN trips ON trips.id = tripId;
 DROP TABLE formerBudgets;
 ${markDeletions('budgets', 'old.tripId')}
 `;
