@@ -6,9 +6,12 @@ import type { Exchange } from './rates';
 import type { Settlement } from './settlement';
 import type { Trip } from './trip';
 
+/** A refund's amounts are below zero here. */
 export interface BookEntry extends Expense {
   /** From 1, in the order in which the expenses happened. */
   number: number;
+  /** The number of the expense that this refunds. */
+  refundsNumber: number | null;
   /** File names, in the user's order. */
   photos: string[];
 }

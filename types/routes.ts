@@ -12,8 +12,8 @@ export type TripTabRoutes = {
 export type StackRoutes = {
   Trips: undefined;
   Trip: { tripId: Id } & Partial<NavigatorScreenParams<TripTabRoutes>>;
-  /** Without an expense, it is the form for a new one. */
-  Expense: { tripId: Id; expenseId?: Id };
+  /** Without an expense, it is the form for a new one, or for a refund of `refundOf`. */
+  Expense: { tripId: Id; expenseId?: Id; refundOf?: Id };
   Photo: { expenseId: Id; photoId: Id };
   Exchanges: { tripId: Id };
   Statement: { tripId: Id; personId: Id };

@@ -1,5 +1,5 @@
 import type { CurrencyCode, Day, Decimal, Id, Money } from './basics';
-import type { Total } from './expense';
+import type { ExpenseKind, Total } from './expense';
 import type { Handover, Person } from './people';
 
 // Unless it names its own currency, a figure here is in the home currency, rounded to its smallest real unit.
@@ -91,9 +91,10 @@ export interface Settlement {
   plan: PlanLine[];
 }
 
-/** An expense that a person shared or paid. */
+/** An expense that a person shared or paid. A refund's figures are below zero. */
 export interface StatementLine extends Money {
   expenseId: Id;
+  kind: ExpenseKind;
   day: Day;
   item: string;
   payerId: Id | null;

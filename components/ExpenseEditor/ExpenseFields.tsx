@@ -10,6 +10,7 @@ import { CurrencyField } from '@/components/Shared/CurrencyField';
 import { DayField } from '@/components/Shared/DayField';
 import { Field, FieldRow, TextField } from '@/components/Shared/Field';
 import { IconTile } from '@/components/Shared/Icon';
+import { CheckRow } from '@/components/Shared/ListRow';
 import { Notice } from '@/components/Shared/Notice';
 import { OptionField } from '@/components/Shared/OptionField';
 import { TimeField } from '@/components/Shared/TimeField';
@@ -19,19 +20,30 @@ import type { ExpenseForm } from '@/lib/hooks/useExpenseForm';
 import type { Expense } from '@/types/expense';
 import type { GivenRate } from '@/types/rates';
 import type { Trip } from '@/types/trip';
+import { ExpenseOfRefund, RefundOffer, RefundsOfExpense } from './RefundLinks';
 import { styles } from './style';
 
-export function ExpenseFields({ trip, expense, form }: { trip: Trip; expense?: Expense; form: ExpenseForm }) {
+interface Props {
+  trip: Trip;
+  expense?: Expense;
+  /** The expense that a new refund is for. */
+  refunded?: Expense;
+  form: ExpenseForm;
+}
+
+export function ExpenseFields({ trip, expense, refunded, form }: Props) {
   const { amount, categories, methods, likelyCurrencies, sharing } = form;
   const { values, errors, set } = form.draft;
-  const { currency, moment, ownRate, paymentMethodId } = values;
+  const { kind, currency, moment, ownRate, paymentMethodId } = values;
   const setOwnRate = (given: GivenRate | null) => set({ ownRate: given });
   return (
     <View style={styles.fields}>
+      {refunded && <RefundOffer expenseId={refunded.id} onTake={set} />}
+      {expense?.refundOf && <ExpenseOfRefund expenseId={expense.refundOf} />}
       <TextField
         label="Item"
         placeholder="What was it for?"
-        autoFocus={!expense}
+        autoFocus={!expense && !refunded}
         value={values.item}
         error={errors.item}
         onChangeText={(item) => set({ item })}
@@ -40,6 +52,7 @@ export function ExpenseFields({ trip, expense, form }: { trip: Trip; expense?: E
         <View style={styles.amount}>
           <AmountField
             placeholder="0"
+            autoFocus={Boolean(refunded)}
             value={values.amount}
             currency={currency}
             error={errors.amount}
@@ -93,6 +106,16 @@ export function ExpenseFields({ trip, expense, form }: { trip: Trip; expense?: E
           onChange={(time) => set({ moment: momentOn(moment.day, time, moment.utcOffset) })}
         />
       </FieldRow>
+      {!expense && !refunded && (
+        <CheckRow
+          icon="arrow-undo-outline"
+          title="This is a refund"
+          detail={kind === 'refund' ? 'Money that came back. It is taken off every total.' : undefined}
+          isChecked={kind === 'refund'}
+          onChange={(isChecked) => set({ kind: isChecked ? 'refund' : 'expense' })}
+        />
+      )}
+      {expense?.kind === 'expense' && <RefundsOfExpense expense={expense} />}
       {sharing.notice && (
         <Notice tone="warning" icon="people-outline" message={sharing.notice.message}>
           <Button kind="quiet" label={sharing.notice.label} onPress={sharing.notice.onPress} />
@@ -104,11 +127,12 @@ export function ExpenseFields({ trip, expense, form }: { trip: Trip; expense?: E
         amount={amount}
         currency={currency}
         day={moment.day}
+        payerLabel={kind === 'refund' ? 'Refunded to' : undefined}
         value={sharing.value}
         error={errors.sharing}
         onChange={sharing.choose}
       />
-      <PlaceField trip={trip} value={values.place} onChange={(place) => set({ place })} />
+      {kind === 'expense' && <PlaceField trip={trip} value={values.place} onChange={(place) => set({ place })} />}
       <Notice tone="bad" message={errors.place} />
       <TextField
         label="Note"

@@ -6,7 +6,8 @@ import { ConfirmSheet, LeaveSheet } from '@/components/Shared/ConfirmSheet';
 import { Notice } from '@/components/Shared/Notice';
 import { Screen } from '@/components/Shared/Screen';
 import { formatMoney } from '@/lib/domain/money/format';
-import { useExpense } from '@/lib/hooks/queries/expenses';
+import { countOf } from '@/lib/domain/text';
+import { useExpense, useRefunded } from '@/lib/hooks/queries/expenses';
 import { useExpenseForm } from '@/lib/hooks/useExpenseForm';
 import { useServices } from '@/lib/hooks/useServices';
 import { useSheet } from '@/lib/hooks/useSheet';
@@ -15,32 +16,38 @@ import type { Expense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 import { ExpenseFields } from './ExpenseFields';
 
-export function ExpenseEditor({ trip, expenseId }: { trip: Trip; expenseId?: Id }) {
-  return expenseId ? <SavedExpense trip={trip} expenseId={expenseId} /> : <Editor trip={trip} />;
+export function ExpenseEditor({ trip, expenseId, refundOf }: { trip: Trip; expenseId?: Id; refundOf?: Id }) {
+  const id = expenseId ?? refundOf;
+  return id ? <FromSaved trip={trip} expenseId={id} isRefunded={!expenseId} /> : <Editor trip={trip} />;
 }
 
-function SavedExpense({ trip, expenseId }: { trip: Trip; expenseId: Id }) {
+function FromSaved({ trip, expenseId, isRefunded }: { trip: Trip; expenseId: Id; isRefunded: boolean }) {
   const stored = useExpense(expenseId);
   // The last version stays on screen while it closes after a delete.
   const [expense, setExpense] = useState(stored);
   if (stored && stored !== expense) setExpense(stored);
-  if (expense) return <Editor trip={trip} expense={expense} />;
+  if (expense) return isRefunded ? <Editor trip={trip} refunded={expense} /> : <Editor trip={trip} expense={expense} />;
   return <Screen title="Expense">{stored === null && <Notice message="This expense has been deleted." />}</Screen>;
 }
 
-function Editor({ trip, expense }: { trip: Trip; expense?: Expense }) {
+const TITLES = { expense: 'Expense', refund: 'Refund' };
+
+function Editor({ trip, expense, refunded }: { trip: Trip; expense?: Expense; refunded?: Expense }) {
   const { expenses } = useServices();
-  const form = useExpenseForm(trip, expense);
+  const form = useExpenseForm(trip, expense, refunded);
+  const { kind } = form.draft.values;
+  const refundCount = useRefunded(expense?.id ?? null)?.refunds.length ?? 0;
+  const staying = refundCount > 0 ? ` Its ${countOf(refundCount, 'refund')} will stay, and still count.` : '';
   const deleting = useSheet();
   const { save, guard } = form;
   return (
     <Screen
-      title={expense ? 'Expense' : 'New expense'}
+      title={expense ? TITLES[kind] : `New ${kind}`}
       actions={
         expense && (
           <>
             <CameraButton expense={expense} />
-            <IconButton kind="danger" label="Delete expense" icon="trash-outline" onPress={deleting.open} />
+            <IconButton kind="danger" label={`Delete ${kind}`} icon="trash-outline" onPress={deleting.open} />
           </>
         )
       }
@@ -56,13 +63,22 @@ function Editor({ trip, expense }: { trip: Trip; expense?: Expense }) {
         </>
       }
     >
-      {form.isReady && <ExpenseFields trip={trip} expense={expense} form={form} />}
+      {form.isReady && <ExpenseFields trip={trip} expense={expense} refunded={refunded} form={form} />}
+      <ConfirmSheet
+        control={form.excess}
+        title="Refund more than was paid?"
+        message={form.excess.subject}
+        confirmLabel="Save anyway"
+        cancelLabel="Keep editing"
+        onConfirm={form.store}
+        onDone={guard.leave}
+      />
       <LeaveSheet control={guard.question} onLeave={guard.leave} />
       {expense && (
         <ConfirmSheet
           control={deleting}
-          title="Delete this expense?"
-          message={`${expense.item}, ${formatMoney(expense.amount, expense.currency, trip.homeCurrency)}, and its photos will be gone for good.`}
+          title={`Delete this ${kind}?`}
+          message={`${expense.item}, ${formatMoney(expense.amount, expense.currency, trip.homeCurrency)}, and its photos will be gone for good.${staying}`}
           confirmLabel="Delete"
           onConfirm={() => expenses.remove(expense.id)}
           onDone={guard.leave}

@@ -8,6 +8,7 @@ import { Icon, IconTile } from '@/components/Shared/Icon';
 import { CheckMark } from '@/components/Shared/ListRow';
 import { SharingLine } from '@/components/Sharing/SharingLine';
 import { formatConverted, formatMoney } from '@/lib/domain/money/format';
+import { asCounted, isRefund } from '@/lib/domain/refunds';
 import { countOf } from '@/lib/domain/text';
 import type { Id } from '@/types/basics';
 import type { ListedExpense } from '@/types/expense';
@@ -66,7 +67,8 @@ function ConvertedFigure({ expense }: { expense: ListedExpense }) {
 }
 
 export const ExpenseRow = memo(function ExpenseRow(props: Props) {
-  const { trip, expense, category, methodName, isChecked, onPress, onLongPress } = props;
+  const expense = asCounted(props.expense);
+  const { trip, category, methodName, isChecked, onPress, onLongPress } = props;
   const styles = useStyles();
   const isSelecting = isChecked !== undefined;
   return (
@@ -89,16 +91,17 @@ export const ExpenseRow = memo(function ExpenseRow(props: Props) {
           <AppText variant="name" numberOfLines={2} style={styles.item}>
             {expense.item}
           </AppText>
-          <AppText variant="amount" style={styles.figure}>
+          <AppText variant="amount" tone={isRefund(expense) ? 'good' : undefined} style={styles.figure}>
             {formatMoney(expense.amount, expense.currency, trip.homeCurrency)}
           </AppText>
         </View>
         <View style={styles.rowLine}>
           <View style={styles.details}>
+            {isRefund(expense) && <Badge label="Refund" tone="good" />}
             <AppText variant="caption" style={styles.method}>
               {methodName}
             </AppText>
-            <PhotoMark count={expense.photoCount} />
+            {(expense.photoCount > 0 || !isRefund(expense)) && <PhotoMark count={expense.photoCount} />}
           </View>
           <ConvertedFigure expense={expense} />
         </View>

@@ -27,12 +27,13 @@ interface Props {
   amount: Decimal | null;
   currency: CurrencyCode;
   day: Day;
+  payerLabel?: string;
   value: Sharing;
   onChange: (value: Sharing) => void;
   error?: string;
 }
 
-export function SharingFields({ trip, amount, currency, day, value, onChange, error }: Props) {
+export function SharingFields({ trip, amount, currency, day, payerLabel, value, onChange, error }: Props) {
   const people = usePeople(trip.id, Object.keys(value.shares));
   if (!people || (people.length === 0 && value.payerId === null)) return null;
   const sharers = sharersOf(value.shares, people);
@@ -40,7 +41,13 @@ export function SharingFields({ trip, amount, currency, day, value, onChange, er
   const change = (changes: Partial<Sharing>) => onChange({ ...value, ...changes });
   const choose = (personIds: Id[]) => change(withSharers(value, personIds));
   const fields = [
-    <PayerPicker key="payer" trip={trip} value={value.payerId} onChange={(payerId) => change({ payerId })} />,
+    <PayerPicker
+      key="payer"
+      trip={trip}
+      label={payerLabel}
+      value={value.payerId}
+      onChange={(payerId) => change({ payerId })}
+    />,
     (sharers.length > 1 || isUneven) && (
       <OptionField
         key="split"

@@ -32,6 +32,11 @@ export const currenciesOfCountry = (country: string): CurrencyCode[] =>
     .filter(([, tenure]) => !tenure?._to && tenure?._tender !== 'false')
     .map(([code]) => code);
 
+const COUNTRIES = Object.keys(regions);
+
+export const countriesUsing = (code: CurrencyCode): string[] =>
+  COUNTRIES.filter((country) => currenciesOfCountry(country).includes(code));
+
 // Works for a withdrawn currency too, so that an old trip still shows.
 export function currencyOf(code: CurrencyCode): Currency {
   const entry = names[code] ?? {};

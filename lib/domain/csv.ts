@@ -2,6 +2,10 @@ import Papa from 'papaparse';
 import type { Id } from '@/types/basics';
 import type { ListedExpense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
+import { countryOf } from './country';
+import { timeOf } from './days';
+import { asCounted } from './refunds';
+import { partyName } from './settlement/parties';
 import { sharersOf } from './sharing/describe';
 
 export const CSV_EXPENSE_FIELDS = [
@@ -19,6 +23,12 @@ export const CSV_EXPENSE_FIELDS = [
   'lat',
   'lng',
   'note',
+  'occurredAt',
+  'utcOffset',
+  'kind',
+  'payerId',
+  'placeName',
+  'country',
 ] as const;
 
 export type CsvExpense = Pick<ListedExpense, (typeof CSV_EXPENSE_FIELDS)[number] | 'photoCount'>;
@@ -34,7 +44,7 @@ export interface CsvContext {
 
 const nameIn = (list: Named[], wanted: Id) => list.find(({ id }) => id === wanted)?.name;
 
-// Coordinates stay numbers, which are never taken for formulas. Money is exact text and never negative.
+// Money is exact text, below zero for a refund, so that a column adds up.
 const COLUMNS: Record<string, (expense: CsvExpense, context: CsvContext) => string | number | null | undefined> = {
   trip: (_, { trip }) => trip.name,
   date: ({ day }) => day,
@@ -55,12 +65,18 @@ const COLUMNS: Record<string, (expense: CsvExpense, context: CsvContext) => stri
   longitude: ({ lng }) => lng,
   'photo count': ({ photoCount }) => photoCount,
   note: ({ note }) => note,
+  time: (expense) => timeOf(expense),
+  kind: ({ kind }) => kind,
+  payer: ({ payerId }, { people }) => payerId && partyName(payerId, people),
+  place: ({ placeName }) => placeName,
+  country: (expense) => countryOf(expense),
 };
 
 const LINE_END = '\r\n';
 
 // Papa Parse's own pattern misses a formula with a line break. East Asian Excel also runs the full-width signs.
-const STARTS_A_FORMULA = /^[=+\-@\t\r＝＋－＠]/;
+// A plain negative number is no formula.
+const STARTS_A_FORMULA = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r＝＋－＠]/;
 
 const toLines = (rows: (string | number)[][]) =>
   rows.length === 0 ? '' : Papa.unparse(rows, { quotes: true, escapeFormulae: STARTS_A_FORMULA }) + LINE_END;
@@ -70,5 +86,5 @@ export const CSV_HEADER = Papa.BYTE_ORDER_MARK + toLines([Object.keys(COLUMNS)])
 
 export function csvLines(expenses: CsvExpense[], context: CsvContext): string {
   const cells = Object.values(COLUMNS);
-  return toLines(expenses.map((expense) => cells.map((cell) => cell(expense, context) ?? '')));
+  return toLines(expenses.map(asCounted).map((expense) => cells.map((cell) => cell(expense, context) ?? '')));
 }

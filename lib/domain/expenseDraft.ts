@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { CurrencyCode, Id, Moment } from '@/types/basics';
-import type { Expense, ExpenseChanges, ExpenseInput, Place } from '@/types/expense';
+import type { Expense, ExpenseChanges, ExpenseInput, ExpenseKind, Place } from '@/types/expense';
 import type { Sharing } from '@/types/people';
 import type { GivenRate } from '@/types/rates';
 import {
@@ -14,10 +14,12 @@ import {
 } from './fields';
 import { toTypedAmount } from './money/format';
 import { fateOf, givenRateOf } from './rates/givenRate';
+import { refundOf } from './refunds';
 import { splitProblem } from './sharing/split';
 
 /** The expense form's values. Fields that only make sense together are one value. */
 export interface ExpenseDraft {
+  kind: ExpenseKind;
   item: string;
   /** As typed. */
   amount: string;
@@ -34,9 +36,10 @@ export interface ExpenseDraft {
 export const NO_PLACE: Place = { lat: null, lng: null, placeName: null };
 
 export function draftOf(expense: Expense): ExpenseDraft {
-  const { item, amount, currency, categoryId, paymentMethodId, note } = expense;
+  const { kind, item, amount, currency, categoryId, paymentMethodId, note } = expense;
   const { occurredAt, utcOffset, day, lat, lng, placeName, payerId, shares, splitMode } = expense;
   return {
+    kind,
     item,
     amount: toTypedAmount(amount, currency),
     currency,
@@ -50,9 +53,16 @@ export function draftOf(expense: Expense): ExpenseDraft {
   };
 }
 
+export function refundDraftOf(expense: Expense, moment: Moment): ExpenseDraft {
+  const { kind, payerId, shares, splitMode } = refundOf(expense);
+  const sharing = { payerId, shares, splitMode };
+  return { ...draftOf(expense), kind, sharing, moment, amount: '', ownRate: null, place: NO_PLACE, note: '' };
+}
+
 export const draftSchema = ({ currency }: ExpenseDraft, home: CurrencyCode) =>
   z
     .object({
+      kind: z.custom<ExpenseKind>(),
       item: itemField,
       amount: typedAmountField(currency),
       currency: currencyField,

@@ -2,10 +2,20 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { LIMITS } from '@/lib/constants/limits';
 import { OTHER_CATEGORY_ID } from '@/lib/constants/seeds';
-import { changesOf, draftOf, draftSchema, inputOf, NO_PLACE, type ExpenseDraft } from '@/lib/domain/expenseDraft';
+import { countryOn } from '@/lib/domain/country';
+import {
+  changesOf,
+  draftOf,
+  draftSchema,
+  inputOf,
+  NO_PLACE,
+  refundDraftOf,
+  type ExpenseDraft,
+} from '@/lib/domain/expenseDraft';
 import { readAmount } from '@/lib/domain/money/readAmount';
 import { defaultSharing } from '@/lib/domain/presence';
 import { rateInForce } from '@/lib/domain/rates/givenRate';
+import { refundOf } from '@/lib/domain/refunds';
 import type { Expense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 import { useRecentChoices } from './queries/expenses';
@@ -16,28 +26,30 @@ import { useAction } from './useAction';
 import { useDraft } from './useDraft';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useServices } from './useServices';
+import { useSheet } from './useSheet';
 
-/** The form for a new expense, or for `expense`. */
-export function useExpenseForm(trip: Trip, expense: Expense | undefined) {
+/** The form for `expense`, for a new refund of `refunded`, or else for a new entry. */
+export function useExpenseForm(trip: Trip, expense: Expense | undefined, refunded?: Expense) {
   const { expenses, clock, newId, voice } = useServices();
   const categories = useCategories() ?? [];
   const methods = usePaymentMethods() ?? [];
   const people = usePeople(trip.id) ?? [];
   const recent = useRecentChoices(trip.id).data;
   const [entry] = useState(() => ({ id: newId(), moment: clock.now() }));
-  const { data: categoryOf } = useQuery({
-    queryKey: ['categorizer', entry.id],
-    queryFn: () => voice.categorizer(trip.id),
+  const { data: guesses } = useQuery({
+    queryKey: ['guesses', entry.id],
+    queryFn: () => voice.guesses(trip.id),
     enabled: !expense,
     gcTime: 0,
   });
 
   const blank = ({ item = '', moment = entry.moment }: Partial<ExpenseDraft>): ExpenseDraft => ({
+    kind: 'expense',
     item: '',
     amount: '',
     currency: recent?.usedCurrencies[0] ?? trip.homeCurrency,
     ownRate: null,
-    categoryId: categoryOf?.(item.slice(0, LIMITS.item)) ?? OTHER_CATEGORY_ID,
+    categoryId: guesses?.categoryOf(item.slice(0, LIMITS.item)) ?? OTHER_CATEGORY_ID,
     paymentMethodId:
       methods.find(({ id }) => id === trip.usualPaymentMethodId)?.id ??
       recent?.lastPaymentMethodId ??
@@ -49,30 +61,46 @@ export function useExpenseForm(trip: Trip, expense: Expense | undefined) {
     note: '',
   });
 
-  const draft = useDraft(expense ? draftOf(expense) : blank, (values) => draftSchema(values, trip.homeCurrency));
+  const base = expense ? draftOf(expense) : refunded ? refundDraftOf(refunded, entry.moment) : blank;
+  const draft = useDraft(base, (values) => draftSchema(values, trip.homeCurrency));
   const { day } = draft.values.moment;
   const sharing = useDatedSharing(trip, {
     chosen: draft.values.sharing,
     day,
     firstDay: expense?.day ?? day,
+    isFixed: Boolean(refunded ?? expense?.refundOf),
     onChange: (chosen) => draft.set({ sharing: chosen }),
   });
   const guard = useLeaveGuard(draft.isDirty);
 
+  const excess = useSheet<string>();
+
+  function checked() {
+    const valid = draft.check();
+    if (!valid) return null;
+    const ownRate = rateInForce(valid.ownRate, valid, trip.homeCurrency);
+    const values = { ...valid, ownRate, sharing: sharing.value };
+    const traits = refunded ? refundOf(refunded) : { country: countryOn(day, entry.moment, guesses?.country ?? null) };
+    return { values, ownRate, input: { ...traits, ...expense, ...inputOf(values) } };
+  }
+
+  async function store() {
+    const valid = checked();
+    if (!valid) return;
+    const changed = sharing.hasFollowed ? [...draft.changed, 'sharing' as const] : draft.changed;
+    if (expense) return expenses.edit(expense.id, changesOf(valid.values, changed));
+    const isCategoryChosen = draft.changed.includes('categoryId');
+    await expenses.add(trip.id, valid.input, { id: entry.id, ownRate: valid.ownRate, isCategoryChosen });
+  }
+
   const save = useAction(
     async () => {
-      const checked = draft.check();
-      if (!checked) return;
-      const ownRate = rateInForce(checked.ownRate, checked, trip.homeCurrency);
-      const valid = { ...checked, ownRate, sharing: sharing.value };
-      const changed = sharing.hasFollowed ? [...draft.changed, 'sharing' as const] : draft.changed;
-      if (expense) await expenses.edit(expense.id, changesOf(valid, changed));
-      else
-        await expenses.add(trip.id, inputOf(valid), {
-          id: entry.id,
-          ownRate,
-          isCategoryChosen: draft.changed.includes('categoryId'),
-        });
+      const valid = checked();
+      if (!valid) return;
+      const linkedId = expense?.id ?? (refunded && entry.id);
+      const warning = linkedId && (await expenses.excessIfSaved(trip.id, linkedId, valid.input, valid.ownRate));
+      if (warning) return excess.open(warning);
+      await store();
       guard.leave();
     },
     { failure: 'The expense could not be saved. It is still here.', isInline: true },
@@ -82,6 +110,8 @@ export function useExpenseForm(trip: Trip, expense: Expense | undefined) {
     draft,
     sharing,
     save,
+    excess,
+    store,
     guard,
     categories,
     methods,

@@ -22,22 +22,43 @@ async function setUp(trip = {}) {
 }
 
 describe('the CSV export', () => {
-  it('has a byte-order mark and the sixteen columns, every field quoted', async () => {
+  it('has a byte-order mark and the sixteen columns before the rest, every field quoted', async () => {
     const { repository, tripId, add, exported } = await setUp();
     const person = (id, name, sortOrder) => ({ id, tripId, name, sortOrder, joinedOn: null, leftOn: null });
     await repository.write((ledger) =>
       ledger.put('people', [person('z', 'Ana', 0), person('a', 'Ben', 1), person('c', 'Cy', 2)]),
     );
-    const { id: expenseId, occurredAt } = await add({ shares: { a: '1', z: '1' }, lat: 38.7, lng: -9.14 });
+    const { id: expenseId, occurredAt } = await add({
+      shares: { a: '1', z: '1' },
+      payerId: 'z',
+      lat: 38.7,
+      lng: -9.14,
+      placeName: 'Alfama',
+      country: 'PT',
+    });
     const photo = { id: 'p', tripId, expenseId, fileName: 'p.jpg', position: 0, takenAt: occurredAt };
     await repository.write((ledger) => ledger.put('photos', [{ ...photo, lat: null, lng: null }]));
     const { name, content } = await exported(tripId);
     expect(name).toBe('Lisbon.csv');
     expect(content).toBe(
       '\ufeff"trip","date","item","category","amount","currency","rate","converted","home currency","rate status",' +
-        '"payment","people","latitude","longitude","photo count","note"\r\n' +
-        '"Lisbon","2026-06-10","Lunch","Food","15","EUR","1","15","EUR","same","Card","Ana; Ben","38.7","-9.14","1",""\r\n',
+        '"payment","people","latitude","longitude","photo count","note","time","kind","payer","place","country"\r\n' +
+        '"Lisbon","2026-06-10","Lunch","Food","15","EUR","1","15","EUR","same","Card","Ana; Ben","38.7","-9.14","1","","11:00","expense","Ana","Alfama","PT"\r\n',
     );
+  });
+
+  it('gives a refund below zero, as a number', async () => {
+    const { tripId, add, exported } = await setUp();
+    await add({ kind: 'refund', amount: '90.5', payerId: 'fund' });
+    expect((await exported(tripId)).rows).toMatchObject([
+      { amount: '-90.5', converted: '-90.5', kind: 'refund', payer: 'Team fund' },
+    ]);
+  });
+
+  it('takes an unrecorded country from a currency that only one country uses', async () => {
+    const { tripId, add, exported } = await setUp();
+    for (const currency of ['GTQ', 'EUR', 'USD']) await add({ currency });
+    expect((await exported(tripId)).rows.map(({ country }) => country)).toEqual(['GT', '', '']);
   });
 
   it('keeps Korean and Greek with quotes, commas and a line break', async () => {
@@ -47,7 +68,7 @@ describe('the CSV export', () => {
     expect((await exported(tripId)).rows).toMatchObject([text]);
   });
 
-  it.each(['=1+1', '+1', '-x', '@x', '＝1+1'])('keeps %s as text wherever the user typed it', async (text) => {
+  it.each(['=1+1', '+1', '-x', '-1+1', '@x', '＝1+1'])('keeps %s as text wherever the user typed it', async (text) => {
     const { tripId, add, exported } = await setUp({ name: text });
     await add({ item: text, note: `${text}\nsecond line`, lat: -33.9, lng: -9.14 });
     expect((await exported(tripId)).rows).toMatchObject([

@@ -1,7 +1,8 @@
 import { Refusal } from '@/lib/domain/errors';
 import { decimalsProblem } from '@/lib/domain/money/readAmount';
 import { isRepriced } from '@/lib/domain/rates/conversion';
-import { PLAIN_EXPENSE } from '@/lib/domain/refunds';
+import { describeExcess, isRefund, PLAIN_EXPENSE } from '@/lib/domain/refunds';
+import { refundedExpense } from '@/lib/storage/queries/refunds';
 import { requireTrip } from '@/lib/storage/queries/trips';
 import type { Reader } from '@/lib/storage/reader';
 import type { Writer } from '@/lib/storage/writer';
@@ -84,7 +85,21 @@ export function createExpenseService({ repository, newId }: Core) {
       await movePhotosWith(ledger, previous, entry);
     });
 
+  /** What to ask before `input` is saved under `id`, if an expense would then have more refunded than was paid. */
+  const excessIfSaved = (tripId: Id, id: Id, input: ExpenseInput, ownRate: GivenRate | null = null) =>
+    repository.read(async (ledger) => {
+      const linked = await refundedExpense(ledger, input.refundOf ?? id);
+      if (!linked || (!isRefund(input) && linked.refunds.length === 0)) return null;
+      const previous = (await ledger.get('expenses', id)) ?? undefined;
+      if (previous?.amount === input.amount && previous.currency === input.currency) return null;
+      const trip = await requireTrip(ledger, tripId);
+      const entry = { ...input, ...(await priceEntry(ledger, { trip, entry: input, previous, ownRate })) };
+      if (!isRefund(input)) return describeExcess(entry, linked.refunds);
+      return describeExcess(linked.expense, [...linked.refunds.filter((other) => other.id !== id), entry]);
+    });
+
   return {
+    excessIfSaved,
     add,
     edit,
     remove: (id: Id) => repository.write((ledger) => ledger.remove('expenses', [id])),

@@ -54,7 +54,7 @@ test("a deleted category's keywords, name and learned items go to its heir, and 
   expect((await app.saved()).map(({ categoryId }) => categoryId)).toEqual(Array(4).fill(meals));
 
   await lists.removeCategory(meals, board);
-  const categoryOf = await app.voice.categorizer(app.trip.id);
+  const { categoryOf } = await app.voice.guesses(app.trip.id);
   expect(['Coffee', 'Zorp', 'Team meals'].map(categoryOf)).toEqual([board, board, board]);
 });
 

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { formatDay } from '@/lib/domain/days';
 import { figureIn, formatNumber } from '@/lib/domain/money/format';
+import { isRefund } from '@/lib/domain/refunds';
 import { partyName } from '@/lib/domain/settlement/parties';
 import { sharersInFull, sharersOf } from '@/lib/domain/sharing/describe';
 import type { Day, Id } from '@/types/basics';
@@ -27,8 +28,9 @@ export function expensesSection(book: Book): Content {
   for (const entry of entries) days.get(entry.day)?.push(entry);
   const nameIn = (list: { id: Id; name: string }[], wanted: Id) => list.find(({ id }) => id === wanted)?.name;
   const money = { home: trip.homeCurrency, showsRates: entries.some(isForeign) };
-  const itemCell = ({ item, categoryId, paymentMethodId, placeName, note }: BookEntry) => [
+  const itemCell = ({ item, kind, refundsNumber, categoryId, paymentMethodId, placeName, note }: BookEntry) => [
     item,
+    detail(kind === 'refund' && (refundsNumber ? `Refund of no. ${refundsNumber}` : 'Refund')),
     detail(
       [nameIn(book.categories, categoryId), nameIn(book.paymentMethods, paymentMethodId), placeName]
         .filter(Boolean)
@@ -43,7 +45,7 @@ export function expensesSection(book: Book): Content {
       settlement.hasBalances && {
         head: 'Paid by',
         width: 12,
-        cell: ({ payerId }) => (payerId ? partyName(payerId, people) : '–'),
+        cell: ({ payerId, kind }) => (payerId ? [kind === 'refund' && 'Back to ', partyName(payerId, people)] : '–'),
       },
       { head: 'Shared by', width: 17, cell: (entry) => sharersCell(entry, people) },
       ...moneyColumns({ ...money, total: rows.length > 1 ? dayTotals[day] : undefined }),
@@ -56,16 +58,18 @@ export function expensesSection(book: Book): Content {
           'Rates are printed rounded, and used in full.',
     ),
     [...days].map(dayTable),
-    markup`<p class="grand"><span>All expenses, in ${trip.homeCurrency}</span>
+    markup`<p class="grand"><span>All expenses${entries.some(isRefund) && ' less refunds'}, in ${trip.homeCurrency}</span>
       <span class="figure">${totalCell(settlement.total, trip.homeCurrency)}</span></p>`,
   );
 }
 
-export function categoriesSection({ trip, categories, categoryTotals, settlement }: Book): Content {
+export function categoriesSection({ trip, entries, categories, categoryTotals, settlement }: Book): Content {
   const all = settlement.total;
   const rows = categories
     .flatMap(({ id, name }) => (categoryTotals[id] ? [{ name, ...categoryTotals[id] }] : []))
     .sort((first, second) => new Big(second.converted).cmp(first.converted));
+  // A category with more refunded than spent is no part of anything.
+  const hasParts = all.converted !== '0' && rows.every(({ converted }) => !converted.startsWith('-'));
   const percentOf = (amount: string) => new Big(amount).times(100).div(all.converted).toFixed(1);
   return (
     rows.length > 0 &&
@@ -73,13 +77,19 @@ export function categoriesSection({ trip, categories, categoryTotals, settlement
       'Totals by category',
       table(rows, [
         { head: 'Category', width: 28, cell: ({ name }) => name, foot: 'Total' },
-        all.converted !== '0' && {
+        hasParts && {
           head: 'Part of the total',
           width: 40,
           cell: ({ converted }) =>
             markup`<span class="part">${formatNumber(percentOf(converted), 1)}%</span><span class="track"><i style="width:${percentOf(converted)}%"></i></span>`,
         },
-        { head: 'Expenses', width: 14, isFigure: true, cell: ({ count }) => count, foot: all.count },
+        {
+          head: entries.some(isRefund) ? 'Entries' : 'Expenses',
+          width: 14,
+          isFigure: true,
+          cell: ({ count }) => count,
+          foot: all.count,
+        },
         {
           head: trip.homeCurrency,
           width: 18,

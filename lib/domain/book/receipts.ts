@@ -1,4 +1,5 @@
 import { formatDay } from '@/lib/domain/days';
+import { isRefund } from '@/lib/domain/refunds';
 import { countOf } from '@/lib/domain/text';
 import type { Book, BookEntry, BookPictures } from '@/types/book';
 import { withCode } from './figures';
@@ -32,7 +33,7 @@ export function receiptsSection({ entries }: Book, pictures: BookPictures): Cont
 
 export function missingReceiptsSection({ entries }: Book): Content {
   if (entries.length === 0) return null;
-  const missing = entries.filter(({ photos }) => photos.length === 0);
+  const missing = entries.filter((entry) => entry.photos.length === 0 && !isRefund(entry));
   return section(
     'Expenses without a receipt',
     missing.length === 0

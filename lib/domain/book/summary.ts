@@ -2,6 +2,7 @@ import { currencyOf } from '@/lib/constants/currencies';
 import { formatDay, formatDayRange } from '@/lib/domain/days';
 import { formatMoney } from '@/lib/domain/money/format';
 import { currentPeople } from '@/lib/domain/presence';
+import { isRefund } from '@/lib/domain/refunds';
 import { countOf } from '@/lib/domain/text';
 import type { Day } from '@/types/basics';
 import type { Book } from '@/types/book';
@@ -43,17 +44,24 @@ function signatures({ trip, people }: Book): Content {
 export function summarySection(book: Book): Markup {
   const { trip, people, entries, settlement } = book;
   const { total, fund, plan } = settlement;
-  const receipted = entries.filter(({ photos }) => photos.length > 0).length;
+  const expenses = entries.filter((entry) => !isRefund(entry));
+  const refunds = entries.length - expenses.length;
+  const receipted = expenses.filter(({ photos }) => photos.length > 0).length;
   const openPayments = plan.filter(({ handoverId }) => handoverId === null).length;
   const points = openPoints(book);
   const facts = [
     fact(
       'Total spent',
       formatMoney(total.converted, trip.homeCurrency),
-      total.unconvertedCount > 0 && `+${total.unconvertedCount} unconverted`,
+      [
+        refunds > 0 && `after ${countOf(refunds, 'refund')}`,
+        total.unconvertedCount > 0 && `+${total.unconvertedCount} unconverted`,
+      ]
+        .filter(Boolean)
+        .join(', '),
     ),
     fund && fact('Left in the fund', formatMoney(fund.left, trip.homeCurrency)),
-    fact('Expenses', entries.length.toLocaleString(), `${receipted.toLocaleString()} with a receipt`),
+    fact('Expenses', expenses.length.toLocaleString(), `${receipted.toLocaleString()} with a receipt`),
     fact(
       'People',
       String(currentPeople(people).length),

@@ -62,11 +62,13 @@ export function roundAccounts({ personIds, spending, borne, transfers, total, un
   const received = column(-1n, (id) => sumAt(id, taken), moved);
 
   const fundPaid = sumAt(FUND, borne.paid);
-  const giftsUsed = lesserOf(sumAt(OUTSIDE, given), fundPaid);
+  // Refunds can pass what the fund paid, and then there is nothing to cover.
+  const coverable = (gifts: Fine, spent: Fine) => (fundPaid > 0n ? lesserOf(gifts, spent) : 0n);
+  const giftsUsed = coverable(sumAt(OUTSIDE, given), fundPaid);
   const covered = column(
     1n,
     (id) => (giftsUsed === 0n ? 0n : (sumAt(id, fund) * giftsUsed) / fundPaid),
-    lesserOf(sumAt(OUTSIDE, handedOver), sumAt(FUND, paid)),
+    coverable(sumAt(OUTSIDE, handedOver), sumAt(FUND, paid)),
   );
 
   const share = sumsOf(shares);

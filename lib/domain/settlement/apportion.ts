@@ -8,7 +8,7 @@ const negated = (amounts: Fine[]) => amounts.map((amount) => -amount);
 /**
  * Rounds each amount down or up to a whole unit so that they add up to `total`: the largest remainders go up,
  * and the earlier of two equal ones. `leanings` are added to the remainders, to offset earlier rounding.
- * A total below zero is rounded as its mirror image, so that a refund undoes its expense to the cent.
+ * A total below zero is rounded as its mirror image, so −1.00 among three is −0.34, −0.33, −0.33.
  */
 export function apportion(exact: Fine[], total: Fine, unit: Fine, leanings: Fine[] = []): Fine[] {
   if (total < 0n) return negated(apportion(negated(exact), -total, unit, negated(leanings)));

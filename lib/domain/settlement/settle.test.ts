@@ -23,7 +23,14 @@ function trips(homeCurrency, digits, { hasFund }) {
     const ids = Array.from({ length: size }, (_, index) => `p${index}`);
     const party = fc.constantFrom(...ids, ...(hasFund ? [FUND, FUND] : []));
     const expense = fc.record({
-      amount: fc.option(amount, { freq: 20 }),
+      amount: fc.option(
+        fc.oneof(
+          amount,
+          amount,
+          amount.map((refunded) => `-${refunded}`),
+        ),
+        { freq: 20 },
+      ),
       payerId: fc.option(party, { freq: 12 }),
       shares: fc.dictionary(fc.constantFrom(...ids), fc.constantFrom('1', '1', '1', '2', '0.7'), {
         noNullPrototype: true,

@@ -64,6 +64,7 @@ export function describeLine(line: StatementLine, people: Person[], home: Curren
   const sharers = ['for nobody yet', line.isShared ? 'alone' : 'for someone else'][line.sharerCount];
   const sharing = `${amount} ${sharers ?? `${line.isEven ? '' : 'unevenly '}among ${line.sharerCount}`}`;
   const payer = line.payerId === FUND ? 'the fund' : line.payerId && partyName(line.payerId, people);
+  if (line.kind === 'refund') return `${sharing} · refunded${payer ? ` to ${payer}` : ''}`;
   return payer ? `${sharing} · paid by ${payer}` : sharing;
 }
 

@@ -1,5 +1,6 @@
 import { currentPeople } from '@/lib/domain/presence';
 import { partyName } from '@/lib/domain/settlement/parties';
+import type { ExpenseInput } from '@/types/expense';
 import type { Person, Shares, Sharing } from '@/types/people';
 
 type Named = Pick<Person, 'id' | 'name' | 'isRemoved'>;
@@ -28,8 +29,9 @@ export function sharersInFull(shares: Shares, all: Named[]): string {
   return absent.length * 2 < people.length - 1 ? `All but ${names(absent)}` : names(sharersOf(shares, people));
 }
 
-/** "Everyone · Ana paid". */
-export const sharingInBrief = ({ shares, splitMode, payerId }: Sharing, people: Named[]): string =>
-  [sharersInBrief(shares, people), splitMode !== 'equal' && 'uneven', payerId && `${partyName(payerId, people)} paid`]
-    .filter(Boolean)
-    .join(' · ');
+/** "Everyone · Ana paid", or for a refund "Everyone · Ana got it back". */
+export function sharingInBrief(entry: Sharing & Pick<ExpenseInput, 'kind'>, people: Named[]): string {
+  const { shares, splitMode, payerId, kind } = entry;
+  const payer = payerId && `${partyName(payerId, people)} ${kind === 'refund' ? 'got it back' : 'paid'}`;
+  return [sharersInBrief(shares, people), splitMode !== 'equal' && 'uneven', payer].filter(Boolean).join(' · ');
+}

@@ -7,6 +7,7 @@ import {
   type ExpenseCursor,
   type ExpensePage,
 } from '@/lib/storage/queries/expenses';
+import { refundedExpense } from '@/lib/storage/queries/refunds';
 import { totalsByDay, tripTotal, EMPTY_TOTAL } from '@/lib/storage/queries/totals';
 import type { Day, Id } from '@/types/basics';
 import type { ExpenseFilter } from '@/types/expense';
@@ -87,3 +88,11 @@ export function useRecentChoices(tripId: Id) {
     read: (ledger) => recentChoices(ledger, tripId, clock.now().occurredAt),
   });
 }
+
+/** Null without an id, or once that expense is deleted. */
+export const useRefunded = (expenseId: Id | null) =>
+  useLedgerQuery({
+    key: ['refunded', expenseId],
+    reads: ['expenses'],
+    read: async (ledger) => (expenseId === null ? null : refundedExpense(ledger, expenseId)),
+  }).data;

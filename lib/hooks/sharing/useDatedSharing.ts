@@ -12,14 +12,16 @@ interface Form {
   day: Day;
   /** The day that `chosen` is for until the user chooses again. */
   firstDay: Day;
+  /** A refund goes to those who shared its expense, wherever they are on its own day. */
+  isFixed: boolean;
   onChange: (sharing: Sharing) => void;
 }
 
 /** A form's sharing on the form's day. It is worked out from the last choice, so moving the date back undoes a move. */
-export function useDatedSharing(trip: Trip, { chosen, day, firstDay, onChange }: Form) {
+export function useDatedSharing(trip: Trip, { chosen, day, firstDay, isFixed, onChange }: Form) {
   const people = usePeople(trip.id) ?? [];
   const [chosenOn, setChosenOn] = useState<Day | null>(null);
-  const value = followDay(chosen, trip, people, chosenOn ?? firstDay, day);
+  const value = isFixed ? chosen : followDay(chosen, trip, people, chosenOn ?? firstDay, day);
   const hasFollowed = value !== chosen;
 
   function choose(sharing: Sharing) {
@@ -39,5 +41,5 @@ export function useDatedSharing(trip: Trip, { chosen, day, firstDay, onChange }:
     return { message: describeAbsent(absent, day), label: 'Leave them out', onPress };
   }
 
-  return { value, hasFollowed, choose, notice: notice() };
+  return { value, hasFollowed, choose, notice: isFixed ? null : notice() };
 }

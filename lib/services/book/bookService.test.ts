@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { MOST_BOOK_PHOTOS } from '@/lib/domain/book/pictureSize';
 import { equalShares } from '@/lib/domain/presence';
+import { refundOf } from '@/lib/domain/refunds';
 import { createHandoverService } from '@/lib/services/people/handoverService';
 import { createPeopleService } from '@/lib/services/people/peopleService';
 import { createTestCore, expenseInput, tripInput } from '@/test/support/core';
@@ -78,6 +79,19 @@ describe('the settlement book', () => {
     expect(html).not.toContain('<b>x');
     expect(rowsOf(html, 'Expenses')[1]).toContain('1 | &lt;b&gt;x&lt;/b&gt;&quot;');
     expect(fileName).toBe('b-x-b-settlement-book.pdf');
+  });
+
+  it('takes a refund off, names its expense, and asks no receipt for it', async () => {
+    const { ids, add, print } = await setUp();
+    const hotel = await add({ item: 'Hotel', amount: '300', payerId: ids[0], day: '2026-06-07' });
+    await add({ ...refundOf(hotel), amount: '90' });
+    const { html } = await print();
+    expect(rowsOf(html, 'Expenses').pop()).toBe(
+      '2 | Hotel Refund of no. 1 Food · Card | Back to Ana | Everyone | −90.00',
+    );
+    expect(rowsOf(html, 'Each person')[1]).toBe('Ana | 70.00 | 210.00 | 140.00');
+    expect(rowsOf(html, 'Expenses without a receipt')).toHaveLength(2);
+    expect(textOf(html)).toContain('Total spent €210.00 after 1 refund Expenses 1 ');
   });
 
   it('numbers the expenses in time order, with the figure shown and the rate used', async () => {

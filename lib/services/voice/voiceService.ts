@@ -140,10 +140,10 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
       return language.speechHints(context);
     },
 
-    /** Gives a typed item the category that it would get if spoken. */
-    async categorizer(tripId: Id): Promise<(item: string) => Id | null> {
+    /** What a typed entry would get if spoken: its item's category, and the country. */
+    async guesses(tripId: Id) {
       const [language, context] = await Promise.all([loadLanguage(), contextAt(tripId, clock.now())]);
-      return (item) => language.categoryOfItem(item, context);
+      return { categoryOf: (item: string) => language.categoryOfItem(item, context), country: context.country };
     },
 
     chooseCurrency(id: Id, currency: CurrencyCode): Promise<void> {

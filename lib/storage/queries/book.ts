@@ -1,3 +1,5 @@
+import { asCounted } from '@/lib/domain/refunds';
+import { originOf } from '@/lib/domain/sync/lineage';
 import type { Id } from '@/types/basics';
 import type { Book } from '@/types/book';
 import type { Reader } from '../reader';
@@ -17,14 +19,16 @@ export async function readBook(ledger: Reader, tripId: Id): Promise<Book> {
   }
   const expenses = await ledger.find('expenses', IN_TIME_ORDER, [tripId]);
   const [firstDay = trip.startDate, lastDay = trip.startDate] = [expenses[0]?.day, expenses[expenses.length - 1]?.day];
+  const numbers = new Map(expenses.map(({ id }, index) => [originOf(id), index + 1]));
   return {
     trip,
     people: await ledger.list('people', tripId),
     categories: await ledger.list('categories'),
     paymentMethods: await ledger.list('paymentMethods'),
     entries: expenses.map((expense, index) => ({
-      ...expense,
+      ...asCounted(expense),
       number: index + 1,
+      refundsNumber: (expense.refundOf && numbers.get(originOf(expense.refundOf))) || null,
       photos: photos.get(expense.id) ?? [],
     })),
     dayTotals: await totalsByDay(ledger, tripId, firstDay, lastDay),

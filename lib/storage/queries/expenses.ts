@@ -1,6 +1,6 @@
 import type { CurrencyCode, Day, Id, Instant } from '@/types/basics';
 import type { Expense, ExpenseFilter, ListedExpense, Total } from '@/types/expense';
-import { shownAmountOf } from '../migrations/second/shownAmounts';
+import { totalledAmountOf } from '../migrations/second/shownAmounts';
 import type { Reader } from '../reader';
 import { decodeRow, fieldsOf, type Row } from '../records';
 import { EMPTY_TOTAL, sumTotals, totalsByDay } from './totals';
@@ -16,7 +16,7 @@ export interface ExpensePage {
 
 const CONDITIONS: Record<ExpenseFilter['by'], string> = {
   all: 'true',
-  noPhoto: 'NOT EXISTS (SELECT 1 FROM photos WHERE expenseId = expenses.id)',
+  noPhoto: "kind = 'expense' AND NOT EXISTS (SELECT 1 FROM photos WHERE expenseId = expenses.id)",
   rateMissing: 'convertedAmount IS NULL',
   unassigned: "shares = '{}'",
   noPayer: 'payerId IS NULL',
@@ -33,7 +33,7 @@ const matching = (tripId: Id, filter: ExpenseFilter) => ({
 
 const asTotalRows = (where: string) =>
   `(SELECT tripId, day, currency, convertedAmount IS NOT NULL AS isConverted, 1 AS count,
-    COALESCE(${shownAmountOf('expenses')}, amount) AS amount FROM expenses WHERE ${where})`;
+    ${totalledAmountOf('expenses')} AS amount FROM expenses WHERE ${where})`;
 
 /** A page of the list, newest first. */
 export async function expensePage(

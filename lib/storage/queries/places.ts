@@ -2,6 +2,7 @@ import type { Stop } from '@/lib/domain/map/stops';
 import type { Id } from '@/types/basics';
 import type { Expense } from '@/types/expense';
 import type { Reader } from '../reader';
+import { refundCount } from './refunds';
 import { tripTotal } from './totals';
 
 export interface TripRoute {
@@ -12,23 +13,28 @@ export interface TripRoute {
 
 const STOP_FIELDS = ['id', 'item', 'placeName', 'lat', 'lng', 'occurredAt', 'utcOffset', 'day'];
 
+/** Refunds are no part of it: many arrive at home, long after. */
 export async function tripRoute(ledger: Reader, tripId: Id): Promise<TripRoute> {
   // As one JSON value: thousands of rows cross from the database's thread far faster that way.
   const [located] = await ledger.select<{ json: string }>(
     `SELECT json_group_array(json_object(${STOP_FIELDS.map((field) => `'${field}', ${field}`).join(', ')})
        ORDER BY occurredAt, createdAt, id) AS json
-     FROM expenses WHERE tripId = ? AND lat IS NOT NULL AND lng IS NOT NULL`,
+     FROM expenses WHERE tripId = ? AND lat IS NOT NULL AND lng IS NOT NULL AND kind = 'expense'`,
     [tripId],
   );
   const rows = JSON.parse(located?.json ?? '[]') as Omit<Stop, 'number'>[];
   return {
     stops: rows.map((row, index) => ({ ...row, number: index + 1 })),
-    unlocatedCount: (await tripTotal(ledger, tripId)).count - rows.length,
+    unlocatedCount: (await tripTotal(ledger, tripId)).count - (await refundCount(ledger, tripId)) - rows.length,
   };
 }
 
 /** The expense, as long as it has no place and nobody has set or cleared one since it was added. */
 export async function expenseAwaitingPlace(ledger: Reader, id: Id): Promise<Expense | null> {
-  const [expense] = await ledger.findStamped('expenses', 'WHERE id = ? AND lat IS NULL AND placeName IS NULL', [id]);
+  const [expense] = await ledger.findStamped(
+    'expenses',
+    "WHERE id = ? AND kind = 'expense' AND lat IS NULL AND placeName IS NULL",
+    [id],
+  );
   return expense && expense.stamps.place === expense.stamps.origin ? expense : null;
 }

@@ -2,13 +2,13 @@ import { CASH_METHOD_ID } from '@/lib/constants/seeds';
 import { settle, type TripMoney } from '@/lib/domain/settlement/settle';
 import type { CurrencyCode, Id } from '@/types/basics';
 import type { Settlement } from '@/types/settlement';
-import { shownAmountOf } from '../migrations/second/shownAmounts';
+import { shownAmountOf, signed } from '../migrations/second/shownAmounts';
 import type { Reader } from '../reader';
 import { expenseGroups } from './expenseGroups';
 import { exactSum, readSum, tripTotal } from './totals';
 import { requireTrip, tripHasFund } from './trips';
 
-const SHOWN = shownAmountOf('expenses');
+const SHOWN = signed('expenses', shownAmountOf('expenses'));
 
 async function fundSpending(ledger: Reader, tripId: Id): Promise<TripMoney['fund']> {
   if (!(await tripHasFund(ledger, tripId))) return null;
@@ -20,7 +20,7 @@ async function fundSpending(ledger: Reader, tripId: Id): Promise<TripMoney['fund
   }>(
     `SELECT currency, ${exactSum('amount')} AS sum, ${exactSum('atHome')} AS charged,
        SUM(convertedAmount IS NULL) AS unconverted
-     FROM (SELECT currency, amount, convertedAmount, IIF(paymentMethodId = ?, NULL, ${SHOWN}) AS atHome
+     FROM (SELECT currency, ${signed('expenses', 'amount')} AS amount, convertedAmount, IIF(paymentMethodId = ?, NULL, ${SHOWN}) AS atHome
            FROM expenses WHERE tripId = ? AND payerId = 'fund')
      GROUP BY currency, atHome IS NULL`,
     [CASH_METHOD_ID, tripId],

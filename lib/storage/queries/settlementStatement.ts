@@ -1,14 +1,15 @@
 import { statementLines, type StatementExpense } from '@/lib/domain/settlement/statement';
 import type { Id } from '@/types/basics';
 import type { Statement } from '@/types/settlement';
-import { shownAmountOf } from '../migrations/second/shownAmounts';
+import { shownAmountOf, signed } from '../migrations/second/shownAmounts';
 import type { Reader } from '../reader';
 import { decodeRow, type Row } from '../records';
 import { handoversNaming, NAMING_PERSON } from './people';
 import { tripSettlement } from './settlement';
 
-const COLUMNS = `'expenseId', id, 'day', day, 'item', item, 'amount', amount, 'currency', currency,
-  'convertedAmount', ${shownAmountOf('expenses')}, 'payerId', payerId, 'shares', shares`;
+const COLUMNS = `'expenseId', id, 'day', day, 'item', item, 'currency', currency, 'payerId', payerId,
+  'shares', shares, 'kind', kind, 'amount', ${signed('expenses', 'amount')},
+  'convertedAmount', ${signed('expenses', shownAmountOf('expenses'))}`;
 
 /** Null once the person has been removed. */
 export async function personStatement(ledger: Reader, tripId: Id, personId: Id): Promise<Statement | null> {

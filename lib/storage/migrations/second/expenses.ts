@@ -6,7 +6,7 @@ ALTER TABLE expenses ADD COLUMN spread TEXT;
 ALTER TABLE expenses ADD COLUMN country TEXT;
 ALTER TABLE expenses ADD COLUMN isPersonal INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE expenses ADD COLUMN categoryChosenAt TEXT;
-CREATE INDEX expensesRefunding ON expenses (refundOf) WHERE refundOf IS NOT NULL;
+CREATE INDEX refundsByTrip ON expenses (tripId, refundOf) WHERE kind = 'refund';
 CREATE INDEX expensesSpread ON expenses (tripId) WHERE spread IS NOT NULL;
 CREATE INDEX expensesTeaching ON expenses (item, categoryChosenAt, categoryId) WHERE categoryChosenAt IS NOT NULL;
 
