@@ -56,11 +56,12 @@ describe('a waiting entry', () => {
   });
 
   test('does not come back when the app dies just after saving it', async () => {
-    const { say, voice, settings, relaunch } = await setUpVoice();
+    const { say, voice, database, relaunch } = await setUpVoice();
     const { id } = await say('taxi card');
     await voice.waiting.revise(id, (entry) => withAmount(entry, '12'));
-    vi.spyOn(settings, 'set').mockRejectedValueOnce(new Error('killed'));
+    await database.exec("CREATE TRIGGER killed BEFORE DELETE ON waitingEntries BEGIN SELECT RAISE(ABORT, ''); END");
     await voice.save(id);
+    await database.exec('DROP TRIGGER killed');
     expect(await relaunch()).toEqual([]);
   });
 
@@ -80,10 +81,29 @@ describe('a waiting entry', () => {
   });
 
   test('goes with its trip', async () => {
-    const { say, trips, trip, settings } = await setUpVoice();
+    const { say, trips, trip, voice, database } = await setUpVoice();
     await say('taxi card');
     await trips.remove(trip.id);
-    await vi.waitFor(async () => expect(await settings.get('waitingEntries')).toEqual([]));
+    expect(await database.query('SELECT * FROM waitingEntries')).toEqual([]);
+    await vi.waitFor(() => expect(voice.waiting.all()).toEqual([]));
+  });
+
+  test('is in the database as soon as it is asked about, and is no change to sync', async () => {
+    const { say, database } = await setUpVoice();
+    const versions = await database.query('SELECT * FROM scopeVersions');
+    const { id } = await say('taxi card');
+    expect(await database.query('SELECT id FROM waitingEntries')).toEqual([{ id }]);
+    expect(await database.query('SELECT * FROM scopeVersions')).toEqual(versions);
+  });
+
+  test('that the first release left among the settings is carried over', async () => {
+    const { say, voice, settings, relaunch } = await setUpVoice();
+    const entry = await say('taxi card');
+    await voice.waiting.drop(entry.id);
+    await settings.set('waitingEntries', [entry, { ...entry, id: 'orphan', tripId: 'deleted' }]);
+    expect(await relaunch()).toEqual([entry]);
+    expect(await settings.get('waitingEntries')).toEqual([]);
+    expect(await relaunch()).toEqual([entry]);
   });
 
   test('asks again for what has been deleted meanwhile', async () => {

@@ -1,11 +1,13 @@
 import Big from 'big.js';
 import { expenseIdOf } from '@/lib/domain/entry/expenses';
 import type { Core } from '@/lib/services/core';
+import { removeEntries, storedEntries, storeEntry } from '@/lib/storage/queries/waitingEntries';
 import type { Reader } from '@/lib/storage/reader';
 import type { Id } from '@/types/basics';
 import type { Entry } from '@/types/entry';
 
-const KEY = 'waitingEntries';
+/** Where the first release kept them, among the settings. */
+const FORMER_KEY = 'waitingEntries';
 
 async function isRefundMade(ledger: Reader, { reduces }: Entry) {
   if (!reduces) return false;
@@ -27,31 +29,51 @@ export function createWaitingEntries({ repository, settings }: Core) {
   let entries: Entry[] = [];
   let loading: Promise<void> | null = null;
 
+  const find = (id: Id) => entries.find((entry) => entry.id === id);
+
   function show(next: Entry[]) {
     entries = next;
     listeners.forEach((listener) => listener());
   }
 
-  async function change(next: Entry[]) {
-    show(next);
-    await load();
-    await settings.set(KEY, entries);
+  async function dropFinished() {
+    const finished: Id[] = [];
+    await repository.read(async (ledger) => {
+      for (const entry of entries) if (!(await isStillWaiting(ledger, entry))) finished.push(entry.id);
+    });
+    if (finished.length > 0) await drop(...finished);
   }
 
-  async function dropFinished() {
-    const finished = new Set<Id>();
-    await repository.read(async (ledger) => {
-      for (const entry of entries) if (!(await isStillWaiting(ledger, entry))) finished.add(entry.id);
+  function drop(...ids: Id[]): Promise<void> {
+    show(entries.filter(({ id }) => !ids.includes(id)));
+    return repository.write((ledger) => removeEntries(ledger, ids));
+  }
+
+  /** Stores the entry as it stands when the write's turn comes. */
+  function change(id: Id, next: Entry[]): Promise<void> {
+    show(next);
+    return repository.write(async (ledger) => {
+      const entry = find(id);
+      if (entry) await storeEntry(ledger, entry);
     });
-    if (finished.size === 0) return;
-    show(entries.filter(({ id }) => !finished.has(id)));
-    await settings.set(KEY, entries);
+  }
+
+  async function carryOver() {
+    const former = (await settings.get<Entry[]>(FORMER_KEY)) ?? [];
+    if (former.length === 0) return;
+    await repository.write(async (ledger) => {
+      const stored = new Set((await storedEntries(ledger)).map(({ id }) => id));
+      for (const entry of former) if (!stored.has(entry.id)) await storeEntry(ledger, entry);
+    });
+    await settings.set(FORMER_KEY, []);
   }
 
   async function readStored() {
-    const stored = (await settings.get<Entry[]>(KEY)) ?? [];
+    // What cannot be carried over now stays where it is until the next launch.
+    await carryOver().catch(() => undefined);
+    const stored = await repository.read(storedEntries);
     if (stored.length === 0) return;
-    show([...stored.filter((entry) => !entries.some(({ id }) => id === entry.id)), ...entries]);
+    show([...stored.filter(({ id }) => !find(id)), ...entries]);
     await dropFinished();
   }
 
@@ -74,11 +96,14 @@ export function createWaitingEntries({ repository, settings }: Core) {
   return {
     load,
     all: () => entries,
-    find: (id: Id) => entries.find((entry) => entry.id === id),
-    add: (entry: Entry) => change([...entries, entry]),
+    find,
+    add: (entry: Entry) => change(entry.id, [...entries, entry]),
     revise: (id: Id, revision: (entry: Entry) => Entry) =>
-      change(entries.map((entry) => (entry.id === id ? revision(entry) : entry))),
-    drop: (id: Id) => change(entries.filter((entry) => entry.id !== id)),
+      change(
+        id,
+        entries.map((entry) => (entry.id === id ? revision(entry) : entry)),
+      ),
+    drop: (id: Id) => drop(id),
     subscribe(listener: () => void): () => void {
       listeners.add(listener);
       return () => listeners.delete(listener);
