@@ -15,7 +15,7 @@ import { RESTORE } from './second/sync';
 import { SIGNED_TOTALS } from './second/totals';
 
 // A released migration never changes: add the next one, and a stored database under test/released.
-const MIGRATIONS = [
+export const MIGRATIONS = [
   [LEDGER, TOTALS, RATES, PEOPLE, PHOTOS, SYNC].join('\n'),
   [LISTS, RESTORE, EXPENSES, SIGNED_TOTALS, BUDGETS, TEAM].join('\n'),
 ];
