@@ -1,3 +1,7 @@
+import { refundOf } from '@/lib/domain/refunds';
+import { nextTickNumber } from '@/lib/domain/sync/ticks';
+import { createBudgetService } from '@/lib/services/budgets';
+import { tripSettlement } from '@/lib/storage/queries/settlement';
 import { dropFormerHomeFigures } from '@/lib/storage/queries/rates';
 import { expenseInput, TODAY, tripInput } from '@/test/support/core';
 
@@ -12,6 +16,29 @@ export const createHistory = () => ({
   amounts: 100,
 });
 
+/** Marks a line of a plan as paid. `other` marks the same line if it knows both people, whatever else it lacks. */
+export async function markPaidOnBoth(device, other, random, history) {
+  const debtor = random.pick(await device.list('people'));
+  if (!debtor) return;
+  const trip = await device.repository.read((ledger) => ledger.get('trips', debtor.tripId));
+  const loan = { fromId: 'fund', toId: debtor.id, amount: '50', currency: trip.homeCurrency, day: TODAY, note: '' };
+  await device.handovers.add(trip.id, [loan]);
+  const { plan } = await device.repository.read((ledger) => tripSettlement(ledger, trip.id));
+  const line = plan.find(({ handoverId }) => handoverId === null);
+  if (!line) return;
+  const tick = await device.handovers.markPaid(trip.id, line);
+  history.added.set(tick.id, { ...tick, kind: 'handovers' });
+  await other.repository.write(async (ledger) => {
+    const known = ['fund', ...(await ledger.list('people', trip.id)).map(({ id }) => id)];
+    if (!known.includes(line.fromId) || !known.includes(line.toId)) return;
+    if ((await ledger.get('trips', trip.id)).homeCurrency !== trip.homeCurrency) return;
+    const tickNumber = nextTickNumber(await ledger.list('handovers', trip.id), line);
+    const twin = { ...tick, id: other.newId(), tickNumber, createdAt: ledger.now, updatedAt: ledger.now };
+    await ledger.put('handovers', [twin]);
+    history.added.set(twin.id, { ...twin, kind: 'handovers' });
+  });
+}
+
 /** Things that a user does on one device, each with its weight. One gives way when it has nothing to work on. */
 export function userActions(device, random, history) {
   const { repository, newId } = device;
@@ -20,7 +47,7 @@ export function userActions(device, random, history) {
     const record = await any(kind);
     if (record) await act(record);
   };
-  const note = (kind, record) => history.added.set(record.id, { kind, ...record });
+  const note = (kind, record) => history.added.set(record.id, { ...record, kind });
   const money = () => ({ amount: String(++history.amounts), currency: currencyFor(history.amounts) });
 
   async function choices(tripId) {
@@ -64,7 +91,13 @@ export function userActions(device, random, history) {
   const addExpense = on('trips', async ({ id: tripId }) => {
     const id = newId();
     const input = expenseInput({ item: `item-${id}`, ...money(), ...(await choices(tripId)) });
-    note('expenses', await device.expenses.add(tripId, input, { id }));
+    note('expenses', await device.expenses.add(tripId, input, { id, isCategoryChosen: random.chance(0.3) }));
+  });
+
+  const addRefund = on('expenses', async (expense) => {
+    const id = newId();
+    const input = expenseInput({ ...refundOf(expense), item: `item-${id}`, ...money() });
+    note('expenses', await device.expenses.add(expense.tripId, input, { id }));
   });
 
   const editMoney = on('expenses', async ({ id, amount }) => {
@@ -79,6 +112,7 @@ export function userActions(device, random, history) {
         random.pick([
           { id, categoryId },
           { id, payerId, shares },
+          { id, spread: { from: '2026-06-01', to: TODAY }, country: random.pick(['PT', 'ES']), isPersonal: true },
         ]),
       ]),
     );
@@ -114,16 +148,13 @@ export function userActions(device, random, history) {
     }),
   );
 
-  const setBudget = on('trips', async ({ id: tripId, homeCurrency: currency }) => {
-    const { id: categoryId } = await any('categories');
-    await put('budgets', {
-      id: `${tripId}.${categoryId}`,
-      tripId,
-      categoryId,
-      amount: random.pick([null, '50', '80']),
-      currency,
-      day: TODAY,
-    });
+  const setBudget = on('trips', async ({ id }) =>
+    createBudgetService(device).set(id, (await any('categories')).id, random.pick([null, '50', '80'])),
+  );
+
+  const setDues = on('people', async ({ id, tripId }) => {
+    await device.trips.edit(tripId, { settlesBy: random.pick(['shares', 'dues']), dues: money() });
+    await repository.write((ledger) => ledger.update('people', [{ id, dues: money() }]));
   });
 
   const listEntry = () => ({ id: newId(), name: `List ${random.below(4)}`, sortOrder: 9 });
@@ -131,6 +162,9 @@ export function userActions(device, random, history) {
   return [
     [1, addTrip],
     [12, async () => ((await any('trips')) ? addExpense() : addTrip())],
+    [4, addRefund],
+    [1, on('handovers', ({ id }) => deleting(() => device.handovers.remove(id)))],
+    [1, setDues],
     [7, editMoney],
     [4, editRest],
     [3, fetchRate],

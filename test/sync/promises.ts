@@ -27,13 +27,32 @@ export function assertWhole(contents) {
   assert(contents.paymentMethods.length > 0, 'no payment method is left');
 }
 
+const lineOf = ({ fromId, toId, amount, currency, tickNumber }) => [fromId, toId, amount, currency, tickNumber].join();
+
+/** Marks of one line, made on different devices, that were rightly made into one. */
+export function unitedTicks(contents, { added, deleted }) {
+  const ticks = [...added.values()].filter(({ tickNumber }) => tickNumber);
+  const isAccountedFor = ({ id }) => deleted.has(id) || contents.handovers.some((each) => each.id === id);
+  return ticks
+    .filter(
+      (tick) => !isAccountedFor(tick) && ticks.some((twin) => lineOf(twin) === lineOf(tick) && isAccountedFor(twin)),
+    )
+    .map(({ id }) => id);
+}
+
 /** Holds once the devices have caught up. */
 export function assertKept(contents, { added, deleted, replacedAmounts, replaced }) {
   const { files, ...kinds } = contents;
   const present = new Set(Object.values(kinds).flatMap((records) => records.map(({ id }) => id)));
   for (const id of deleted) assert(!present.has(id), `returned: ${id}`);
+  const united = unitedTicks(contents, { added, deleted });
+  const lines = contents.handovers.filter(({ tickNumber }) => tickNumber).map(lineOf);
+  assert.equal(new Set(lines).size, lines.length, 'a line of the plan is paid twice');
   for (const [id, { kind, expenseId }] of added) {
-    assert(present.has(id) || deleted.has(id) || deleted.has(expenseId), `lost: ${id} of ${kind}`);
+    assert(
+      present.has(id) || united.includes(id) || deleted.has(id) || deleted.has(expenseId),
+      `lost: ${id} of ${kind}`,
+    );
   }
   for (const { id, amount } of contents.expenses) assert(!replacedAmounts.has(amount), `lost: an edit of ${id}`);
   for (const { id, kind, categoryId } of added.values()) {

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { createTestClock, createTestSettings, openTestDatabase } from '@/test/support/core';
 import { createTestPhotoFiles } from '@/test/support/photoFiles';
-import { createHistory, userActions } from './actions';
+import { createHistory, markPaidOnBoth, userActions } from './actions';
 import { createCloud } from './cloud';
 import { cloudText, createDevice, settle } from './device';
-import { assertKept, assertNoTrace, assertWhole } from './promises';
+import { assertKept, assertNoTrace, assertWhole, unitedTicks } from './promises';
 import { createRandom } from './random';
 
 const STEPS = 42;
@@ -129,6 +129,7 @@ export async function simulate(seed) {
     const phone = random.pick(phones);
     await random.weighted([
       [40, () => act(phone).then(() => act(phone))],
+      [6, () => markPaidOnBoth(phone.app, random.pick(phones).app, random, history)],
       [12, () => sync(phone)],
       [12, () => catchUp(phone)],
       [12, () => transferSome(phone)],
@@ -167,6 +168,8 @@ export async function simulate(seed) {
     ...counts,
     added: history.added.size,
     deleted: history.deleted.size,
+    refunds: contents.expenses.filter(({ kind }) => kind === 'refund').length,
+    unitedTicks: unitedTicks(contents, history).length,
     recoveredTrips: named('trips', 'Recovered'),
     removedPeople: named('people', 'Removed person'),
     namesakes: contents.people.filter(({ name }) => / \d$/.test(name)).length,

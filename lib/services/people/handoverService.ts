@@ -3,6 +3,7 @@ import { Refusal } from '@/lib/domain/errors';
 import { decimalsProblem } from '@/lib/domain/money/readAmount';
 import { isRepriced } from '@/lib/domain/rates/conversion';
 import { endsProblem } from '@/lib/domain/settlement/handovers';
+import { nextTickNumber } from '@/lib/domain/sync/ticks';
 import type { Core } from '@/lib/services/core';
 import { freezeRates } from '@/lib/services/rates/freeze';
 import { priceEntry } from '@/lib/services/rates/pricing';
@@ -36,6 +37,7 @@ export function createHandoverService({ repository, clock, newId }: Core) {
       id: newId(),
       tripId,
       settles,
+      tickNumber: settles ? nextTickNumber(await ledger.list('handovers', tripId), input) : null,
       createdAt: ledger.now,
       updatedAt: ledger.now,
     };

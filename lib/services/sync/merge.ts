@@ -1,5 +1,6 @@
 import { LIMITS } from '@/lib/constants/limits';
 import { mergeRecord, numberNamesakes } from '@/lib/domain/sync/merge';
+import { repeatedTicks } from '@/lib/domain/sync/ticks';
 import { passOnSome, uniteNamesakes } from '@/lib/services/listHeirs';
 import { newTrip } from '@/lib/services/trips';
 import { keepFormerLessons } from '@/lib/storage/queries/lessons';
@@ -109,9 +110,14 @@ async function mergePage<K extends Kind>(ledger: Writer, snapshot: Snapshot, kin
   return changed;
 }
 
-/** Two devices can each add an "Anna". Both stay, since only the user knows whether they are one person. */
-async function numberPeople(ledger: Writer, subject: string) {
-  const people = await ledger.list('people', await livingId(ledger, 'trips', subject));
+/**
+ * A line of the plan that two devices marked as paid is one payment. But two people added as "Anna" both stay, since
+ * only the user knows whether they are one.
+ */
+async function settleDoubles(ledger: Writer, subject: string) {
+  const tripId = await livingId(ledger, 'trips', subject);
+  await ledger.bury('handovers', repeatedTicks(await ledger.list('handovers', tripId)), subject);
+  const people = await ledger.list('people', tripId);
   await ledger.update('people', numberNamesakes(people, LIMITS.personName), { background: true });
 }
 
@@ -158,7 +164,7 @@ export async function mergeSnapshot(
   if (!isTripDeleted) await applyAllDeletions();
   await repository.write(async (ledger) => {
     await keepFormerLessons(ledger, snapshot.formerLessons);
-    await (subject === LISTS_SCOPE ? uniteNamesakes(ledger) : numberPeople(ledger, subject));
+    await (subject === LISTS_SCOPE ? uniteNamesakes(ledger) : settleDoubles(ledger, subject));
   });
   while (!(await repository.write(passOnSome))) await pace();
 }
