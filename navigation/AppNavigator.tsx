@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } fro
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 import { CategoriesScreen } from '@/components/CategoriesScreen';
-import { ExchangesScreen } from '@/components/ExchangesScreen';
+import { CashScreen } from '@/components/CashScreen';
 import { ExpenseEditor } from '@/components/ExpenseEditor';
 import { HandoversScreen } from '@/components/HandoversScreen';
 import { PaymentMethodsScreen } from '@/components/PaymentMethodsScreen';
@@ -22,7 +22,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 const Trip = withTrip(TripTabs);
 const Expense = withTrip(ExpenseEditor);
-const Exchanges = withTrip(ExchangesScreen);
+const Cash = withTrip(CashScreen);
 const Statement = withTrip(StatementScreen);
 const Handovers = withTrip(HandoversScreen);
 const Plan = withTrip(PlanScreen);
@@ -55,7 +55,7 @@ export function AppNavigator() {
         <Stack.Screen name="Trip" component={Trip} />
         <Stack.Screen name="Expense" component={Expense} />
         <Stack.Screen name="Photo">{({ route }) => <PhotoViewer {...route.params} />}</Stack.Screen>
-        <Stack.Screen name="Exchanges" component={Exchanges} />
+        <Stack.Screen name="Cash" component={Cash} />
         <Stack.Screen name="Statement" component={Statement} />
         <Stack.Screen name="Handovers" component={Handovers} />
         <Stack.Screen name="Plan" component={Plan} />

@@ -1,4 +1,4 @@
-import type { Id } from './basics';
+import type { Decimal, Id } from './basics';
 
 export type ListKind = 'categories' | 'paymentMethods';
 
@@ -26,4 +26,8 @@ export interface Category extends ListEntry {
 
 export interface PaymentMethod extends ListEntry {
   aliases: string[];
+  /** Null until it has been marked either way. Read it with `isCashMethod`. */
+  isCash?: boolean | null;
+  /** The percentage that it adds to a purchase in foreign currency. */
+  foreignFee?: Decimal | null;
 }

@@ -1,4 +1,6 @@
 import type { CurrencyCode, Day, Decimal, Id, Instant, Moment, Money } from './basics';
+import type { OwnerId } from './cash';
+import type { ExpenseKind } from './expense';
 
 export type RateStatus = 'ok' | 'pending' | 'missing' | 'same';
 
@@ -20,6 +22,8 @@ export interface Conversion {
   /** An earlier day's figure, standing in until the entry's own day has passed. */
   rateProvisional: boolean;
   rateProblem: RateProblem | null;
+  /** The percentage that its method charged abroad when it was entered. It is in `rate` when that is the provider's. */
+  cardFee: Decimal | null;
 }
 
 /** Money on a day, with its worth in the trip's home currency. */
@@ -29,6 +33,10 @@ export interface Priced extends Money, Moment, Conversion {}
 export interface Spending extends Money {
   day: Day;
   paymentMethodId?: Id;
+  payerId?: Id | null;
+  /** The giver of money handed over. */
+  fromId?: Id;
+  kind?: ExpenseKind;
 }
 
 export type OwnRate = { source: 'typed'; rate: Decimal } | { source: 'charged'; charged: Decimal };
@@ -42,6 +50,9 @@ export interface ExchangeInput {
   gaveCurrency: CurrencyCode;
   gotAmount: Decimal;
   gotCurrency: CurrencyCode;
+  ownerId?: OwnerId;
+  /** Paid for from an account, not in cash. Until the statement's figure is typed, what it gave is what it got. */
+  isWithdrawal?: boolean;
 }
 
 /** Cash bought on a trip. */
@@ -49,7 +60,7 @@ export interface Exchange extends ExchangeInput {
   id: Id;
   tripId: Id;
   /** The day's rate of foreign money given, kept here so that every device works out the same average. */
-  gaveRate?: { home: CurrencyCode; rate: Decimal } | null;
+  gaveRate?: { home: CurrencyCode; rate: Decimal; isProvisional?: boolean } | null;
 }
 
 /** Units of a currency for one US dollar, as published on `date`. */

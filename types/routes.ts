@@ -15,7 +15,7 @@ export type StackRoutes = {
   /** Without an expense, it is the form for a new one, or for a refund of `refundOf`. */
   Expense: { tripId: Id; expenseId?: Id; refundOf?: Id };
   Photo: { expenseId: Id; photoId: Id };
-  Exchanges: { tripId: Id };
+  Cash: { tripId: Id };
   Statement: { tripId: Id; personId: Id };
   Handovers: { tripId: Id };
   Plan: { tripId: Id };

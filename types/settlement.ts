@@ -1,10 +1,11 @@
 import type { CurrencyCode, Day, Decimal, Id, Money } from './basics';
+import type { Holding } from './cash';
 import type { ExpenseKind, Total } from './expense';
 import type { Handover, Person } from './people';
 
 // Unless it names its own currency, a figure here is in the home currency, rounded to its smallest real unit.
 
-/** A row of the table. As shown, balance = paid + handedOver − received − owed + covered. */
+/** A row of the table. As shown, balance = paid + handedOver − received − owed + covered − heldBack. */
 export interface PersonAccount {
   person: Person;
   /** Their part of every converted expense. These and Unassigned add up to the trip's total. */
@@ -17,18 +18,10 @@ export interface PersonAccount {
   received: Decimal;
   /** The part of `owed` that gifts to the fund pay for. */
   covered: Decimal;
+  /** Kept from what they would get back, because the fund has spent it on expenses that nobody shares yet. */
+  heldBack: Decimal;
   /** Above zero they get money back, below zero they owe. */
   balance: Decimal;
-}
-
-/** The fund's money in one currency, as it was handed over and spent: left = moneyIn + exchanged − moneyOut. */
-export interface FundCurrency {
-  currency: CurrencyCode;
-  moneyIn: Decimal;
-  /** Bought with the fund's other currencies, or below zero, sold for them. */
-  exchanged: Decimal;
-  moneyOut: Decimal;
-  left: Decimal;
 }
 
 export interface FundAccount {
@@ -45,9 +38,9 @@ export interface FundAccount {
   left: Decimal;
   /** The part of the gifts that no expense has used. It stays in the fund. */
   giftsLeft: Decimal;
-  /** Entries without a rate, which are only in `byCurrency`. */
+  /** Entries without a rate. Those in cash are in `byCurrency` all the same. */
   unconvertedCount: number;
-  byCurrency: FundCurrency[];
+  byCurrency: Holding[];
 }
 
 export interface Payment {

@@ -79,7 +79,14 @@ export function ExpenseFields({ trip, expense, refunded, form }: Props) {
       )}
       <ConversionPanel
         trip={trip}
-        entry={{ amount, currency, day: moment.day, paymentMethodId }}
+        entry={{
+          amount,
+          currency,
+          day: moment.day,
+          paymentMethodId,
+          payerId: sharing.value.payerId,
+          kind: values.kind,
+        }}
         saved={expense}
         ownRate={ownRate}
         onOwnRate={setOwnRate}

@@ -1,54 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { HoldingRow } from '@/components/CashScreen/HoldingRow';
 import { FigureRow } from '@/components/PeopleTab/FigureRow';
+import { AppText } from '@/components/Shared/AppText';
 import { Button } from '@/components/Shared/Button';
 import { Section } from '@/components/Shared/Card';
 import { Headline, Stat } from '@/components/Shared/Headline';
 import { Notice } from '@/components/Shared/Notice';
-import { currencyOf } from '@/lib/constants/currencies';
-import { figureIn, formatMoney } from '@/lib/domain/money/format';
-import { sizeOf } from '@/lib/domain/settlement/wording';
+import { formatMoney } from '@/lib/domain/money/format';
+import { fundRemarks, fundRows } from '@/lib/domain/settlement/fundRows';
+import { negated } from '@/lib/domain/settlement/wording';
 import { countOf, joinWithAnd } from '@/lib/domain/text';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import type { Decimal } from '@/types/basics';
-import type { FundAccount, FundCurrency } from '@/types/settlement';
+import type { FundAccount } from '@/types/settlement';
 import type { Trip } from '@/types/trip';
-
-const PARTS = [
-  ['contributions', 'Put in by the team'],
-  ['gifts', 'Gifts'],
-  ['spent', 'Spent'],
-  ['refunds', 'Paid back'],
-  ['giftsLeft', 'Gifts not yet used'],
-] as const;
-
-function CurrencyRow({ trip, envelope }: { trip: Trip; envelope: FundCurrency }) {
-  const { currency, moneyIn, exchanged, moneyOut, left } = envelope;
-  const isSold = exchanged.startsWith('-');
-  const flows = Object.entries({ In: moneyIn, [isSold ? 'Sold' : 'Bought']: sizeOf(exchanged), Out: moneyOut })
-    .filter(([, amount]) => amount !== '0')
-    .map(([label, amount]) => `${label}\u00a0${figureIn(currency, amount)}`);
-  return (
-    <FigureRow
-      title={currencyOf(currency).name}
-      figure={formatMoney(left, currency, trip.homeCurrency)}
-      detail={flows.join(' · ')}
-    />
-  );
-}
 
 export function FundSummary({ trip, fund }: { trip: Trip; fund: FundAccount }) {
   const navigation = useAppNavigation();
-  const format = (amount: Decimal) => formatMoney(amount, trip.homeCurrency);
-  const parts = PARTS.filter(([part]) => fund[part] !== '0');
-  const difference =
-    fund.rateDifference === '0' ? undefined : `With ${format(fund.rateDifference)} from rates and rounding`;
+  const home = trip.homeCurrency;
+  const format = (amount: Decimal) => formatMoney(amount, home);
+  const rows = fundRows(fund);
   const isOverdrawn = fund.left.startsWith('-');
   const short = fund.byCurrency.filter(({ left }) => left.startsWith('-')).map(({ currency }) => currency);
   const exchangeButton = (
-    <Button
-      kind="quiet"
-      label="Record an exchange"
-      onPress={() => navigation.navigate('Exchanges', { tripId: trip.id })}
-    />
+    <Button kind="quiet" label="Record an exchange" onPress={() => navigation.navigate('Cash', { tripId: trip.id })} />
   );
   return (
     <>
@@ -68,22 +43,22 @@ export function FundSummary({ trip, fund }: { trip: Trip; fund: FundAccount }) {
           <Notice tone="warning" message="The fund has paid out more than came in. Record what was put into it." />
         )
       )}
-      {parts.length > 0 && (
+      {rows.length > 0 && (
         <Section title="In and out">
-          {parts.map(([part, title]) => (
-            <FigureRow
-              key={part}
-              title={title}
-              figure={format(fund[part])}
-              detail={part === 'spent' ? difference : undefined}
-            />
+          {rows.map(({ label, side, amount }) => (
+            <FigureRow key={label} title={label} figure={format(side === 'moneyIn' ? amount : negated(amount))} />
+          ))}
+          {fundRemarks(fund, home).map((remark) => (
+            <AppText key={remark} variant="caption" style={styles.remark}>
+              {remark}
+            </AppText>
           ))}
         </Section>
       )}
-      {fund.byCurrency.some(({ currency }) => currency !== trip.homeCurrency) && (
+      {fund.byCurrency.some(({ currency }) => currency !== home) && (
         <Section title="Left, by currency">
-          {fund.byCurrency.map((envelope) => (
-            <CurrencyRow key={envelope.currency} trip={trip} envelope={envelope} />
+          {fund.byCurrency.map((holding) => (
+            <HoldingRow key={holding.currency} holding={holding} home={home} />
           ))}
         </Section>
       )}
@@ -97,3 +72,5 @@ export function FundSummary({ trip, fund }: { trip: Trip; fund: FundAccount }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ remark: { paddingBottom: 10 } });

@@ -28,7 +28,7 @@ export function UnsettledNote({ tripId, settlement }: { tripId: Id; settlement: 
         />
       ))}
       {handovers.length > 0 && (
-        <Button kind="quiet" label="Record an exchange" onPress={() => navigation.navigate('Exchanges', { tripId })} />
+        <Button kind="quiet" label="Record an exchange" onPress={() => navigation.navigate('Cash', { tripId })} />
       )}
     </Notice>
   );

@@ -1,8 +1,8 @@
 import { Badge } from '@/components/Shared/Badge';
 import { formatDay } from '@/lib/domain/days';
 import { formatConverted } from '@/lib/domain/money/format';
-import { describeSource, PROBLEM_WORDS } from '@/lib/domain/rates/describe';
-import { formatEstimate, formatRate } from '@/lib/domain/rates/formatRate';
+import { describeRate, describeSource, PROBLEM_WORDS } from '@/lib/domain/rates/describe';
+import { formatEstimate } from '@/lib/domain/rates/formatRate';
 import { useConversion, type TypedEntry } from '@/lib/hooks/rates/useConversion';
 import type { Expense } from '@/types/expense';
 import type { Conversion, GivenRate } from '@/types/rates';
@@ -38,9 +38,9 @@ export function ConversionPanel({ trip, entry, saved, ownRate, onOwnRate }: Prop
   const guess = rate === null && rateProblem !== 'tooLarge' ? estimate : null;
   const exact = conversion && formatConverted(conversion);
   const figure = amount && (guess ? formatEstimate(amount, guess.rate, home) : exact);
-  const basis = rate
-    ? formatRate(rate, currency, home)
-    : guess && `Estimate from ${formatDay(guess.date)}, not in totals`;
+  const basis = guess
+    ? `Estimate from ${formatDay(guess.date)}, not in totals`
+    : conversion && describeRate(conversion, currency);
   const origin = rateProblem ? PROBLEM_WORDS[rateProblem] : conversion && describeSource(conversion);
   const isAsked = amount !== null || Boolean(rate);
   // Each line keeps its place while empty: an answer that made the card grow would move the fields under a tap.

@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { AppText } from '@/components/Shared/AppText';
 import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
 import { OptionField } from '@/components/Shared/OptionField';
-import { CASH_METHOD_ID } from '@/lib/constants/seeds';
+import { isCashMethod } from '@/lib/domain/cash/methods';
 import { countOf } from '@/lib/domain/text';
-import { useListUsage, useRatesKept } from '@/lib/hooks/useListForms';
+import { usePaymentMethods } from '@/lib/hooks/queries/lists';
+import { useListUsage, useRepricedCount } from '@/lib/hooks/useListForms';
 import type { AnySheetControl } from '@/lib/hooks/useSheet';
 import type { Id } from '@/types/basics';
-import type { ListKind } from '@/types/lists';
+import type { ListKind, PaymentMethod } from '@/types/lists';
 
 type Entry = { id: Id; name: string };
 
@@ -24,11 +25,12 @@ type Props = Removal & { control: AnySheetControl; onDone: () => void };
 
 const NO_HEIR = { id: null, name: 'Nothing' };
 
-function MethodChange({ entry, heirId }: { entry: Entry; heirId: Id }) {
-  const ratesKept = useRatesKept(entry.id, heirId) ?? 0;
+function MethodChange({ entry, heir }: { entry: Entry; heir: PaymentMethod }) {
+  const ratesKept = useRepricedCount(entry.id, heir) ?? 0;
+  const [wasCash, isCash] = [entry, heir].map(isCashMethod);
   const sentences = [
-    entry.id === CASH_METHOD_ID && 'They will no longer count as cash spent.',
-    heirId === CASH_METHOD_ID && 'They will count as cash spent.',
+    wasCash && !isCash && 'They will no longer count as cash spent.',
+    isCash && !wasCash && 'They will count as cash spent.',
     'No converted amount changes.',
     ratesKept > 0 &&
       `${countOf(ratesKept, 'expense keeps its rate as its', 'expenses keep their rates as their')} own.`,
@@ -40,9 +42,11 @@ function MethodChange({ entry, heirId }: { entry: Entry; heirId: Id }) {
 export function RemoveEntrySheet({ control, kind, entry, others, onRemove, onDone, ...props }: Props) {
   const usage = useListUsage(kind, entry.id);
   const [chosenId, setChosenId] = useState<Id | null>(null);
+  const methods = usePaymentMethods();
   if (!usage) return null;
   const isUsed = usage.expenses > 0;
   const heirId = chosenId ?? (isUsed ? props.heirId : null);
+  const heirMethod = kind === 'paymentMethods' && methods?.find(({ id }) => id === heirId);
   const expenses = isUsed
     ? `It is on ${countOf(usage.expenses, 'expense')}, which will be kept.`
     : 'No expense uses it.';
@@ -65,7 +69,7 @@ export function RemoveEntrySheet({ control, kind, entry, others, onRemove, onDon
           onChange={setChosenId}
         />
       )}
-      {kind === 'paymentMethods' && heirId && <MethodChange entry={entry} heirId={heirId} />}
+      {heirMethod && <MethodChange entry={entry} heir={heirMethod} />}
     </ConfirmSheet>
   );
 }

@@ -52,7 +52,7 @@ export function TripOptions({ control, trip, onEdit }: { control: AnySheetContro
           title="Cash exchanges"
           detail="Convert cash at the rate that you really got"
           icon="swap-horizontal-outline"
-          onPress={() => control.close(() => navigation.navigate('Exchanges', { tripId: trip.id }))}
+          onPress={() => control.close(() => navigation.navigate('Cash', { tripId: trip.id }))}
         />
         <ChoiceRow
           title="Usual payment"

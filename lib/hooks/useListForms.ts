@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { CATEGORY_COLORS, CATEGORY_ICONS } from '@/lib/constants/categoryLooks';
 import { LIMITS } from '@/lib/constants/limits';
+import { isCashMethod } from '@/lib/domain/cash/methods';
 import { listNameField, requiredLine } from '@/lib/domain/fields';
 import { tidyText } from '@/lib/domain/text';
 import { repricedAmong } from '@/lib/services/listHeirs';
@@ -74,10 +75,10 @@ export const useListUsage = (kind: ListKind, id: Id) =>
     }),
   }).data;
 
-/** How many of a payment method's expenses would take their rate with them, as their own. */
-export const useRatesKept = (id: Id, heirId: Id) =>
+/** How many of a payment method's expenses would have another rate if they were paid with `method`. */
+export const useRepricedCount = (id: Id, method: PaymentMethod) =>
   useLedgerQuery({
-    key: ['ratesKept', id, heirId],
-    reads: ['expenses', 'exchanges'],
-    read: async (ledger) => (await repricedAmong(ledger, await convertedBesideExchanges(ledger, id), heirId)).length,
+    key: ['repricedCount', id, method.id, isCashMethod(method)],
+    reads: ['expenses', 'exchanges', 'paymentMethods'],
+    read: async (ledger) => (await repricedAmong(ledger, await convertedBesideExchanges(ledger, id), method)).length,
   }).data;

@@ -1,6 +1,8 @@
 import { budgetIdOf } from '@/lib/domain/budget';
+import { isCashMethod } from '@/lib/domain/cash/methods';
 import { mergeNamesakes, successionsOf, type Succession } from '@/lib/domain/lists';
-import { convert, isCash } from '@/lib/domain/rates/conversion';
+import { ownersRatesOf } from '@/lib/domain/rates/cashRates';
+import { isCash, review } from '@/lib/domain/rates/conversion';
 import { mergeRecord } from '@/lib/domain/sync/merge';
 import { allEntries, budgetsOfCategory, expensesUsing, LIST_FIELDS, LIST_KINDS } from '@/lib/storage/queries/lists';
 import { livingId, stampedByIds } from '@/lib/storage/queries/syncRecords';
@@ -9,7 +11,7 @@ import { tableOf, type Stamped } from '@/lib/storage/records';
 import type { Writer } from '@/lib/storage/writer';
 import type { Id } from '@/types/basics';
 import type { Expense } from '@/types/expense';
-import type { ListKind } from '@/types/lists';
+import type { ListKind, PaymentMethod } from '@/types/lists';
 import { knownRates } from './rates/pricing';
 
 // What points at a removed category or payment method follows its heir, on every device and whenever it arrives.
@@ -18,24 +20,27 @@ import { knownRates } from './rates/pricing';
 const BACKGROUND = { background: true };
 const PAGE_SIZE = 100;
 
-/** The expenses whose rate would change if they were paid with `heirId`, since cash has a rate of its own. */
-export async function repricedAmong(ledger: Reader, expenses: Expense[], heirId: Id): Promise<Expense[]> {
-  const moved = (expense: Expense) => ({ ...expense, paymentMethodId: heirId });
-  const exposed = expenses.filter((each) => each.rateStatus === 'ok' && isCash(each) !== isCash(moved(each)));
+/** The expenses whose rate would change if they were paid with `method`, since cash has a rate of its own. */
+export async function repricedAmong(ledger: Reader, expenses: Expense[], method: PaymentMethod): Promise<Expense[]> {
+  const moved = (expense: Expense) => ({ ...expense, paymentMethodId: method.id });
+  const methods = await allEntries(ledger, 'paymentMethods');
+  const exposed = expenses.filter((each) => each.rateStatus === 'ok' && isCash(each, methods) !== isCashMethod(method));
   const repriced: Expense[][] = [];
   for (const tripId of new Set(exposed.map((expense) => expense.tripId))) {
     const trip = await ledger.get('trips', tripId);
     if (!trip) continue;
     const inTrip = exposed.filter((expense) => expense.tripId === tripId);
-    const known = await knownRates(ledger, trip, [...inTrip, ...inTrip.map(moved)]);
-    repriced.push(inTrip.filter((expense) => convert(moved(expense), known, expense).rate !== expense.rate));
+    const cash = ownersRatesOf(await ledger.list('exchanges', tripId), trip.homeCurrency);
+    const known = { ...(await knownRates(ledger, trip, inTrip)), cash, methods: [method] };
+    repriced.push(inTrip.filter((expense) => review(moved(expense), known).rate !== expense.rate));
   }
   return repriced.flat();
 }
 
 /** No figure changes: an expense that its new method would convert differently keeps its rate as its own. */
 async function moveExpenses(ledger: Writer, kind: ListKind, expenses: Expense[], heirId: Id) {
-  const repriced = new Set(kind === 'paymentMethods' ? await repricedAmong(ledger, expenses, heirId) : []);
+  const [method] = kind === 'paymentMethods' ? await stampedByIds(ledger, kind, [heirId]) : [];
+  const repriced = new Set(method && (await repricedAmong(ledger, expenses, method)));
   const patches = expenses.map((expense) => ({
     id: expense.id,
     [LIST_FIELDS[kind]]: heirId,

@@ -10,7 +10,7 @@ import type { Core } from './core';
 import { passOnSome } from './listHeirs';
 
 export type CategoryInput = Pick<Category, 'name' | 'icon' | 'color'>;
-export type PaymentMethodInput = Pick<PaymentMethod, 'name' | 'aliases'>;
+export type PaymentMethodInput = Pick<PaymentMethod, 'name' | 'aliases' | 'isCash' | 'foreignFee'>;
 
 type Named = { id: Id; name: string; aliases?: string[] };
 

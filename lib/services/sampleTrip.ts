@@ -49,6 +49,7 @@ export const addSampleTrip = ({ repository, clock, newId }: Core): Promise<void>
         gaveCurrency: 'USD',
         gotAmount: '3700',
         gotCurrency: 'GTQ',
+        ownerId: FUND,
       },
     ]);
 

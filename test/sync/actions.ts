@@ -63,7 +63,7 @@ export function userActions(device, random, history) {
   /** Notes as deleted all that the device could see go. */
   async function deleting(job) {
     const ids = async () => {
-      const kinds = ['trips', 'people', 'handovers', 'expenses', 'photos'];
+      const kinds = ['trips', 'people', 'exchanges', 'handovers', 'expenses', 'photos'];
       const sql = kinds.map((kind) => `SELECT id FROM ${kind}`).join(' UNION ALL ');
       return (await device.database.query(sql)).map(({ id }) => id);
     };
@@ -136,6 +136,24 @@ export function userActions(device, random, history) {
     note('handovers', handover);
   });
 
+  const addExchange = on('trips', async ({ id: tripId }) => {
+    const ownerId = (await choices(tripId)).payerId ?? 'fund';
+    const exchange = { day: TODAY, gaveAmount: '100', gaveCurrency: 'CHF', gotAmount: '800', gotCurrency: 'GTQ' };
+    const id = newId();
+    await put('exchanges', { ...exchange, id, tripId, ownerId, isWithdrawal: random.chance(0.5) });
+    note('exchanges', { id });
+  });
+
+  const editExchange = on('exchanges', async ({ id, tripId }) => {
+    const patch = random.pick([{ ownerId: (await choices(tripId)).payerId }, { gaveAmount: money().amount }]);
+    await repository.write((ledger) => ledger.update('exchanges', [{ ...patch, id }]));
+  });
+
+  const editMethod = on('paymentMethods', ({ id }) => {
+    const terms = { isCash: random.chance(0.5), foreignFee: random.pick([null, '3']) };
+    return repository.write((ledger) => ledger.update('paymentMethods', [{ ...terms, id }]));
+  });
+
   const editTrip = on('trips', async ({ id }) => {
     const { payerId, paymentMethodId } = await choices(id);
     await device.trips.edit(id, { mePersonId: payerId, usualPayerId: payerId, usualPaymentMethodId: paymentMethodId });
@@ -174,6 +192,10 @@ export function userActions(device, random, history) {
     ],
     [7, addPerson],
     [4, addHandover],
+    [2, addExchange],
+    [1, editExchange],
+    [1, on('exchanges', ({ id }) => deleting(() => repository.write((ledger) => ledger.remove('exchanges', [id]))))],
+    [1, editMethod],
     [2, editTrip],
     [1, changeHome],
     [2, setBudget],

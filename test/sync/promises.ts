@@ -19,6 +19,8 @@ export function assertWhole(contents) {
     if (money.rate) assert.equal(+money.convertedAmount, money.amount * money.rate, `torn: ${id} has another rate`);
   }
   for (const { id, tripId, fromId } of contents.handovers) assert(isParty(fromId, tripId), `dangling: handover ${id}`);
+  for (const { id, tripId, ownerId } of contents.exchanges)
+    assert(isParty(ownerId, tripId), `dangling: exchange ${id}`);
   for (const { id, tripId, expenseId } of contents.photos)
     assert(has('expenses', expenseId, tripId), `dangling: ${id}`);
   for (const { id, mePersonId, usualPayerId } of contents.trips) {

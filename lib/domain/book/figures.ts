@@ -1,7 +1,7 @@
 import { formatDay } from '@/lib/domain/days';
 import { shownAmount } from '@/lib/domain/money/decimal';
 import { figureIn } from '@/lib/domain/money/format';
-import { formatRate } from '@/lib/domain/rates/formatRate';
+import { describeRate } from '@/lib/domain/rates/describe';
 import type { CurrencyCode, Money } from '@/types/basics';
 import type { Total } from '@/types/expense';
 import type { Priced, RateSource } from '@/types/rates';
@@ -27,10 +27,7 @@ function rateCell(entry: Priced): Content {
   if (rateStatus === 'same') return '–';
   if (rate === null) return 'No rate yet';
   const origin = rateSource && rateSource !== 'provider' ? OWN_RATES[rateSource] : rateDate && formatDay(rateDate);
-  return [
-    formatRate(rate, entry.currency, entry.homeCurrency),
-    detail(rateProvisional ? `${origin}, provisional` : origin),
-  ];
+  return [describeRate(entry, entry.currency), detail(rateProvisional ? `${origin}, provisional` : origin)];
 }
 
 export const isForeign = ({ rateStatus }: Priced): boolean => rateStatus !== 'same';

@@ -1,19 +1,17 @@
+import { describeExchangeRate, flowsIn } from '@/lib/domain/cash/wording';
 import { formatDay } from '@/lib/domain/days';
-import { sumOf } from '@/lib/domain/money/decimal';
-import { figureIn, formatMoney } from '@/lib/domain/money/format';
-import { formatExchangeRate } from '@/lib/domain/rates/formatRate';
+import { figureIn } from '@/lib/domain/money/format';
+import { fundRemarks, fundRows, type FundRow } from '@/lib/domain/settlement/fundRows';
 import { partyName } from '@/lib/domain/settlement/parties';
-import { negated, RATES_AND_ROUNDING } from '@/lib/domain/settlement/wording';
 import { countOf } from '@/lib/domain/text';
-import type { Decimal } from '@/types/basics';
 import type { Book } from '@/types/book';
-import type { FundCurrency } from '@/types/settlement';
+import type { CashFlow, Holding } from '@/types/cash';
 import { isForeign, moneyColumns, withCode } from './figures';
 import { detail, remark, section, subheading, type Content } from './markup';
 import { table, type Column } from './table';
 
-function byCurrencyTable(rows: FundCurrency[]): Content {
-  const column = (head: string, field: Exclude<keyof FundCurrency, 'currency'>): Column<FundCurrency> => ({
+function byCurrencyTable(rows: Holding[]): Content {
+  const column = (field: CashFlow | 'left', head: string): Column<Holding> => ({
     head,
     width: 20,
     isFigure: true,
@@ -21,39 +19,29 @@ function byCurrencyTable(rows: FundCurrency[]): Content {
   });
   return table(rows, [
     { head: 'By currency', width: 20, cell: ({ currency }) => currency },
-    column('In', 'moneyIn'),
-    rows.some(({ exchanged }) => exchanged !== '0') && column('Exchanged', 'exchanged'),
-    column('Out', 'moneyOut'),
-    column('Left', 'left'),
+    ...flowsIn(rows).map(([flow, name]) => column(flow, name)),
+    column('left', 'Left'),
   ]);
 }
 
 export function fundSection({ trip: { homeCurrency: home }, settlement: { fund } }: Book): Content {
   if (!fund) return null;
-  const figure = (amount?: Decimal) => amount && figureIn(home, amount);
-  const hasDifference = fund.rateDifference !== '0';
-  const lines = [
-    { label: 'Contributions from the team', moneyIn: fund.contributions },
-    { label: 'Gifts from outside', moneyIn: fund.gifts },
-    { label: 'Expenses paid', moneyOut: sumOf([fund.spent, negated(fund.rateDifference)]) },
-    ...(hasDifference ? [{ label: RATES_AND_ROUNDING, moneyOut: fund.rateDifference }] : []),
-    { label: 'Paid back to people', moneyOut: fund.refunds },
-  ];
+  const column = (head: string, side: FundRow['side']): Column<FundRow> => ({
+    head,
+    width: 20,
+    isFigure: true,
+    cell: (row) => row.side === side && figureIn(home, row.amount),
+    foot: figureIn(home, fund[side]),
+  });
   return section(
     'The team fund',
-    table(lines, [
+    table(fundRows(fund), [
       { head: `In ${home}`, width: 40, cell: ({ label }) => label, foot: 'Total' },
-      { head: 'In', width: 20, isFigure: true, cell: ({ moneyIn }) => figure(moneyIn), foot: figure(fund.moneyIn) },
-      { head: 'Out', width: 20, isFigure: true, cell: ({ moneyOut }) => figure(moneyOut), foot: figure(fund.moneyOut) },
-      { head: 'Left', width: 20, isFigure: true, cell: () => null, foot: figure(fund.left) },
+      column('In', 'moneyIn'),
+      column('Out', 'moneyOut'),
+      { head: 'Left', width: 20, isFigure: true, cell: () => null, foot: figureIn(home, fund.left) },
     ]),
-    remark(
-      hasDifference &&
-        `${RATES_AND_ROUNDING}: what the fund really spent, less the sum of its expenses, each converted by itself.`,
-    ),
-    remark(
-      fund.giftsLeft !== '0' && `${formatMoney(fund.giftsLeft, home)} of the gifts is unspent and stays in the fund.`,
-    ),
+    fundRemarks(fund, home).map((each) => remark(each)),
     remark(
       fund.unconvertedCount > 0 &&
         `Not in the ${home} figures: ${countOf(fund.unconvertedCount, 'entry', 'entries')} with no rate yet.`,
@@ -67,11 +55,19 @@ export function handoversSection({ trip, people, handovers, exchanges }: Book): 
   const dateColumn = { head: 'Date', width: 14, cell: ({ day }: { day: string }) => formatDay(day) };
   const exchangeTable = table(exchanges, [
     dateColumn,
+    people.length > 0 && {
+      head: 'Whose',
+      width: 18,
+      cell: ({ ownerId }) => (ownerId ? partyName(ownerId, people) : 'Not recorded'),
+    },
     {
       head: 'Gave',
       width: 26,
       isFigure: true,
-      cell: (row) => withCode({ amount: row.gaveAmount, currency: row.gaveCurrency }),
+      cell: (row) => [
+        row.gaveCurrency !== row.gotCurrency && withCode({ amount: row.gaveAmount, currency: row.gaveCurrency }),
+        detail(row.isWithdrawal && 'from an account'),
+      ],
     },
     {
       head: 'Got',
@@ -79,7 +75,7 @@ export function handoversSection({ trip, people, handovers, exchanges }: Book): 
       isFigure: true,
       cell: (row) => withCode({ amount: row.gotAmount, currency: row.gotCurrency }),
     },
-    { head: 'Rate', width: 34, isFigure: true, cell: formatExchangeRate },
+    { head: 'Rate', width: 34, isFigure: true, cell: (row) => describeExchangeRate(row, home) },
   ]);
   if (handovers.length === 0) return exchanges.length > 0 && section('Cash exchanged', exchangeTable);
   return section(

@@ -1,8 +1,10 @@
 import { formatDay } from '@/lib/domain/days';
 import { sumOf } from '@/lib/domain/money/decimal';
 import { figureIn, formatMoney } from '@/lib/domain/money/format';
+import { describeCashToChange, describeOverdrawn } from '@/lib/domain/settlement/fundCash';
 import { partyName } from '@/lib/domain/settlement/parties';
 import { openFirst } from '@/lib/domain/settlement/plan';
+import { describeHeldBack } from '@/lib/domain/settlement/wording';
 import { countOf } from '@/lib/domain/text';
 import type { Book } from '@/types/book';
 import type { Person } from '@/types/people';
@@ -49,6 +51,7 @@ export function peopleSection({ settlement }: Book): Content {
   const formula = [
     credits.map(([head]) => head).join(' + '),
     isUsed('received') && 'Received',
+    isUsed('heldBack') && 'Held back',
     isOwedApart ? 'Share to settle' : 'Share',
   ];
   return section(
@@ -59,6 +62,7 @@ export function peopleSection({ settlement }: Book): Content {
       isOwedApart && column('Share to settle', 'owed'),
       ...(hasBalances ? credits.map(([head, field]) => column(head, field)) : []),
       isUsed('received') && column('Received', 'received'),
+      isUsed('heldBack') && column('Held back', 'heldBack'),
       hasBalances && column('Balance', 'balance'),
     ]),
     remark(
@@ -79,6 +83,7 @@ export function planSection({ people, settlement }: Book): Content {
   const worth = formatMoney(converted, home) + (unconvertedCount > 0 ? `, +${unconvertedCount} unconverted` : '');
   return section(
     'Settling up',
+    remark(describeCashToChange(settlement)),
     plan.length === 0
       ? remark('No payments are due.')
       : table(openFirst(plan), [
@@ -88,6 +93,10 @@ export function planSection({ people, settlement }: Book): Content {
           { head: 'Status', width: 16, isFigure: true, cell: ({ handoverId }) => (handoverId ? 'Paid' : 'To pay') },
         ]),
     remark(count > 0 && `This leaves out ${countOf(count, 'expense')} with no payer, sharers or rate (${worth}).`),
-    remark(fund !== null && count > 0 && 'Whatever the fund paid of those, it will lack when it makes these payments.'),
+    remark(describeHeldBack(settlement)),
+    remark(describeOverdrawn(settlement)),
+    remark(
+      !!fund?.unconvertedCount && 'Whatever the fund paid without a rate, it will lack when it makes these payments.',
+    ),
   );
 }

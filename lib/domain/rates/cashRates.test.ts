@@ -16,7 +16,7 @@ test.each([
   ['takes off what was changed back', 'USD', ['100 USD > 800 GTQ', '300 GTQ > 30 USD'], { GTQ: '0.14' }],
   ['lets no small rest carry the whole margin', 'USD', ['100 USD > 800 GTQ', '799 GTQ > 90 USD'], { GTQ: '0.125' }],
   ['ignores selling more than was bought', 'USD', ['100 USD > 800 GTQ', '900 GTQ > 99 USD'], { GTQ: '0.125' }],
-  ['values cash brought along by what it sold for', 'EUR', ['100 USD > 88 EUR'], { USD: '0.88' }],
+  ['is not set by selling leftovers that were never bought', 'USD', ['5 GBP > 5 USD'], {}],
   [
     'ends where a chain turns back',
     'KRW',

@@ -1,5 +1,16 @@
 import { formatDay } from '@/lib/domain/days';
+import type { CurrencyCode } from '@/types/basics';
 import type { Conversion, RateProblem } from '@/types/rates';
+import { feeInRate, formatFee, withFee } from './cardFee';
+import { formatRate } from './formatRate';
+
+/** "1 EUR = 1.1111 USD + 3% card fee", or null while it has no rate. */
+export function describeRate(conversion: Conversion, currency: CurrencyCode): string | null {
+  if (conversion.rate === null) return null;
+  const fee = feeInRate(conversion);
+  const rate = formatRate(withFee(conversion.rate, null, fee), currency, conversion.homeCurrency);
+  return fee ? `${rate} + ${formatFee(fee)} card fee` : rate;
+}
 
 /** Where a converted entry's rate came from. */
 export function describeSource({ rateSource, rateDate }: Conversion): string | null {

@@ -1,6 +1,6 @@
 import type { CurrencyCode } from '@/types/basics';
+import type { Holding } from '@/types/cash';
 import { FUND } from '@/types/people';
-import type { FundCurrency } from '@/types/settlement';
 import type { Transfer } from './payments';
 import type { Spending, Sums } from './spending';
 import { addUp, toFine, type Fine } from './units';
@@ -9,7 +9,7 @@ import { addUp, toFine, type Fine } from './units';
  * What the fund really spent, known once it has no foreign money left: all that it was handed, less what it handed
  * back and what it holds in the home currency. Null until then.
  */
-export function realSpending(byCurrency: FundCurrency[], transfers: Transfer[], home: CurrencyCode): Fine | null {
+export function realSpending(byCurrency: Holding[], transfers: Transfer[], home: CurrencyCode): Fine | null {
   if (byCurrency.some(({ currency, left }) => currency !== home && left !== '0')) return null;
   const handed = transfers.map(({ fromId, toId, amount }) => (toId === FUND ? amount : fromId === FUND ? -amount : 0n));
   return addUp(handed) - addUp(byCurrency.map(({ left }) => toFine(left)));
@@ -23,7 +23,7 @@ export const listedSpending = ({ paid, unassigned }: Spending): Fine => (paid.ge
  */
 export function withRealSpending(spending: Spending, real: Fine | null): Spending {
   const listed = listedSpending(spending);
-  if (real === null || real <= 0n || listed === 0n || listed === real) return spending;
+  if (real === null || real <= 0n || listed <= 0n || listed === real) return spending;
   const scaled = (amount: Fine) => (amount * real) / listed;
   const paidByFund = scaled(spending.unassigned.paidByFund);
   const fund: Sums = new Map([...spending.shares.fund].map(([id, share]) => [id, scaled(share)]));

@@ -18,7 +18,7 @@ const lineOf = ({ fromId, toId, amount }: Transfer, handoverId: Id | null): Plan
   handoverId,
 });
 
-function balancesBefore(balances: Balance[], ticks: Tick[]): Balance[] {
+export function balancesBefore(balances: Balance[], ticks: Tick[]): Balance[] {
   const moved: Sums = new Map();
   for (const { fromId, toId, amount } of ticks) {
     addTo(moved, fromId, amount);

@@ -62,7 +62,7 @@ const settleTrip = ({ expenses, hasFund, ...trip }) =>
     total: { converted: sumOf(expenses.map(({ amount }) => amount ?? '0')), count: expenses.length },
     // Its foreign money never comes out even, so the fund goes by its expenses.
     fund: hasFund
-      ? { spent: [{ amount: '0.5', currency: 'USD', charged: null }], unconvertedCount: 0, exchanges: [] }
+      ? { outlays: [{ payerId: FUND, amount: '0.5', currency: 'USD', isCash: true, atHome: '1' }], exchanges: [] }
       : null,
   });
 

@@ -1,13 +1,14 @@
+import type { CashBooks } from '@/lib/domain/cash/purse';
+import { fundsPurse } from '@/lib/domain/cash/purses';
 import { shownAmount } from '@/lib/domain/money/decimal';
 import type { CurrencyCode } from '@/types/basics';
 import type { Total } from '@/types/expense';
 import { FUND, OUTSIDE, type Handover, type Person } from '@/types/people';
-import type { Exchange } from '@/types/rates';
 import type { Settlement } from '@/types/settlement';
 import { roundAccounts } from './accounts';
-import { fundByCurrency, type FundOutlay } from './envelope';
 import { listedSpending, realSpending, withRealSpending } from './fund';
-import { planFor } from './plan';
+import { bearUnassigned } from './heldBack';
+import { balancesBefore, planFor } from './plan';
 import { addUpSpending, type ExpenseGroup } from './spending';
 import { fromFine, roundToUnit, toFine, unitOf, type Fine } from './units';
 
@@ -18,8 +19,8 @@ export interface TripMoney {
   total: Total;
   /** In the order in which they were recorded. */
   handovers: Handover[];
-  /** Null on a trip without a fund. Exchanges are in order of day. */
-  fund: { spent: FundOutlay[]; unconvertedCount: number; exchanges: Exchange[] } | null;
+  /** Null on a trip without a fund. */
+  fund: Pick<CashBooks, 'outlays' | 'exchanges'> | null;
 }
 
 const asDecimals = <Key extends string>(figures: Record<Key, Fine>) =>
@@ -45,21 +46,39 @@ export function settle({ homeCurrency, people, groups, total, fund, ...money }: 
     ...spending.paid.values(),
     ...[spending.unassigned, ...transfers].map(({ amount }) => amount),
   ]);
-  const byCurrency = fund ? fundByCurrency(handovers, fund, homeCurrency) : [];
+  const purse = fund && fundsPurse({ ...fund, handovers, home: homeCurrency });
+  const byCurrency = purse?.holdings ?? [];
   const unconvertedCount =
-    (fund?.unconvertedCount ?? 0) + unconverted.filter(({ fromId, toId }) => fromId === FUND || toId === FUND).length;
+    (purse?.unconvertedCount ?? 0) + unconverted.filter(({ fromId, toId }) => fromId === FUND || toId === FUND).length;
   const real = unconvertedCount === 0 ? realSpending(byCurrency, transfers, homeCurrency) : null;
   const borne = withRealSpending(spending, real);
   const table = roundAccounts({ personIds, spending, borne, transfers, total: toFine(total.converted), unit });
 
   const { received: moneyIn, handedOver: refunds, paid } = table.accountOf(FUND);
   const gifts = table.accountOf(OUTSIDE).handedOver;
-  const spent = paid + roundToUnit(borne.unassigned.paidByFund, unit);
+  const spentOnNobody = roundToUnit(borne.unassigned.paidByFund, unit);
+  const spent = paid + spentOnNobody;
+
+  const ticks = transfers
+    .filter(({ settles }) => settles)
+    .map((tick) => ({ ...tick, amount: roundToUnit(tick.amount, unit) }));
+  const claims = personIds.map((id) => ({ id, amount: table.accountOf(id).balance }));
+  // By the balances before any line was paid, so that paying one does not move the others.
+  const { giftsLeft, heldBack } = bearUnassigned(
+    spentOnNobody,
+    gifts - table.giftsUsed,
+    balancesBefore(claims, ticks),
+    unit,
+  );
+  const accounts = people.map((person, index) => {
+    const [account, held = 0n] = [table.accountOf(person.id), heldBack[index]];
+    return { person, figures: { ...account, heldBack: held, balance: account.balance - held } };
+  });
 
   return {
     homeCurrency,
     unit: fromFine(unit),
-    accounts: people.map((person) => ({ person, ...asDecimals(table.accountOf(person.id)) })),
+    accounts: accounts.map(({ person, figures }) => ({ person, ...asDecimals(figures) })),
     unassigned: { amount: fromFine(table.unassigned), count: spending.unassigned.count },
     total,
     hasBalances: handovers.length > 0 || spending.lacking.noPayer < total.count,
@@ -73,7 +92,7 @@ export function settle({ homeCurrency, people, groups, total, fund, ...money }: 
         refunds,
         moneyOut: spent + refunds,
         left: moneyIn - spent - refunds,
-        giftsLeft: gifts - table.giftsUsed,
+        giftsLeft,
       }),
       unconvertedCount,
       byCurrency,
@@ -84,8 +103,8 @@ export function settle({ homeCurrency, people, groups, total, fund, ...money }: 
       handovers: unconverted.map(({ amount, currency }) => ({ amount, currency })),
     },
     plan: planFor(
-      personIds.map((id) => ({ id, amount: table.accountOf(id).balance })),
-      transfers.filter(({ settles }) => settles).map((tick) => ({ ...tick, amount: roundToUnit(tick.amount, unit) })),
+      accounts.map(({ person, figures }) => ({ id: person.id, amount: figures.balance })),
+      ticks,
       fund !== null,
     ),
   };

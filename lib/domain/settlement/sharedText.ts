@@ -1,12 +1,14 @@
 import { formatDay } from '@/lib/domain/days';
 import { formatMoney } from '@/lib/domain/money/format';
 import type { Settlement, Statement } from '@/types/settlement';
+import { describeCashToChange, describeOverdrawn } from './fundCash';
 import { describeEnds } from './handovers';
 import { openFirst } from './plan';
 import {
   balanceTerms,
   describeBalance,
   describeGiftsLeft,
+  describeHeldBack,
   describeLine,
   describePart,
   describePayment,
@@ -29,8 +31,14 @@ export function planText(tripName: string, settlement: Settlement): string {
   );
   return paragraphs([
     [`${tripName}: settling up`],
+    [describeCashToChange(settlement)],
     plan.length > 0 ? lines : ['No payments are needed.'],
-    [describeUnsettled(settlement), describeGiftsLeft(settlement)],
+    [
+      describeOverdrawn(settlement),
+      describeUnsettled(settlement),
+      describeHeldBack(settlement),
+      describeGiftsLeft(settlement),
+    ],
   ]);
 }
 

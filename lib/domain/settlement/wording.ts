@@ -5,6 +5,7 @@ import { countOf } from '@/lib/domain/text';
 import type { CurrencyCode, Decimal } from '@/types/basics';
 import { FUND, type Person } from '@/types/people';
 import type { Payment, PersonAccount, Settlement, Statement, StatementLine } from '@/types/settlement';
+import { overdrawnBy } from './fundCash';
 import { partyName, receiverName } from './parties';
 
 export const RATES_AND_ROUNDING = 'Rates and rounding';
@@ -30,7 +31,7 @@ export const peopleOf = ({ accounts }: Settlement): Person[] => accounts.map(({ 
 
 /** The terms that add up to a balance, without those that are zero. */
 export function balanceTerms({ account, lines }: Statement) {
-  const { share, owed, paid, handedOver, received, covered } = account;
+  const { share, owed, paid, handedOver, received, covered, heldBack } = account;
   const lacksPayer = lines.some(({ payerId, part }) => payerId === null && part !== null);
   const difference = lacksPayer ? 'Left out: no payer yet' : RATES_AND_ROUNDING;
   return [
@@ -39,6 +40,7 @@ export function balanceTerms({ account, lines }: Statement) {
     { label: 'Covered by gifts', amount: covered },
     { label: 'Received', amount: negated(received) },
     { label: 'Share of expenses', amount: negated(share) },
+    { label: 'Held back: Unassigned, paid by the fund', amount: negated(heldBack) },
     { label: difference, amount: sumOf([share, negated(owed)]) },
   ].filter(({ amount }) => amount !== '0');
 }
@@ -83,16 +85,19 @@ export function describeUnconverted({ lines, settlement }: Statement): string | 
 }
 
 /** "Paid €30.00", then "Handed over €300.00" and "Received €12.00", each on a line and only if there is any. */
-export function describeOutlay({ paid, handedOver, received }: PersonAccount, home: CurrencyCode): string {
-  const lines = Object.entries({ Paid: paid, 'Handed over': handedOver, Received: received })
+export function describeOutlay({ paid, handedOver, received, heldBack }: PersonAccount, home: CurrencyCode): string {
+  const lines = Object.entries({ Paid: paid, 'Handed over': handedOver, Received: received, 'Held back': heldBack })
     .filter(([, amount]) => amount !== '0')
     .map(([label, amount]) => `${label} ${formatMoney(amount, home)}`);
   return lines.join('\n') || `Paid ${formatMoney('0', home)}`;
 }
 
-export function describeProgress({ plan, hasBalances, unsettled }: Settlement): string {
+export function describeProgress(settlement: Settlement): string {
+  const { plan, hasBalances, unsettled, homeCurrency } = settlement;
   const open = plan.filter(({ handoverId }) => handoverId === null).length;
   if (open > 0) return `${countOf(open, 'payment')} to make`;
+  const short = overdrawnBy(settlement);
+  if (short.length > 0) return `The fund is ${formatAmounts(short, homeCurrency)} short`;
   if (!hasBalances) return 'Who pays whom';
   return unsettled.expenses.count + unsettled.handovers.length > 0 ? 'Settled so far' : 'All settled';
 }
@@ -101,3 +106,9 @@ export const describeGiftsLeft = ({ fund, homeCurrency }: Settlement): string | 
   fund && fund.giftsLeft !== '0'
     ? `${formatMoney(fund.giftsLeft, homeCurrency)} of the gifts is unused. It stays in the fund and is not shared out.`
     : null;
+
+export function describeHeldBack({ accounts, homeCurrency }: Settlement): string | null {
+  const held = sumOf(accounts.map(({ heldBack }) => heldBack));
+  if (held === '0') return null;
+  return `${formatMoney(held, homeCurrency)} is held back from what people get, because the fund has spent it on expenses that nobody shares yet.`;
+}

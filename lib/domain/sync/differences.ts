@@ -1,5 +1,8 @@
+import { isCashMethod } from '@/lib/domain/cash/methods';
+import { describeExchange } from '@/lib/domain/cash/wording';
 import { formatDay, formatDayRange, timeOf } from '@/lib/domain/days';
 import { formatConverted, formatMoney, formatNumber } from '@/lib/domain/money/format';
+import { formatFee } from '@/lib/domain/rates/cardFee';
 import type { CurrencyCode, Id, Money } from '@/types/basics';
 import type { Expense, Photo, Place } from '@/types/expense';
 import type { Category, ListEntry, PaymentMethod } from '@/types/lists';
@@ -65,7 +68,12 @@ const PORTRAITS: { [K in keyof Portrayed]: (record: Portrayed[K], words: Wording
   }),
   paymentMethods: (method, words) => ({
     title: `Payment method “${method.name}”`,
-    aspects: { ...listed(method, words), Aliases: method.aliases.join(', ') },
+    aspects: {
+      ...listed(method, words),
+      Aliases: method.aliases.join(', '),
+      'Counts as cash': isCashMethod(method) ? 'yes' : 'no',
+      'Fee abroad': method.foreignFee ? formatFee(method.foreignFee) : '',
+    },
   }),
   trips: (trip, words) => ({
     title: `Trip “${trip.name}”`,
@@ -100,9 +108,9 @@ const PORTRAITS: { [K in keyof Portrayed]: (record: Portrayed[K], words: Wording
   exchanges: (exchange, words) => {
     const Gave = money({ amount: exchange.gaveAmount, currency: exchange.gaveCurrency }, words);
     const Got = money({ amount: exchange.gotAmount, currency: exchange.gotCurrency }, words);
-    const aspects = { Gave, Got, Date: formatDay(exchange.day) };
+    const aspects = { Gave, Got, Date: formatDay(exchange.day), 'Whose money': named(exchange.ownerId ?? null, words) };
     return {
-      title: `Exchange of ${Gave} for ${Got}`,
+      title: exchange.isWithdrawal ? describeExchange(exchange, words.home) : `Exchange of ${Gave} for ${Got}`,
       summary: `${aspects.Date} · Sets the rate of cash expenses`,
       aspects,
     };

@@ -6,7 +6,7 @@ import type { Id } from '@/types/basics';
 import type { Person } from '@/types/people';
 import { useLedgerQuery } from '../useLedgerQuery';
 
-const reads = ['trips', 'people', 'expenses', 'handovers', 'exchanges'];
+const reads = ['trips', 'people', 'expenses', 'handovers', 'exchanges', 'paymentMethods'];
 
 export const useSettlement = (tripId: Id) =>
   useLedgerQuery({ key: ['settlement', tripId], reads, read: (ledger) => tripSettlement(ledger, tripId) }).data;

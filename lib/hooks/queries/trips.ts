@@ -19,6 +19,6 @@ export const useTripContents = (tripId: Id) =>
 export const useHasFund = (tripId: Id) =>
   useLedgerQuery({
     key: ['hasFund', tripId],
-    reads: ['trips', 'expenses', 'handovers'],
+    reads: ['trips', 'expenses', 'handovers', 'exchanges'],
     read: (ledger) => tripHasFund(ledger, tripId),
   }).data;

@@ -21,7 +21,7 @@ export const useEstimatedRate = (currency: CurrencyCode, home: CurrencyCode, day
 export const useKnownRates = (trip: Trip, entry: Spending) =>
   useLedgerQuery({
     key: ['knownRates', trip.id, trip.homeCurrency, entry.currency, entry.day, entry.paymentMethodId],
-    reads: [RATE_CACHE, 'exchanges'],
+    reads: [RATE_CACHE, 'exchanges', 'paymentMethods'],
     read: (ledger) => knownRates(ledger, trip, [entry]),
   }).data;
 
@@ -33,14 +33,14 @@ export const useExchanges = ({ id, homeCurrency }: Trip) =>
     async read(ledger) {
       const exchanges = (await ledger.list('exchanges', id)).sort((a, b) => b.day.localeCompare(a.day));
       const rates = cashRatesOf(exchanges, homeCurrency);
-      return { exchanges, averages: [...rates], waiting: awaitingDayRate(exchanges, homeCurrency, rates) };
+      return { exchanges, averages: [...rates], waiting: awaitingDayRate(exchanges, homeCurrency) };
     },
   }).data;
 
 export const useCashCounts = (tripId: Id) =>
   useLedgerQuery({
     key: ['cashCounts', tripId],
-    reads: ['expenses', 'handovers'],
+    reads: ['expenses', 'handovers', 'paymentMethods'],
     read: (ledger) => cashCounts(ledger, tripId),
   }).data;
 

@@ -6,7 +6,7 @@ import type { Trip } from '@/types/trip';
 import { useEstimatedRate, useKnownRates } from './queries';
 import { useDayFetch } from './useDayFetch';
 
-export type TypedEntry = Omit<Required<Spending>, 'amount'> & TypedMoney;
+export type TypedEntry = Omit<Spending, 'amount'> & TypedMoney;
 
 /** The conversion that saving the form would store, by the rule that the save itself uses. */
 export function useConversion(trip: Trip, typed: TypedEntry, ownRate: GivenRate | null, saved: Expense | undefined) {

@@ -164,23 +164,22 @@ describe('the settlement book', () => {
     const { tripId, ids, repository, newId, add, print } = setup;
     const putIn = { fromId: ids[0], toId: 'fund', amount: '90000', currency: 'KRW', note: '', day: '2026-06-01' };
     await createHandoverService(setup).add(tripId, [putIn]);
-    const exchange = { id: newId(), tripId, ...exchangeInput('90000 KRW', '490 GTQ') };
+    const exchange = { id: newId(), tripId, ownerId: 'fund', ...exchangeInput('90000 KRW', '490 GTQ') };
     await repository.write((ledger) => ledger.put('exchanges', [exchange]));
     const cash = { currency: 'GTQ', paymentMethodId: 'cash', payerId: 'fund' };
     await add({ ...cash, amount: '390' });
     await setup.convert(await add({ ...cash, amount: '100' }), { rate: '180', convertedAmount: '18000' });
     const { html } = await print();
-    expect(rowsOf(html, 'The team fund').slice(3, 7)).toEqual([
+    expect(rowsOf(html, 'The team fund').slice(2, 5)).toEqual([
       'Expenses paid | | 89,633 |',
       'Rates and rounding | | 367 |',
-      'Paid back to people | | 0 |',
       'Total | 90,000 | 90,000 | 0',
     ]);
     expect(textOf(html)).toContain('The share to settle takes in their part of the fund’s rates and rounding.');
     expect(rowsOf(html, 'Money handed over').slice(1)).toEqual([
       '1 Jun 2026 | Ana | Team fund | 90,000',
-      'Date | Gave | Got | Rate',
-      '10 Jun 2026 | 90,000 KRW | 490.00 GTQ | 1 GTQ = 183.67 KRW',
+      'Date | Whose | Gave | Got | Rate',
+      '10 Jun 2026 | Team fund | 90,000 KRW | 490.00 GTQ | 1 GTQ = 183.67 KRW',
     ]);
   });
 

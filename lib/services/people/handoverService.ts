@@ -2,6 +2,7 @@ import { moveToDay } from '@/lib/domain/days';
 import { Refusal } from '@/lib/domain/errors';
 import { decimalsProblem } from '@/lib/domain/money/readAmount';
 import { isRepriced } from '@/lib/domain/rates/conversion';
+import { describeCashToChange, waitsForCash } from '@/lib/domain/settlement/fundCash';
 import { endsProblem } from '@/lib/domain/settlement/handovers';
 import { nextTickNumber } from '@/lib/domain/sync/ticks';
 import type { Core } from '@/lib/services/core';
@@ -86,11 +87,14 @@ export function createHandoverService({ repository, clock, newId }: Core) {
   /** Records a line of the plan only while it is still open, so a second tap or a stale screen pays nothing twice. */
   const markPaid = (tripId: Id, { fromId, toId, amount }: Payment): Promise<Handover> =>
     repository.write(async (ledger) => {
-      const { plan, homeCurrency: currency } = await tripSettlement(ledger, tripId);
+      const settlement = await tripSettlement(ledger, tripId);
+      const { plan, homeCurrency: currency } = settlement;
       const isOpen = plan.some(
         (line) => line.handoverId === null && line.fromId === fromId && line.toId === toId && line.amount === amount,
       );
       if (!isOpen) throw new Refusal('This payment is no longer in the plan. Check the new figures.');
+      const firstStep = waitsForCash(settlement, { fromId, toId, amount }) && describeCashToChange(settlement);
+      if (firstStep) throw new Refusal(firstStep);
       await freezeRates(ledger, tripId);
       return record(ledger, tripId, { fromId, toId, amount, currency, note: '', day: clock.now().day }, true);
     });

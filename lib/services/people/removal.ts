@@ -1,6 +1,7 @@
 import { Refusal } from '@/lib/domain/errors';
 import { namesProblem, sharingWithout } from '@/lib/domain/settlement/roster';
 import { revert, type Step } from '@/lib/services/sharingSteps';
+import { ownsExchange } from '@/lib/storage/queries/cash';
 import { handoversNaming, requirePerson, sharingsNaming } from '@/lib/storage/queries/people';
 import { requireTrip } from '@/lib/storage/queries/trips';
 import type { Writer } from '@/lib/storage/writer';
@@ -34,7 +35,9 @@ export async function removePerson(ledger: Writer, id: Id): Promise<Removal> {
   );
   await ledger.update('trips', [{ id: trip.id, ...Object.fromEntries(roles.map((role) => [role, null])) }]);
   const staysInBooks =
-    sharings.some(({ payerId }) => payerId === id) || (await handoversNaming(ledger, person)).length > 0;
+    sharings.some(({ payerId }) => payerId === id) ||
+    (await handoversNaming(ledger, person)).length > 0 ||
+    (await ownsExchange(ledger, id));
   await (staysInBooks ? ledger.update('people', [{ id, isRemoved: true }]) : ledger.remove('people', [id]));
   return { person, steps, roles };
 }

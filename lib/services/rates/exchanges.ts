@@ -4,15 +4,27 @@ import type { Core } from '@/lib/services/core';
 import { requireTrip } from '@/lib/storage/queries/trips';
 import type { Writer } from '@/lib/storage/writer';
 import type { Id } from '@/types/basics';
+import { FUND } from '@/types/people';
 import type { Exchange, ExchangeInput } from '@/types/rates';
 import { repriceTrip } from './reprice';
 
 export const SAME_CURRENCY = 'Choose two different currencies.';
 
-function check({ gaveAmount, gaveCurrency, gotAmount, gotCurrency }: ExchangeInput) {
-  if (gaveCurrency === gotCurrency) throw new Refusal(SAME_CURRENCY);
+async function check(ledger: Writer, tripId: Id, input: ExchangeInput) {
+  const { gaveAmount, gaveCurrency, gotAmount, gotCurrency, ownerId } = input;
+  if (gaveCurrency === gotCurrency && !(input.isWithdrawal && gaveAmount === gotAmount)) {
+    throw new Refusal(SAME_CURRENCY);
+  }
   const problem = decimalsProblem(gaveAmount, gaveCurrency) ?? decimalsProblem(gotAmount, gotCurrency);
   if (problem) throw new Refusal(problem);
+  if (ownerId && ownerId !== FUND && (await ledger.get('people', ownerId))?.tripId !== tripId) {
+    throw new Refusal('This person is no longer on the trip.');
+  }
+}
+
+export async function putExchange(ledger: Writer, tripId: Id, input: ExchangeInput, id: Id): Promise<void> {
+  await check(ledger, tripId, input);
+  await ledger.put('exchanges', [{ ...input, id, tripId, gaveRate: null }]);
 }
 
 export const keptGaveRate = (previous: Exchange | null, { day, gaveCurrency }: ExchangeInput) =>
@@ -31,14 +43,11 @@ export function createExchanges({ repository, newId }: Core) {
   return {
     /** A form gives its own `id`, so that submitting it twice makes one exchange. */
     addExchange: (tripId: Id, input: ExchangeInput, id = newId()) =>
-      change(tripId, (ledger) => {
-        check(input);
-        return ledger.put('exchanges', [{ ...input, id, tripId, gaveRate: null }]);
-      }),
+      change(tripId, (ledger) => putExchange(ledger, tripId, input, id)),
 
     editExchange: (tripId: Id, id: Id, input: ExchangeInput) =>
       change(tripId, async (ledger) => {
-        check(input);
+        await check(ledger, tripId, input);
         const previous = await ledger.get('exchanges', id);
         if (!previous) throw new Refusal('This exchange has been deleted.');
         await ledger.update('exchanges', [{ ...input, id, gaveRate: keptGaveRate(previous, input) }]);

@@ -8,4 +8,8 @@ export async function freezeRates(ledger: Writer, tripId: Id): Promise<void> {
     const patches = (await provisionalIds(ledger, kind, tripId)).map((id) => ({ id, rateProvisional: false }));
     await updateConversions(ledger, kind, patches, { background: true });
   }
+  const exchanges = (await ledger.list('exchanges', tripId)).flatMap(({ id, gaveRate }) =>
+    gaveRate?.isProvisional ? [{ id, gaveRate: { home: gaveRate.home, rate: gaveRate.rate } }] : [],
+  );
+  await ledger.update('exchanges', exchanges, { background: true });
 }

@@ -1,5 +1,5 @@
 import { Refusal } from '@/lib/domain/errors';
-import { convert, convertAtOwnRate, hasOwnRate } from '@/lib/domain/rates/conversion';
+import { convertAtOwnRate, convertWith, hasOwnRate } from '@/lib/domain/rates/conversion';
 import type { Core } from '@/lib/services/core';
 import {
   entriesById,
@@ -30,7 +30,11 @@ export const createOwnRates = ({ repository }: Core) => ({
         if ((await requireTrip(ledger, tripId)).homeCurrency !== homeCurrency) throw new Refusal(CHANGED_MEANWHILE);
         const patches = (await entriesById(ledger, kind, chunk))
           .filter((entry) => entry.convertedAmount === null && entry.currency === currency)
-          .map((entry) => ({ ...convertAtOwnRate(entry, homeCurrency, { source: 'typed', rate }), id: entry.id }));
+          .map((entry) => ({
+            ...convertAtOwnRate(entry, homeCurrency, { source: 'typed', rate }),
+            cardFee: entry.cardFee,
+            id: entry.id,
+          }));
         await updateConversions(ledger, kind, patches);
         (changed[kind] ??= []).push(...patches.map(({ id }) => id));
       });
@@ -47,7 +51,7 @@ export const createOwnRates = ({ repository }: Core) => ({
         await updateConversions(
           ledger,
           kind,
-          entries.map((entry) => ({ ...convert(entry, known), id: entry.id })),
+          entries.map((entry) => ({ ...convertWith(null, entry, known, entry), id: entry.id })),
         );
       });
     }

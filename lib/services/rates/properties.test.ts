@@ -49,7 +49,7 @@ test('every pair of currencies converts as exact arithmetic does, at any size', 
         CURRENCIES.forEach((home, to) => {
           const units = amounts.next().value;
           const entry = { amount: asDecimal(units, local.digits), currency: local.code, day: TODAY };
-          const { convertedAmount } = convert(entry, { home: home.code, cash: new Map(), tables });
+          const { convertedAmount } = convert(entry, { home: home.code, cash: () => undefined, methods: [], tables });
           expect(convertedAmount).toBe(exactly(units, local, home, { local: perDollar[from], home: perDollar[to] }));
         }),
       );

@@ -1,6 +1,4 @@
-import { awaitingDayRate, cashRatesOf } from '@/lib/domain/rates/cashRates';
 import { isSameConversion, review, type KnownRates } from '@/lib/domain/rates/conversion';
-import { dayRate } from '@/lib/domain/rates/dayRate';
 import { needOf, type Need } from '@/lib/domain/rates/needs';
 import {
   dropFormerHomeFigures,
@@ -11,13 +9,12 @@ import {
   type PricedEntry,
   type PricedKind,
 } from '@/lib/storage/queries/rates';
-import { cachedTables } from '@/lib/storage/queries/ratesCache';
 import type { Reader } from '@/lib/storage/reader';
 import type { Repository } from '@/lib/storage/repository';
 import type { Writer } from '@/lib/storage/writer';
 import type { Day, Id } from '@/types/basics';
 import type { RateProblem } from '@/types/rates';
-import type { Trip } from '@/types/trip';
+import { rateExchanges, surveyExchanges } from './exchangeRates';
 import { knownRates } from './pricing';
 
 /** For each day just asked for, the reason to give an entry that is still unconverted. */
@@ -32,23 +29,6 @@ const outdated = (entries: PricedEntry[], known: KnownRates, outcomes: Outcomes)
   entries
     .map((entry) => ({ entry, conversion: review(entry, known, outcomes.get(entry.day)) }))
     .filter(({ entry, conversion }) => !isSameConversion(entry, conversion));
-
-async function surveyExchanges(ledger: Reader, { id, homeCurrency: home }: Trip) {
-  const exchanges = await ledger.list('exchanges', id);
-  const waiting = awaitingDayRate(exchanges, home, cashRatesOf(exchanges, home));
-  const days = waiting.map(({ day }) => day);
-  const tables = await cachedTables(ledger, days, [home, ...waiting.map(({ gaveCurrency }) => gaveCurrency)]);
-  const patches = waiting.flatMap((exchange) => {
-    const found = dayRate(tables.get(exchange.day)?.quotes, exchange.gaveCurrency, home);
-    return found ? [{ id: exchange.id, gaveRate: { home, rate: found.rate } }] : [];
-  });
-  return { patches, needs: days.map((day): Need => ({ day, reason: 'missing', table: tables.get(day) })) };
-}
-
-async function rateExchanges(ledger: Writer, tripId: Id) {
-  const trip = await ledger.get('trips', tripId);
-  if (trip) await ledger.update('exchanges', (await surveyExchanges(ledger, trip)).patches, { background: true });
-}
 
 /** Judges one entry in each state, and so costs the same however long the trip is. */
 async function survey(ledger: Reader, tripId: Id, outcomes: Outcomes) {

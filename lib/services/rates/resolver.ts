@@ -35,8 +35,10 @@ export function createResolver(core: Core, doors: RateDoors) {
     outcomes = new Map();
     const tripIds = new Set([...changedTrips, ...needsByTrip.keys()]);
     changedTrips.clear();
-    if (!hasSeenAllTrips) for (const { id } of await repository.read((ledger) => ledger.list('trips'))) tripIds.add(id);
-    hasSeenAllTrips = true;
+    if (!hasSeenAllTrips) {
+      hasSeenAllTrips = true;
+      for (const { id } of await repository.read((ledger) => ledger.list('trips'))) tripIds.add(id);
+    }
     for (const tripId of tripIds) {
       const needs = [...(await repriceTrip(repository, tripId, answered)), ...(await rateBudgets(repository, tripId))];
       if (needs.length > 0) needsByTrip.set(tripId, needs);
@@ -102,7 +104,9 @@ export function createResolver(core: Core, doors: RateDoors) {
   }
 
   function onChange({ tables, scopes }: Change) {
-    if (!WATCHED_TABLES.some((table) => tables.has(table))) return;
+    // Whether a method is cash matters to every trip. A deletion names all tables, but only its own scope.
+    if (tables.has('paymentMethods') && scopes.has(LISTS_SCOPE)) hasSeenAllTrips = false;
+    else if (!WATCHED_TABLES.some((table) => tables.has(table))) return;
     for (const scope of scopes) if (scope !== LISTS_SCOPE) changedTrips.add(scope);
     void sweepSoon();
   }

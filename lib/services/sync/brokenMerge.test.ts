@@ -59,5 +59,5 @@ test.each([
   ],
 ])('the simulation catches a merge that %s', async (_, complaint, breakMerge) => {
   breakMerge();
-  await expect(simulateMany(50)).rejects.toThrow(complaint);
+  await expect(simulateMany(200)).rejects.toThrow(complaint);
 });

@@ -8,6 +8,7 @@ import type { Id } from '@/types/basics';
 import type { Expense, Photo } from '@/types/expense';
 import type { ListKind } from '@/types/lists';
 import { FUND, OUTSIDE, type Handover, type Sharing } from '@/types/people';
+import type { Exchange } from '@/types/rates';
 import type { Budget, Trip } from '@/types/trip';
 import { LAST_IN_ORDER, standInEntry } from './standIns';
 
@@ -51,22 +52,33 @@ async function mendExpenses(ledger: Writer, expenses: Expense[], going: Going) {
   await ledger.update('expenses', patches, BACKGROUND);
 }
 
-/** Money that changed hands stays in the books, under "Removed person". */
-async function mendHandovers(ledger: Writer, handovers: Handover[], { people: going = [] }: Going) {
+/** Money that changed hands stays in the books, under "Removed person". Null when the one named is still there. */
+async function standInForGone(ledger: Writer, tripId: Id, named: Id | null, going: Id[] = []) {
+  const [gone] = await gonePeople(ledger, [named], going);
+  if (!gone) return null;
+  const id = await livingId(ledger, 'people', successorOf(gone), going);
+  if (!(await ledger.get('people', id))) {
+    // Without stamps, so that any edit replaces it, and all devices store the same.
+    await ledger.store('people', [
+      { id, tripId, name: 'Removed person', joinedOn: null, leftOn: null, sortOrder: LAST_IN_ORDER, stamps: {} },
+    ]);
+  }
+  return id;
+}
+
+async function mendHandovers(ledger: Writer, handovers: Handover[], going: Going) {
   for (const handover of handovers) {
     for (const side of ['fromId', 'toId'] as const) {
-      const [gone] = await gonePeople(ledger, [handover[side]], going);
-      if (!gone) continue;
-      const id = await livingId(ledger, 'people', successorOf(gone), going);
-      if (!(await ledger.get('people', id))) {
-        const { tripId } = handover;
-        // Without stamps, so that any edit replaces it, and all devices store the same.
-        await ledger.store('people', [
-          { id, tripId, name: 'Removed person', joinedOn: null, leftOn: null, sortOrder: LAST_IN_ORDER, stamps: {} },
-        ]);
-      }
-      await ledger.update('handovers', [{ id: handover.id, [side]: id }], BACKGROUND);
+      const id = await standInForGone(ledger, handover.tripId, handover[side], going.people);
+      if (id) await ledger.update('handovers', [{ id: handover.id, [side]: id }], BACKGROUND);
     }
+  }
+}
+
+async function mendExchanges(ledger: Writer, exchanges: Exchange[], going: Going) {
+  for (const { id, tripId, ownerId: named = null } of exchanges) {
+    const ownerId = await standInForGone(ledger, tripId, named, going.people);
+    if (ownerId) await ledger.update('exchanges', [{ id, ownerId }], BACKGROUND);
   }
 }
 
@@ -83,7 +95,7 @@ async function mendTrips(ledger: Writer, trips: Trip[], going: Going) {
   }
 }
 
-const MENDERS = { trips: mendTrips, handovers: mendHandovers, expenses: mendExpenses };
+const MENDERS = { trips: mendTrips, exchanges: mendExchanges, handovers: mendHandovers, expenses: mendExpenses };
 
 /** For records that are stored already. */
 export async function mendLinks<K extends Kind>(ledger: Writer, kind: K, records: RecordOf<K>[], going: Going = {}) {

@@ -67,6 +67,7 @@ async function applyDeletions(ledger: Writer, subject: string, kind: Kind, candi
   if (linked.length === PAGE_SIZE) return false;
 
   if (kind === 'people') {
+    await mendLinks(ledger, 'exchanges', await ledger.list('exchanges', tripId), going);
     await mendLinks(ledger, 'handovers', await ledger.list('handovers', tripId), going);
     await mendLinks(ledger, 'trips', await ledger.list('trips'), going);
   }

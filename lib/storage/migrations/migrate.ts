@@ -8,6 +8,7 @@ import { RATES } from './first/rates';
 import { SYNC } from './first/sync';
 import { TOTALS } from './first/totals';
 import { BUDGETS } from './second/budgets';
+import { CASH } from './second/cash';
 import { EXPENSES } from './second/expenses';
 import { LISTS } from './second/lists';
 import { TEAM } from './second/people';
@@ -17,7 +18,7 @@ import { SIGNED_TOTALS } from './second/totals';
 // A released migration never changes: add the next one, and a stored database under test/released.
 export const MIGRATIONS = [
   [LEDGER, TOTALS, RATES, PEOPLE, PHOTOS, SYNC].join('\n'),
-  [LISTS, RESTORE, EXPENSES, SIGNED_TOTALS, BUDGETS, TEAM].join('\n'),
+  [LISTS, RESTORE, EXPENSES, SIGNED_TOTALS, BUDGETS, TEAM, CASH].join('\n'),
 ];
 
 // A new format gives the same records another fingerprint. Two devices that each held on to their old one would

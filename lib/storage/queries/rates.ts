@@ -1,12 +1,12 @@
-import { CASH_METHOD_ID } from '@/lib/constants/seeds';
 import type { CashCounts } from '@/lib/domain/rates/exchangeEffect';
 import type { CurrencyCode, Id } from '@/types/basics';
 import type { Conversion, Priced, Spending } from '@/types/rates';
-import { RATE_STATE } from '../migrations/first/rates';
+import { RATE_STATE } from '../migrations/second/cash';
 import { IN_LIST, type Reader } from '../reader';
 import { decodeRow, type Row } from '../records';
 import { PRICED_GROUP } from '../tables/rates';
 import type { Writer } from '../writer';
+import { cashMethodIds } from './cash';
 
 export const PRICED_KINDS = ['expenses', 'handovers'] as const;
 
@@ -19,7 +19,9 @@ export interface PricedEntry extends Priced, Spending {
 }
 
 async function selectEntries(ledger: Reader, kind: PricedKind, clauses: string, params: string[]) {
-  const columns = ['id', ...PRICED_GROUP, ...(kind === 'expenses' ? ['paymentMethodId'] : [])].join(', ');
+  const columns = ['id', ...PRICED_GROUP, ...(kind === 'expenses' ? ['paymentMethodId', 'payerId'] : ['fromId'])].join(
+    ', ',
+  );
   const rows = await ledger.select<Row>(
     `SELECT ${columns}, ${RATE_STATE[kind]} AS state FROM ${kind} ${clauses}`,
     params,
@@ -69,13 +71,15 @@ export const unconvertedIds = (ledger: Reader, kind: PricedKind, tripId: Id, cur
 export const ownRateIds = (ledger: Reader, kind: PricedKind, tripId: Id) =>
   idsWhere(ledger, kind, "tripId = ? AND rateSource IN ('typed', 'charged')", [tripId]);
 
-export const cashCounts = (ledger: Reader, tripId: Id): Promise<CashCounts> =>
+export const cashCounts = async (ledger: Reader, tripId: Id): Promise<CashCounts> =>
   ledger.select(
-    `SELECT currency, COUNT(*) AS count FROM (
-       SELECT currency, rateStatus, rateSource FROM expenses WHERE tripId = ? AND paymentMethodId = ?
-       UNION ALL SELECT currency, rateStatus, rateSource FROM handovers WHERE tripId = ?)
-     WHERE rateStatus != 'same' AND COALESCE(rateSource, '') NOT IN ('typed', 'charged') GROUP BY currency`,
-    [tripId, CASH_METHOD_ID, tripId],
+    `SELECT ownerId, currency, COUNT(*) AS count FROM (
+       SELECT payerId AS ownerId, currency, rateStatus, rateSource FROM expenses
+       WHERE tripId = ? AND paymentMethodId ${IN_LIST}
+       UNION ALL SELECT IIF(fromId = 'outside', 'fund', fromId), currency, rateStatus, rateSource FROM handovers
+       WHERE tripId = ?)
+     WHERE rateStatus != 'same' AND COALESCE(rateSource, '') NOT IN ('typed', 'charged') GROUP BY currency, ownerId`,
+    [tripId, JSON.stringify(await cashMethodIds(ledger)), tripId],
   );
 
 /**

@@ -49,7 +49,8 @@ export async function tripHasFund(ledger: Reader, tripId: Id): Promise<boolean> 
   const rows = await ledger.select(
     `SELECT 1 FROM trips WHERE id = ? AND (usualPayerId = 'fund'
        OR EXISTS (SELECT 1 FROM handovers WHERE tripId = trips.id AND 'fund' IN (fromId, toId))
-       OR EXISTS (SELECT 1 FROM expenses WHERE tripId = trips.id AND payerId = 'fund'))`,
+       OR EXISTS (SELECT 1 FROM exchanges WHERE tripId = trips.id AND ownerId = 'fund')
+       OR EXISTS (SELECT 1 FROM paidTotals WHERE tripId = trips.id AND payerId = 'fund'))`,
     [tripId],
   );
   return rows.length > 0;

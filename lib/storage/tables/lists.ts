@@ -2,7 +2,8 @@ import * as z from 'zod/mini';
 import { LIMITS } from '@/lib/constants/limits';
 import { idField, storedLine } from '@/lib/domain/fields';
 import type { Category, PaymentMethod } from '@/types/lists';
-import { json, orderField, type Table } from './table';
+import { feeField } from './rates';
+import { flag, json, orderField, type Table } from './table';
 
 const entryFields = {
   id: idField,
@@ -25,10 +26,21 @@ export const categories: Table<Category> = {
 };
 
 export const paymentMethods: Table<PaymentMethod> = {
-  schema: z.object({ ...entryFields, aliases: z.array(storedLine(LIMITS.listName)) }),
-  groups: { name: ['name'], aliases: ['aliases'], order: ['sortOrder'], removal: ['removedAs', 'heirId'] },
+  schema: z.object({
+    ...entryFields,
+    aliases: z.array(storedLine(LIMITS.listName)),
+    isCash: z._default(z.nullable(z.boolean()), null),
+    foreignFee: feeField,
+  }),
+  groups: {
+    name: ['name'],
+    aliases: ['aliases'],
+    terms: ['isCash', 'foreignFee'],
+    order: ['sortOrder'],
+    removal: ['removedAs', 'heirId'],
+  },
   // Two devices can delete every method between them, and then one stays.
   listed: `removedAs IS NULL OR EXISTS (SELECT 1 FROM expenses WHERE paymentMethodId = paymentMethods.id)
     OR id = (SELECT id FROM paymentMethods ORDER BY removedAs IS NOT NULL, heirId IS NOT NULL, sortOrder, id)`,
-  codecs: { aliases: json() },
+  codecs: { aliases: json(), isCash: flag },
 };

@@ -11,6 +11,8 @@ import {
 import type { Exchange, Priced } from '@/types/rates';
 import { flag, json, thousandths, type Table } from './table';
 
+export const feeField = z._default(z.nullable(z.string().check(z.regex(/^(?=.*[1-9])\d{1,2}(\.\d{1,3})?$/))), null);
+
 export const pricedFields = {
   amount: amountField,
   currency: currencyField,
@@ -23,6 +25,7 @@ export const pricedFields = {
   rateSource: z.nullable(z.enum(['provider', 'typed', 'charged', 'exchanges'])),
   rateProvisional: z.boolean(),
   rateProblem: z.nullable(z.enum(['offline', 'unsupported', 'failed', 'tooLarge'])),
+  cardFee: feeField,
 };
 
 /** One group, so that an amount never merges apart from its currency, day or rate. */
@@ -39,8 +42,17 @@ export const exchanges: Table<Exchange> = {
     gaveCurrency: currencyField,
     gotAmount: amountField,
     gotCurrency: currencyField,
-    gaveRate: z._default(z.nullable(z.object({ home: currencyField, rate: positiveField })), null),
+    gaveRate: z._default(
+      z.nullable(z.object({ home: currencyField, rate: positiveField, isProvisional: z.optional(z.boolean()) })),
+      null,
+    ),
+    ownerId: z._default(z.nullable(idField), null),
+    isWithdrawal: z._default(z.boolean(), false),
   }),
-  groups: { trip: ['tripId'], money: ['day', 'gaveAmount', 'gaveCurrency', 'gotAmount', 'gotCurrency', 'gaveRate'] },
-  codecs: { gaveAmount: thousandths, gotAmount: thousandths, gaveRate: json() },
+  groups: {
+    trip: ['tripId'],
+    owner: ['ownerId'],
+    money: ['day', 'gaveAmount', 'gaveCurrency', 'gotAmount', 'gotCurrency', 'gaveRate', 'isWithdrawal'],
+  },
+  codecs: { gaveAmount: thousandths, gotAmount: thousandths, gaveRate: json(), isWithdrawal: flag },
 };

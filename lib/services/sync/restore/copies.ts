@@ -11,7 +11,18 @@ import type { Snapshot } from '../snapshot';
 /** What can be brought back by itself. A person cannot: their part in each expense was given to the others. */
 export const RETURNING_KINDS: Kind[] = ['exchanges', 'handovers', 'expenses', 'photos'];
 
-const LINKS = ['id', 'tripId', 'expenseId', 'refundOf', 'payerId', 'fromId', 'toId', 'mePersonId', 'usualPayerId'];
+const LINKS = [
+  'id',
+  'tripId',
+  'expenseId',
+  'refundOf',
+  'payerId',
+  'ownerId',
+  'fromId',
+  'toId',
+  'mePersonId',
+  'usualPayerId',
+];
 
 const fileNameWith = (suffix: string, fileName: string) => fileName.replace('.', `${suffix}.`);
 

@@ -1,12 +1,9 @@
 import { TRIP_CHILD_COLUMNS } from './columns';
 
 // Entries with the same state need the same thing done to their rate, so one of them speaks for all.
-const rateState = (isCash: string) => `json_array(homeCurrency, currency, ${isCash}, rateStatus, rateSource,
+const RATE_STATE = `json_array(homeCurrency, currency, paymentMethodId = 'cash', rateStatus, rateSource,
   rateProblem, IIF(rateSource = 'exchanges', rate, NULL), IIF(convertedAmount IS NULL OR rateProvisional, day, NULL),
   IIF(rateProblem = 'tooLarge', id, NULL))`;
-
-/** A query must spell the expression exactly so to use its index. */
-export const RATE_STATE = { expenses: rateState("paymentMethodId = 'cash'"), handovers: rateState('1') };
 
 export const RATES = `
 CREATE TABLE exchanges (${TRIP_CHILD_COLUMNS},
@@ -36,5 +33,5 @@ CREATE TABLE rateCache (
 ) STRICT, WITHOUT ROWID;
 
 CREATE INDEX expensesUnconverted ON expenses (tripId, day, occurredAt, id) WHERE convertedAmount IS NULL;
-CREATE INDEX expensesByRateState ON expenses (tripId, ${RATE_STATE.expenses});
+CREATE INDEX expensesByRateState ON expenses (tripId, ${RATE_STATE});
 `;

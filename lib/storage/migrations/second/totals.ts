@@ -32,9 +32,4 @@ DROP TRIGGER sharesRemoved;
 DROP TABLE splitTotals;
 DROP TABLE partTotals;
 DROP VIEW expenseShares;
-
-DROP INDEX expensesFromFund;
-CREATE INDEX expensesFromFund ON expenses
-  (tripId, currency, amount, convertedAmount, homeCurrency, rateStatus, rateSource, paymentMethodId, payerId, kind)
-  WHERE payerId = 'fund';
 `;

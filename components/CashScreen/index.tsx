@@ -16,7 +16,7 @@ import { ExchangeRow } from './ExchangeRow';
 import { ExchangeSheet } from './ExchangeSheet';
 import { styles } from './style';
 
-export function ExchangesScreen({ trip }: { trip: Trip }) {
+export function CashScreen({ trip }: { trip: Trip }) {
   const home = trip.homeCurrency;
   const found = useExchanges(trip);
   const used = useRecentChoices(trip.id).data?.usedCurrencies ?? [];

@@ -1,0 +1,44 @@
+import { figureIn, formatMoney } from '@/lib/domain/money/format';
+import { gaveRateOf, isUnpriced } from '@/lib/domain/rates/cashRates';
+import { formatExchangeRate, formatRate } from '@/lib/domain/rates/formatRate';
+import { partyName } from '@/lib/domain/settlement/parties';
+import type { CurrencyCode } from '@/types/basics';
+import type { CashFlow, Holding, OwnerId } from '@/types/cash';
+import type { Person } from '@/types/people';
+import type { Exchange, ExchangeInput } from '@/types/rates';
+
+const FLOW_NAMES: Record<CashFlow, string> = {
+  received: 'Received',
+  got: 'Got',
+  refunded: 'Refunded',
+  sold: 'Changed',
+  spent: 'Spent',
+  handedOver: 'Handed over',
+};
+
+/** The flows that any of these holdings has, money in before money out. */
+export const flowsIn = (holdings: Holding[]) =>
+  (Object.entries(FLOW_NAMES) as [CashFlow, string][]).filter(([flow]) => holdings.some((each) => each[flow] !== '0'));
+
+/** "Got 30,000 · Spent 4,500". */
+export const describeFlows = (holding: Holding): string =>
+  flowsIn([holding])
+    .map(([flow, name]) => `${name} ${figureIn(holding.currency, holding[flow])}`.replace(/ /g, '\u00a0'))
+    .join(' · ');
+
+export const ownerName = (ownerId: OwnerId, people: Person[]): string =>
+  ownerId === null ? 'Me' : partyName(ownerId, people);
+
+/** "¥30,000 for $200.00", "¥30,000 withdrawn". */
+export function describeExchange(exchange: ExchangeInput, home: CurrencyCode): string {
+  const { gaveAmount, gaveCurrency, gotAmount, gotCurrency, isWithdrawal } = exchange;
+  const got = formatMoney(gotAmount, gotCurrency, home) + (isWithdrawal ? ' withdrawn' : '');
+  return gaveCurrency === gotCurrency ? got : `${got} for ${formatMoney(gaveAmount, gaveCurrency, home)}`;
+}
+
+/** "1 USD = 150 JPY". Null for a withdrawal in the home currency, or one whose day's rate is not in. */
+export function describeExchangeRate(exchange: Exchange, home: CurrencyCode): string | null {
+  if (exchange.gaveCurrency !== exchange.gotCurrency) return formatExchangeRate(exchange);
+  const rate = isUnpriced(exchange, home) && gaveRateOf(exchange, home);
+  return rate ? `${formatRate(rate, exchange.gotCurrency, home)}, the day’s rate` : null;
+}

@@ -1,0 +1,18 @@
+import { apportion } from './apportion';
+import type { Balance } from './payments';
+import { addUp, lesserOf, type Fine } from './units';
+
+const aboveZero = (amount: Fine) => (amount > 0n ? amount : 0n);
+
+/**
+ * What the fund paid for nobody is in no share, yet the money is gone. Unused gifts bear it first. The rest is held
+ * back from those who would get money back, in proportion, so that the fund never promises more than it has.
+ */
+export function bearUnassigned(spent: Fine, unusedGifts: Fine, balances: Balance[], unit: Fine) {
+  const fromGifts = lesserOf(aboveZero(spent), aboveZero(unusedGifts));
+  const claims = balances.map(({ amount }) => aboveZero(amount));
+  const claimed = addUp(claims);
+  const held = lesserOf(aboveZero(spent) - fromGifts, claimed);
+  const exact = claims.map((claim) => (held === 0n ? 0n : (claim * held) / claimed));
+  return { giftsLeft: unusedGifts - fromGifts, heldBack: apportion(exact, held, unit) };
+}
