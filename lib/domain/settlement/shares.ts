@@ -2,11 +2,12 @@ import type { Decimal, Id } from '@/types/basics';
 import type { Shares } from '@/types/people';
 import { addUp, type Fine } from './units';
 
+const decimalsIn = (weight: Decimal) => (weight.includes('.') ? weight.length - weight.indexOf('.') - 1 : 0);
+
 /** Whole numbers in the same proportions. */
 function wholeWeights(weights: Decimal[]): bigint[] {
-  const split = weights.map((weight) => weight.split('.'));
-  const digits = Math.max(...split.map(([, fraction = '']) => fraction.length));
-  return split.map(([whole, fraction = '']) => BigInt(whole + fraction.padEnd(digits, '0')));
+  const digits = Math.max(...weights.map(decimalsIn));
+  return weights.map((weight) => BigInt(weight.replace('.', '') + '0'.repeat(digits - decimalsIn(weight))));
 }
 
 export const isEven = (shares: Shares, sharerIds: Id[]): boolean =>

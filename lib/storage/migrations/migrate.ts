@@ -12,13 +12,14 @@ import { CASH } from './second/cash';
 import { EXPENSES } from './second/expenses';
 import { LISTS } from './second/lists';
 import { TEAM } from './second/people';
+import { SPLIT_TOTALS } from './second/splitTotals';
 import { RESTORE } from './second/sync';
 import { SIGNED_TOTALS } from './second/totals';
 
 // A released migration never changes: add the next one, and a stored database under test/released.
 export const MIGRATIONS = [
   [LEDGER, TOTALS, RATES, PEOPLE, PHOTOS, SYNC].join('\n'),
-  [LISTS, RESTORE, EXPENSES, SIGNED_TOTALS, BUDGETS, TEAM, CASH].join('\n'),
+  [LISTS, RESTORE, EXPENSES, SIGNED_TOTALS, SPLIT_TOTALS, BUDGETS, TEAM, CASH].join('\n'),
 ];
 
 // A new format gives the same records another fingerprint. Two devices that each held on to their old one would

@@ -14,7 +14,7 @@ const TAKE_OLD = `
   WHERE (${KEY}) = (${keyOf('old')});
   DELETE FROM expenseTotals WHERE (${KEY}) = (${keyOf('old')}) AND count = 0;`;
 
-// The running sums now add the figures shown, and take refunds off. Shares have no sums of their own any more.
+// The running sums now add the figures shown, and take refunds off.
 export const SIGNED_TOTALS = `
 DROP TRIGGER totalAdded;
 DROP TRIGGER totalChanged;
@@ -25,11 +25,4 @@ INSERT INTO expenseTotals SELECT ${keyOf('expenses')}, COUNT(*), SUM(${totalledA
 CREATE TRIGGER totalAdded AFTER INSERT ON expenses BEGIN ${ADD_NEW} END;
 CREATE TRIGGER totalChanged AFTER UPDATE ON expenses BEGIN ${TAKE_OLD} ${ADD_NEW} END;
 CREATE TRIGGER totalRemoved AFTER DELETE ON expenses BEGIN ${TAKE_OLD} END;
-
-DROP TRIGGER sharesAdded;
-DROP TRIGGER sharesChanged;
-DROP TRIGGER sharesRemoved;
-DROP TABLE splitTotals;
-DROP TABLE partTotals;
-DROP VIEW expenseShares;
 `;
