@@ -55,7 +55,7 @@ const REACT = { group: ['react', 'react-*', '@react-*', 'expo', 'expo-*'], messa
 const DOORS = { group: ['**/platform/**'], allowTypeImports: true, message: 'Services get their doors as arguments.' };
 
 export default defineConfig(
-  globalIgnores(['dist', 'ios', 'android', '.expo', 'test-results']),
+  globalIgnores(['dist', 'public/speech*', 'ios', 'android', '.expo', 'test-results']),
   expo,
   {
     files: ['**/*.{ts,tsx}'],

@@ -2,16 +2,9 @@ import { expect, test } from './support/app';
 import { button, createTrip, expenseRow, field, fillExpense, openTab, openTrip, saveExpense } from './support/ledger';
 import { untilStored } from './support/offline';
 import { addPeople } from './support/people';
+import { startTyping } from './support/speech';
 
 const sentenceField = (page) => field(page, 'Type a sentence');
-
-async function startTyping(page) {
-  await expect(button(page, /^(Use|Hide) the keyboard$/)).toBeVisible();
-  await expect(async () => {
-    if (!(await sentenceField(page).isVisible())) await button(page, 'Use the keyboard').click({ timeout: 1000 });
-    await sentenceField(page).focus({ timeout: 1000 });
-  }).toPass();
-}
 
 async function enter(page, sentence: string) {
   await page.keyboard.insertText(sentence);

@@ -2,19 +2,19 @@ import { expect, expectAccessible, test } from './support/app';
 import { enlargeText } from './support/layout';
 import { button, createTrip, expenseRow, field, openTab, openTrip } from './support/ledger';
 import { addPeople } from './support/people';
-import { installSpeech } from './support/speech';
+import { startTyping } from './support/speech';
 
 const sheet = (page) => page.getByRole('dialog');
 const choice = (page, name) => sheet(page).getByRole('button', { name });
 
 async function enter(page, sentence) {
+  await startTyping(page);
   await field(page, 'Type a sentence').fill(sentence);
   await field(page, 'Type a sentence').press('Enter');
 }
 
 test.use({ timezoneId: 'UTC' });
 test.beforeEach(async ({ page }) => {
-  await installSpeech(page, { availability: 'unavailable' });
   await createTrip(page);
 });
 

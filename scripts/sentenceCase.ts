@@ -3,7 +3,7 @@ import { SEEDED_CATEGORIES, SEEDED_PAYMENT_METHODS } from '@/lib/constants/seeds
 import { localCurrenciesOf } from '@/lib/domain/localCurrency';
 import { parse } from '@/lib/domain/parse/parse';
 import type { CurrencyCode, Day, Id } from '@/types/basics';
-import type { ParseContext } from '@/types/parse';
+import type { ParseContext, ParseResult } from '@/types/parse';
 
 /** A trip as a line of `npm run -s parse` describes it. */
 export interface CaseTrip {
@@ -57,8 +57,9 @@ export function contextOf({
 
 const nameIn = (list: { id: Id; name: string }[], id: Id | null) => list.find((entry) => entry.id === id)?.name ?? null;
 
-export function answerTo(say: string, trip: CaseTrip) {
-  const result = parse(say, contextOf(trip));
+export const answerTo = (say: string, trip: CaseTrip) => answerOf(parse(say, contextOf(trip)));
+
+export function answerOf(result: ParseResult) {
   const category = nameIn(SEEDED_CATEGORIES, result.category.value);
   return {
     item: result.item ?? (result.ask.includes('category') ? null : category),

@@ -1,5 +1,6 @@
 import type { CurrencyCode, Decimal, Id, Moment, Money } from './basics';
 import type { AskedField, ParseResult } from './parse';
+import type { Transcript } from './speech';
 
 /** What would be saved now: the parser's best readings, with the user's changes. */
 export interface Answers {
@@ -28,6 +29,8 @@ export interface Entry {
   moment: Moment;
   country: string | null;
   heard: ParseResult;
+  /** What the recogniser gave, if it was spoken. */
+  transcripts?: Transcript[];
   isCutOff: boolean;
   asked: AskedField[];
   answers: Answers;

@@ -60,6 +60,8 @@ export interface ParseResult {
   ask: AskedField[];
   /** Every price in a sentence that has several, each of which could be saved. */
   prices: Money[];
+  /** The amount is possible for the item, but far from what it mostly costs. */
+  isUnusualPrice: boolean;
   /** Money coming in, which is no expense. */
   isRefund: boolean;
   /** The payer's doubt is whether "I paid" means the fund, so the answer is worth remembering. */

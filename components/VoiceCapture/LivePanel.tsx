@@ -3,7 +3,8 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { AppText } from '@/components/Shared/AppText';
 import { Button } from '@/components/Shared/Button';
-import { transcriptOf, type Hold } from '@/lib/domain/hold/hold';
+import type { Hold } from '@/lib/domain/hold/hold';
+import { transcriptsOf } from '@/lib/domain/hold/words';
 import { useStyles } from './style';
 
 const BARS = 23;
@@ -35,7 +36,7 @@ interface Props {
 
 export function LivePanel({ hold, level, onCancel }: Props) {
   const styles = useStyles();
-  const words = transcriptOf(hold);
+  const words = transcriptsOf(hold.words)[0]?.text;
   const shown = useSharedValue(0);
   useEffect(() => shown.set(withTiming(1, { duration: 160 })), [shown]);
   const rise = useAnimatedStyle(() => ({

@@ -27,9 +27,10 @@ const EXPLANATIONS: Record<SpeechObstacle, { title: string; message: string }> =
     title: 'Download the speech model',
     message: `${PROMISE} That takes an English speech model. Download it once, best on Wi-Fi before the trip, and talking works offline.`,
   },
-  downloading: {
-    title: 'The speech model is on its way',
-    message: 'You can talk as soon as the download has finished.',
+  broken: {
+    title: 'Listening stopped',
+    message:
+      'The speech recogniser failed or was interrupted, and nothing was saved. Hold the button and say it again.',
   },
   needsDictation: {
     title: 'Turn on English dictation',
@@ -40,7 +41,7 @@ const EXPLANATIONS: Record<SpeechObstacle, { title: string; message: string }> =
     message: `${Platform.select({
       android: 'This phone cannot recognise English by itself, which takes Android 13 or later.',
       ios: 'This phone cannot recognise English by itself.',
-      default: 'This browser cannot recognise English by itself. A recent Chrome on a computer can.',
+      default: 'This browser cannot run the speech recogniser. A recent Chrome, Edge, Firefox or Safari can.',
     })} The app will not send your voice to a server. A typed sentence works the same way.`,
   },
 };

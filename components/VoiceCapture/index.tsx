@@ -9,6 +9,7 @@ import { useVoiceCapture } from '@/lib/hooks/voice/useVoiceCapture';
 import type { Trip } from '@/types/trip';
 import { LivePanel } from './LivePanel';
 import { QuestionSheet } from './QuestionSheet';
+import { RecogniserNote } from './RecogniserNote';
 import { SavedCard } from './SavedCard';
 import { SentenceField } from './SentenceField';
 import { SpeechHelpSheet } from './SpeechHelpSheet';
@@ -35,6 +36,7 @@ export function VoiceCapture({ trip }: { trip: Trip }) {
             {waiting.next && question.phase === 'closed' && (
               <WaitingBanner next={waiting.next} count={waiting.count} onPress={waiting.openNext} />
             )}
+            <RecogniserNote recordings={talk.recordings} />
             {typing.isShown && <SentenceField typing={typing} />}
           </View>
           {talk.hold && <LivePanel hold={talk.hold} level={talk.level} onCancel={talk.cancel} />}

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
+import { installSpeech } from './speech';
 
 export { expect };
 
@@ -9,7 +10,16 @@ export const RATES_ADDRESS = 'https://api.frankfurter.dev/v2/rates';
 export const isRateRequest = (url: URL) => url.origin + url.pathname === RATES_ADDRESS;
 
 /** Every test fails on an uncaught page error, or on any outside request but the one for rates. */
-export const test = base.extend<{ watchdog: void }>({
+export const test = base.extend<{ watchdog: void; isSpeechScripted: boolean; scriptedSpeech: void }>({
+  // Loading the real recogniser would add seconds to every test that opens a trip.
+  isSpeechScripted: [true, { option: true }],
+  scriptedSpeech: [
+    async ({ context, isSpeechScripted }, runTest) => {
+      if (isSpeechScripted) await installSpeech(context);
+      await runTest();
+    },
+    { auto: true },
+  ],
   watchdog: [
     async ({ context, baseURL }, runTest) => {
       const isOutside = (url: URL) => /^(http|ws)s?:$/.test(url.protocol) && url.host !== new URL(baseURL!).host;

@@ -21,7 +21,7 @@ async function startHost() {
   const { DIST } = await import('../../scripts/support/webBuild.mjs');
   const folder = mkdtempSync(join(tmpdir(), 'voice-ledger-host-'));
   const speech = join(folder, 'speech');
-  cpSync(DIST, folder, { recursive: true });
+  cpSync(DIST, folder, { recursive: true, filter: (path) => path !== join(DIST, 'speech') });
   mkdirSync(speech, { recursive: true });
   const server = await serveWebBuild(0, folder);
   const downloads: string[] = [];

@@ -45,3 +45,6 @@ export const PRICE_RANGES = {
 };
 
 export type PriceRange = keyof typeof PRICE_RANGES;
+
+/** In US dollars. Above this, one such thing is dear enough that "fifty" was more likely "fifteen". */
+export const DEAR_FROM: Partial<Record<PriceRange, number>> = { snack: 25, dish: 45, fare: 35, trinket: 55 };

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { readJson, ROOT, run } from './run.mjs';
 
 // npm's own output goes to standard error, so that `npm run -s parse` prints nothing but its results.
-const npm = (...args) =>
+export const npm = (...args) =>
   run('npm', [...args, '--global=false'], {
     stdio: ['ignore', process.stderr, process.stderr],
     shell: process.platform === 'win32',

@@ -95,6 +95,72 @@ test('a recogniser that never ends is not waited for', async () => {
   expect(native.abort).toHaveBeenCalled();
 });
 
+async function finishWith(results) {
+  await holdAndSpeak('taxi');
+  await lift();
+  await stopped();
+  await emit('result', { isFinal: true, results });
+  await emit('end');
+}
+
+test('sixteen against sixty is one tap on a chip', async () => {
+  await launch();
+  await finishWith([
+    { transcript: 'Taxi €60 card', confidence: 0.8, segments: [] },
+    { transcript: 'Taxi €16 card', confidence: isIos ? 0.7 : 0, segments: [] },
+  ]);
+  expect(native.start).toHaveBeenCalledWith(expect.objectContaining({ maxAlternatives: 5 }));
+  await press('€16.00');
+  await save();
+  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Saved Taxi, €16.00'));
+});
+
+test.each([
+  [0.2, 'Quick check'],
+  [-1, 'Undo'],
+])('a confidence of %s in the amount leads to %s', async (confidence, shown) => {
+  await launch();
+  await finishWith([{ transcript: 'taxi 12 euros card', confidence: 0.9, segments: [{ segment: '12', confidence }] }]);
+  await screen.findByText(shown);
+});
+
+test('half a price is confirmed when the recogniser ends during the hold', async () => {
+  await launch();
+  await holdAndSpeak('hotel card 100');
+  await emit('end');
+  await lift();
+  await screen.findByText(/Listening was cut off/);
+});
+
+if (isIos) {
+  test('words from before a pause survive a transcript that starts over', async () => {
+    await launch();
+    await holdAndSpeak('Lunch €15');
+    await words('Card');
+    await lift();
+    await stopped();
+    await words('Card', true);
+    await emit('end');
+    await screen.findByText('Lunch');
+  });
+}
+
+test('a recogniser that fails says so', async () => {
+  await launch();
+  await holdAndSpeak('');
+  await emit('error', { error: 'network', message: '' });
+  await lift();
+  await screen.findByText('Listening stopped');
+});
+
+test('a list of locales that fails for a while does not turn talking off', async () => {
+  native.getSupportedLocales.mockRejectedValue(new Error('error_11'));
+  await launch();
+  offer(['en-US']);
+  await say('lunch 15 euros card');
+  await screen.findByText('Lunch');
+});
+
 test('after a call the price is confirmed, and the entry outlives the app', async () => {
   await launch();
   await holdAndSpeak('card lunch 15 euros');

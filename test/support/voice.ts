@@ -27,8 +27,8 @@ export async function setUpVoice({ zone = 'UTC', people = [], habits = {}, ...in
     saved,
     prices: async () => (await saved()).map(({ amount, currency }) => `${amount} ${currency}`).sort(),
     /** The waiting entry, or null when the sentence was saved. */
-    async say(sentence, options) {
-      const unfinished = await voice.log(trip.id, sentence, options);
+    async say(said) {
+      const unfinished = await voice.log(trip.id, said);
       return unfinished && voice.waiting.find(unfinished.entryId);
     },
     async answer({ id }, changes = {}) {

@@ -6,13 +6,17 @@ import { stepHold } from './hold';
 const press = { type: 'press', at: 0 };
 const release = { type: 'release', at: 900 };
 const [start, end, timeout, interrupt] = ['start', 'end', 'timeout', 'interrupt'].map((type) => ({ type }));
-const partial = (text) => ({ type: 'result', text, isFinal: false });
-const final = (text) => ({ type: 'result', text, isFinal: true });
+const partial = (text) => ({ type: 'result', transcripts: [{ text }], isFinal: false });
+const final = (text) => ({ type: 'result', transcripts: [{ text }], isFinal: true });
 const error = (fault) => ({ type: 'error', fault });
 const slide = (isOff) => ({ type: 'slide', isOff });
 const toggle = (at) => ({ type: 'toggle', at });
-const heard = (transcript, isCutOff = false) => ({ type: 'heard', transcript, isCutOff });
+const onOldIos = (text) => ({ ...partial(text), mayHaveRestarted: true });
+const heard = (text, ending = 'whole') => ({ type: 'heard', transcripts: [{ text }], ending });
+const unsettled = (text) => heard(text, 'unsettled');
+const cutOff = (text) => heard(text, 'cutOff');
 const missed = { type: 'missed' };
+const broken = { type: 'blocked', obstacle: 'broken' };
 const cancelled = { type: 'cancelled' };
 
 const COMMANDS = ['listen', 'stop', 'abort'];
@@ -36,42 +40,65 @@ const sequences = {
   'a final replaces its partials': [[start, partial('tee'), release, timeout, final('tea 3'), end], heard('tea 3')],
   'several finals are joined': [
     [start, final('tea'), final(' 3 euros'), partial('cash'), release, timeout, end],
-    heard('tea 3 euros cash'),
+    unsettled('tea 3 euros cash'),
   ],
-  'an empty final leaves a good partial': [[start, tea, release, timeout, final(' '), end], heard('tea 3 euros')],
+  'an empty final leaves a good partial': [[start, tea, release, timeout, final(' '), end], unsettled('tea 3 euros')],
   'a client error and no final after release': [
     [start, tea, release, timeout, error('broken'), end],
-    heard('tea 3 euros'),
+    unsettled('tea 3 euros'),
   ],
-  'no-speech after good partials': [[start, tea, release, timeout, error('silence'), end], heard('tea 3 euros')],
-  'no-speech while still held': [[start, tea, error('silence'), end, release, timeout], heard('tea 3 euros')],
-  'end never arrives': [[start, tea, release, timeout, timeout], heard('tea 3 euros')],
+  'no-speech after good partials': [[start, tea, release, timeout, error('silence'), end], unsettled('tea 3 euros')],
+  'no-speech while still held': [[start, tea, error('silence'), end, release, timeout], unsettled('tea 3 euros')],
+  'end never arrives': [[start, tea, release, timeout, timeout], unsettled('tea 3 euros')],
   'end arrives after the watchdog': [
     [start, tea, release, timeout, timeout, final('tea 3 euros'), end],
-    heard('tea 3 euros'),
+    unsettled('tea 3 euros'),
   ],
   'the last word comes after release': [
     [start, tea, release, partial('tea 3 euros 50'), timeout, end],
-    heard('tea 3 euros 50'),
+    unsettled('tea 3 euros 50'),
   ],
   'late events of the hold before, ahead of start': [
-    [final('taxi 9'), error('broken'), end, start, tea, release, timeout, end],
-    heard('tea 3 euros'),
+    [final('taxi 9'), end, start, tea, release, timeout, end],
+    unsettled('tea 3 euros'),
   ],
   'a late end of the hold before, after start': [
     [start, end, tea, release, timeout, final('tea 3 euros cash'), end],
     heard('tea 3 euros cash'),
   ],
-  'a call stops the recogniser': [[start, tea, error('broken'), end, release], heard('tea 3 euros', true)],
-  'a call takes the touch': [[start, tea, interrupt, end], heard('tea 3 euros', true)],
-  'a call comes before any word': [[start, error('broken'), end, release], missed],
-  'the app is left after release': [[start, tea, release, interrupt, timeout, end], heard('tea 3 euros')],
-  'the hold reaches its limit': [[start, tea, timeout, release], heard('tea 3 euros', true)],
+  'a call stops the recogniser': [[start, tea, error('broken'), end, release], cutOff('tea 3 euros')],
+  'a call takes the touch': [[start, tea, interrupt, end], cutOff('tea 3 euros')],
+  'the recogniser fails before any word': [[start, error('broken'), end, release], broken],
+  'the recogniser fails to start': [[error('broken'), end, release], broken],
+  'Android refuses to stop a silent hold': [[start, release, timeout, error('broken'), end], missed],
+  'the recogniser ends during the hold': [
+    [start, final('hotel card 100'), end, release, timeout],
+    unsettled('hotel card 100'),
+  ],
+  'growing results are each marked final': [
+    [start, final('lunch'), final('Lunch 15'), final('lunch 15 euros'), final('lunch 15 euros.'), release, end],
+    heard('lunch 15 euros.'),
+  ],
+  'a partial repeats the finals before it': [
+    [start, final('lunch'), final('15'), partial('lunch 15 euros'), release, end],
+    unsettled('lunch 15 euros'),
+  ],
+  'iOS starts over after a pause': [
+    [start, ...['lunch', 'lunch 15 euros', 'by', 'by card'].map(onOldIos), release, final('by card'), end],
+    heard('lunch 15 euros by card'),
+  ],
+  'iOS revises its words': [
+    [start, ...['launch', 'lunch fifteen', 'Lunch €15'].map(onOldIos), release, end],
+    unsettled('Lunch €15'),
+  ],
+  'iOS rewrites a number': [[start, ...['twenty five euros', '€25'].map(onOldIos), release, end], unsettled('€25')],
+  'the app is left after release': [[start, tea, release, interrupt, timeout, end], unsettled('tea 3 euros')],
+  'the hold reaches its limit': [[start, tea, timeout, release], cutOff('tea 3 euros')],
   'nothing is said': [[start, release, timeout, error('silence'), end], missed],
   'under half a second': [[start, tea, { type: 'release', at: 499 }, end], missed],
-  'exactly half a second': [[start, tea, { type: 'release', at: 500 }, end], heard('tea 3 euros')],
+  'exactly half a second': [[start, tea, { type: 'release', at: 500 }, end], unsettled('tea 3 euros')],
   'sliding off': [[start, tea, slide(true), release, final('tea 3 euros'), end], cancelled],
-  'sliding off and back': [[start, tea, slide(true), slide(false), release, end], heard('tea 3 euros')],
+  'sliding off and back': [[start, tea, slide(true), slide(false), release, end], unsettled('tea 3 euros')],
   'permission is gone': [[error('denied'), end, release], { type: 'blocked', obstacle: 'denied' }],
 };
 
@@ -84,6 +111,41 @@ test('the microphone stays open for a moment after release', () => {
   expect(run([press, start, release, timeout]).commands).toEqual(['listen', 'stop']);
 });
 
+test('words that are still coming put off the stop, but not for ever', () => {
+  let [hold] = [press, start, tea, release].reduce(([last], event) => stepHold(last, event), [null]);
+  const waits = Array.from({ length: 6 }, (_, index) => {
+    const [next, ...effects] = stepHold(hold, partial(`tea ${index}`));
+    hold = next;
+    return effects.length;
+  });
+  expect(waits).toEqual([1, 1, 1, 1, 0, 0]);
+});
+
+test('the rivals of each stretch become rival sentences', () => {
+  const rivals = (...pairs) => ({
+    ...final(''),
+    transcripts: pairs.map(([text, confidence]) => ({ text, confidence })),
+  });
+  const events = [rivals(['taxi', 0.8], ['tax', 0.2]), rivals(['60 euros', 0.6], ['16 euros', 0.3])];
+  expect(run([press, start, ...events, release, end]).outcomes[0].transcripts).toMatchObject([
+    { text: 'taxi 60 euros', confidence: 1 },
+    { text: 'taxi 16 euros', confidence: 0.5 },
+    { text: 'tax 60 euros', confidence: 0.25 },
+  ]);
+});
+
+test.each([
+  ['let go', [release, timeout], 'whole'],
+  ['followed by another', [release, { type: 'press', at: 1000 }], 'whole'],
+  ['interrupted', [interrupt], 'cutOff'],
+  ['left without a microphone', [error('noMicrophone')], 'cutOff'],
+])('a recording that is %s is handed over and never aborted', (_, events, ending) => {
+  const finish = async () => [];
+  const { commands, outcomes } = run([press, { ...start, finish }, ...events]);
+  expect(outcomes).toEqual([{ type: 'recorded', finish, ending }]);
+  expect(commands).not.toContain('abort');
+});
+
 test('a start that arrives after release is aborted', () => {
   expect(run([press, release, start, tea, end])).toEqual({
     hold: null,
@@ -93,17 +155,17 @@ test('a start that arrives after release is aborted', () => {
 });
 
 test('a tap starts it and a second tap stops it', () => {
-  expect(run([toggle(0), start, tea, toggle(3000), timeout, end]).outcomes).toEqual([heard('tea 3 euros')]);
+  expect(run([toggle(0), start, tea, toggle(3000), timeout, end]).outcomes).toMatchObject([unsettled('tea 3 euros')]);
 });
 
 test('a second tap that comes as press, release and click stops it once', () => {
   const events = [toggle(0), start, tea, { type: 'press', at: 899 }, release, toggle(901), timeout, end];
-  expect(run(events)).toMatchObject({ hold: null, outcomes: [heard('tea 3 euros')] });
+  expect(run(events)).toMatchObject({ hold: null, outcomes: [unsettled('tea 3 euros')] });
 });
 
 test('the next hold starts at once, and unfinished words of the last are confirmed', () => {
   const next = [{ type: 'press', at: 1000 }, end, start, final('bus 2'), { type: 'release', at: 2000 }, end];
-  expect(run([press, start, tea, release, ...next]).outcomes).toEqual([heard('tea 3 euros', true), heard('bus 2')]);
+  expect(run([press, start, tea, release, ...next]).outcomes).toMatchObject([cutOff('tea 3 euros'), heard('bus 2')]);
 });
 
 test('whatever happens, each hold has one outcome and timeouts end it', () => {

@@ -21,7 +21,7 @@ import { Sentence } from './text/sentence';
 const LONGEST_BARE_ITEM = 6;
 const TOO_LONG = `That was too long: ${LIMITS.transcript.toLocaleString('en')} characters at most. Say one expense at a time.`;
 
-function askedFields({ amount, currency, payment, category, sharedBy, payer }: ParseResult): AskedField[] {
+export function askedFields({ amount, currency, payment, category, sharedBy, payer }: ParseResult): AskedField[] {
   const ask: AskedField[] = [];
   if (isAsked(amount)) ask.push('amount');
   if (isAsked(currency)) ask.push('currency');
@@ -64,7 +64,7 @@ export function parse(transcript: string, context: ParseContext): ParseResult {
   const sharers = sharedBy.value?.length ?? 0;
   const purchase = { range: head?.range ?? 'any', isBulk: found.counts.length > 0 || sharers > 1 || !!head?.isSeveral };
   const facts = { found, sum, direction, purchase, sharers, day, hasStrayWord: hasStrayWord(sentence, found) };
-  const { amount, currency, prices } = readMoney(facts, context);
+  const { amount, currency, prices, isUnusualPrice } = readMoney(facts, context);
 
   const isRefund = direction === 'in';
   const result: ParseResult = {
@@ -81,6 +81,7 @@ export function parse(transcript: string, context: ParseContext): ParseResult {
     payer,
     ask: [],
     prices,
+    isUnusualPrice,
     isRefund,
     asksWhatIPaidMeans,
   };

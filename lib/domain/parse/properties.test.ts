@@ -5,7 +5,7 @@ import { CURRENCIES } from '@/lib/constants/currencies';
 import { LIMITS } from '@/lib/constants/limits';
 import { readAmount } from '@/lib/domain/money/readAmount';
 import { contextOf } from '@/scripts/sentenceCase';
-import { spellNumber } from '@/test/sentences/spellNumber';
+import { spellNumber } from '@/scripts/speech/spellNumber';
 import { parse } from './parse';
 
 const RUNS = { numRuns: Number(process.env.PARSE_RUNS ?? 3000) };

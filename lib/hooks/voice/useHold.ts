@@ -5,6 +5,7 @@ import { useSharedValue, withTiming } from 'react-native-reanimated';
 import type { Hold, HoldEvent, HoldOutcome } from '@/lib/domain/hold/hold';
 import { runHolds } from '@/lib/services/voice/holdRunner';
 import type { Id } from '@/types/basics';
+import type { SpeechHints } from '@/types/speech';
 import { useServices } from '../useServices';
 
 const LEVEL_EASE_MS = 90;
@@ -14,7 +15,7 @@ export function useHold(tripId: Id, onOutcome: (outcome: HoldOutcome) => void) {
   const { doors, voice } = useServices();
   const [hold, setHold] = useState<Hold | null>(null);
   const level = useSharedValue(0);
-  const hints = useRef<string[]>([]);
+  const hints = useRef<SpeechHints>({ currencies: [], payments: [], people: [] });
   const runner = useRef<(event: HoldEvent) => void>(null);
   const send = useCallback((event: HoldEvent) => runner.current?.(event), []);
 

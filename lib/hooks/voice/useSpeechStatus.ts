@@ -7,15 +7,14 @@ import { useServices } from '../useServices';
 import { useToast } from '../useToast';
 
 const PATIENCE_MS = 4000;
-const DOWNLOAD_CHECK_MS = 3000;
 
-/** A recogniser that fails or does not answer cannot be trusted to stay on the device. */
+/** A recogniser that fails or does not answer cannot be trusted to stay on the device. The next press asks again. */
 const statusOf = (speech: SpeechDoor) =>
   new Promise<SpeechStatus>((resolve) => {
-    const timer = setTimeout(resolve, PATIENCE_MS, 'unavailable');
+    const timer = setTimeout(resolve, PATIENCE_MS, 'broken');
     speech
       .status()
-      .then(resolve, () => resolve('unavailable'))
+      .then(resolve, () => resolve('broken'))
       .finally(() => clearTimeout(timer));
   });
 
@@ -27,9 +26,8 @@ export function useSpeechStatus() {
     queryKey: ['speechStatus'],
     queryFn: () => statusOf(speech),
     refetchOnMount: 'always',
-    refetchInterval: ({ state }) => state.data === 'downloading' && DOWNLOAD_CHECK_MS,
   });
-  const recheck = async () => (await refetch()).data ?? 'unavailable';
+  const recheck = async () => (await refetch()).data ?? 'broken';
 
   // The user comes back from the system's settings.
   useEffect(() => {
@@ -48,6 +46,6 @@ export function useSpeechStatus() {
     { failure: 'The speech model was not downloaded.' },
   );
 
-  const canTalk = status === undefined || status === 'ready' || status === 'needsPermission';
+  const canTalk = status === undefined || ['ready', 'needsPermission', 'broken'].includes(status);
   return { status, canTalk, recheck, download };
 }

@@ -1,8 +1,8 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { HoldOutcome } from '@/lib/domain/hold/hold';
-import type { Id } from '@/types/basics';
-import type { SpeechObstacle, SpeechStatus } from '@/types/speech';
+import type { Id, Moment } from '@/types/basics';
+import type { SpeechObstacle, SpeechStatus, Utterance } from '@/types/speech';
 import { useServices } from '../useServices';
 import { useSheet } from '../useSheet';
 import { useToast } from '../useToast';
@@ -10,11 +10,13 @@ import { useHold } from './useHold';
 import { useSpeechStatus } from './useSpeechStatus';
 
 /** The talk button: a hold where the user can talk, and otherwise the permission question or the reason why not. */
-export function useTalk(tripId: Id, onHeard: (transcript: string, isCutOff: boolean) => void) {
-  const { speech, haptics } = useServices().doors;
+export function useTalk(tripId: Id, onHeard: (utterance: Utterance, moment: Moment) => void) {
+  const { doors, clock } = useServices();
+  const { speech, haptics } = doors;
   const toast = useToast();
   const { status, canTalk, recheck } = useSpeechStatus();
   const help = useSheet<SpeechObstacle>();
+  const [recordings, setRecordings] = useState(0);
   const finger = useRef<{ onLift?: () => void } | null>(null);
 
   // A sheet that opened under the finger would take its lifting for a tap.
@@ -23,12 +25,26 @@ export function useTalk(tripId: Id, onHeard: (transcript: string, isCutOff: bool
     else action();
   }
 
-  const { hold, level, send } = useHold(tripId, (outcome: HoldOutcome) => {
-    if (outcome.type === 'heard') return onHeard(outcome.transcript, outcome.isCutOff);
-    if (outcome.type === 'cancelled') return toast({ message: 'Cancelled' });
+  function miss(obstacle?: SpeechObstacle) {
     haptics.warning();
-    if (outcome.type === 'blocked') afterLift(() => help.open(outcome.obstacle));
+    if (obstacle) afterLift(() => help.open(obstacle));
     else toast({ message: "Didn't catch that" });
+  }
+
+  async function transcribe({ finish, ending }: Extract<HoldOutcome, { type: 'recorded' }>) {
+    const moment = clock.now();
+    setRecordings((count) => count + 1);
+    const transcripts = await finish().catch(() => null);
+    setRecordings((count) => count - 1);
+    if (transcripts?.length) onHeard({ transcripts, ending }, moment);
+    else miss(transcripts ? undefined : 'broken');
+  }
+
+  const { hold, level, send } = useHold(tripId, (outcome: HoldOutcome) => {
+    if (outcome.type === 'heard') onHeard(outcome, clock.now());
+    else if (outcome.type === 'recorded') void transcribe(outcome);
+    else if (outcome.type === 'cancelled') toast({ message: 'Cancelled' });
+    else miss(outcome.type === 'blocked' ? outcome.obstacle : undefined);
   });
 
   async function explain(found: SpeechStatus) {
@@ -57,6 +73,8 @@ export function useTalk(tripId: Id, onHeard: (transcript: string, isCutOff: bool
     canTalk,
     hold,
     level,
+    /** How many holds still wait for their words. */
+    recordings,
     help,
     press() {
       if (finger.current) return;

@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { messageOf, Refusal } from '@/lib/domain/errors';
 import { tidyText } from '@/lib/domain/text';
-import type { Id } from '@/types/basics';
+import type { Id, Moment } from '@/types/basics';
+import type { Utterance } from '@/types/speech';
 import { useAction } from '../useAction';
 import { useServices } from '../useServices';
 import { useSheet } from '../useSheet';
@@ -35,22 +36,23 @@ export function useVoiceCapture(tripId: Id) {
   const [wantsKeyboard, setWantsKeyboard] = useState<boolean | null>(null);
   const isFree = useRef(true);
 
-  async function log(transcript: string, isCutOff = false) {
+  async function log(said: string | Utterance, moment?: Moment) {
     try {
-      const unfinished = await voice.log(tripId, transcript, { isCutOff });
+      const unfinished = await voice.log(tripId, said, moment);
       if (!unfinished) return;
       doors.haptics.warning();
       // Otherwise the user has moved on, and the dock's banner leads back to it.
       if (isFree.current) question.open(unfinished);
     } catch (error) {
       // The words go to the field, from where they can be mended or tried again.
-      setSentence((typed) => [transcript, typed].filter(Boolean).join(' '));
+      const words = typeof said === 'string' ? said : said.transcripts[0]?.text;
+      setSentence((typed) => [words, typed].filter(Boolean).join(' '));
       setProblem(error instanceof Refusal ? error.message : `Not saved. ${messageOf(error)}`);
       setWantsKeyboard(true);
     }
   }
 
-  const talk = useTalk(tripId, (transcript, isCutOff) => void log(transcript, isCutOff));
+  const talk = useTalk(tripId, (utterance, moment) => void log(utterance, moment));
   const isFocused = useIsFocused();
   useLayoutEffect(() => {
     isFree.current = isFocused && talk.hold === null && question.phase !== 'open';

@@ -1,8 +1,8 @@
 import { stepHold, type Hold, type HoldEffect, type HoldEvent, type HoldOutcome } from '@/lib/domain/hold/hold';
-import type { SpeechDoor } from '@/types/speech';
+import type { SpeechDoor, SpeechHints } from '@/types/speech';
 
 interface HoldListener {
-  hints(): string[];
+  hints(): SpeechHints;
   onChange(hold: Hold | null): void;
   onLevel(level: number): void;
   onOutcome(outcome: HoldOutcome): void;
@@ -17,7 +17,7 @@ export function runHolds(speech: SpeechDoor, listener: HoldListener): (event: Ho
     try {
       speech.listen(listener.hints(), { onEvent: send, onLevel: listener.onLevel });
     } catch {
-      send({ type: 'error', fault: 'unavailable' });
+      send({ type: 'error', fault: 'broken' });
     }
   }
 

@@ -1,6 +1,7 @@
 import { countryOfZone, localCurrenciesOf } from '@/lib/domain/localCurrency';
 import { categoryOfItem } from '@/lib/domain/parse/categoryOfItem';
 import { parse, warmUp } from '@/lib/domain/parse/parse';
+import { mayGrow, parseSpeech } from '@/lib/domain/parse/speech';
 import { speechHints } from '@/lib/domain/parse/speechHints';
 import type { Whereabouts } from './context';
 
@@ -10,4 +11,4 @@ function whereaboutsIn(timeZone: string): Whereabouts {
 }
 
 /** Everything that brings large tables with it, gathered so that it loads in one piece. */
-export const language = { categoryOfItem, parse, speechHints, warmUp, whereaboutsIn };
+export const language = { categoryOfItem, mayGrow, parse, parseSpeech, speechHints, warmUp, whereaboutsIn };

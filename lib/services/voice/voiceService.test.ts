@@ -28,7 +28,17 @@ test('a clear sentence is saved with its words, its day and the trip’s usual s
 
 test('words that were cut off are confirmed', async () => {
   const { say } = await setUpVoice();
-  expect((await say('card lunch 15 euros', { isCutOff: true })).asked).toEqual(['amount']);
+  const spoken = (text, ending) => say({ transcripts: [{ text }], ending });
+  expect((await spoken('lunch 15 euros card', 'cutOff')).asked).toEqual(['amount']);
+  expect((await spoken('dinner card forty', 'unsettled')).asked).toEqual(['amount']);
+  expect(await spoken('dinner forty card', 'unsettled')).toBeNull();
+});
+
+test('rival amounts stay on offer after a change of currency', async () => {
+  const { say, voice } = await setUpVoice();
+  const { id } = await say({ transcripts: [{ text: 'taxi 60 card' }, { text: 'taxi 16 card' }], ending: 'whole' });
+  await voice.chooseCurrency(id, 'GBP');
+  expect(voice.waiting.find(id).heard.amount.options).toEqual(['60', '16']);
 });
 
 describe('a waiting entry', () => {
@@ -169,5 +179,5 @@ test('a new payment method works by voice at once', async () => {
   await repository.write((ledger) => ledger.put('paymentMethods', [method]));
   await say('taxi 12 euros green one');
   expect((await saved())[0].paymentMethodId).toBe('wise');
-  expect(await voice.hints(trip.id)).toContain('green one');
+  expect((await voice.hints(trip.id)).payments).toContain('green one');
 });

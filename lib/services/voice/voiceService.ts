@@ -9,12 +9,15 @@ import { learnedCategories } from '@/lib/storage/queries/lessons';
 import type { CurrencyCode, Id, Moment } from '@/types/basics';
 import type { Entry } from '@/types/entry';
 import type { Expense } from '@/types/expense';
+import type { SpeechHints, Utterance } from '@/types/speech';
 import { readContext, type TripContext } from './context';
 import { createTripMemory } from './tripMemory';
 import { createWaitingEntries } from './waitingEntries';
 
 /** Null when the sentence is in the ledger. Otherwise it waits, with a `problem` if a write failed. */
 type Logged = { entryId: Id; problem: string | null } | null;
+
+const TYPED = { transcripts: undefined, ending: 'whole' } as const;
 
 // The vocabulary is large, and the trip picker has no need of it.
 const loadLanguage = async () => (await import('./language')).language;
@@ -79,12 +82,14 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
   }
 
   /** Saves a sentence that leaves no doubt, and keeps any other until its questions are answered. */
-  async function log(tripId: Id, transcript: string, { isCutOff = false } = {}): Promise<Logged> {
-    const moment = clock.now();
+  async function log(tripId: Id, said: string | Utterance, moment = clock.now()): Promise<Logged> {
     const { country, ...context } = await contextAt(tripId, moment);
-    const heard = (await loadLanguage()).parse(transcript, context);
+    const { parse, parseSpeech, mayGrow } = await loadLanguage();
+    const { transcripts, ending } = typeof said === 'string' ? TYPED : said;
+    const heard = typeof said === 'string' ? parse(said, context) : parseSpeech(said.transcripts, context);
     if (heard.problem) throw new Refusal(heard.problem);
-    const entry = newEntry({ id: newId(), tripId, moment, country, heard, isCutOff });
+    const isCutOff = ending === 'cutOff' || (ending === 'unsettled' && mayGrow(heard, context));
+    const entry = newEntry({ id: newId(), tripId, moment, country, heard, transcripts, isCutOff });
     if (entry.asked.length > 0) return keep(entry, null);
     return store(entry, context).then(
       () => null,
@@ -95,14 +100,16 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
   async function reread(id: Id, currency: CurrencyCode) {
     const entry = waiting.find(id);
     if (!entry) return;
-    const result = (await loadLanguage()).parse(entry.heard.transcript, {
+    const { parse, parseSpeech } = await loadLanguage();
+    const context = {
       ...(await contextAt(entry.tripId, entry.moment)),
       homeCurrency: currency,
       usedCurrencies: [currency],
       currencyByDay: {},
       localCurrencies: [currency],
       moved: false,
-    });
+    };
+    const result = entry.transcripts ? parseSpeech(entry.transcripts, context) : parse(entry.heard.transcript, context);
     await waiting.revise(id, (current) => withCurrency(current, currency, result));
   }
 
@@ -134,7 +141,7 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
     },
 
     /** Words for the recogniser to favour. Asking also readies the parser for the first sentence. */
-    async hints(tripId: Id): Promise<string[]> {
+    async hints(tripId: Id): Promise<SpeechHints> {
       const [language, context] = await Promise.all([loadLanguage(), contextAt(tripId, clock.now())]);
       language.warmUp(context);
       return language.speechHints(context);

@@ -1,12 +1,14 @@
 // By default the phone has an English model and permission. `emit` sends an event as the native side would.
 jest.mock('expo-speech-recognition', () => {
   const listeners = new Set<{ name: string; listener: (event: unknown) => void }>();
+  const emit = (name: string, event: unknown = null) =>
+    [...listeners].forEach((entry) => entry.name === name && entry.listener(event));
   const granted = { status: 'granted', granted: true, canAskAgain: true, expires: 'never' };
   return {
     ExpoSpeechRecognitionModule: {
       start: jest.fn(),
       stop: jest.fn(),
-      abort: jest.fn(),
+      abort: jest.fn(() => void Promise.resolve().then(() => emit('end'))),
       setAudioSessionActiveIOS: jest.fn(),
       getPermissionsAsync: jest.fn(async () => granted),
       requestPermissionsAsync: jest.fn(async () => granted),
@@ -17,8 +19,7 @@ jest.mock('expo-speech-recognition', () => {
         listeners.add(entry);
         return { remove: () => listeners.delete(entry) };
       },
-      emit: (name: string, event: unknown = null) =>
-        [...listeners].forEach((entry) => entry.name === name && entry.listener(event)),
+      emit,
     },
   };
 });

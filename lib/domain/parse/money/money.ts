@@ -10,7 +10,7 @@ import type { Direction } from './direction';
 import { isWhole } from './numerals';
 import type { Prices } from './prices';
 import type { Quantity } from './quantities';
-import { hasWholePrices, isAbsurd, isPlausible, valuesIn, type Purchase } from './size';
+import { hasWholePrices, isAbsurd, isPlausible, isUnusual, valuesIn, type Purchase } from './size';
 import type { Sum } from './sums';
 
 /** All that the sentence has told about its money. */
@@ -44,7 +44,7 @@ const repairsOf = (value: Big, currency: CurrencyCode, purchase: Purchase): Big[
     .slice(0, 1);
 
 function storable(values: Big[], currency: CurrencyCode): Decimal[] {
-  const rounded = values.map((value) => roundTo(value, currencyOf(currency).digits));
+  const rounded = values.map((value) => roundTo(value, currencyOf(currency).mostDigits));
   return unique(rounded.filter((amount) => Number(amount) > 0 && !isTooLarge(amount)));
 }
 
@@ -99,11 +99,13 @@ function separatePrices(facts: MoneyFacts, context: ParseContext): Money[] {
 export function readMoney(
   facts: MoneyFacts,
   context: ParseContext,
-): Pick<ParseResult, 'amount' | 'currency' | 'prices'> {
+): Pick<ParseResult, 'amount' | 'currency' | 'prices' | 'isUnusualPrice'> {
   const currency = currencyFor(facts.found.prices[0], facts.found.currency, facts, context);
+  const amount = readAmount(facts, currency, context);
   return {
     currency,
-    amount: readAmount(facts, currency, context),
+    amount,
     prices: separatePrices(facts, context),
+    isUnusualPrice: isUnusual(Number(amount.value), currency.value ?? context.homeCurrency, facts.purchase),
   };
 }

@@ -1,6 +1,12 @@
 import type Big from 'big.js';
 import { currencyOf } from '@/lib/constants/currencies';
-import { PRICE_RANGES, ROUGH_UNITS_PER_DOLLAR, WHOLE_PRICES_FROM, type PriceRange } from '@/lib/constants/sizes';
+import {
+  DEAR_FROM,
+  PRICE_RANGES,
+  ROUGH_UNITS_PER_DOLLAR,
+  WHOLE_PRICES_FROM,
+  type PriceRange,
+} from '@/lib/constants/sizes';
 import { MIL } from '@/lib/constants/vocabulary/numbers';
 import { isTooLarge } from '@/lib/domain/money/decimal';
 import type { CurrencyCode } from '@/types/basics';
@@ -18,6 +24,8 @@ const BULK_FACTOR = 8;
 const LARGEST_BULK = 12_000;
 /** From this many units to the dollar, people leave the thousands unsaid, and nothing costs less than one. */
 const THOUSANDS_FROM = 10_000;
+/** Fewer units to the dollar than this: the euro, the pound, the other dollars. */
+const LARGE_UNIT = 2;
 
 export const hasWholePrices = (currency: CurrencyCode): boolean =>
   (ROUGH_UNITS_PER_DOLLAR[currency] ?? 1) >= WHOLE_PRICES_FROM;
@@ -33,6 +41,15 @@ export function isAbsurd(value: Big, currency: CurrencyCode, { range, isBulk }: 
   const dollars = inDollars(value, currency);
   const { least, most } = PRICE_RANGES[range];
   return dollars < least || dollars > Math.max(most, isBulk ? Math.min(most * BULK_FACTOR, LARGEST_BULK) : 0);
+}
+
+/** Prices are lower in most countries whose unit is small, so only the others have a usual least. */
+export function isUnusual(amount: number, currency: CurrencyCode, { range, isBulk }: Purchase): boolean {
+  const units = ROUGH_UNITS_PER_DOLLAR[currency] ?? NaN;
+  const dollars = amount / units;
+  return (
+    (units < LARGE_UNIT && dollars < PRICE_RANGES[range].usual) || (!isBulk && dollars > (DEAR_FROM[range] ?? Infinity))
+  );
 }
 
 /** What the number means in this currency, best first. More than one is a question. */

@@ -1,0 +1,113 @@
+import { weighed } from '@/lib/domain/hold/words';
+import type { ParseContext, ParseResult, Reading } from '@/types/parse';
+import type { Transcript } from '@/types/speech';
+import { tripCurrencies } from './money/currencyWords';
+import { isNumberWord, twinsOf } from './money/twins';
+import { askedFields, parse } from './parse';
+import { doubtful, isAsked } from './reading';
+
+/** A rival is close from this share of the best one's weight. */
+const CLOSE = 0.25;
+/** The least confidence in a word. A teen or a ten needs more, since its twin sounds so alike. */
+const SURE_WORD = 0.5;
+const SURE_TWIN = 0.7;
+/** Below this, a word could have been anything, such as somebody's name. */
+const GARBLED = 0.3;
+const MOST_OPTIONS = 4;
+
+/** What a rival's weight is multiplied by for each question that it raises, and each way in which it is odd. */
+const MISFIT = { amount: 0.6, currency: 0.3, payment: 0.5, category: 0.07, people: 0.7, price: 0.6, offTrip: 0.4 };
+
+function fitOf({ ask, currency, isUnusualPrice }: ParseResult, context: ParseContext): number {
+  const isOffTrip = currency.value !== null && !tripCurrencies(context).includes(currency.value);
+  const oddness = (isUnusualPrice ? MISFIT.price : 1) * (isOffTrip ? MISFIT.offTrip : 1);
+  return ask.reduce((fit, field) => fit * MISFIT[field], oddness);
+}
+
+const keyOf = (value: unknown) => String(Array.isArray(value) ? [...value].sort() : value);
+
+/** Asked for, with the best reading selected and the others as chips. */
+function contested<Value>(best: Reading<Value>, others: (Value | null)[]): Reading<Value> {
+  const values = [best.value, ...others, ...best.options].filter((value) => value !== null);
+  const options = [...new Map(values.map((value) => [keyOf(value), value])).values()];
+  return { ...doubtful(options.slice(0, Math.max(MOST_OPTIONS, best.options.length))), value: best.value };
+}
+
+function merged<Value>(best: Reading<Value>, rivals: Reading<Value>[]): Reading<Value> {
+  const others = rivals.map(({ value }) => value).filter((value) => keyOf(value) !== keyOf(best.value));
+  return others.length > 0 ? contested(best, others) : best;
+}
+
+/** The sentence without each word that the recogniser was unsure of. If such a word decides a field, they differ. */
+const withoutUnsureWords = ({ text, words = [] }: Transcript, context: ParseContext): ParseResult[] =>
+  words
+    .filter((word) => word.confidence < SURE_WORD && !isNumberWord(word.text))
+    .map((word) => parse(` ${text} `.replace(` ${word.text.trim()} `, ' '), context))
+    .filter(({ amount }) => !isAsked(amount));
+
+const hasUnsureNumber = ({ words = [] }: Transcript) =>
+  words.some(
+    ({ text, confidence }) => isNumberWord(text) && confidence < (twinsOf(text).length > 0 ? SURE_TWIN : SURE_WORD),
+  );
+
+/** Reads a recogniser's rival transcripts as one expense. A field on which close ones disagree is asked for. */
+export function parseSpeech(transcripts: Transcript[], context: ParseContext): ParseResult {
+  const rivals = weighed(transcripts).map(({ transcript, weight }) => {
+    const result = parse(transcript.text, context);
+    return { transcript, result, weight: weight * fitOf(result, context) };
+  });
+  const [first] = rivals;
+  if (!first || first.result.problem) return first?.result ?? parse('', context);
+  const [{ transcript, result: best, weight } = first, ...rest] = [...rivals].sort((a, b) => b.weight - a.weight);
+  // The recogniser's own choice is never overruled in silence, unless it made no sense of the money.
+  const isFirstClose = !isAsked(first.result.amount) && !isAsked(first.result.currency);
+  const close = rest
+    .filter((rival) => rival.weight >= weight * CLOSE || (rival === first && isFirstClose))
+    .map(({ result }) => result)
+    .concat(withoutUnsureWords(transcript, context));
+
+  const result: ParseResult = {
+    ...best,
+    amount: merged(
+      best.amount,
+      close.map(({ amount }) => amount),
+    ),
+    currency: merged(
+      best.currency,
+      close.map(({ currency }) => currency),
+    ),
+    // A rival that garbles the payment has no other one to offer.
+    payment: merged(
+      best.payment,
+      close.map(({ payment }) => payment).filter((payment) => !isAsked(payment)),
+    ),
+    sharedBy: merged(
+      best.sharedBy,
+      close.map(({ sharedBy }) => sharedBy),
+    ),
+    payer: merged(
+      best.payer,
+      close.map(({ payer }) => payer),
+    ),
+  };
+  if (context.people.length > 0 && transcript.words?.some(({ confidence }) => confidence < GARBLED)) {
+    result.sharedBy = contested(result.sharedBy, []);
+  }
+
+  const twins = twinsOf(transcript.text).map((text) => parse(text, context));
+  const isUnrated = transcripts.length === 1 && transcript.confidence === undefined;
+  const isTwinLikelier = isUnrated && best.isUnusualPrice && twins.some((twin) => !twin.isUnusualPrice);
+  // The day and the direction have no question of their own, and the sheet shows both above the amount.
+  const isOtherEntry = close.some(({ day, isRefund }) => day !== best.day || isRefund !== best.isRefund);
+  if (hasUnsureNumber(transcript) || isTwinLikelier || isOtherEntry) {
+    result.amount = contested(result.amount, [...result.amount.options, ...twins.map(({ amount }) => amount.value)]);
+  }
+  return { ...result, ask: askedFields(result) };
+}
+
+/** One word more could make another price of these: "forty" may be "forty five", and "15 euros" may have cents. */
+export function mayGrow({ transcript, amount }: ParseResult, context: ParseContext): boolean {
+  const sofar = transcript.replace(/[ ,.]+$/, '');
+  const grown = ['five', 'fifty cents', 'thousand'].map((word) => parse(`${sofar} ${word}`, context));
+  return isNumberWord(sofar.split(' ').at(-1) ?? '') || grown.some((result) => result.amount.value !== amount.value);
+}
