@@ -94,19 +94,25 @@ test('two prices can both be kept, and Undo takes both back', async ({ page }) =
   await expect(expenseRow(page, 'Lunch')).toHaveCount(0);
 });
 
-test('a refund leads to the expense to reduce', async ({ page }) => {
+test('a refund is saved against the expense that the user picks, and more than was paid is queried', async ({
+  page,
+}) => {
   await enter(page, 'hotel 200 euros card');
   await expect(expenseRow(page, 'Hotel')).toBeVisible();
-  await enter(page, 'hotel refund 20 euros');
-  await expect(sheet(page)).toContainText('A refund is not an expense');
-  await expect(field(page, 'Amount')).toHaveValue('');
-  await choice(page, 'Reduce Hotel to €180.00').click();
-  await field(page, 'Amount').fill('180');
+  await enter(page, 'hotel refund 250 euros');
   await button(page, 'Save').click();
-  await expect(expenseRow(page, 'Hotel')).toContainText('€180.00');
+  await expect(sheet(page)).toContainText('Choose what this money is for.');
+  await choice(page, /^Hotel €200/).click();
+  await button(page, 'Save').click();
+  await expect(sheet(page)).toContainText('Hotel cost €200.00, and its refund is €250.00.');
+  await expect(button(page, 'Save anyway')).toBeVisible();
+  await field(page, 'Amount').fill('20');
+  await button(page, 'Save').click();
+  await expect(expenseRow(page, 'Hotel')).toContainText(['−€20.00', '€200.00']);
   await expect(page.getByText(/to finish/)).toHaveCount(0);
-  // The earlier save's card has gone, whose Undo would delete the hotel.
-  expect(await button(page, 'Undo').count()).toBe(0);
+  await button(page, 'Undo').click();
+  await expect(expenseRow(page, 'Hotel')).toContainText(['€200.00']);
+  await expect(expenseRow(page, 'Hotel')).toHaveCount(1);
 });
 
 test('a name that fits nobody asks who shared it', async ({ page }) => {

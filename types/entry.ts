@@ -1,6 +1,9 @@
-import type { CurrencyCode, Decimal, Id, Moment, Money } from './basics';
+import type { CurrencyCode, Id, Moment, Money } from './basics';
+import type { ExpenseTraits } from './expense';
 import type { AskedField, ParseResult } from './parse';
 import type { Transcript } from './speech';
+
+export type Meaning = Pick<ExpenseTraits, 'kind' | 'refundOf'>;
 
 /** What would be saved now: the parser's best readings, with the user's changes. */
 export interface Answers {
@@ -18,6 +21,8 @@ export interface Answers {
   prices: Money[];
   keepsAllPrices: boolean;
   makesPaymentUsual: boolean;
+  /** What money that sounded like a refund is, once the user has said. */
+  meaning?: Meaning;
 }
 
 /** A sentence on its way to the ledger. Plain JSON, since it is kept while its questions wait. */
@@ -34,8 +39,6 @@ export interface Entry {
   isCutOff: boolean;
   asked: AskedField[];
   answers: Answers;
-  /** For a refund: the expense that was opened to be reduced, with its amount then. */
-  reduces?: { expenseId: Id; amount: Decimal };
 }
 
 export type EntryProblems = Partial<Record<AskedField, string>>;

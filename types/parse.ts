@@ -62,7 +62,7 @@ export interface ParseResult {
   prices: Money[];
   /** The amount is possible for the item, but far from what it mostly costs. */
   isUnusualPrice: boolean;
-  /** Money coming in, which is no expense. */
+  /** Money coming in, which is never saved unasked. */
   isRefund: boolean;
   /** The payer's doubt is whether "I paid" means the fund, so the answer is worth remembering. */
   asksWhatIPaidMeans: boolean;

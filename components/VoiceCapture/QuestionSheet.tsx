@@ -6,7 +6,11 @@ import { IconTile } from '@/components/Shared/Icon';
 import { Notice } from '@/components/Shared/Notice';
 import { Sheet } from '@/components/Shared/Sheet';
 import { readPrices, type Surroundings } from '@/lib/domain/entry/expenses';
+import { meaningProblem } from '@/lib/domain/entry/refunds';
 import { formatAmounts } from '@/lib/domain/money/format';
+import { signed } from '@/lib/domain/refunds';
+import { sharersOf } from '@/lib/domain/sharing/describe';
+import { useRefunded } from '@/lib/hooks/queries/expenses';
 import { useCategories, usePaymentMethods } from '@/lib/hooks/queries/lists';
 import { usePeople } from '@/lib/hooks/queries/people';
 import type { SheetControl } from '@/lib/hooks/useSheet';
@@ -19,15 +23,24 @@ import type { Trip } from '@/types/trip';
 import { CategoryQuestion, PaymentQuestion } from './ListQuestions';
 import { MoneyQuestions } from './MoneyQuestions';
 import { PeopleQuestions } from './PeopleQuestions';
-import { RefundNote } from './RefundNote';
+import { RefundQuestion } from './RefundQuestion';
 import { useStyles } from './style';
 
 /** What was heard, and exactly what Save would store. */
-function Understood({ entry, trip, categories }: Omit<Surroundings, 'people'> & { entry: Entry }) {
+function Understood({ entry, trip, categories, people }: Surroundings & { entry: Entry }) {
   const styles = useStyles();
   const { heard, answers } = entry;
   const category = categories.find(({ id }) => id === answers.categoryId);
-  const details = useDetails(trip.id, { ...answers, day: heard.day });
+  const { kind } = answers.meaning ?? { kind: heard.isRefund ? 'refund' : 'expense' };
+  const refunded = useRefunded(answers.meaning?.refundOf ?? null)?.expense;
+  const details = useDetails(trip.id, {
+    ...answers,
+    kind,
+    day: heard.day,
+    payerId: answers.payerId ?? refunded?.payerId ?? null,
+    sharedBy: answers.sharedBy ?? sharersOf(refunded?.shares ?? {}, people).map(({ id }) => id),
+  });
+  const prices = readPrices(answers).prices.map((price) => ({ ...price, amount: signed({ kind }, price.amount) }));
   return (
     <Card style={styles.summary}>
       <AppText tone="secondary" numberOfLines={6}>{`“${heard.transcript}”`}</AppText>
@@ -36,10 +49,10 @@ function Understood({ entry, trip, categories }: Omit<Surroundings, 'people'> & 
         <View style={styles.grow}>
           <View style={styles.summaryLine}>
             <AppText variant="name" style={styles.shrink}>
-              {heard.item ?? category?.name ?? 'Expense'}
+              {refunded?.item ?? heard.item ?? category?.name ?? (kind === 'refund' ? 'Refund' : 'Expense')}
             </AppText>
             <AppText variant="amount" style={styles.shrink}>
-              {formatAmounts(readPrices(answers).prices, trip.homeCurrency)}
+              {formatAmounts(prices, trip.homeCurrency)}
             </AppText>
           </View>
           {details ? <AppText variant="caption">{details}</AppText> : null}
@@ -56,31 +69,32 @@ interface OpenProps extends Surroundings {
 }
 
 function OpenQuestion({ control, question, trip, ...lists }: OpenProps) {
-  const { entry, problems, hasTried, revise, chooseCurrency, save, discard } = useQuestion(
+  const { entry, problems, hasTried, warning, revise, chooseCurrency, save, discard } = useQuestion(
     question.entryId,
     lists,
     () => control.close(),
   );
   if (!entry) return null;
   const { heard, isCutOff } = entry;
-  // A refund becomes an expense only if the user insists by giving an amount.
-  const asked = heard.isRefund && entry.answers.typedAmount === '' ? [] : entry.asked;
+  // Most questions fall away once a refund has its expense.
+  const asked = meaningProblem(entry) ? [] : entry.asked;
   const shared = { entry, problems, revise };
 
   const footer = (
     <>
       <Notice tone="bad" message={hasTried ? save.error : question.problem} />
+      <Notice tone="warning" message={warning && `That is more than was paid. ${warning}`} />
       <ButtonRow>
         <Button kind="plain" label="Discard" disabled={save.isBusy} onPress={discard.run} />
-        <Button kind={heard.isRefund ? 'plain' : 'primary'} label="Save" isBusy={save.isBusy} onPress={save.run} />
+        <Button label={warning ? 'Save anyway' : 'Save'} isBusy={save.isBusy} onPress={save.run} />
       </ButtonRow>
     </>
   );
   return (
     <Sheet control={control} title={heard.isRefund ? 'Money coming back' : 'Quick check'} footer={footer}>
-      <Understood entry={entry} trip={trip} categories={lists.categories} />
+      <Understood entry={entry} trip={trip} categories={lists.categories} people={lists.people} />
       {isCutOff && <Notice tone="warning" message="Listening was cut off, so check that the price is whole." />}
-      {heard.isRefund && <RefundNote entry={entry} revise={revise} trip={trip} close={control.close} />}
+      {heard.isRefund && <RefundQuestion entry={entry} revise={revise} trip={trip} />}
       <MoneyQuestions {...shared} home={trip.homeCurrency} onCurrency={chooseCurrency} onSubmit={save.run} />
       {asked.includes('payment') && <PaymentQuestion {...shared} methods={lists.paymentMethods} />}
       {asked.includes('category') && <CategoryQuestion {...shared} categories={lists.categories} />}

@@ -5,6 +5,7 @@ import { Button, IconButton } from '@/components/Shared/Button';
 import { Icon } from '@/components/Shared/Icon';
 import { SharerChips } from '@/components/Sharing/SharerChips';
 import { formatAmounts } from '@/lib/domain/money/format';
+import { asCounted } from '@/lib/domain/refunds';
 import { usePhotos } from '@/lib/hooks/photos/usePhotos';
 import { useExpense } from '@/lib/hooks/queries/expenses';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
@@ -41,7 +42,7 @@ function CardContents({ trip, saved, undo, keep, dismiss }: Omit<JustSaved, 'sav
           <Icon name="checkmark-circle" size={28} tone="good" />
           <View style={styles.grow}>
             <AppText variant="name" numberOfLines={2}>
-              {`${formatAmounts([expense, ...others], trip.homeCurrency)} · ${expense.item}`}
+              {`${formatAmounts([expense, ...others].map(asCounted), trip.homeCurrency)} · ${expense.item}`}
             </AppText>
             <AppText variant="caption">{`Saved · ${details}`}</AppText>
           </View>

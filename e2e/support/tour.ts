@@ -82,6 +82,24 @@ export const TOURS: Record<string, (page: Page, stop: Stop) => Promise<void>> = 
     await visit('delete expense', 'Delete expense');
   },
 
+  async refunds(page, stop) {
+    const { press, visit } = guide(page, stop);
+    await openSample(page);
+    await expenseRow(page, 'Team dinner').click();
+    await visit('new refund', 'Record a refund');
+    await field(page, 'Amount').fill('99999');
+    await visit('more than was paid', 'Save', 'Keep editing', /^Refund all/, 'Save');
+    await visit('refunded expense', () => button(page, /^Refunded \d/).scrollIntoViewIfNeeded());
+    await visit('refund', /^Refunded \d/, 'Back', 'Back');
+    await visit('ledger with a refund', () => page.getByText('Refund', { exact: true }).scrollIntoViewIfNeeded());
+    await visit('spoken refund', () =>
+      say(page, 'guesthouse refund 900 dollars').then(() => button(page, 'Save').waitFor()),
+    );
+    await visit('spoken refund, queried', () =>
+      press(/^Guesthouse.* on /, 'Save').then(() => button(page, 'Save anyway').waitFor()),
+    );
+  },
+
   async 'a team'(page, stop) {
     const { press, visit } = guide(page, stop);
     await openSample(page);

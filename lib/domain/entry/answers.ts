@@ -8,6 +8,12 @@ import { FUND } from '@/types/people';
 
 const typed = (amount: Decimal | null) => (amount === null ? '' : toTyped(amount));
 
+/** "Minus twenty" is a refund of twenty. */
+const readingsOf = ({ amount, isRefund }: ParseResult) =>
+  isRefund ? amount.options.map((option) => option.replace('-', '')) : amount.options;
+
+const soleReading = (heard: ParseResult) => (heard.amount.options.length === 1 && readingsOf(heard)[0]) || null;
+
 export const alsoAsking = (entry: Entry, fields: AskedField[]): Entry => ({
   ...entry,
   asked: [...new Set([...entry.asked, ...fields])],
@@ -21,7 +27,7 @@ export const withAnswers = (entry: Entry, changes: Partial<Answers>): Entry => (
 export function newEntry(said: Omit<Entry, 'asked' | 'answers'>): Entry {
   const { heard } = said;
   const answers: Answers = {
-    typedAmount: heard.isRefund ? '' : typed(heard.amount.value),
+    typedAmount: typed(heard.isRefund ? soleReading(heard) : heard.amount.value),
     isAmountGiven: false,
     currency: heard.currency.value,
     paymentMethodId: heard.payment.value,
@@ -99,9 +105,9 @@ export function withoutDeleted(entry: Entry, { categories, paymentMethods, peopl
 /** The readings worth a chip: the sentence's prices and the numbers weighed, leaving out any that cannot be saved. */
 export function offeredPrices({ heard, answers }: Entry): Money[] {
   const { prices, currency } = answers;
-  if (heard.isRefund || currency === null) return prices;
+  if (currency === null) return prices;
   // With several prices, a bare number could belong to any of their currencies.
-  const readings = prices.length > 0 ? prices : heard.amount.options.map((amount) => ({ amount, currency }));
+  const readings = prices.length > 0 ? prices : readingsOf(heard).map((amount) => ({ amount, currency }));
   const distinct = new Map(readings.map((price) => [price.amount + price.currency, price]));
   return [...distinct.values()].filter((price) => !readAmount(typed(price.amount), price.currency).problem);
 }

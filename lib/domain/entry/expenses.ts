@@ -1,10 +1,12 @@
+import { countryOn } from '@/lib/domain/country';
 import { moveToDay } from '@/lib/domain/days';
 import { decimalsProblem, readAmount } from '@/lib/domain/money/readAmount';
 import { isAsked } from '@/lib/domain/parse/reading';
 import { defaultSharing, equalShares } from '@/lib/domain/presence';
+import { refundOf } from '@/lib/domain/refunds';
 import type { Id, Money } from '@/types/basics';
 import type { Answers, Entry, EntryProblems } from '@/types/entry';
-import type { ExpenseInput } from '@/types/expense';
+import type { Expense, ExpenseInput } from '@/types/expense';
 import type { Category } from '@/types/lists';
 import { FUND, type Person } from '@/types/people';
 import type { Trip } from '@/types/trip';
@@ -34,17 +36,25 @@ export interface Surroundings {
   categories: Category[];
 }
 
-/** One expense a price, or none while the entry has problems. */
-export function expensesOf(entry: Entry, { trip, people, categories }: Surroundings): ExpenseInput[] {
+/** One expense a price, or none while the entry has problems. `refunded` gives what a refund left unsaid. */
+export function expensesOf(
+  entry: Entry,
+  { trip, people, categories }: Surroundings,
+  refunded?: Expense,
+): ExpenseInput[] {
   const { heard, answers } = entry;
   const { paymentMethodId, sharedBy, payerId } = answers;
   const category = categories.find(({ id }) => id === answers.categoryId);
   if (!category || paymentMethodId === null) return [];
-  const usual = defaultSharing(trip, people, heard.day);
+  const usual = refunded ? refundOf(refunded) : defaultSharing(trip, people, heard.day);
+  const namesSharers = sharedBy !== null || isAsked(heard.sharedBy);
   // Where the sheet asked and showed nobody chosen, that is the answer.
   const rest = {
+    country: countryOn(heard.day, entry.moment, entry.country),
+    ...usual,
+    ...answers.meaning,
     ...moveToDay(entry.moment, heard.day),
-    item: heard.item ?? category.name,
+    item: refunded?.item ?? heard.item ?? category.name,
     note: heard.note,
     categoryId: category.id,
     paymentMethodId,
@@ -52,10 +62,9 @@ export function expensesOf(entry: Entry, { trip, people, categories }: Surroundi
     lng: null,
     placeName: null,
     payerId: payerId !== null || isAsked(heard.payer) ? payerId : usual.payerId,
-    shares: sharedBy !== null || isAsked(heard.sharedBy) ? equalShares(sharedBy ?? []) : usual.shares,
-    splitMode: usual.splitMode,
+    ...(namesSharers && { shares: equalShares(sharedBy ?? []), splitMode: 'equal' as const }),
   };
-  return readPrices(answers).prices.map((price) => ({ ...price, ...rest }));
+  return readPrices(answers).prices.map((price) => ({ ...rest, ...price }));
 }
 
 export const expenseIdOf = (entry: Entry, index: number): Id => (index === 0 ? entry.id : `${entry.id}.${index}`);

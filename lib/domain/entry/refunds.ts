@@ -1,12 +1,17 @@
 import Big from 'big.js';
 import { isAsked } from '@/lib/domain/parse/reading';
 import { foldText } from '@/lib/domain/text';
-import type { Decimal, Money } from '@/types/basics';
-import type { Expense } from '@/types/expense';
-import type { ParseResult } from '@/types/parse';
+import type { Id } from '@/types/basics';
+import type { Entry } from '@/types/entry';
+import type { Expense, ExpenseKind } from '@/types/expense';
+import type { AskedField, ParseResult } from '@/types/parse';
+import { alsoAsking, withAnswers } from './answers';
 
 const MOST_MATCHES = 3;
 const SHORTEST_WORD = 3;
+
+/** The questions that a refund's expense answers. */
+const ANSWERED: AskedField[] = ['category', 'payment'];
 
 const wordsOf = (text: string) =>
   foldText(text)
@@ -30,9 +35,36 @@ export function refundMatches(heard: ParseResult, newestFirst: Expense[]): Expen
   return (byName.length > 0 ? byName : byAmount).slice(0, MOST_MATCHES);
 }
 
-/** What an expense comes to after the refund. Null unless the refund is plainly a part of it. */
-export function leftAfterRefund(heard: ParseResult, { amount, currency }: Money): Decimal | null {
-  const refunded = refundedBy(heard);
-  const isPlain = heard.amount.options.length === 1 && !isAsked(heard.currency) && heard.currency.value === currency;
-  return isPlain && refunded.lt(amount) ? new Big(amount).minus(refunded).toFixed() : null;
+/** Why a sentence about money coming in cannot be saved yet, or null. */
+export const meaningProblem = ({ heard, answers }: Entry): string | null =>
+  heard.isRefund && !answers.meaning ? 'Choose what this money is for.' : null;
+
+/**
+ * Makes it a refund of `expense`, with its category and payment. Where the sentence gave another payment or
+ * currency, both are put to the user.
+ */
+export function asRefundOf(entry: Entry, expense: Expense, usualMethodId: Id | null): Entry {
+  const { heard } = entry;
+  const heardMethodId = isAsked(heard.payment) ? null : heard.payment.value;
+  const isMethodSaid = heardMethodId !== null && heardMethodId !== usualMethodId;
+  const currency = { ...heard.currency, options: [...new Set([...heard.currency.options, expense.currency])] };
+  const linked = withAnswers(
+    { ...entry, heard: { ...heard, currency }, asked: entry.asked.filter((field) => !ANSWERED.includes(field)) },
+    {
+      meaning: { kind: 'refund', refundOf: expense.id },
+      categoryId: expense.categoryId,
+      paymentMethodId: isMethodSaid ? heardMethodId : expense.paymentMethodId,
+    },
+  );
+  return alsoAsking(linked, [
+    ...(heardMethodId !== null && heardMethodId !== expense.paymentMethodId ? (['payment'] as const) : []),
+    ...(entry.answers.currency !== expense.currency ? (['currency'] as const) : []),
+  ]);
+}
+
+/** Makes it an entry that stands alone, and takes back whatever an expense had answered for it. */
+export function asUnlinked(entry: Entry, kind: ExpenseKind): Entry {
+  const { category, payment, ask } = entry.heard;
+  const restored = entry.answers.meaning?.refundOf && { categoryId: category.value, paymentMethodId: payment.value };
+  return alsoAsking(withAnswers(entry, { ...restored, meaning: { kind, refundOf: null } }), ask);
 }

@@ -29,9 +29,11 @@ export function sharersInFull(shares: Shares, all: Named[]): string {
   return absent.length * 2 < people.length - 1 ? `All but ${names(absent)}` : names(sharersOf(shares, people));
 }
 
+export const payerVerb = (kind: ExpenseInput['kind']): string => (kind === 'refund' ? 'got it back' : 'paid');
+
 /** "Everyone · Ana paid", or for a refund "Everyone · Ana got it back". */
 export function sharingInBrief(entry: Sharing & Pick<ExpenseInput, 'kind'>, people: Named[]): string {
   const { shares, splitMode, payerId, kind } = entry;
-  const payer = payerId && `${partyName(payerId, people)} ${kind === 'refund' ? 'got it back' : 'paid'}`;
+  const payer = payerId && `${partyName(payerId, people)} ${payerVerb(kind)}`;
   return [sharersInBrief(shares, people), splitMode !== 'equal' && 'uneven', payer].filter(Boolean).join(' · ');
 }

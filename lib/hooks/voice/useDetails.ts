@@ -1,6 +1,8 @@
 import { formatDayFrom } from '@/lib/domain/days';
+import { payerVerb } from '@/lib/domain/sharing/describe';
 import { joinWithAnd } from '@/lib/domain/text';
 import type { Day, Id } from '@/types/basics';
+import type { ExpenseKind } from '@/types/expense';
 import { FUND } from '@/types/people';
 import { useCategories, usePaymentMethods } from '../queries/lists';
 import { usePeople } from '../queries/people';
@@ -9,6 +11,7 @@ import { useToday } from '../useToday';
 const MOST_NAMES = 4;
 
 interface Understood {
+  kind: ExpenseKind;
   categoryId: Id | null;
   paymentMethodId: Id | null;
   day: Day;
@@ -17,7 +20,8 @@ interface Understood {
 }
 
 /** "Food · Card · Yesterday · Ana paid · for Ana and Ben", with only the parts that are known. */
-export function useDetails(tripId: Id, { categoryId, paymentMethodId, day, payerId, sharedBy }: Understood): string {
+export function useDetails(tripId: Id, understood: Understood): string {
+  const { kind, categoryId, paymentMethodId, day, payerId, sharedBy } = understood;
   const people = usePeople(tripId);
   const today = useToday();
   const nameIn = (list: { id: Id; name: string }[] | undefined, id: Id | null) =>
@@ -25,10 +29,11 @@ export function useDetails(tripId: Id, { categoryId, paymentMethodId, day, payer
   const payer = payerId === FUND ? 'The fund' : nameIn(people, payerId);
   const sharers = (sharedBy ?? []).flatMap((id) => nameIn(people, id) ?? []);
   return [
+    kind === 'refund' && 'Refund',
     nameIn(useCategories(), categoryId),
     nameIn(usePaymentMethods(), paymentMethodId),
     day !== today && formatDayFrom(day, today),
-    payer && `${payer} paid`,
+    payer && `${payer} ${payerVerb(kind)}`,
     sharers.length > 0 && `for ${sharers.length > MOST_NAMES ? `${sharers.length} people` : joinWithAnd(sharers)}`,
   ]
     .filter(Boolean)

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { formatAmounts } from '@/lib/domain/money/format';
+import { asCounted } from '@/lib/domain/refunds';
 import type { Expense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 import { useAction } from '../useAction';
@@ -39,7 +40,9 @@ export function useJustSaved({ id: tripId, homeCurrency }: Trip) {
       expenses.onAdded((added) => {
         if (added.tripId !== tripId) return;
         doors.haptics.success();
-        AccessibilityInfo.announceForAccessibility(`Saved ${added.item}, ${formatAmounts([added], homeCurrency)}`);
+        AccessibilityInfo.announceForAccessibility(
+          `Saved ${added.item}, ${formatAmounts([asCounted(added)], homeCurrency)}`,
+        );
         // The row comes first.
         startTransition(() => setSaved((before) => joining(before, added)));
         setIsInUse(false);

@@ -1,7 +1,8 @@
 import { useState, useSyncExternalStore } from 'react';
 import { alsoAsking, withoutDeleted, type Choices } from '@/lib/domain/entry/answers';
 import { problemsOf } from '@/lib/domain/entry/expenses';
-import { refundMatches } from '@/lib/domain/entry/refunds';
+import { meaningProblem, refundMatches } from '@/lib/domain/entry/refunds';
+import { Refusal } from '@/lib/domain/errors';
 import { expensesToRefund } from '@/lib/storage/queries/voice';
 import type { CurrencyCode, Id } from '@/types/basics';
 import type { Entry, EntryProblems } from '@/types/entry';
@@ -24,6 +25,7 @@ export function useQuestion(entryId: Id, choices: Choices, onDone: () => void) {
   const { voice } = useServices();
   const waiting = useSyncExternalStore(voice.waiting.subscribe, () => voice.waiting.find(entryId));
   const [hasTried, setHasTried] = useState(false);
+  const [excess, setExcess] = useState<{ message: string; terms: string } | null>(null);
   // The sheet goes on showing a finished entry while it slides away.
   const [last, setLast] = useState(waiting);
   if (waiting && waiting !== last) setLast(waiting);
@@ -40,12 +42,20 @@ export function useQuestion(entryId: Id, choices: Choices, onDone: () => void) {
   const entry = last && withoutDeleted(last, choices);
   const problems: EntryProblems = entry ? problemsOf(entry.answers) : {};
 
+  // A warning holds for the answers that it was about.
+  const terms = JSON.stringify(entry?.answers);
+  const warning = excess?.terms === terms ? excess.message : null;
+
   const save = useAction(
     async () => {
       setHasTried(true);
+      const unclear = entry && meaningProblem(entry);
+      if (unclear) throw new Refusal(unclear);
       const wanting = Object.keys(problems) as AskedField[];
       revise((latest) => alsoAsking(latest, wanting));
       if (wanting.length > 0) return;
+      const found = await voice.excess(entryId);
+      if (found && found !== warning) return setExcess({ message: found, terms });
       await voice.save(entryId);
       onDone();
     },
@@ -60,7 +70,16 @@ export function useQuestion(entryId: Id, choices: Choices, onDone: () => void) {
     { failure: 'It may come back when the app next starts.' },
   );
 
-  return { entry, problems: hasTried ? problems : {}, hasTried, revise, chooseCurrency: currency.run, save, discard };
+  return {
+    entry,
+    problems: hasTried ? problems : {},
+    hasTried,
+    warning,
+    revise,
+    chooseCurrency: currency.run,
+    save,
+    discard,
+  };
 }
 
 export const useRefundMatches = ({ id, tripId, heard }: Entry) =>

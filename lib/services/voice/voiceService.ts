@@ -2,10 +2,12 @@ import { timeOf } from '@/lib/domain/days';
 import { newEntry, withCurrency, withoutDeleted } from '@/lib/domain/entry/answers';
 import { answersForHere } from '@/lib/domain/entry/defaultCurrency';
 import { expenseIdOf, expensesOf, habitsOf, problemsOf } from '@/lib/domain/entry/expenses';
+import { meaningProblem } from '@/lib/domain/entry/refunds';
 import { messageOf, Refusal } from '@/lib/domain/errors';
 import type { Core } from '@/lib/services/core';
 import type { ExpenseService } from '@/lib/services/expenses';
 import { learnedCategories } from '@/lib/storage/queries/lessons';
+import { WAITING_ENTRIES } from '@/lib/storage/queries/waitingEntries';
 import type { CurrencyCode, Id, Moment } from '@/types/basics';
 import type { Entry } from '@/types/entry';
 import type { Expense } from '@/types/expense';
@@ -50,8 +52,17 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
     return latest.context;
   }
 
+  async function inputsOf(entry: Entry, surroundings: TripContext) {
+    const problem = meaningProblem(entry);
+    if (problem) throw new Refusal(problem);
+    const refundOf = entry.answers.meaning?.refundOf;
+    const refunded = refundOf ? await repository.read((ledger) => ledger.get('expenses', refundOf)) : undefined;
+    if (refunded === null) throw new Refusal('That expense has been deleted. Choose again.');
+    return expensesOf(entry, surroundings, refunded);
+  }
+
   async function store(entry: Entry, surroundings: TripContext) {
-    const inputs = expensesOf(entry, surroundings);
+    const inputs = await inputsOf(entry, surroundings);
     if (inputs.length === 0 || withoutDeleted(entry, surroundings) !== entry) {
       throw new Refusal(Object.values(problemsOf(entry.answers))[0] ?? 'Something that it names has been deleted.');
     }
@@ -118,8 +129,8 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
     await repository.write((ledger) => memory.settleCurrency(ledger, expense, here, false));
   }
 
-  repository.subscribe(() => {
-    latest = null;
+  repository.subscribe(({ tables }) => {
+    if (tables.size > 1 || !tables.has(WAITING_ENTRIES)) latest = null;
   });
 
   // If this fails, the currency is asked for once more.
@@ -165,6 +176,15 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
         await repository.write((ledger) => memory.forget(ledger, id));
         await expenses.remove(id);
       }
+    },
+
+    /** What to ask before a waiting refund is saved, if it would pass what was paid. */
+    async excess(id: Id): Promise<string | null> {
+      await rereading;
+      const entry = waiting.find(id);
+      if (!entry?.answers.meaning?.refundOf) return null;
+      const [input] = await inputsOf(entry, await contextAt(entry.tripId, clock.now()));
+      return input ? expenses.excessIfSaved(entry.tripId, id, input) : null;
     },
 
     /** Saves a waiting entry as answered. If that fails, it goes on waiting. */

@@ -3,13 +3,16 @@ import { expenseIdOf } from '@/lib/domain/entry/expenses';
 import type { Core } from '@/lib/services/core';
 import { removeEntries, storedEntries, storeEntry } from '@/lib/storage/queries/waitingEntries';
 import type { Reader } from '@/lib/storage/reader';
-import type { Id } from '@/types/basics';
+import type { Decimal, Id } from '@/types/basics';
 import type { Entry } from '@/types/entry';
 
 /** Where the first release kept them, among the settings. */
 const FORMER_KEY = 'waitingEntries';
 
-async function isRefundMade(ledger: Reader, { reduces }: Entry) {
+/** It made a refund by opening the expense to be reduced, and noted the amount that this had then. */
+type FormerEntry = Entry & { reduces?: { expenseId: Id; amount: Decimal } };
+
+async function isRefundMade(ledger: Reader, { reduces }: FormerEntry) {
   if (!reduces) return false;
   const expense = await ledger.get('expenses', reduces.expenseId);
   return expense === null || new Big(expense.amount).lt(reduces.amount);
@@ -17,7 +20,6 @@ async function isRefundMade(ledger: Reader, { reduces }: Entry) {
 
 // The app can be killed between an entry's save and its removal from here.
 async function isStillWaiting(ledger: Reader, entry: Entry) {
-  if (await isRefundMade(ledger, entry)) return false;
   const { keepsAllPrices, prices } = entry.answers;
   const lastId = expenseIdOf(entry, keepsAllPrices ? prices.length - 1 : 0);
   return (await ledger.get('trips', entry.tripId)) !== null && (await ledger.get('expenses', lastId)) === null;
@@ -59,11 +61,13 @@ export function createWaitingEntries({ repository, settings }: Core) {
   }
 
   async function carryOver() {
-    const former = (await settings.get<Entry[]>(FORMER_KEY)) ?? [];
+    const former = (await settings.get<FormerEntry[]>(FORMER_KEY)) ?? [];
     if (former.length === 0) return;
     await repository.write(async (ledger) => {
       const stored = new Set((await storedEntries(ledger)).map(({ id }) => id));
-      for (const entry of former) if (!stored.has(entry.id)) await storeEntry(ledger, entry);
+      for (const entry of former) {
+        if (!stored.has(entry.id) && !(await isRefundMade(ledger, entry))) await storeEntry(ledger, entry);
+      }
     });
     await settings.set(FORMER_KEY, []);
   }
@@ -87,7 +91,7 @@ export function createWaitingEntries({ repository, settings }: Core) {
 
   // A deleted trip takes its words with it. What fails here is done again at the next launch.
   repository.subscribe(({ tables }) => {
-    if (tables.has('trips') || (tables.has('expenses') && entries.some(({ reduces }) => reduces)))
+    if (tables.has('trips'))
       load()
         .then(dropFinished)
         .catch(() => undefined);

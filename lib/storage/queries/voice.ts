@@ -19,4 +19,8 @@ export async function lastCurrencyByDay(ledger: Reader, tripId: Id, today: Day):
 
 /** Newest first. */
 export const expensesToRefund = (ledger: Reader, tripId: Id): Promise<Expense[]> =>
-  ledger.find('expenses', `WHERE tripId = ? ORDER BY day DESC, occurredAt DESC LIMIT ${REFUND_SEARCH}`, [tripId]);
+  ledger.find(
+    'expenses',
+    `WHERE tripId = ? AND kind = 'expense' ORDER BY day DESC, occurredAt DESC LIMIT ${REFUND_SEARCH}`,
+    [tripId],
+  );
