@@ -1,5 +1,5 @@
-import { expect, test } from './support/app';
-import { addExpense, button, createTrip, field, openTab } from './support/ledger';
+import { expect, expectAccessible, test } from './support/app';
+import { addExpense, button, chooseCurrency, createTrip, field, openTab } from './support/ledger';
 import { goOffline } from './support/offline';
 
 const cards = (page) => page.getByRole('button').filter({ hasText: /remaining|Over budget|Set budget/ });
@@ -33,4 +33,22 @@ test('an unconverted expense is noted and spends no budget, with no connection',
   await openTab(page, 'Budget');
   await setBudget(page, 'Food', '50');
   await expect(cards(page).first()).toContainText(/€0\.00 of €50\.00.*\+1 unconverted: 60\.00\sUSD/);
+});
+
+test('a budget outlives a change of home currency with no rates, and comes back as typed', async ({ page }) => {
+  async function changeHome(code) {
+    await button(page, 'Trip options').click();
+    await button(page, /^Name, dates and currency/).click();
+    await chooseCurrency(page, 'Home currency', code);
+    await button(page, 'Save').click();
+    await button(page, `Change to ${code}`).click();
+  }
+  await createTrip(page, { home: 'USD' });
+  await openTab(page, 'Budget');
+  await setBudget(page, 'Food', '60');
+  await changeHome('EUR');
+  await expect(button(page, /^Food/)).toContainText(/€0\.00 of 60\.00\sUSD.*Rate missing/);
+  await expectAccessible(page);
+  await changeHome('USD');
+  await expect(button(page, /^Food/)).toContainText('$0.00 of $60.00');
 });

@@ -6,7 +6,7 @@ import type { photoPicker } from '@/lib/platform/photoPicker';
 import type { printer } from '@/lib/platform/printer';
 import type { rateProvider } from '@/lib/platform/rateProvider';
 import type { speech } from '@/lib/platform/speech';
-import { adoptFormerLessons } from '@/lib/storage/queries/lessons';
+import { adoptFormerLessons, formerLessons } from '@/lib/storage/queries/lessons';
 import type { Connectivity, ShareDoor, StorageDoor } from '@/types/doors';
 import type { PhotoFiles } from '@/types/photoDoors';
 import { createBookService } from './book/bookService';
@@ -72,7 +72,10 @@ export type Services = ReturnType<typeof createServices>;
 /** Starts the work that goes on in the background. Returns the way to stop it. */
 export function startServices({ repository, rates, photos, places, sync }: Services): () => void {
   // If this fails, the lessons serve from where they are until the next launch.
-  repository.write(adoptFormerLessons).catch(() => undefined);
+  repository
+    .read(formerLessons)
+    .then((lessons) => (lessons.length > 0 ? repository.write(adoptFormerLessons) : undefined))
+    .catch(() => undefined);
   const stops = [rates, photos, places, sync].map((service) => service.start());
   return () => stops.forEach((stop) => stop());
 }

@@ -39,7 +39,6 @@ export async function keepFormerLessons(ledger: Writer, lessons: FormerLesson[])
 /** Gives each former lesson to the expense that taught it. One whose expense is gone is forgotten. */
 export async function adoptFormerLessons(ledger: Writer): Promise<void> {
   const lessons = new Map((await formerLessons(ledger)).map(({ id, categoryId }) => [id, categoryId]));
-  if (lessons.size === 0) return;
   const latest = await ledger.select<{ id: Id; item: string; categoryId: Id; categoryChosenAt: string }>(
     `SELECT id, item, categoryId, MAX(updatedAt) AS categoryChosenAt FROM expenses
      WHERE categoryChosenAt IS NULL GROUP BY item, categoryId`,
