@@ -14,6 +14,7 @@ const LEVEL_EASE_MS = 90;
 export function useHold(tripId: Id, onOutcome: (outcome: HoldOutcome) => void) {
   const { doors, voice } = useServices();
   const [hold, setHold] = useState<Hold | null>(null);
+  const latest = useRef(hold);
   const level = useSharedValue(0);
   const hints = useRef<SpeechHints>({ currencies: [], payments: [], people: [] });
   const runner = useRef<(event: HoldEvent) => void>(null);
@@ -39,7 +40,10 @@ export function useHold(tripId: Id, onOutcome: (outcome: HoldOutcome) => void) {
   useEffect(() => {
     runner.current = runHolds(doors.speech, {
       hints: () => takeHints(),
-      onChange: setHold,
+      onChange(next) {
+        latest.current = next;
+        setHold(next);
+      },
       onLevel: (value) => level.set(withTiming(value, { duration: LEVEL_EASE_MS })),
       onOutcome: (outcome) => finish(outcome),
     });
@@ -54,5 +58,8 @@ export function useHold(tripId: Id, onOutcome: (outcome: HoldOutcome) => void) {
     }, [refreshHints, send]),
   );
 
-  return { hold, level, send };
+  // An outcome can be logged before the hold's end has been drawn.
+  const isHolding = () => latest.current !== null;
+
+  return { hold, isHolding, level, send };
 }

@@ -40,7 +40,7 @@ export function useTalk(tripId: Id, onHeard: (utterance: Utterance, moment: Mome
     else miss(transcripts ? undefined : 'broken');
   }
 
-  const { hold, level, send } = useHold(tripId, (outcome: HoldOutcome) => {
+  const { hold, isHolding, level, send } = useHold(tripId, (outcome: HoldOutcome) => {
     if (outcome.type === 'heard') onHeard(outcome, clock.now());
     else if (outcome.type === 'recorded') void transcribe(outcome);
     else if (outcome.type === 'cancelled') toast({ message: 'Cancelled' });
@@ -72,6 +72,7 @@ export function useTalk(tripId: Id, onHeard: (utterance: Utterance, moment: Mome
   return {
     canTalk,
     hold,
+    isHolding,
     level,
     /** How many holds still wait for their words. */
     recordings,
