@@ -8,6 +8,7 @@ import { useAppearance, type Appearance } from '@/lib/hooks/useAppearance';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useServices } from '@/lib/hooks/useServices';
 import type { Id } from '@/types/basics';
+import { Credits } from './Credits';
 import { Privacy } from './Privacy';
 
 const APPEARANCES: [Appearance, string][] = [
@@ -48,6 +49,7 @@ export function SettingsScreen({ tripId }: { tripId?: Id }) {
       </Section>
       <SyncSection />
       <Privacy />
+      <Credits />
     </Screen>
   );
 }
