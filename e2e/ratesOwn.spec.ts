@@ -1,4 +1,5 @@
 import { expect, expectAccessible } from './support/app';
+import { openCash } from './support/cash';
 import { addExpense, button, chooseCurrency, createTrip, expenseRow, field } from './support/ledger';
 import { test } from './support/rates';
 
@@ -31,7 +32,7 @@ test('an exchange converts cash and leaves the card alone, until it is deleted',
   await createTrip(page, { home: 'USD' });
   await addExpense(page, { item: 'Market', amount: '370', currency: 'GTQ', payment: 'Cash' });
   await addExpense(page, { item: 'Hotel', amount: '370', currency: 'GTQ', payment: 'Card' });
-  await openOption(page, 'Cash exchanges');
+  await openCash(page);
   await expectAccessible(page);
   await button(page, 'Record an exchange').click();
   await field(page, 'I gave').fill('1,000');
@@ -42,17 +43,17 @@ test('an exchange converts cash and leaves the card alone, until it is deleted',
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await expect(page.getByText('1 USD = 7.4 GTQ', { exact: true })).toBeVisible();
+  await expect(page.getByText('On average 1 USD = 7.4 GTQ')).toBeVisible();
   await button(page, 'Back').click();
   await expect(expenseRow(page, 'Market')).toContainText('$50.00');
   await expect(expenseRow(page, 'Hotel')).toContainText('$48.51');
 
-  await openOption(page, 'Cash exchanges');
+  await openCash(page);
   await page.getByRole('button', { name: 'for $1,000.00' }).click();
   await button(page, 'Delete').click();
   await expect(page.getByText('at the day’s rate, in place of 1 USD = 7.4 GTQ')).toBeVisible();
   await button(page, 'Delete exchange').click();
-  await expect(page.getByText('No exchanges yet')).toBeVisible();
+  await expect(page.getByText('No cash yet')).toBeVisible();
   await button(page, 'Back').click();
   await expect(expenseRow(page, 'Market')).toContainText('$48.51');
 });
@@ -73,7 +74,7 @@ test('changing the home currency asks first, then converts everything again', as
 
 test('deleting a trip names its exchanges', async ({ page }) => {
   await createTrip(page);
-  await openOption(page, 'Cash exchanges');
+  await openCash(page);
   await button(page, 'Record an exchange').click();
   await field(page, 'I gave').fill('100');
   await chooseCurrency(page, 'To currency', 'COP');

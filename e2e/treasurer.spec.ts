@@ -70,7 +70,9 @@ async function setUpTeam(page) {
   await button(page, /^Usual payer/).click();
   await button(page, /^Team fund/).click();
   await expect(button(page, /^Usual payer/)).toContainText('Team fund');
-  await button(page, /^Cash exchanges/).click();
+  await button(page, 'Close').click();
+  await openTab(page, 'Expenses');
+  await openCash(page);
   await button(page, 'Record an exchange').click();
   await field(page, 'I gave').fill('3000');
   await chooseCurrency(page, 'To currency', 'GTQ');
@@ -80,6 +82,7 @@ async function setUpTeam(page) {
 }
 
 async function fillFund(page) {
+  await openTab(page, 'People');
   await openHandovers(page);
   for (const from of [EARLY, LATE]) {
     await recordMoney(page, { kind: 'Into the fund', amount: String(contributionOf(from[0])), from });
@@ -155,5 +158,5 @@ test('twelve people, ten days and a fund with a grant, from an empty app to the 
   const fund = await rows('The team fund');
   expect(fund).toContainEqual(['Gifts from outside', printed(GRANT), '', '']);
   expect(fund).toContainEqual(['Expenses paid', '', printed(cost(FROM_FUND)), '']);
-  expect(fund).toContainEqual(['GTQ', '0.00', '22,500.00', '19,735.00', '2,765.00']);
+  expect(fund).toContainEqual(['GTQ', '0.00', '22,500.00', '0.00', '19,735.00', '0.00', '2,765.00']);
 });

@@ -20,7 +20,6 @@ export interface Holding extends Record<CashFlow | 'left', Decimal> {
   currency: CurrencyCode;
 }
 
-export interface Purse {
+export interface OwnedHolding extends Holding {
   ownerId: OwnerId;
-  holdings: Holding[];
 }

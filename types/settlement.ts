@@ -40,6 +40,8 @@ export interface FundAccount {
   giftsLeft: Decimal;
   /** Entries without a rate. Those in cash are in `byCurrency` all the same. */
   unconvertedCount: number;
+  /** Exchanges that do not say whose money they were. */
+  unownedCount: number;
   byCurrency: Holding[];
 }
 

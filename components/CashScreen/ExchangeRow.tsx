@@ -1,26 +1,32 @@
 import { IconTile } from '@/components/Shared/Icon';
 import { ListRow } from '@/components/Shared/ListRow';
+import { describeExchange, describeExchangeRate } from '@/lib/domain/cash/wording';
 import { formatDay } from '@/lib/domain/days';
-import { formatMoney } from '@/lib/domain/money/format';
-import { formatExchangeRate } from '@/lib/domain/rates/formatRate';
+import { isUnpriced } from '@/lib/domain/rates/cashRates';
 import type { CurrencyCode } from '@/types/basics';
 import type { Exchange } from '@/types/rates';
 
 interface Props {
   exchange: Exchange;
   home: CurrencyCode;
+  /** Whose it was, on a trip where that needs saying. */
+  owner: string | null;
   isWaiting: boolean;
   onPress: () => void;
 }
 
-export function ExchangeRow({ exchange, home, isWaiting, onPress }: Props) {
-  const { day, gaveAmount, gaveCurrency, gotAmount, gotCurrency } = exchange;
-  const waiting = isWaiting ? `\nNot counted until that day’s rate from ${gaveCurrency} to ${home} is known.` : '';
+export function ExchangeRow({ exchange, home, owner, isWaiting, onPress }: Props) {
+  const lines = [
+    [formatDay(exchange.day), owner].filter(Boolean).join(' · '),
+    describeExchangeRate(exchange, home),
+    isWaiting && `Sets no rate until that day’s rate from ${exchange.gaveCurrency} to ${home} is known.`,
+    isUnpriced(exchange, home) && 'Add its cost when the statement comes.',
+  ];
   return (
     <ListRow
-      leading={<IconTile icon="cash-outline" />}
-      title={`${formatMoney(gotAmount, gotCurrency, home)} for ${formatMoney(gaveAmount, gaveCurrency, home)}`}
-      detail={`${formatDay(day)}\n${formatExchangeRate(exchange)}${waiting}`}
+      leading={<IconTile icon={exchange.isWithdrawal ? 'card-outline' : 'swap-horizontal'} />}
+      title={describeExchange(exchange, home)}
+      detail={lines.filter(Boolean).join('\n')}
       onPress={onPress}
     />
   );

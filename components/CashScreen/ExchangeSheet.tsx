@@ -1,84 +1,56 @@
-import { AmountField } from '@/components/Shared/AmountField';
 import { Button, ButtonRow } from '@/components/Shared/Button';
 import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
-import { CurrencyField } from '@/components/Shared/CurrencyField';
 import { DayField } from '@/components/Shared/DayField';
-import { FieldRow } from '@/components/Shared/Field';
 import { FormSheet } from '@/components/Shared/FormSheet';
 import { Notice } from '@/components/Shared/Notice';
-import { useExchangeForm, type ExchangeDraft } from '@/lib/hooks/rates/useExchangeForm';
+import { useExchangeForm, type ExchangeSubject } from '@/lib/hooks/rates/useExchangeForm';
 import { useServices } from '@/lib/hooks/useServices';
 import { useSheet, type AnySheetControl } from '@/lib/hooks/useSheet';
-import type { CurrencyCode } from '@/types/basics';
-import type { Exchange } from '@/types/rates';
+import type { TripCash } from '@/lib/storage/queries/cash';
 import type { Trip } from '@/types/trip';
-
-interface SideProps {
-  side: 'gave' | 'got';
-  draft: ExchangeDraft;
-  likely: CurrencyCode[];
-}
-
-function Side({ side, draft: { values, errors, set }, likely }: SideProps) {
-  const [amount, currency] = [`${side}Amount`, `${side}Currency`] as const;
-  return (
-    <FieldRow>
-      <AmountField
-        label={`I ${side}`}
-        currency={values[currency]}
-        value={values[amount]}
-        onChangeText={(text) => set({ [amount]: text })}
-        error={errors[amount]}
-      />
-      <CurrencyField
-        label={side === 'gave' ? 'From currency' : 'To currency'}
-        likely={likely}
-        value={values[currency] || null}
-        onChange={(code) => set({ [currency]: code })}
-        error={errors[currency]}
-      />
-    </FieldRow>
-  );
-}
+import { ExchangeSides, OwnerField, WithdrawalFields } from './ExchangeFields';
 
 interface Props {
   control: AnySheetControl;
   trip: Trip;
-  saved: Exchange | null;
-  likely: CurrencyCode[];
+  cash: TripCash;
+  subject: ExchangeSubject;
 }
 
-export function ExchangeSheet({ control, trip, saved, likely }: Props) {
+export function ExchangeSheet({ control, trip, cash, subject }: Props) {
   const { rates } = useServices();
-  const { draft, save, rate, effectOfSaving, effectOfDeleting } = useExchangeForm(trip, saved, likely, () =>
-    control.close(),
-  );
+  const form = useExchangeForm(trip, cash, subject, () => control.close());
+  const { draft, saved, save } = form;
+  const { isWithdrawal, day } = draft.values;
+  const noun = isWithdrawal ? 'withdrawal' : 'exchange';
   const deleting = useSheet();
   const footer = (
-    <ButtonRow>
-      {saved && <Button kind="danger" label="Delete" onPress={deleting.open} />}
-      <Button label="Save" isBusy={save.isBusy} onPress={save.run} />
-    </ButtonRow>
-  );
-  return (
-    <FormSheet
-      control={control}
-      title={saved ? 'Edit exchange' : 'New exchange'}
-      isDirty={draft.isDirty}
-      footer={footer}
-    >
-      <Side side="gave" draft={draft} likely={likely} />
-      <Side side="got" draft={draft} likely={likely} />
-      <Notice icon="swap-horizontal" message={rate} />
-      <DayField label="Date" value={draft.values.day} onChange={(day) => draft.set({ day })} />
-      <Notice tone="warning" message={effectOfSaving} />
+    <>
       <Notice tone="bad" message={save.error} />
+      <ButtonRow>
+        {saved && <Button kind="danger" label="Delete" onPress={deleting.open} />}
+        <Button label="Save" isBusy={save.isBusy} onPress={save.run} />
+      </ButtonRow>
+    </>
+  );
+  const effects = [
+    form.effectOfDeleting ?? 'No expense changes its figure.',
+    'It comes off the cash left.',
+    isWithdrawal && 'A fee stays among the expenses.',
+  ];
+  return (
+    <FormSheet control={control} title={`${saved ? 'Edit' : 'New'} ${noun}`} isDirty={draft.isDirty} footer={footer}>
+      {(cash.hasFund || cash.people.length > 0) && <OwnerField trip={trip} hasFund={cash.hasFund} form={form} />}
+      {isWithdrawal ? <WithdrawalFields form={form} /> : <ExchangeSides form={form} />}
+      <Notice icon="swap-horizontal" message={form.rate} />
+      <DayField label="Date" value={day} onChange={(chosen) => draft.set({ day: chosen })} />
+      <Notice tone="warning" message={form.effectOfSaving} />
       {saved && (
         <ConfirmSheet
           control={deleting}
-          title="Delete this exchange?"
-          message={effectOfDeleting ?? 'No expense changes its figure.'}
-          confirmLabel="Delete exchange"
+          title={`Delete this ${noun}?`}
+          message={effects.filter(Boolean).join(' ')}
+          confirmLabel={`Delete ${noun}`}
           onConfirm={() => rates.removeExchange(trip.id, saved.id)}
           onDone={() => control.close()}
         />

@@ -1,67 +1,106 @@
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
-import { Button } from '@/components/Shared/Button';
+import { Button, ButtonRow } from '@/components/Shared/Button';
 import { Section } from '@/components/Shared/Card';
 import { EmptyState } from '@/components/Shared/EmptyState';
-import { ListRow } from '@/components/Shared/ListRow';
+import { Headline } from '@/components/Shared/Headline';
 import { Loading } from '@/components/Shared/Loading';
 import { Screen } from '@/components/Shared/Screen';
-import { currencyOf } from '@/lib/constants/currencies';
-import { formatRate } from '@/lib/domain/rates/formatRate';
-import { useRecentChoices } from '@/lib/hooks/queries/expenses';
-import { useExchanges } from '@/lib/hooks/rates/queries';
+import { leadingHolding } from '@/lib/domain/cash/purses';
+import { cashLabel } from '@/lib/domain/cash/wording';
+import { formatMoney } from '@/lib/domain/money/format';
+import { awaitingDayRate } from '@/lib/domain/rates/cashRates';
+import { partyName } from '@/lib/domain/settlement/parties';
+import { useCash } from '@/lib/hooks/rates/queries';
+import type { ExchangeSubject } from '@/lib/hooks/rates/useExchangeForm';
 import { useSheet } from '@/lib/hooks/useSheet';
+import type { TripCash } from '@/lib/storage/queries/cash';
+import type { OwnedHolding } from '@/types/cash';
 import type { Exchange } from '@/types/rates';
 import type { Trip } from '@/types/trip';
+import { CashNotes } from './CashNotes';
+import { CountSheet } from './CountSheet';
 import { ExchangeRow } from './ExchangeRow';
 import { ExchangeSheet } from './ExchangeSheet';
-import { styles } from './style';
+import { Purses } from './Purses';
 
-export function CashScreen({ trip }: { trip: Trip }) {
-  const home = trip.homeCurrency;
-  const found = useExchanges(trip);
-  const used = useRecentChoices(trip.id).data?.usedCurrencies ?? [];
-  const sheet = useSheet<Exchange | null>();
-  const likely = [...new Set([...used, ...(found?.exchanges ?? []).map(({ gotCurrency }) => gotCurrency), home])];
-  const footer = <Button label="Record an exchange" icon="add" onPress={() => sheet.open(null)} />;
+function Cash({ trip, cash, onEdit }: { trip: Trip; cash: TripCash; onEdit: (exchange: Exchange) => void }) {
+  const { books, holdings, people, hasFund } = cash;
+  const { home, exchanges } = books;
+  const counting = useSheet<OwnedHolding>();
+  if (exchanges.length + holdings.length === 0) {
+    return (
+      <EmptyState
+        icon="cash-outline"
+        title="No cash yet"
+        message="Record a withdrawal or an exchange. You then see how much cash is left, and it converts at the rate that you really paid."
+      />
+    );
+  }
+  const leading = leadingHolding(holdings, trip);
+  const first = leading ?? holdings[0];
+  const waiting = awaitingDayRate(exchanges, home);
+  const ownerOf = ({ ownerId }: Exchange) => (ownerId ? partyName(ownerId, people) : hasFund ? 'Whose?' : null);
   return (
-    <Screen title="Cash exchanges" footer={footer}>
-      {!found ? (
-        <Loading />
-      ) : found.exchanges.length === 0 ? (
-        <EmptyState
-          icon="swap-horizontal"
-          title="No exchanges yet"
-          message="Record what you gave and got at a bank, a money changer or a cash machine. Cash expenses then use the rate that you really paid."
+    <>
+      {leading && (
+        <Headline
+          label={cashLabel(leading.ownerId)}
+          value={formatMoney(leading.left, leading.currency, home)}
+          tone={leading.left.startsWith('-') ? 'bad' : 'text'}
         />
-      ) : (
+      )}
+      {first && (
+        <Button
+          kind="plain"
+          label="Count my cash"
+          icon="calculator-outline"
+          onPress={() => counting.open(first)}
+          style={styles.count}
+        />
+      )}
+      <CashNotes trip={trip} cash={cash} onEdit={onEdit} />
+      <Purses trip={trip} cash={cash} />
+      {exchanges.length > 0 && (
         <>
-          {found.averages.length > 0 && (
-            <Section title="Your average rates">
-              {found.averages.map(([currency, rate]) => (
-                <ListRow key={currency} title={currencyOf(currency).name} value={formatRate(rate, currency, home)} />
-              ))}
-            </Section>
-          )}
-          <AppText variant="caption" style={styles.explanation}>
-            The average converts cash expenses, earlier ones too, and money handed over. Other payments keep the rate of
-            their day.
-          </AppText>
-          <Section title="Exchanges">
-            {found.exchanges.map((exchange) => (
+          <Section title="Withdrawals and exchanges">
+            {[...exchanges].reverse().map((exchange) => (
               <ExchangeRow
                 key={exchange.id}
                 exchange={exchange}
                 home={home}
-                isWaiting={found.waiting.some(({ id }) => id === exchange.id)}
-                onPress={() => sheet.open(exchange)}
+                owner={ownerOf(exchange)}
+                isWaiting={waiting.includes(exchange)}
+                onPress={() => onEdit(exchange)}
               />
             ))}
           </Section>
+          <AppText variant="caption" style={styles.explanation}>
+            Their average converts cash expenses, earlier ones too, and money handed over. Other payments keep the rate
+            of their day.
+          </AppText>
         </>
       )}
-      {sheet.subject !== undefined && (
-        <ExchangeSheet control={sheet} trip={trip} saved={sheet.subject} likely={likely} />
-      )}
+      {counting.subject && <CountSheet control={counting} trip={trip} cash={cash} first={counting.subject} />}
+    </>
+  );
+}
+
+export function CashScreen({ trip }: { trip: Trip }) {
+  const cash = useCash(trip);
+  const sheet = useSheet<ExchangeSubject>();
+  const footer = (
+    <ButtonRow>
+      <Button kind="plain" label="Exchange" aria-label="Record an exchange" onPress={() => sheet.open({})} />
+      <Button label="Withdrawal" aria-label="Record a withdrawal" onPress={() => sheet.open({ isWithdrawal: true })} />
+    </ButtonRow>
+  );
+  return (
+    <Screen title="Cash" footer={footer}>
+      {cash ? <Cash trip={trip} cash={cash} onEdit={sheet.open} /> : <Loading />}
+      {cash && sheet.subject && <ExchangeSheet control={sheet} trip={trip} cash={cash} subject={sheet.subject} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ count: { alignSelf: 'center' }, explanation: { paddingHorizontal: 8 } });

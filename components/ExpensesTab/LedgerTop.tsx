@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { CashTile } from '@/components/CashScreen/CashTile';
 import { UnconvertedNote } from '@/components/Rates/UnconvertedNote';
 import { AppText } from '@/components/Shared/AppText';
 import { Button, IconButton } from '@/components/Shared/Button';
@@ -22,7 +23,7 @@ interface Props {
   onFilter: (filter: ExpenseFilter) => void;
 }
 
-/** What stands above the list: the trip's total, the filters, and the way into selecting. */
+/** What stands above the list: the trip's total, its cash, the filters, and the way into selecting. */
 export function LedgerTop({ trip, today, selection, ...chips }: Props) {
   const styles = useStyles();
   const home = trip.homeCurrency;
@@ -32,7 +33,12 @@ export function LedgerTop({ trip, today, selection, ...chips }: Props) {
   if (!total) return null;
   const canSelect = chips.hasPeople && (filtered ?? total).count > 0;
   const headline = { label: 'Total spent', value: formatMoney(total.converted, home) };
-  if (total.count === 0 && chips.filter.by === 'all') return <Headline {...headline} />;
+  if (total.count === 0 && chips.filter.by === 'all')
+    return (
+      <Headline {...headline}>
+        <CashTile trip={trip} />
+      </Headline>
+    );
   return (
     <View style={styles.top}>
       <Headline {...headline}>
@@ -41,7 +47,7 @@ export function LedgerTop({ trip, today, selection, ...chips }: Props) {
           value={formatMoney(todays?.converted ?? '0', home)}
           detail={todays?.unconvertedCount ? `${todays.unconvertedCount} more without a rate` : null}
         />
-        <Stat label="Entries" value={total.count.toLocaleString()} />
+        <CashTile trip={trip} />
       </Headline>
       <UnconvertedNote trip={trip} total={total} />
       <View style={styles.filters}>

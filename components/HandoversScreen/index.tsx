@@ -21,7 +21,7 @@ export function HandoversScreen({ trip }: { trip: Trip }) {
   return (
     <Screen
       title="Money handed over"
-      footer={<Button label="Record money" icon="add" onPress={() => editing.open(likelyKind)} />}
+      footer={<Button label="Record money" icon="add" onPress={() => editing.open({ kind: likelyKind })} />}
     >
       {settlement?.fund && <FundSummary trip={trip} fund={settlement.fund} />}
       {!settlement || !handovers ? (

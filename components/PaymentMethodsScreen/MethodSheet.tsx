@@ -1,7 +1,10 @@
 import { EntrySheet } from '@/components/SettingsScreen/EntrySheet';
 import { TextField } from '@/components/Shared/Field';
-import { CASH_METHOD_ID } from '@/lib/constants/seeds';
-import { usePaymentMethodForm } from '@/lib/hooks/useListForms';
+import { CheckRow } from '@/components/Shared/ListRow';
+import { Notice } from '@/components/Shared/Notice';
+import { isCashMethod } from '@/lib/domain/cash/methods';
+import { countOf } from '@/lib/domain/text';
+import { useListUsage, usePaymentMethodForm, useRepricedCount } from '@/lib/hooks/useListForms';
 import { useServices } from '@/lib/hooks/useServices';
 import type { AnySheetControl } from '@/lib/hooks/useSheet';
 import type { PaymentMethod } from '@/types/lists';
@@ -12,14 +15,25 @@ interface Props {
   methods: PaymentMethod[];
 }
 
+/** What marking a method as cash, or no longer, does to its expenses. */
+function CashChange({ method }: { method: PaymentMethod }) {
+  const used = useListUsage('paymentMethods', method.id)?.expenses;
+  const repriced = useRepricedCount(method.id, method);
+  if (!used) return null;
+  const counted = `${countOf(used, 'expense')} will ${method.isCash ? '' : 'no longer '}count as cash spent.`;
+  const rate = method.isCash ? 'the cash rate' : 'the day’s rate';
+  const converted = repriced ? ` ${countOf(repriced, 'expense')} will be converted again, at ${rate}.` : '';
+  return <Notice tone="warning" message={counted + converted} />;
+}
+
 export function MethodSheet({ control, method, methods }: Props) {
   const { lists } = useServices();
   const form = usePaymentMethodForm(method, () => control.close());
   const { values, errors, set } = form.draft;
   const entry = methods.find(({ id }) => id === method.id);
   const others = methods.filter((each) => each !== entry);
-  // Cash is the last choice, since it also draws on the money that was exchanged.
-  const heirId = (others.find(({ id }) => id !== CASH_METHOD_ID) ?? others[0])?.id;
+  // One of its own kind, so that the cash left stays as it is.
+  const heirId = (others.find((other) => isCashMethod(other) === isCashMethod(method)) ?? others[0])?.id;
   return (
     <EntrySheet
       control={control}
@@ -44,6 +58,24 @@ export function MethodSheet({ control, method, methods }: Props) {
         error={errors.aliases}
         onChangeText={(aliases) => set({ aliases })}
       />
+      <CheckRow
+        title="This is cash"
+        detail="It comes off the cash left, at the rate that the cash cost"
+        isChecked={values.isCash}
+        onChange={(isCash) => set({ isCash, ...(isCash && { foreignFee: '' }) })}
+      />
+      {entry && values.isCash !== isCashMethod(entry) && <CashChange method={{ ...entry, isCash: values.isCash }} />}
+      {(!values.isCash || values.foreignFee !== '') && (
+        <TextField
+          label="Fee abroad, in %"
+          placeholder="None"
+          hint="Added to the day’s rate of its foreign expenses from now on."
+          inputMode="decimal"
+          value={values.foreignFee}
+          error={errors.foreignFee}
+          onChangeText={(foreignFee) => set({ foreignFee })}
+        />
+      )}
     </EntrySheet>
   );
 }

@@ -2,10 +2,18 @@ import { Button } from '@/components/Shared/Button';
 import { Section } from '@/components/Shared/Card';
 import { ListRow } from '@/components/Shared/ListRow';
 import { Screen } from '@/components/Shared/Screen';
+import { CASH_METHOD_ID } from '@/lib/constants/seeds';
+import { isCashMethod } from '@/lib/domain/cash/methods';
+import { formatFee } from '@/lib/domain/rates/cardFee';
 import { usePaymentMethods } from '@/lib/hooks/queries/lists';
 import { useSheet } from '@/lib/hooks/useSheet';
 import type { PaymentMethod } from '@/types/lists';
 import { MethodSheet } from './MethodSheet';
+
+function termsOf(method: PaymentMethod) {
+  if (isCashMethod(method)) return method.id === CASH_METHOD_ID ? undefined : 'Cash';
+  return method.foreignFee ? `${formatFee(method.foreignFee)} abroad` : undefined;
+}
 
 export function PaymentMethodsScreen() {
   const methods = usePaymentMethods() ?? [];
@@ -21,6 +29,7 @@ export function PaymentMethodsScreen() {
             key={method.id}
             title={method.name}
             detail={method.aliases.map((alias) => `“${alias}”`).join(', ')}
+            value={termsOf(method)}
             onPress={() => sheet.open(method)}
           />
         ))}

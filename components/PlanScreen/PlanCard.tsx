@@ -11,7 +11,15 @@ import type { PlanLine } from '@/types/settlement';
 import type { Trip } from '@/types/trip';
 import { styles } from './style';
 
-export function PlanCard({ trip, line, people }: { trip: Trip; line: PlanLine; people: Person[] }) {
+interface Props {
+  trip: Trip;
+  line: PlanLine;
+  people: Person[];
+  /** The fund holds this money only in another currency. */
+  isWaiting: boolean;
+}
+
+export function PlanCard({ trip, line, people, isWaiting }: Props) {
   const toggle = usePlanLine(trip.id, line);
   const isPaid = line.handoverId !== null;
   const payment = describePayment(line, people);
@@ -33,6 +41,7 @@ export function PlanCard({ trip, line, people }: { trip: Trip; line: PlanLine; p
         kind="quiet"
         label={action}
         aria-label={`${action}: ${payment} ${amount}`}
+        disabled={isWaiting && !isPaid}
         onPress={toggle.run}
         style={styles.action}
       />

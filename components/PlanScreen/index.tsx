@@ -9,13 +9,21 @@ import { Notice } from '@/components/Shared/Notice';
 import { Screen } from '@/components/Shared/Screen';
 import { sumOf } from '@/lib/domain/money/decimal';
 import { formatMoney } from '@/lib/domain/money/format';
+import { describeOverdrawn, waitsForCash } from '@/lib/domain/settlement/fundCash';
 import { openFirst } from '@/lib/domain/settlement/plan';
 import { planText } from '@/lib/domain/settlement/sharedText';
-import { describeGiftsLeft, describeProgress, describeUnsettled, peopleOf } from '@/lib/domain/settlement/wording';
+import {
+  describeGiftsLeft,
+  describeHeldBack,
+  describeProgress,
+  describeUnsettled,
+  peopleOf,
+} from '@/lib/domain/settlement/wording';
 import { useSettlement } from '@/lib/hooks/people/queries';
 import { useShareText } from '@/lib/hooks/people/useShareText';
 import type { Settlement } from '@/types/settlement';
 import type { Trip } from '@/types/trip';
+import { CashStep } from './CashStep';
 import { PlanCard } from './PlanCard';
 
 function Plan({ trip, settlement }: { trip: Trip; settlement: Settlement }) {
@@ -25,6 +33,8 @@ function Plan({ trip, settlement }: { trip: Trip; settlement: Settlement }) {
   const notes = (
     <>
       <UnsettledNote tripId={trip.id} settlement={settlement} />
+      <Notice icon="lock-closed-outline" message={describeHeldBack(settlement)} />
+      <Notice tone="warning" message={describeOverdrawn(settlement)} />
       <Notice icon="gift-outline" message={describeGiftsLeft(settlement)} />
     </>
   );
@@ -32,6 +42,7 @@ function Plan({ trip, settlement }: { trip: Trip; settlement: Settlement }) {
     return (
       <>
         {notes}
+        <CashStep trip={trip} settlement={settlement} />
         <EmptyState
           icon="checkmark-done-outline"
           title={
@@ -49,9 +60,10 @@ function Plan({ trip, settlement }: { trip: Trip; settlement: Settlement }) {
       <Headline label="Still to hand over" value={formatMoney(sumOf(open.map(({ amount }) => amount)), homeCurrency)} />
       {notes}
       <SectionHeading title={describeProgress(settlement)} />
+      <CashStep trip={trip} settlement={settlement} />
       {openFirst(plan, (id) => !paidBefore.has(id)).map((line, index) => (
         // By position, so that a line keeps the screen reader's focus when it is ticked.
-        <PlanCard key={index} trip={trip} line={line} people={people} />
+        <PlanCard key={index} trip={trip} line={line} people={people} isWaiting={waitsForCash(settlement, line)} />
       ))}
     </>
   );

@@ -4,7 +4,8 @@ import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
 import { RADIUS, SIZE } from '@/lib/constants/theme';
 import { useTheme } from '@/lib/hooks/useTheme';
 import { AppText, type Tone } from './AppText';
-import { Card } from './Card';
+import { Card, TappableCard } from './Card';
+import { Icon } from './Icon';
 
 const FULL_SIZE = 50;
 
@@ -56,11 +57,22 @@ export function Headline({ label, value, tone, children }: Figure & { children?:
   );
 }
 
-/** A tile under a headline. */
-export function Stat({ label, value, tone, detail }: Figure & { detail?: string | null }) {
-  return (
-    <Card accessible style={styles.stat}>
-      <AppText variant="caption">{label}</AppText>
+/** A tile under a headline. With `onPress` it leads to more. */
+export function Stat({
+  label,
+  value,
+  tone,
+  detail,
+  onPress,
+}: Figure & { detail?: string | null; onPress?: () => void }) {
+  const lines = (
+    <>
+      <View style={styles.statLabel}>
+        <AppText variant="caption" style={styles.shrinks}>
+          {label}
+        </AppText>
+        {onPress && <Icon name="chevron-forward" size={14} tone="accentText" />}
+      </View>
       <AppText variant="amount" tone={tone}>
         {value}
       </AppText>
@@ -69,6 +81,15 @@ export function Stat({ label, value, tone, detail }: Figure & { detail?: string 
           {detail}
         </AppText>
       ) : null}
+    </>
+  );
+  return onPress ? (
+    <TappableCard aria-label={`${label}, ${value}`} onPress={onPress} style={styles.stat}>
+      {lines}
+    </TappableCard>
+  ) : (
+    <Card accessible style={styles.stat}>
+      {lines}
     </Card>
   );
 }
@@ -78,5 +99,7 @@ const styles = StyleSheet.create({
   glow: { position: 'absolute', top: -50, left: 0, right: 0, height: 210, pointerEvents: 'none' },
   figure: { alignItems: 'center', gap: 2 },
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: SIZE.gap },
+  statLabel: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 6 },
+  shrinks: { flexShrink: 1 },
   stat: { flexGrow: 1, minWidth: '45%', gap: 2, paddingVertical: 11, borderRadius: RADIUS.stat },
 });

@@ -6,7 +6,6 @@ import type { IconName } from '@/components/Shared/Icon';
 import { TripSharingDefaults } from '@/components/Sharing/TripSharingDefaults';
 import { usePaymentMethods } from '@/lib/hooks/queries/lists';
 import { useAction } from '@/lib/hooks/useAction';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useServices } from '@/lib/hooks/useServices';
 import { useSheet, type AnySheetControl } from '@/lib/hooks/useSheet';
 import type { TripChanges } from '@/lib/services/trips';
@@ -41,19 +40,12 @@ function ChoiceRow<Value>({ icon, ...choice }: ChoiceRowProps<Value>) {
 
 export function TripOptions({ control, trip, onEdit }: { control: AnySheetControl; trip: Trip; onEdit: () => void }) {
   const { trips } = useServices();
-  const navigation = useAppNavigation();
   const methods = usePaymentMethods() ?? [];
   const change = useAction((changes: TripChanges) => trips.edit(trip.id, changes), { isRepeatable: true });
   return (
     <Sheet control={control} title="Trip options">
       <View>
         <ListRow title="Name, dates and currency" icon="create-outline" onPress={() => control.close(onEdit)} />
-        <ListRow
-          title="Cash exchanges"
-          detail="Convert cash at the rate that you really got"
-          icon="swap-horizontal-outline"
-          onPress={() => control.close(() => navigation.navigate('Cash', { tripId: trip.id }))}
-        />
         <ChoiceRow
           title="Usual payment"
           icon="card-outline"

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { fillWithdrawal, openCash } from './cash';
 import { addTrip, button, expenseRow, field, openTab, openTrip } from './ledger';
 import { openHandovers, openPlan, personRow } from './people';
 import { addPhotos, openPlace, thumbnails } from './photos';
@@ -45,7 +46,7 @@ export const TOURS: Record<string, (page: Page, stop: Stop) => Promise<void>> = 
     await visit('no expenses', () => openTrip(page, 'Lisbon'));
     await visit('expense form with errors', () => press('Add expense', 'Save'), 'Back');
     for (const tab of ['Map', 'Budget', 'People']) await visit(`empty ${tab}`, () => openTab(page, tab));
-    await visit('no exchanges', () => press('Trip options', /^Cash exchanges/));
+    await visit('no cash', () => openTab(page, 'Expenses').then(() => openCash(page)));
     await visit('exchange form', 'Record an exchange', 'Close', 'Back');
     await visit('settings', 'Settings');
     await visit('categories', 'Categories');
@@ -100,6 +101,26 @@ export const TOURS: Record<string, (page: Page, stop: Stop) => Promise<void>> = 
     );
   },
 
+  async cash(page, stop) {
+    const { press, visit } = guide(page, stop);
+    await openSample(page);
+    await visit('cash', () => openCash(page));
+    await visit('withdrawal form', () => fillWithdrawal(page, '2000', 'GTQ', '31'), 'Save');
+    await visit('a withdrawal', () => button(page, /withdrawn/).scrollIntoViewIfNeeded());
+    await press('Count my cash');
+    await visit('a shortfall', () => field(page, 'Counted, in GTQ').fill('3000'), 'Leave it');
+    await press(/withdrawn/);
+    await visit(
+      'the statement’s figure',
+      () => field(page, 'Cost on the statement, in USD').fill('260'),
+      'Save',
+      'Back',
+    );
+    await openTab(page, 'People');
+    await visit('a plan that needs cash changed', () => openPlan(page));
+    await visit('changing back', 'Change it back');
+  },
+
   async 'a team'(page, stop) {
     const { press, visit } = guide(page, stop);
     await openSample(page);
@@ -112,8 +133,7 @@ export const TOURS: Record<string, (page: Page, stop: Stop) => Promise<void>> = 
     await visit('money handed over', () => openHandovers(page));
     await visit('record money', 'Record money', 'Close', 'Back');
     await visit('plan', () => openPlan(page), 'Back');
-    await visit('trip options', 'Trip options');
-    await visit('exchanges', /^Cash exchanges/, 'Back');
+    await visit('trip options', 'Trip options', 'Close');
     await visit('trips', () => press('Back'));
   },
 };

@@ -42,6 +42,9 @@ export const moneyField = z.string().check(
 
 export const amountField = moneyField.check(z.regex(/[1-9]/, 'The amount must be more than zero.'));
 
+/** A percentage above zero and below 100, or none. */
+export const feeField = z._default(z.nullable(z.string().check(z.regex(/^(?=.*[1-9])\d{1,2}(\.\d{1,3})?$/))), null);
+
 /** Money as typed into a form. */
 export const typedAmountField = (currency: CurrencyCode, options?: { allowZero: boolean }) =>
   z.transform((typed: string, { issues }) => {
@@ -49,6 +52,13 @@ export const typedAmountField = (currency: CurrencyCode, options?: { allowZero: 
     if (amount === undefined) issues.push({ code: 'custom', message: problem, input: typed });
     return amount ?? z.NEVER;
   });
+
+/** A typed field that can be left empty, which gives null. */
+export const unlessBlank = <Output>(field: z.ZodMiniType<Output, string>) =>
+  z.pipe(
+    z.transform((typed: string) => typed.trim() || null),
+    z.nullable(field),
+  );
 
 export const tripNameField = requiredLine(LIMITS.tripName, 'Give the trip a name.');
 export const itemField = requiredLine(LIMITS.item, 'Say what it was for.');

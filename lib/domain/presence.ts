@@ -1,5 +1,5 @@
 import type { Day, Id } from '@/types/basics';
-import type { Person, Shares, Sharing } from '@/types/people';
+import { FUND, type Person, type Shares, type Sharing } from '@/types/people';
 import type { Trip } from '@/types/trip';
 
 /** Those who can be chosen. Someone removed is among them only where a record still names them. */
@@ -21,9 +21,8 @@ export function everyoneOn<Member extends Pick<Person, 'joinedOn' | 'leftOn' | '
 
 export const equalShares = (personIds: Id[]): Shares => Object.fromEntries(personIds.map((id) => [id, '1']));
 
-/** Who pays and shares a new expense that names nobody. */
-export const defaultSharing = (trip: Trip, people: Person[], day: Day): Sharing => ({
-  payerId: trip.usualPayerId,
-  shares: trip.shareWithEveryone ? equalShares(everyoneOn(people, day, trip.startDate).map(({ id }) => id)) : {},
-  splitMode: 'equal',
-});
+/** Who pays and shares a new expense that names no sharers. What the fund pays is everyone's. */
+export function defaultSharing(trip: Trip, people: Person[], day: Day, payerId = trip.usualPayerId): Sharing {
+  const sharers = trip.shareWithEveryone || payerId === FUND ? everyoneOn(people, day, trip.startDate) : [];
+  return { payerId, shares: equalShares(sharers.map(({ id }) => id)), splitMode: 'equal' };
+}

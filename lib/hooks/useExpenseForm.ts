@@ -69,6 +69,7 @@ export function useExpenseForm(trip: Trip, expense: Expense | undefined, refunde
     day,
     firstDay: expense?.day ?? day,
     isFixed: Boolean(refunded ?? expense?.refundOf),
+    isNew: !expense,
     onChange: (chosen) => draft.set({ sharing: chosen }),
   });
   const guard = useLeaveGuard(draft.isDirty);

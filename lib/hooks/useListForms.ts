@@ -2,7 +2,9 @@ import * as z from 'zod/mini';
 import { CATEGORY_COLORS, CATEGORY_ICONS } from '@/lib/constants/categoryLooks';
 import { LIMITS } from '@/lib/constants/limits';
 import { isCashMethod } from '@/lib/domain/cash/methods';
-import { listNameField, requiredLine } from '@/lib/domain/fields';
+import { feeField, listNameField, requiredLine, unlessBlank } from '@/lib/domain/fields';
+import { toTyped } from '@/lib/domain/money/format';
+import { readNumber } from '@/lib/domain/money/readAmount';
 import { tidyText } from '@/lib/domain/text';
 import { repricedAmong } from '@/lib/services/listHeirs';
 import { budgetsOfCategory, convertedBesideExchanges, countExpensesUsing } from '@/lib/storage/queries/lists';
@@ -16,8 +18,19 @@ import { useServices } from './useServices';
 
 const categorySchema = z.object({ name: listNameField, icon: z.string(), color: z.string() });
 
+const typedFee = z.transform((typed: string, { issues }) => {
+  const { amount } = readNumber(typed.replace('%', ''), { allowZero: true });
+  const fee = amount === '0' ? null : amount;
+  if (fee === undefined || !feeField.safeParse(fee).success) {
+    issues.push({ code: 'custom', message: 'Enter a percentage below 100, such as 2.75.', input: typed });
+  }
+  return fee ?? null;
+});
+
 const methodSchema = z.object({
   name: listNameField,
+  isCash: z.boolean(),
+  foreignFee: unlessBlank(typedFee),
   aliases: z.pipe(
     z.transform((typed: string) => [
       ...new Set(
@@ -32,7 +45,7 @@ const methodSchema = z.object({
 });
 
 function useListForm<Values extends object, Input>(
-  base: Values,
+  base: Values | ((changes: Partial<Values>) => Values),
   schema: z.ZodMiniType<Input>,
   store: (input: Input) => Promise<void>,
 ) {
@@ -57,11 +70,17 @@ export function useCategoryForm(category: Partial<Category>, onSaved: () => void
   );
 }
 
-export function usePaymentMethodForm({ id, name = '', aliases = [] }: Partial<PaymentMethod>, onSaved: () => void) {
+export function usePaymentMethodForm(method: Partial<PaymentMethod>, onSaved: () => void) {
   const { lists } = useServices();
-  return useListForm({ name, aliases: aliases.join(', ') }, methodSchema, (input) =>
-    lists.savePaymentMethod(input, id).then(onSaved),
-  );
+  const { id, name = '', aliases = [], foreignFee } = method;
+  // A new method's mark follows its name until the user sets it.
+  const base = (changes: { name?: string }) => ({
+    name,
+    aliases: aliases.join(', '),
+    isCash: isCashMethod(id ? method : changes),
+    foreignFee: foreignFee ? toTyped(foreignFee) : '',
+  });
+  return useListForm(base, methodSchema, (input) => lists.savePaymentMethod(input, id).then(onSaved));
 }
 
 /** What deleting a category or payment method would touch, in every trip. */

@@ -11,6 +11,7 @@ import type { Connectivity, ShareDoor, StorageDoor } from '@/types/doors';
 import type { PhotoFiles } from '@/types/photoDoors';
 import { createBookService } from './book/bookService';
 import { createBudgetService } from './budgets';
+import { createCashService } from './cash';
 import type { Core } from './core';
 import { createCsvService } from './csv';
 import { createExpenseService } from './expenses';
@@ -56,6 +57,7 @@ export function createServices(core: Core, doors: Doors) {
     csv: createCsvService(core, parts),
     voice,
     rates: createRateService(core, parts),
+    cash: createCashService(core, parts),
     people: createPeopleService(core),
     handovers: createHandoverService(core),
     sharing: createSharingService(core),

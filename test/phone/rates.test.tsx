@@ -51,13 +51,12 @@ test('an expense saved offline is converted when the phone joins a network', asy
 
 test('with no connection, an exchange converts cash, and an own rate then takes its place', async () => {
   await saveDollarsOffline();
-  await press('Trip options');
-  await press(/Cash exchanges/);
+  await press('Cash, Add cash');
   await press('Record an exchange');
   await fill('I gave', '90');
   await fill('I got', '100');
   await save();
-  await screen.findByText('1 EUR = 1.1111 USD', { exact: true });
+  await screen.findByText(/On average 1 EUR = 1.1111 USD/);
   await press('Back');
   await press(/Taxi/);
   await screen.findByText(/Your own rate, from cash exchanges/);

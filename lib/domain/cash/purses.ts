@@ -1,7 +1,8 @@
 import { byDirection } from '@/lib/domain/rates/cashRates';
-import type { Id } from '@/types/basics';
-import type { Holding, OwnerId, Purse } from '@/types/cash';
+import type { CurrencyCode, Id } from '@/types/basics';
+import type { Holding, OwnedHolding, OwnerId } from '@/types/cash';
 import { FUND } from '@/types/people';
+import type { Trip } from '@/types/trip';
 import { dealingsOf, drawnBy, holdingsOf, isFund, type CashBooks } from './purse';
 import { fundsExchanges } from './unowned';
 
@@ -34,15 +35,38 @@ export interface Holders {
   meId: Id | null;
 }
 
-/** The fund's, then the user's, then those of the others who have changed or withdrawn money. */
-export function pursesOf(books: CashBooks, { hasFund, personIds, meId }: Holders): Purse[] {
+/** The fund's cash, then the user's, then that of the others who have changed or withdrawn money. */
+export function cashLeft(books: CashBooks, { hasFund, personIds, meId }: Holders): OwnedHolding[] {
+  const got = books.exchanges.map(({ gotCurrency }) => gotCurrency);
+  // Within a purse, the foreign cash that was got last leads.
+  const recency = ({ currency }: Holding) => (currency === books.home ? -2 : got.lastIndexOf(currency));
+  const owned = (ownerId: OwnerId, holdings: Holding[]) =>
+    holdings.sort((one, other) => recency(other) - recency(one)).map((holding) => ({ ...holding, ownerId }));
+
   const funds = new Set(hasFund ? fundsExchanges(books) : []);
   const rest = { ...books, exchanges: books.exchanges.filter((exchange) => !funds.has(exchange)) };
   return [
-    ...(hasFund ? [{ ownerId: FUND, holdings: fundsPurse(books).holdings }] : []),
-    ...[...new Set([meId, ...personIds])].map((ownerId) => ({
-      ownerId,
-      holdings: personsHoldings(rest, (id) => (id ?? meId) === ownerId),
-    })),
-  ].filter(({ holdings }) => holdings.length > 0);
+    ...(hasFund ? owned(FUND, fundsPurse(books).holdings) : []),
+    ...[...new Set([meId, ...personIds])].flatMap((ownerId) =>
+      owned(
+        ownerId,
+        personsHoldings(rest, (id) => (id ?? meId) === ownerId),
+      ),
+    ),
+  ];
+}
+
+/** How many cash entries name no payer, in a currency that only others hold. They have come out of no purse. */
+export function unplacedCash({ outlays }: CashBooks, holdings: OwnedHolding[], meId: Id | null): number {
+  const holders = (currency: CurrencyCode) => holdings.filter((each) => each.currency === currency);
+  return outlays
+    .filter(({ payerId, isCash, currency }) => payerId === null && isCash && holders(currency).length > 0)
+    .filter(({ currency }) => holders(currency).every(({ ownerId }) => ownerId !== meId))
+    .reduce((sum, { count }) => sum + count, 0);
+}
+
+/** The cash that the user pays from: the fund's where it is the usual payer, else their own, else the fund's. */
+export function leadingHolding(holdings: OwnedHolding[], { usualPayerId, mePersonId }: Trip): OwnedHolding | null {
+  const owners = usualPayerId === FUND ? [FUND, mePersonId] : [mePersonId, FUND];
+  return owners.flatMap((id) => holdings.filter(({ ownerId }) => ownerId === id))[0] ?? null;
 }

@@ -2,9 +2,10 @@ import { figureIn, formatMoney } from '@/lib/domain/money/format';
 import { gaveRateOf, isUnpriced } from '@/lib/domain/rates/cashRates';
 import { formatExchangeRate, formatRate } from '@/lib/domain/rates/formatRate';
 import { partyName } from '@/lib/domain/settlement/parties';
+import { countOf } from '@/lib/domain/text';
 import type { CurrencyCode } from '@/types/basics';
 import type { CashFlow, Holding, OwnerId } from '@/types/cash';
-import type { Person } from '@/types/people';
+import { FUND, type Person } from '@/types/people';
 import type { Exchange, ExchangeInput } from '@/types/rates';
 
 const FLOW_NAMES: Record<CashFlow, string> = {
@@ -26,8 +27,11 @@ export const describeFlows = (holding: Holding): string =>
     .map(([flow, name]) => `${name} ${figureIn(holding.currency, holding[flow])}`.replace(/ /g, '\u00a0'))
     .join(' · ');
 
-export const ownerName = (ownerId: OwnerId, people: Person[]): string =>
-  ownerId === null ? 'Me' : partyName(ownerId, people);
+/** "My cash", "Ben’s cash", "Team fund". */
+export function purseName(ownerId: OwnerId, people: Person[], meId: OwnerId): string {
+  if (ownerId === null || ownerId === meId) return 'My cash';
+  return partyName(ownerId, people) + (ownerId === FUND ? '' : '’s cash');
+}
 
 /** "¥30,000 for $200.00", "¥30,000 withdrawn". */
 export function describeExchange(exchange: ExchangeInput, home: CurrencyCode): string {
@@ -42,3 +46,10 @@ export function describeExchangeRate(exchange: Exchange, home: CurrencyCode): st
   const rate = isUnpriced(exchange, home) && gaveRateOf(exchange, home);
   return rate ? `${formatRate(rate, exchange.gotCurrency, home)}, the day’s rate` : null;
 }
+
+export const describeUnowned = (count: number): string | null =>
+  count === 0
+    ? null
+    : `${countOf(count, 'exchange does', 'exchanges do')} not say whose money it was, so the fund’s cash may be wrong.`;
+
+export const cashLabel = (ownerId: OwnerId): string => (ownerId === FUND ? 'Cash left, fund' : 'Cash left');

@@ -46,7 +46,8 @@ export function expensesOf(
   const { paymentMethodId, sharedBy, payerId } = answers;
   const category = categories.find(({ id }) => id === answers.categoryId);
   if (!category || paymentMethodId === null) return [];
-  const usual = refunded ? refundOf(refunded) : defaultSharing(trip, people, heard.day);
+  const namedPayer = payerId !== null || isAsked(heard.payer) ? payerId : undefined;
+  const usual = refunded ? refundOf(refunded) : defaultSharing(trip, people, heard.day, namedPayer);
   const namesSharers = sharedBy !== null || isAsked(heard.sharedBy);
   // Where the sheet asked and showed nobody chosen, that is the answer.
   const rest = {
@@ -61,7 +62,7 @@ export function expensesOf(
     lat: null,
     lng: null,
     placeName: null,
-    payerId: payerId !== null || isAsked(heard.payer) ? payerId : usual.payerId,
+    payerId: namedPayer === undefined ? usual.payerId : namedPayer,
     ...(namesSharers && { shares: equalShares(sharedBy ?? []), splitMode: 'equal' as const }),
   };
   return readPrices(answers).prices.map((price) => ({ ...rest, ...price }));

@@ -1,3 +1,4 @@
+import { describeUnowned } from '@/lib/domain/cash/wording';
 import { sumOf } from '@/lib/domain/money/decimal';
 import { formatMoney } from '@/lib/domain/money/format';
 import type { CurrencyCode, Decimal } from '@/types/basics';
@@ -28,4 +29,5 @@ export const fundRemarks = (fund: FundAccount, home: CurrencyCode): string[] =>
     fund.rateDifference !== '0' &&
       `${RATES_AND_ROUNDING}: what the fund really spent, less the sum of its expenses, each converted by itself.`,
     fund.giftsLeft !== '0' && `${formatMoney(fund.giftsLeft, home)} of the gifts is unspent and stays in the fund.`,
-  ].filter((remark) => remark !== false);
+    describeUnowned(fund.unownedCount),
+  ].filter((remark) => remark !== false && remark !== null);

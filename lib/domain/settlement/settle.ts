@@ -95,6 +95,7 @@ export function settle({ homeCurrency, people, groups, total, fund, ...money }: 
         giftsLeft,
       }),
       unconvertedCount,
+      unownedCount: fund.exchanges.filter(({ ownerId }) => !ownerId).length,
       byCurrency,
     },
     unsettled: {

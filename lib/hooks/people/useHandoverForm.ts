@@ -11,19 +11,19 @@ import type { AnySheetControl } from '../useSheet';
 import { useToday } from '../useToday';
 import { useHandoverUndo } from './useHandoverUndo';
 
-/** A handover to edit, or the kind to start a new one as. */
-export type HandoverSubject = Handover | HandoverKind;
+/** A handover to edit, or what a new one starts with. */
+export type HandoverSubject = Handover | (Pick<HandoverValues, 'kind'> & Partial<HandoverValues>);
 
 export function useHandoverForm(trip: Trip, people: Person[], subject: HandoverSubject, sheet: AnySheetControl) {
   const { handovers } = useServices();
   const { offerToRemove, offerToRestore } = useHandoverUndo();
   const today = useToday();
-  const saved = typeof subject === 'string' ? null : subject;
+  const saved = 'id' in subject ? subject : null;
   const personIds = people.map(({ id }) => id);
   const draft = useDraft<HandoverValues, HandoverInput[]>(
-    typeof subject === 'string'
-      ? { kind: subject, giverIds: [], takerId: null, amount: '', currency: trip.homeCurrency, day: today, note: '' }
-      : handoverValues(subject),
+    'id' in subject
+      ? handoverValues(subject)
+      : { giverIds: [], takerId: null, amount: '', currency: trip.homeCurrency, day: today, note: '', ...subject },
     (values) => handoverForm(values, personIds),
   );
 

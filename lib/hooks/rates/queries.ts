@@ -1,7 +1,8 @@
-import { awaitingDayRate, cashRatesOf } from '@/lib/domain/rates/cashRates';
+import { leadingHolding } from '@/lib/domain/cash/purses';
 import { useLedgerQuery } from '@/lib/hooks/useLedgerQuery';
 import { planHomeChange } from '@/lib/services/rates/homeCurrency';
 import { estimateRate, knownRates } from '@/lib/services/rates/pricing';
+import { tripCash, tripExchanges } from '@/lib/storage/queries/cash';
 import { cashCounts } from '@/lib/storage/queries/rates';
 import { RATE_CACHE } from '@/lib/storage/queries/ratesCache';
 import type { CurrencyCode, Day, Id } from '@/types/basics';
@@ -25,15 +26,22 @@ export const useKnownRates = (trip: Trip, entry: Spending) =>
     read: (ledger) => knownRates(ledger, trip, [entry]),
   }).data;
 
-/** A trip's exchanges, latest first, with the averages that come of them. */
-export const useExchanges = ({ id, homeCurrency }: Trip) =>
+export const useCash = (trip: Trip) =>
   useLedgerQuery({
-    key: ['exchanges', id, homeCurrency],
-    reads: ['exchanges'],
+    key: ['cash', trip.id, trip.homeCurrency, trip.mePersonId],
+    reads: ['trips', 'people', 'exchanges', 'handovers', 'expenses', 'paymentMethods'],
+    read: (ledger) => tripCash(ledger, trip),
+  }).data;
+
+/** The one figure for the Expenses tab. Null until there is any. */
+export const useLeadingCash = (trip: Trip) =>
+  useLedgerQuery({
+    key: ['leadingCash', trip.id, trip.homeCurrency, trip.mePersonId, trip.usualPayerId],
+    reads: ['people', 'exchanges', 'handovers', 'expenses', 'paymentMethods'],
     async read(ledger) {
-      const exchanges = (await ledger.list('exchanges', id)).sort((a, b) => b.day.localeCompare(a.day));
-      const rates = cashRatesOf(exchanges, homeCurrency);
-      return { exchanges, averages: [...rates], waiting: awaitingDayRate(exchanges, homeCurrency) };
+      // It is read again at every save, so a trip without cash stops here.
+      if ((await tripExchanges(ledger, trip.id)).length === 0) return null;
+      return leadingHolding((await tripCash(ledger, trip)).holdings, trip);
     },
   }).data;
 

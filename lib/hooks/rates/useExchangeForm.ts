@@ -1,63 +1,77 @@
 import { useState } from 'react';
-import * as z from 'zod/mini';
-import { currencyField, dayField, typedAmountField } from '@/lib/domain/fields';
-import { toTyped } from '@/lib/domain/money/format';
+import { exchangeForm, exchangeValues, type ExchangeValues } from '@/lib/domain/cash/exchangeForm';
+import { isCashMethod } from '@/lib/domain/cash/methods';
+import { describeExchangeRate } from '@/lib/domain/cash/wording';
+import { Refusal } from '@/lib/domain/errors';
 import { describeRepricing } from '@/lib/domain/rates/exchangeEffect';
-import { formatExchangeRate } from '@/lib/domain/rates/formatRate';
+import { useRecentChoices } from '@/lib/hooks/queries/expenses';
+import { usePaymentMethods } from '@/lib/hooks/queries/lists';
 import { useAction } from '@/lib/hooks/useAction';
 import { useDraft } from '@/lib/hooks/useDraft';
 import { useServices } from '@/lib/hooks/useServices';
-import { keptGaveRate, SAME_CURRENCY } from '@/lib/services/rates/exchanges';
-import type { CurrencyCode } from '@/types/basics';
-import type { Exchange, ExchangeInput } from '@/types/rates';
+import { keptGaveRate } from '@/lib/services/rates/exchanges';
+import type { TripCash } from '@/lib/storage/queries/cash';
+import type { Exchange } from '@/types/rates';
 import type { Trip } from '@/types/trip';
-import { useCashCounts, useExchanges } from './queries';
+import { useCashCounts } from './queries';
 
-// The draft has the exchange's shape, with amounts as typed and an empty currency until one is chosen.
-const schemaFor = ({ gaveCurrency, gotCurrency }: ExchangeInput) =>
-  z.object({
-    day: dayField,
-    gaveAmount: typedAmountField(gaveCurrency),
-    gaveCurrency: currencyField,
-    gotAmount: typedAmountField(gotCurrency),
-    gotCurrency: currencyField.check(z.refine((currency) => currency !== gaveCurrency, SAME_CURRENCY)),
-  });
+/** An exchange to edit, or what a new one starts with. */
+export type ExchangeSubject = Exchange | Partial<ExchangeValues>;
 
-export function useExchangeForm(trip: Trip, saved: Exchange | null, likely: CurrencyCode[], onSaved: () => void) {
-  const { rates, clock, newId } = useServices();
+export function useExchangeForm(trip: Trip, cash: TripCash, subject: ExchangeSubject, onSaved: () => void) {
+  const services = useServices();
+  const { rates, clock, newId } = services;
+  const { homeCurrency: home, id: tripId } = trip;
+  const saved = 'id' in subject ? subject : null;
   const [{ id, day }] = useState(() => saved ?? { id: newId(), day: clock.now().day });
-  const draft = useDraft<ExchangeInput, ExchangeInput>(
-    {
-      day,
-      gaveAmount: saved ? toTyped(saved.gaveAmount) : '',
-      gaveCurrency: saved?.gaveCurrency ?? trip.homeCurrency,
-      gotAmount: saved ? toTyped(saved.gotAmount) : '',
-      gotCurrency: saved?.gotCurrency ?? likely.find((currency) => currency !== trip.homeCurrency) ?? '',
-    },
-    schemaFor,
-  );
+  const before = cash.books.exchanges;
+  const used = useRecentChoices(tripId).data?.usedCurrencies ?? [];
+  const likely = [...new Set([...used, ...before.map(({ gotCurrency }) => gotCurrency).reverse(), home])];
+  const cards = (usePaymentMethods() ?? []).filter((method) => !isCashMethod(method));
+  const blank: ExchangeValues = {
+    day,
+    ownerId: trip.usualPayerId ?? (cash.hasFund ? null : trip.mePersonId),
+    isWithdrawal: false,
+    gaveAmount: '',
+    gaveCurrency: home,
+    gotAmount: '',
+    gotCurrency: likely.find((currency) => currency !== home) ?? '',
+    fee: '',
+    feeMethodId: cards[0]?.id ?? '',
+  };
+  const schemaFor = (values: ExchangeValues) => exchangeForm(values, cash.hasFund);
+  const draft = useDraft(saved ? exchangeValues(saved, home) : { ...blank, ...subject }, schemaFor);
+
   const save = useAction(
     async () => {
-      const input = draft.check();
-      if (!input) return;
-      await (saved ? rates.editExchange(trip.id, id, input) : rates.addExchange(trip.id, input, id));
+      const { exchange, fee } = draft.check() ?? {};
+      if (!exchange) return;
+      if (fee && cards.length === 0) throw new Refusal('A fee goes on a card. Add one in Settings first.');
+      if (saved) await rates.editExchange(tripId, id, exchange);
+      else
+        await (fee
+          ? services.cash.withdrawWithFee(tripId, exchange, fee, id)
+          : rates.addExchange(tripId, exchange, id));
       onSaved();
     },
     { isInline: true },
   );
-  const { data: typed } = schemaFor(draft.values).safeParse(draft.values);
-  const before = useExchanges(trip)?.exchanges ?? [];
-  const cash = useCashCounts(trip.id) ?? [];
+
+  const input = schemaFor(draft.values).safeParse(draft.values).data?.exchange;
+  const typed = input && { ...input, id, tripId, gaveRate: keptGaveRate(saved, input) };
+  const counts = useCashCounts(tripId) ?? [];
   const others = before.filter((exchange) => exchange.id !== id);
-  const effectOf = (after: Exchange[]) => describeRepricing({ before, after }, cash, trip.homeCurrency);
+  const effectOf = (after: Exchange[]) => describeRepricing({ before, after }, counts, home);
   return {
     draft,
+    saved,
     save,
-    rate: typed && formatExchangeRate(typed),
-    effectOfSaving:
-      typed && effectOf([...others, { ...typed, id, tripId: trip.id, gaveRate: keptGaveRate(saved, typed) }]),
+    likely,
+    cards,
+    rate: typed && describeExchangeRate(typed, home),
+    effectOfSaving: typed && effectOf([...others, typed]),
     effectOfDeleting: effectOf(others),
   };
 }
 
-export type ExchangeDraft = ReturnType<typeof useExchangeForm>['draft'];
+export type ExchangeForm = ReturnType<typeof useExchangeForm>;

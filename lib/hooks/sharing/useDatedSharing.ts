@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { defaultSharing } from '@/lib/domain/presence';
 import { absentSharers, describeAbsent, describeFollowing, followDay } from '@/lib/domain/sharing/everyone';
 import { withSharers } from '@/lib/domain/sharing/split';
 import { usePeople } from '@/lib/hooks/queries/people';
@@ -14,19 +15,25 @@ interface Form {
   firstDay: Day;
   /** A refund goes to those who shared its expense, wherever they are on its own day. */
   isFixed: boolean;
+  /** Until the user picks its sharers, a new expense takes those that go with its payer. */
+  isNew: boolean;
   onChange: (sharing: Sharing) => void;
 }
 
 /** A form's sharing on the form's day. It is worked out from the last choice, so moving the date back undoes a move. */
-export function useDatedSharing(trip: Trip, { chosen, day, firstDay, isFixed, onChange }: Form) {
+export function useDatedSharing(trip: Trip, { chosen, day, firstDay, isFixed, isNew, onChange }: Form) {
   const people = usePeople(trip.id) ?? [];
   const [chosenOn, setChosenOn] = useState<Day | null>(null);
+  const [hasPicked, setHasPicked] = useState(false);
   const value = isFixed ? chosen : followDay(chosen, trip, people, chosenOn ?? firstDay, day);
   const hasFollowed = value !== chosen;
 
   function choose(sharing: Sharing) {
+    const keepsSharers = sharing.shares === value.shares;
     setChosenOn(day);
-    onChange(sharing);
+    if (!keepsSharers) setHasPicked(true);
+    const isUsual = isNew && !isFixed && !hasPicked && keepsSharers && Object.keys(value.shares).length === 0;
+    onChange(isUsual ? defaultSharing(trip, people, day, sharing.payerId) : sharing);
   }
 
   function notice() {

@@ -1,3 +1,4 @@
+import { SAME_CURRENCY } from '@/lib/domain/cash/exchangeForm';
 import { Refusal } from '@/lib/domain/errors';
 import { decimalsProblem } from '@/lib/domain/money/readAmount';
 import type { Core } from '@/lib/services/core';
@@ -7,8 +8,6 @@ import type { Id } from '@/types/basics';
 import { FUND } from '@/types/people';
 import type { Exchange, ExchangeInput } from '@/types/rates';
 import { repriceTrip } from './reprice';
-
-export const SAME_CURRENCY = 'Choose two different currencies.';
 
 async function check(ledger: Writer, tripId: Id, input: ExchangeInput) {
   const { gaveAmount, gaveCurrency, gotAmount, gotCurrency, ownerId } = input;

@@ -1,6 +1,6 @@
 import { isCashMethod } from '@/lib/domain/cash/methods';
 import type { CashBooks } from '@/lib/domain/cash/purse';
-import { pursesOf } from '@/lib/domain/cash/purses';
+import { cashLeft } from '@/lib/domain/cash/purses';
 import type { CurrencyCode, Id } from '@/types/basics';
 import type { Outlay } from '@/types/cash';
 import type { Trip } from '@/types/trip';
@@ -56,8 +56,8 @@ export async function tripCash(ledger: Reader, { id, homeCurrency, mePersonId }:
   };
   const people = await ledger.list('people', id);
   const hasFund = await tripHasFund(ledger, id);
-  const purses = pursesOf(books, { hasFund, personIds: people.map((person) => person.id), meId: mePersonId });
-  return { books, people, hasFund, purses };
+  const holdings = cashLeft(books, { hasFund, personIds: people.map((person) => person.id), meId: mePersonId });
+  return { books, people, hasFund, holdings };
 }
 
 export type TripCash = Awaited<ReturnType<typeof tripCash>>;

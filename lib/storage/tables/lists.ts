@@ -1,8 +1,7 @@
 import * as z from 'zod/mini';
 import { LIMITS } from '@/lib/constants/limits';
-import { idField, storedLine } from '@/lib/domain/fields';
+import { feeField, idField, storedLine } from '@/lib/domain/fields';
 import type { Category, PaymentMethod } from '@/types/lists';
-import { feeField } from './rates';
 import { flag, json, orderField, type Table } from './table';
 
 const entryFields = {

@@ -3,6 +3,7 @@ import {
   amountField,
   currencyField,
   dayField,
+  feeField,
   idField,
   momentFields,
   moneyField,
@@ -10,8 +11,6 @@ import {
 } from '@/lib/domain/fields';
 import type { Exchange, Priced } from '@/types/rates';
 import { flag, json, thousandths, type Table } from './table';
-
-export const feeField = z._default(z.nullable(z.string().check(z.regex(/^(?=.*[1-9])\d{1,2}(\.\d{1,3})?$/))), null);
 
 export const pricedFields = {
   amount: amountField,

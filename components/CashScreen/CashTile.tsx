@@ -1,0 +1,24 @@
+import { Stat } from '@/components/Shared/Headline';
+import { cashLabel } from '@/lib/domain/cash/wording';
+import { formatMoney } from '@/lib/domain/money/format';
+import { useLeadingCash } from '@/lib/hooks/rates/queries';
+import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import type { Trip } from '@/types/trip';
+
+/** The way to the Cash screen, which shows what is left once there is cash. */
+export function CashTile({ trip }: { trip: Trip }) {
+  const navigation = useAppNavigation();
+  const holding = useLeadingCash(trip);
+  const open = () => navigation.navigate('Cash', { tripId: trip.id });
+  if (!holding)
+    return <Stat label="Cash" value={holding === null ? 'Add cash' : '\u00a0'} tone="accentText" onPress={open} />;
+  const { ownerId, left, currency } = holding;
+  return (
+    <Stat
+      label={cashLabel(ownerId)}
+      value={formatMoney(left, currency, trip.homeCurrency)}
+      tone={left.startsWith('-') ? 'bad' : undefined}
+      onPress={open}
+    />
+  );
+}
