@@ -12,6 +12,7 @@ import {
 } from './support/ledger';
 import { addPeople, editPerson, openHandovers, openPlan, personRow, recordMoney } from './support/people';
 import { makeBook, recordPrinting, TWELVE } from './support/sharing';
+import { openCash } from './support/cash';
 import { installSpeech, say } from './support/speech';
 
 const LATE = ['Kofi', 'Lena'];
@@ -158,5 +159,5 @@ test('twelve people, ten days and a fund with a grant, from an empty app to the 
   const fund = await rows('The team fund');
   expect(fund).toContainEqual(['Gifts from outside', printed(GRANT), '', '']);
   expect(fund).toContainEqual(['Expenses paid', '', printed(cost(FROM_FUND)), '']);
-  expect(fund).toContainEqual(['GTQ', '0.00', '22,500.00', '0.00', '19,735.00', '0.00', '2,765.00']);
+  expect(fund).toContainEqual(['GTQ', '0.00', '22,500.00', '0.00', '19,735.00', '2,765.00']);
 });

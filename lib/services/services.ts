@@ -11,7 +11,7 @@ import type { Connectivity, ShareDoor, StorageDoor } from '@/types/doors';
 import type { PhotoFiles } from '@/types/photoDoors';
 import { createBookService } from './book/bookService';
 import { createBudgetService } from './budgets';
-import { createCashService } from './cash';
+import { createCashService } from './cash/cashService';
 import type { Core } from './core';
 import { createCsvService } from './csv';
 import { createExpenseService } from './expenses';

@@ -123,6 +123,14 @@ describe.each([
       expect(sumOf([...accounts.map(({ balance }) => balance), fund?.giftsLeft ?? '0'])).toBe(fund?.left ?? '0');
     }));
 
+  test('the fund never promises more than it has, though nobody shares some of its expenses', () =>
+    holds(trips(home, digits, { hasFund: true }), (trip) => {
+      const { accounts, fund } = settleTrip(trip);
+      const promised = sumOf([...accounts.map(({ balance }) => balance), fund.giftsLeft]);
+      const isAnyPaidOut = fund.giftsLeft !== '0' || accounts.some(({ balance }) => Exact(balance).gt(0));
+      expect(isAnyPaidOut && Exact(promised).gt(fund.left)).toBe(false);
+    }));
+
   test('paying the plan in any order moves no other line, and leaves every balance at zero', () =>
     holds(fc.tuple(anyTrips, fc.infiniteStream(fc.nat())), ([trip, picks]) => {
       const expected = settleTrip(trip).plan;

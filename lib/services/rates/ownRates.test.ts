@@ -3,6 +3,7 @@ import { budgetAtHome } from '@/lib/domain/budget';
 import { TODAY } from '@/test/support/core';
 import { contribute, exchangeInput, startRatesTrip } from '@/test/support/rates';
 import { rowsOf } from '@/test/support/rateServer';
+import { freezeRates } from './freeze';
 
 const CASH = { amount: '370', currency: 'GTQ', paymentMethodId: 'cash' };
 
@@ -106,6 +107,33 @@ describe("a trip's exchanges", () => {
     connectivity.setOnline(true);
     expect(await settled(id)).toMatchObject({ convertedAmount: '40', rateSource: 'exchanges' });
     expect((await settled('bank', 'exchanges')).gaveRate).toEqual({ home: 'EUR', rate: '0.8' });
+  });
+
+  describe('of CAD for JPY, made before the day’s rates are out', () => {
+    async function changeEarly() {
+      const app = await startRatesTrip({ home: 'USD' });
+      app.server.rowsFor = () => rowsOf('2026-06-09', { CAD: 1.25, JPY: 150 });
+      await app.rates.addExchange(app.trip.id, exchangeInput('100 CAD', '10000 JPY'));
+      const { id, convertedAmount } = await app.spend({ ...CASH, amount: '10000', currency: 'JPY' });
+      expect(convertedAmount).toBe('80');
+      async function worthNextDay() {
+        app.server.rowsFor = (day) => rowsOf(day, { CAD: 1.6, JPY: 150 });
+        app.clock.set('2026-06-11T12:00:00.000Z');
+        app.connectivity.setOnline(true);
+        return (await app.settled(id)).convertedAmount;
+      }
+      return { ...app, worthNextDay };
+    }
+
+    test('take the final rate once the day has passed', async () => {
+      expect(await (await changeEarly()).worthNextDay()).toBe('62.5');
+    });
+
+    test('keep the rate that people have settled on', async () => {
+      const { repository, trip, worthNextDay } = await changeEarly();
+      await repository.write((ledger) => freezeRates(ledger, trip.id));
+      expect(await worthNextDay()).toBe('80');
+    });
   });
 
   test('reach the cash when they arrive from another device', async () => {

@@ -12,10 +12,10 @@ import type { OwnerId } from '@/types/cash';
 import type { Expense } from '@/types/expense';
 import { FUND } from '@/types/people';
 import type { ExchangeInput } from '@/types/rates';
-import type { Core } from './core';
-import type { ExpenseService } from './expenses';
-import { putExchange } from './rates/exchanges';
-import { repriceTrip } from './rates/reprice';
+import type { Core } from '@/lib/services/core';
+import type { ExpenseService } from '@/lib/services/expenses';
+import { putExchange } from '@/lib/services/rates/exchanges';
+import { repriceTrip } from '@/lib/services/rates/reprice';
 
 /** In the currency withdrawn. */
 export interface Fee {
