@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Shared/Button';
 import { Stat } from '@/components/Shared/Headline';
 import { cashLabel } from '@/lib/domain/cash/wording';
 import { formatMoney } from '@/lib/domain/money/format';
@@ -5,11 +7,12 @@ import { useLeadingCash } from '@/lib/hooks/rates/queries';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import type { Trip } from '@/types/trip';
 
-/** The way to the Cash screen, which shows what is left once there is cash. */
-export function CashTile({ trip }: { trip: Trip }) {
+/** The way to the Cash screen, which shows what is left once there is cash. Until then, alone, it is only a link. */
+export function CashTile({ trip, isAlone }: { trip: Trip; isAlone?: boolean }) {
   const navigation = useAppNavigation();
   const holding = useLeadingCash(trip);
   const open = () => navigation.navigate('Cash', { tripId: trip.id });
+  if (!holding && isAlone) return <Button kind="quiet" label="Add cash" icon="cash-outline" onPress={open} style={styles.link} />;
   if (!holding)
     return <Stat label="Cash" value={holding === null ? 'Add cash' : '\u00a0'} tone="accentText" onPress={open} />;
   const { ownerId, left, currency } = holding;
@@ -22,3 +25,5 @@ export function CashTile({ trip }: { trip: Trip }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ link: { flexGrow: 1, marginVertical: -8 } });

@@ -19,8 +19,8 @@ export function ExchangeRow({ exchange, home, owner, isWaiting, onPress }: Props
   const lines = [
     [formatDay(exchange.day), owner].filter(Boolean).join(' · '),
     describeExchangeRate(exchange, home),
-    isWaiting && `Sets no rate until that day’s rate from ${exchange.gaveCurrency} to ${home} is known.`,
-    isUnpriced(exchange, home) && 'Add its cost when the statement comes.',
+    isWaiting && `Waiting for that day’s ${exchange.gaveCurrency} rate`,
+    isUnpriced(exchange, home) && 'Add its cost from the statement',
   ];
   return (
     <ListRow

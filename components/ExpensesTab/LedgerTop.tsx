@@ -36,7 +36,7 @@ export function LedgerTop({ trip, today, selection, ...chips }: Props) {
   if (total.count === 0 && chips.filter.by === 'all')
     return (
       <Headline {...headline}>
-        <CashTile trip={trip} />
+        <CashTile trip={trip} isAlone />
       </Headline>
     );
   return (

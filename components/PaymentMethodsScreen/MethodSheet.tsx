@@ -60,7 +60,7 @@ export function MethodSheet({ control, method, methods }: Props) {
       />
       <CheckRow
         title="This is cash"
-        detail="It comes off the cash left, at the rate that the cash cost"
+        detail="What it pays comes off the cash left"
         isChecked={values.isCash}
         onChange={(isCash) => set({ isCash, ...(isCash && { foreignFee: '' }) })}
       />
@@ -69,7 +69,7 @@ export function MethodSheet({ control, method, methods }: Props) {
         <TextField
           label="Fee abroad, in %"
           placeholder="None"
-          hint="Added to the day’s rate of its foreign expenses from now on."
+          hint="Added to its foreign expenses from now on."
           inputMode="decimal"
           value={values.foreignFee}
           error={errors.foreignFee}

@@ -2,7 +2,7 @@ import { ExchangeSheet } from '@/components/CashScreen/ExchangeSheet';
 import { HandoverSheet } from '@/components/HandoversScreen/HandoverSheet';
 import { Button } from '@/components/Shared/Button';
 import { Notice } from '@/components/Shared/Notice';
-import { toTyped } from '@/lib/domain/money/format';
+import { toTypedAmount } from '@/lib/domain/money/format';
 import { cashToChange, describeCashToChange } from '@/lib/domain/settlement/fundCash';
 import { peopleOf } from '@/lib/domain/settlement/wording';
 import type { HandoverSubject } from '@/lib/hooks/people/useHandoverForm';
@@ -34,7 +34,7 @@ export function CashStep({ trip, settlement }: { trip: Trip; settlement: Settlem
             onPress={() =>
               changing.open({
                 ownerId: FUND,
-                gaveAmount: toTyped(money.amount),
+                gaveAmount: toTypedAmount(money.amount, money.currency),
                 gaveCurrency: money.currency,
                 gotCurrency: trip.homeCurrency,
               })

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { button, chooseCurrency, field } from './ledger';
 
-export const cashTile = (page: Page) => button(page, /^Cash( left)?, /);
+export const cashTile = (page: Page) => button(page, /^Add cash$|^Cash, |ash left, /);
 
 /** From the Expenses tab. */
 export const openCash = (page: Page) => cashTile(page).click();

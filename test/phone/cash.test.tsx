@@ -5,7 +5,7 @@ import { renderApp } from './renderApp';
 test('a withdrawal with a fee leaves its cash whole, and a count records what is missing', async () => {
   await renderApp();
   await createTrip({ home: 'JPY' });
-  await press('Cash, Add cash');
+  await press('Add cash');
   await press('Record a withdrawal');
   await press(/^Currency,/);
   await press(/^JPY /);

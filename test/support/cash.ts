@@ -27,7 +27,8 @@ export async function createCashTeam(letters, home = 'USD') {
     cash: createCashService(team, team),
     stored: (id) => repository.read((ledger) => ledger.get('expenses', id)),
     give: (from, to, money) => team.hand(from, to, ...money.split(' ')),
-    change: (owner, gave, got, id?) => rates.addExchange(trip.id, { ...exchangeInput(gave, got), ownerId: idOf(owner) }, id),
+    change: (owner, gave, got, id?) =>
+      rates.addExchange(trip.id, { ...exchangeInput(gave, got), ownerId: idOf(owner) }, id),
     withdraw: (owner, got, id?) => rates.addExchange(trip.id, { ...withdrawalInput(got), ownerId: idOf(owner) }, id),
     pay(payer, money, paymentMethodId = 'cash', changes = {}) {
       const [amount, currency] = money.split(' ');

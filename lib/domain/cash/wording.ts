@@ -52,4 +52,4 @@ export const describeUnowned = (count: number): string | null =>
     ? null
     : `${countOf(count, 'exchange does', 'exchanges do')} not say whose money it was, so the fund’s cash may be wrong.`;
 
-export const cashLabel = (ownerId: OwnerId): string => (ownerId === FUND ? 'Cash left, fund' : 'Cash left');
+export const cashLabel = (ownerId: OwnerId): string => (ownerId === FUND ? 'Fund’s cash left' : 'Cash left');

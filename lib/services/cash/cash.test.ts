@@ -12,7 +12,7 @@ const worthOf = async (team, { id }) => (await team.stored(id)).convertedAmount;
 describe('a withdrawal', () => {
   test('of ¥30,000 with a fee of ¥220, and ¥4,500 spent in cash, make ¥4,720 spent and ¥25,500 left', async () => {
     const solo = await createCashTeam('', 'JPY');
-    for (const _ of ['sent', 'sent again']) {
+    for (let taps = 0; taps < 2; taps++) {
       await solo.cash.withdrawWithFee(solo.trip.id, withdrawalInput('30000 JPY'), BY_CARD, 'machine');
     }
     await solo.pay(null, '4500 JPY');
@@ -34,7 +34,10 @@ describe('a withdrawal', () => {
     await team.withdraw('fund', '800 GTQ', 'machine');
     const paint = await team.pay('fund', '750 GTQ');
     expect([paint.convertedAmount, await team.left('fund')]).toEqual(['100', ['750 GTQ', '800 USD']]);
-    await team.rates.editExchange(team.trip.id, 'machine', { ...exchangeInput('110 USD', '800 GTQ'), isWithdrawal: true });
+    await team.rates.editExchange(team.trip.id, 'machine', {
+      ...exchangeInput('110 USD', '800 GTQ'),
+      isWithdrawal: true,
+    });
     expect([await worthOf(team, paint), await team.left('fund')]).toEqual(['105', ['750 GTQ', '790 USD']]);
   });
 
@@ -122,7 +125,7 @@ describe('a count', () => {
   test('records the fund’s shortfall once, as everyone’s expense', async () => {
     const team = await createCashTeam('AB');
     await team.change('fund', '100 USD', '800 GTQ');
-    for (const _ of ['sent', 'sent again']) await team.cash.recordShortfall(team.trip.id, shortfall, 'count');
+    for (let taps = 0; taps < 2; taps++) await team.cash.recordShortfall(team.trip.id, shortfall, 'count');
     expect([(await team.left('fund'))[0], await team.column('share')]).toEqual(['720 GTQ', ['5', '5']]);
   });
 

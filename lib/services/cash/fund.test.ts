@@ -77,7 +77,10 @@ describe('a fund that holds $200 and 1,500 GTQ and owes $400', () => {
     await step(team);
     expect(await team.plan()).toEqual(plan);
     for (const index of plan.keys()) await team.payLine(index);
-    expect([await team.left('fund'), describeProgress(await team.settlement())]).toEqual([['0 GTQ', '0 USD'], 'All settled']);
+    expect([await team.left('fund'), describeProgress(await team.settlement())]).toEqual([
+      ['0 GTQ', '0 USD'],
+      'All settled',
+    ]);
   });
 
   test('is not "All settled" when it has paid the dollars all the same', async () => {
@@ -102,7 +105,10 @@ describe('what the fund pays', () => {
     for (const name of 'ABC') await team.give(name, 'fund', '100 USD');
     await team.give('outside', 'fund', '500 USD');
     await team.pay('fund', '600 USD', 'cash', { shares: {} });
-    expect(await team.settlement()).toMatchObject({ unassigned: { amount: '600' }, fund: { left: '200', giftsLeft: '0' } });
+    expect(await team.settlement()).toMatchObject({
+      unassigned: { amount: '600' },
+      fund: { left: '200', giftsLeft: '0' },
+    });
     expect([await team.column('share'), await team.column('balance')]).toEqual([
       ['0', '0', '0'],
       ['66.66', '66.67', '66.67'],

@@ -10,7 +10,9 @@ const setCardFee = (lists, foreignFee) => lists.savePaymentMethod({ name: 'Card'
 describe('a method', () => {
   test('is taken for cash only by a name that can mean nothing else', () => {
     const cash = ['Team cash', 'Petty Cash', 'Ben’s cash', 'Cash (USD)'];
-    expect([...cash, 'Cash App', 'CASH APP', 'Apple Cash', 'GCash', 'Cash card', 'Team'].filter(namesCash)).toEqual(cash);
+    expect([...cash, 'Cash App', 'CASH APP', 'Apple Cash', 'GCash', 'Cash card', 'Team'].filter(namesCash)).toEqual(
+      cash,
+    );
   });
 
   test('named "Team cash" gets the cash rate, and comes off the cash left', async () => {
@@ -25,7 +27,10 @@ describe('a method', () => {
     const app = await startRatesTrip({ home: 'USD' });
     await app.rates.addExchange(app.trip.id, exchangeInput('1000 USD', '7400 GTQ'));
     const { id } = await app.spend({ amount: '370', currency: 'GTQ', paymentMethodId: 'transfer' });
-    for (const [isCash, worth] of [[true, '50'], [false, '48.51']]) {
+    for (const [isCash, worth] of [
+      [true, '50'],
+      [false, '48.51'],
+    ]) {
       await createListService(app).savePaymentMethod({ name: 'Transfer', aliases: [], isCash }, 'transfer');
       expect((await app.settled(id)).convertedAmount).toBe(worth);
     }

@@ -33,7 +33,8 @@ async function carryOut(team, paid, { does, owner: by, money: sum, got, to, meth
   if (does === 'withdraw') await team.withdraw(by, written(sum));
   if (does === 'give' && to !== by) await team.give(by, to, written(sum));
   if (does === 'pay') paid.push((await team.pay(by, written(sum), method, { kind })).id);
-  if (does === 'edit' && chosen) await team.expenses.edit(chosen, { ...sum, amount: `${sum.amount}`, payerId: team.idOf(by) });
+  if (does === 'edit' && chosen)
+    await team.expenses.edit(chosen, { ...sum, amount: `${sum.amount}`, payerId: team.idOf(by) });
   if (does === 'delete' && chosen) await team.expenses.remove(paid.splice(paid.indexOf(chosen), 1)[0]);
 }
 
@@ -73,7 +74,9 @@ test('after any entries, edits and deletions, each purse equals a plain replay o
       const { holdings, books } = await team.readCash();
       const shown = Object.fromEntries(holdings.map((each) => [`${each.ownerId} ${each.currency}`, cents(each.left)]));
       expect(expected).toMatchObject(shown);
-      const withdrawn = books.exchanges.filter((each) => each.isWithdrawal).map((each) => `${each.ownerId} ${each.gotCurrency}`);
+      const withdrawn = books.exchanges
+        .filter((each) => each.isWithdrawal)
+        .map((each) => `${each.ownerId} ${each.gotCurrency}`);
       const funds = Object.keys(expected).filter((key) => key.startsWith('fund'));
       expect(Object.keys(shown)).toEqual(expect.arrayContaining([...funds, ...withdrawn]));
       const inBook = (await team.settlement()).fund?.byCurrency ?? [];
