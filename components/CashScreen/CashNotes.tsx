@@ -37,7 +37,9 @@ export function CashNotes({ trip, cash: { books, holdings, hasFund }, onEdit }: 
         </Notice>
       )}
       {short.length > 0 && (
-        <Notice message={`More ${joinWithAnd(short)} went out than came in. Record the withdrawal or exchange that is missing.`} />
+        <Notice
+          message={`More ${joinWithAnd(short)} went out than came in. Record the withdrawal or exchange that is missing.`}
+        />
       )}
     </>
   );

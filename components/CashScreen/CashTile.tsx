@@ -12,7 +12,8 @@ export function CashTile({ trip, isAlone }: { trip: Trip; isAlone?: boolean }) {
   const navigation = useAppNavigation();
   const holding = useLeadingCash(trip);
   const open = () => navigation.navigate('Cash', { tripId: trip.id });
-  if (!holding && isAlone) return <Button kind="quiet" label="Add cash" icon="cash-outline" onPress={open} style={styles.link} />;
+  if (!holding && isAlone)
+    return <Button kind="quiet" label="Add cash" icon="cash-outline" onPress={open} style={styles.link} />;
   if (!holding)
     return <Stat label="Cash" value={holding === null ? 'Add cash' : '\u00a0'} tone="accentText" onPress={open} />;
   const { ownerId, left, currency } = holding;
