@@ -116,6 +116,8 @@ export interface RemovalEffect {
   /** Expenses that they paid, and records of money handed to or from them. With either they stay in the books. */
   paidCount: number;
   handoverCount: number;
+  /** They have changed or withdrawn money, which keeps them in the books too. */
+  ownsCash?: boolean;
   /** Their share, which passes to the others or to Unassigned. */
   share: Decimal;
   /** Expenses that only they shared. */

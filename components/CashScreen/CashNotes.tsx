@@ -1,7 +1,7 @@
 import { Button } from '@/components/Shared/Button';
 import { Notice } from '@/components/Shared/Notice';
-import { unplacedCash } from '@/lib/domain/cash/purses';
-import { describeUnowned } from '@/lib/domain/cash/wording';
+import { fundsPurse, unplacedCash } from '@/lib/domain/cash/purses';
+import { describeUndrawn, describeUnowned } from '@/lib/domain/cash/wording';
 import { countOf, joinWithAnd } from '@/lib/domain/text';
 import { useOpenExpenses } from '@/lib/hooks/people/useOpenExpenses';
 import type { TripCash } from '@/lib/storage/queries/cash';
@@ -20,6 +20,7 @@ export function CashNotes({ trip, cash: { books, holdings, hasFund }, onEdit }: 
   const unowned = hasFund ? books.exchanges.filter(({ ownerId }) => !ownerId) : [];
   const [firstUnowned] = unowned;
   const unplaced = unplacedCash(books, holdings, trip.mePersonId);
+  const { undrawnCount } = fundsPurse(books);
   const short = [...new Set(holdings.filter(({ left }) => left.startsWith('-')).map(({ currency }) => currency))];
   return (
     <>
@@ -36,6 +37,7 @@ export function CashNotes({ trip, cash: { books, holdings, hasFund }, onEdit }: 
           <Button kind="quiet" label="Show them" onPress={() => openExpenses('noPayer')} />
         </Notice>
       )}
+      {undrawnCount > 0 && <Notice tone="warning" message={describeUndrawn(undrawnCount, books.home)} />}
       {short.length > 0 && (
         <Notice
           message={`More ${joinWithAnd(short)} went out than came in. Record the withdrawal or exchange that is missing.`}

@@ -77,9 +77,9 @@ test('the CSV goes to the share sheet as a file, and a failure is shown', async 
   expect(options).toMatchObject({ mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   expect(await new File(uri).text()).toMatch(/"Lisbon 2025","[\d-]{10}","Tram tickets","Transport","12\.50?","EUR"/);
 
-  jest.mocked(shareAsync).mockRejectedValueOnce(new Error('No space left.'));
+  jest.mocked(shareAsync).mockRejectedValueOnce(new Error('No app can open it.'));
   await press('Export all trips');
-  await screen.findByText('The file could not be made. No space left.');
+  await screen.findByText('The file could not be made. No app can open it.');
 });
 
 test("the system's picker sets the time on the clock where the money was spent", async () => {

@@ -1,18 +1,22 @@
 import { byDirection } from '@/lib/domain/rates/cashRates';
 import type { CurrencyCode, Id } from '@/types/basics';
-import type { Holding, OwnedHolding, OwnerId } from '@/types/cash';
+import type { Holding, Outlay, OwnedHolding, OwnerId } from '@/types/cash';
 import { FUND } from '@/types/people';
 import type { Trip } from '@/types/trip';
 import { dealingsOf, drawnBy, holdingsOf, isFund, type CashBooks } from './purse';
 import { fundsExchanges } from './unowned';
 
-/** What the fund holds, and how many of its expenses and withdrawals still wait for a rate. */
-export function fundsPurse(books: CashBooks): { holdings: Holding[]; unconvertedCount: number } {
+const countIn = (outlays: Outlay[]) => outlays.reduce((sum, { count }) => sum + count, 0);
+
+/** What the fund holds. Of its entries without a rate, those from its account are not yet drawn from anything. */
+export function fundsPurse(books: CashBooks): { holdings: Holding[]; unconvertedCount: number; undrawnCount: number } {
   const dealings = { ...dealingsOf(books, isFund), exchanges: fundsExchanges(books) };
-  const waiting = dealings.outlays.filter(({ atHome }) => atHome === null).reduce((sum, { count }) => sum + count, 0);
+  const waiting = dealings.outlays.filter(({ atHome }) => atHome === null);
+  const withdrawals = dealings.exchanges.filter((each) => drawnBy(each, books.home) === null).length;
   return {
     holdings: holdingsOf(dealings, { withAccount: true }),
-    unconvertedCount: waiting + dealings.exchanges.filter((each) => drawnBy(each, books.home) === null).length,
+    unconvertedCount: withdrawals + countIn(waiting),
+    undrawnCount: withdrawals + countIn(waiting.filter(({ isCash }) => !isCash)),
   };
 }
 
@@ -59,10 +63,11 @@ export function cashLeft(books: CashBooks, { hasFund, personIds, meId }: Holders
 /** How many cash entries name no payer, in a currency that only others hold. They have come out of no purse. */
 export function unplacedCash({ outlays }: CashBooks, holdings: OwnedHolding[], meId: Id | null): number {
   const holders = (currency: CurrencyCode) => holdings.filter((each) => each.currency === currency);
-  return outlays
-    .filter(({ payerId, isCash, currency }) => payerId === null && isCash && holders(currency).length > 0)
-    .filter(({ currency }) => holders(currency).every(({ ownerId }) => ownerId !== meId))
-    .reduce((sum, { count }) => sum + count, 0);
+  return countIn(
+    outlays
+      .filter(({ payerId, isCash, currency }) => payerId === null && isCash && holders(currency).length > 0)
+      .filter(({ currency }) => holders(currency).every(({ ownerId }) => ownerId !== meId)),
+  );
 }
 
 /** The cash that the user pays from: the fund's where it is the usual payer, else their own, else the fund's. */

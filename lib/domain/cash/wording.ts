@@ -53,3 +53,6 @@ export const describeUnowned = (count: number): string | null =>
     : `${countOf(count, 'exchange does', 'exchanges do')} not say whose money it was, so the fund’s cash may be wrong.`;
 
 export const cashLabel = (ownerId: OwnerId): string => (ownerId === FUND ? 'Fund’s cash left' : 'Cash left');
+
+export const describeUndrawn = (count: number, home: CurrencyCode): string =>
+  `The fund’s ${home} is too high by ${countOf(count, 'card payment or withdrawal', 'card payments or withdrawals')} with no rate yet.`;

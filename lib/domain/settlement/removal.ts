@@ -68,6 +68,7 @@ export function describeRemoval(effect: RemovalEffect, name: string, home: Curre
   const kept = [
     paidCount > 0 && `${countOf(paidCount, 'expense')} that they paid`,
     handoverCount > 0 && `${countOf(handoverCount, 'record')} of money handed over`,
+    effect.ownsCash === true && 'the cash that they got',
   ].filter((part) => part !== false);
   return [
     sharedCount > 0

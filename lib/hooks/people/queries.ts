@@ -1,4 +1,5 @@
 import { removalEffect } from '@/lib/domain/settlement/removal';
+import { ownsExchange } from '@/lib/storage/queries/cash';
 import { tripHandovers } from '@/lib/storage/queries/people';
 import { tripMoney, tripSettlement } from '@/lib/storage/queries/settlement';
 import { personStatement } from '@/lib/storage/queries/settlementStatement';
@@ -28,7 +29,10 @@ export function useRemovalEffect({ id, tripId }: Person) {
   const { data, isStale } = useLedgerQuery({
     key: ['removal', id],
     reads,
-    read: async (ledger) => removalEffect(await tripMoney(ledger, tripId), id),
+    read: async (ledger) => ({
+      ...removalEffect(await tripMoney(ledger, tripId), id),
+      ownsCash: await ownsExchange(ledger, id),
+    }),
   });
   return isStale ? undefined : data;
 }

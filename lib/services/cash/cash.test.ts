@@ -129,6 +129,15 @@ describe('a count', () => {
     expect([(await team.left('fund'))[0], await team.column('share')]).toEqual(['720 GTQ', ['5', '5']]);
   });
 
+  test('records nothing of the fund’s dollars while a withdrawal has yet to come off them', async () => {
+    const team = await createCashTeam('A');
+    await team.give('A', 'fund', '800 USD');
+    await team.withdraw('fund', '640 MOP');
+    await expect(team.cash.recordShortfall(team.trip.id, { ...shortfall, currency: 'USD' })).rejects.toThrow(
+      'too high',
+    );
+  });
+
   test('records nothing when the cash has changed since', async () => {
     const team = await createCashTeam('AB');
     await team.change('fund', '100 USD', '800 GTQ');

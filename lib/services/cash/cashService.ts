@@ -1,6 +1,8 @@
 import Big from 'big.js';
 import { OTHER_CATEGORY_ID } from '@/lib/constants/seeds';
 import { isCashMethod } from '@/lib/domain/cash/methods';
+import { fundsPurse } from '@/lib/domain/cash/purses';
+import { describeUndrawn } from '@/lib/domain/cash/wording';
 import { moveToDay } from '@/lib/domain/days';
 import { Refusal } from '@/lib/domain/errors';
 import { NO_PLACE } from '@/lib/domain/expenseDraft';
@@ -69,7 +71,10 @@ export function createCashService({ repository, clock, newId }: Core, { expenses
         id,
         // An entry can arrive between the count and the tap.
         async alongside(ledger) {
-          const { holdings } = await tripCash(ledger, await requireTrip(ledger, tripId));
+          const { holdings, books } = await tripCash(ledger, await requireTrip(ledger, tripId));
+          // What those will draw would be counted a second time.
+          const undrawn = ownerId === FUND && money.currency === books.home ? fundsPurse(books).undrawnCount : 0;
+          if (undrawn > 0) throw new Refusal(describeUndrawn(undrawn, books.home));
           const left = holdings.find((each) => each.ownerId === ownerId && each.currency === money.currency)?.left;
           if (!left || !new Big(left).eq(counted))
             throw new Refusal('The cash has changed meanwhile. Check the figures.');
