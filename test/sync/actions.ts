@@ -13,6 +13,7 @@ export const createHistory = () => ({
   deleted: new Set(),
   replacedAmounts: new Set(),
   replaced: new Set(),
+  edited: new Set(),
   amounts: 100,
 });
 
@@ -107,6 +108,7 @@ export function userActions(device, random, history) {
 
   const editRest = on('expenses', async ({ id, tripId }) => {
     const { categoryId, payerId, shares } = await choices(tripId);
+    history.edited.add(id);
     await repository.write((ledger) =>
       ledger.update('expenses', [
         random.pick([

@@ -43,7 +43,7 @@ export function unitedTicks(contents, { added, deleted }) {
 }
 
 /** Holds once the devices have caught up. */
-export function assertKept(contents, { added, deleted, replacedAmounts, replaced }) {
+export function assertKept(contents, { added, deleted, replacedAmounts, replaced, edited }) {
   const { files, ...kinds } = contents;
   const present = new Set(Object.values(kinds).flatMap((records) => records.map(({ id }) => id)));
   for (const id of deleted) assert(!present.has(id), `returned: ${id}`);
@@ -59,7 +59,7 @@ export function assertKept(contents, { added, deleted, replacedAmounts, replaced
   for (const { id, amount } of contents.expenses) assert(!replacedAmounts.has(amount), `lost: an edit of ${id}`);
   for (const { id, kind, categoryId } of added.values()) {
     const expense = kind === 'expenses' && contents.expenses.find((each) => each.id === id);
-    if (!expense || expense.updatedAt !== expense.createdAt || expense.categoryId === categoryId) continue;
+    if (!expense || edited.has(id) || expense.categoryId === categoryId) continue;
     const wasMerged = contents.categories.find((each) => each.id === categoryId).name.startsWith('List');
     assert(replaced.has(categoryId) || wasMerged, `rewritten: ${id} left a category that nobody replaced`);
   }
