@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { originOf } from '@/lib/domain/sync/lineage';
 import { foldText } from '@/lib/domain/text';
 import { currencyFor } from './actions';
 import { photoBytes } from './device';
@@ -29,7 +30,9 @@ export function assertWhole(contents) {
   assert(contents.paymentMethods.length > 0, 'no payment method is left');
 }
 
-const lineOf = ({ fromId, toId, amount, currency, tickNumber }) => [fromId, toId, amount, currency, tickNumber].join();
+// A "Removed person" is the person whose place they took.
+const lineOf = ({ fromId, toId, amount, currency, tickNumber }) =>
+  [originOf(fromId), originOf(toId), amount, currency, tickNumber].join();
 
 /** Marks of one line, made on different devices, that were rightly made into one. */
 export function unitedTicks(contents, { added, deleted }) {
