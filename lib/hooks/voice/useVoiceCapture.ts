@@ -34,7 +34,7 @@ export function useVoiceCapture(tripId: Id) {
   const [sentence, setSentence] = useState('');
   const [problem, setProblem] = useState<string | null>(null);
   const [wantsKeyboard, setWantsKeyboard] = useState<boolean | null>(null);
-  const isFree = useRef(true);
+  const isFree = useRef(() => true);
 
   async function log(said: string | Utterance, moment?: Moment) {
     try {
@@ -42,7 +42,7 @@ export function useVoiceCapture(tripId: Id) {
       if (!unfinished) return;
       doors.haptics.warning();
       // Otherwise the user has moved on, and the dock's banner leads back to it.
-      if (isFree.current && !talk.isHolding()) question.open(unfinished);
+      if (isFree.current()) question.open(unfinished);
     } catch (error) {
       // The words go to the field, from where they can be mended or tried again.
       const words = typeof said === 'string' ? said : said.transcripts[0]?.text;
@@ -55,7 +55,7 @@ export function useVoiceCapture(tripId: Id) {
   const talk = useTalk(tripId, (utterance, moment) => void log(utterance, moment));
   const isFocused = useIsFocused();
   useLayoutEffect(() => {
-    isFree.current = isFocused && question.phase !== 'open';
+    isFree.current = () => isFocused && !talk.isHolding() && question.phase !== 'open';
   });
 
   const submit = useAction(log, { isRepeatable: true });
