@@ -49,22 +49,29 @@ export interface Search {
 
 const logSum = (a: number, b: number) => Math.max(a, b) + Math.log1p(Math.exp(-Math.abs(a - b)));
 
+/** Sorts and shortens the list in place, and gives the lowest value left. */
+function keepBest(pieces: [piece: number, value: number][], most: number): number {
+  pieces.sort((a, b) => b[1] - a[1]).splice(most);
+  return pieces.at(-1)?.[1] ?? -Infinity;
+}
+
 /** The likeliest usable pieces, with their log probabilities. */
 function likeliest(logits: Float32Array, pieces: string[], most: number): [piece: number, logChance: number][] {
   let top = -Infinity;
   for (let piece = 0; piece < logits.length; piece++) if (logits[piece]! > top) top = logits[piece]!;
-  const found: [number, number][] = [];
+  const found: [piece: number, gap: number][] = [];
+  let least = -PIECE_DEPTH;
   let total = 0;
   for (let piece = 0; piece < logits.length; piece++) {
     const gap = logits[piece]! - top;
     if (gap < -PIECE_DEPTH) continue;
     total += Math.exp(gap);
-    if (piece === END || pieces[piece]) found.push([piece, gap]);
+    if (gap < least || !(piece === END || pieces[piece])) continue;
+    // Thousands can pass, and sorting them all would take a tenth of the search's time.
+    if (found.push([piece, gap]) === 2 * most) least = keepBest(found, most);
   }
-  return found
-    .sort((a, b) => b[1] - a[1])
-    .slice(0, most)
-    .map(([piece, gap]) => [piece, gap - Math.log(total)]);
+  keepBest(found, most);
+  return found.map(([piece, gap]) => [piece, gap - Math.log(total)]);
 }
 
 /** Letter case and punctuation do not make another candidate. */

@@ -13,6 +13,7 @@ const WORST_BIAS = -16;
 /** A spelling much shorter or longer than the unbiased one has skipped or made up some speech. */
 const SLACK_LETTERS = 3;
 const COST_A_LETTER = 0.2;
+const LEAST_LENGTH = 0.55;
 /** If the bias overrules the sound by this much, what was heard without it stays a close rival. */
 const OVERRULED = 4;
 const OVERRULED_CONFIDENCE = 0.6;
@@ -65,7 +66,9 @@ export function rankTranscripts({ biased, unbiased, wordless }: Found): Transcri
   const hasNumber = unbiased.phrasing.readings()[0]?.words.some(({ wordClass }) => NUMBER_CLASSES.includes(wordClass));
   if (wordless > MAY_BE_NOISE && !hasNumber) return [];
 
-  const readings = [...biased, unbiased].flatMap((spelling) => readingsOf(spelling, unbiased));
+  const readings = [...biased, unbiased]
+    .filter(({ length }) => length >= LEAST_LENGTH * unbiased.length)
+    .flatMap((spelling) => readingsOf(spelling, unbiased));
   const [best] = readings.sort((a, b) => b.score - a.score);
   if (!best) return [];
   const spread = SPREAD.least - SPREAD.growth * Math.min(0, best.score);

@@ -1,5 +1,5 @@
 import { timeOf } from '@/lib/domain/days';
-import { newEntry, withCurrency, withoutDeleted } from '@/lib/domain/entry/answers';
+import { alsoAsking, newEntry, withCurrency, withoutDeleted } from '@/lib/domain/entry/answers';
 import { answersForHere } from '@/lib/domain/entry/defaultCurrency';
 import { expenseIdOf, expensesOf, habitsOf, problemsOf } from '@/lib/domain/entry/expenses';
 import { meaningProblem } from '@/lib/domain/entry/refunds';
@@ -147,7 +147,8 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
       await waiting.load();
       if (waiting.find(said.id)) return false;
       const heard = (await loadLanguage()).parse(transcript, await contextAt(said.tripId, said.moment));
-      await waiting.add(newEntry({ ...said, heard }));
+      // A backup holds only the best transcript, so the recogniser's doubt about the amount would be lost.
+      await waiting.add(alsoAsking(newEntry({ ...said, heard }), heard.ask.length > 0 ? [] : ['amount']));
       return true;
     },
 
