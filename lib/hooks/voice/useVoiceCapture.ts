@@ -34,7 +34,7 @@ export function useVoiceCapture(tripId: Id) {
   const [sentence, setSentence] = useState('');
   const [problem, setProblem] = useState<string | null>(null);
   const [wantsKeyboard, setWantsKeyboard] = useState<boolean | null>(null);
-  const isFree = useRef(() => true);
+  const isFree = useRef((): boolean => true);
 
   async function log(said: string | Utterance, moment?: Moment) {
     try {
