@@ -46,11 +46,16 @@ export function createHandoverService({ repository, clock, newId }: Core) {
     return handover;
   }
 
-  /** Several at once, as when everyone puts the same sum into the fund: all of them, or none. */
-  const add = (tripId: Id, inputs: HandoverInput[]): Promise<Handover[]> =>
+  /** Several at once, as when everyone puts the same sum into the fund: all of them and `alongside`, or none. */
+  const add = (
+    tripId: Id,
+    inputs: HandoverInput[],
+    alongside?: (ledger: Writer) => Promise<void>,
+  ): Promise<Handover[]> =>
     repository.write(async (ledger) => {
       const added = [];
       for (const input of inputs) added.push(await record(ledger, tripId, input, false));
+      await alongside?.(ledger);
       return added;
     });
 
