@@ -10,14 +10,20 @@ export interface Place {
 
 export type ExpenseKind = 'expense' | 'refund';
 
+/** A run of days, both ends included. */
+export interface Spread {
+  from: Day;
+  to: Day;
+}
+
 /** What most expenses leave as `PLAIN_EXPENSE` has it. */
 export interface ExpenseTraits {
   /** A refund's amount is above zero too, and counts negative. The kind never changes. */
   kind: ExpenseKind;
   /** The expense that a refund is for, which may have been deleted since. */
   refundOf: Id | null;
-  /** The days over which the daily figures spread it, both included. */
-  spread: { from: Day; to: Day } | null;
+  /** The days over which the daily figures spread it. */
+  spread: Spread | null;
   /** An ISO 3166 code. Null when none was recorded. */
   country: string | null;
   /** On a trip that settles by dues: borne by its sharers, not by the fund. */

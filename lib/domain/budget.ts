@@ -5,8 +5,8 @@ import type { Category } from '@/types/lists';
 import type { Budget } from '@/types/trip';
 import { inRealUnits, sumOf } from './money/decimal';
 
-/** Fixed, so that two devices that budget the same category mean the same record. */
-export const budgetIdOf = (tripId: Id, categoryId: Id): Id => `${tripId}.${categoryId}`;
+/** Fixed, so that two devices that budget the same category mean the same record. Null is the whole trip. */
+export const budgetIdOf = (tripId: Id, categoryId: Id | null): Id => `${tripId}.${categoryId ?? 'total'}`;
 
 /** What was typed, at its rate if that was in another currency. Null without a budget, or while it has no rate. */
 export function budgetAtHome({ amount, currency, homeRate }: Budget, home: CurrencyCode): Decimal | null {
@@ -66,4 +66,13 @@ export function overallStanding(lines: BudgetLine[]): Standing | null {
   const budgeted = lines.flatMap(({ standing, spent }) => (standing ? [{ ...standing, spent }] : []));
   if (budgeted.length === 0) return null;
   return standingOf(sumOf(budgeted.map(({ budget }) => budget)), sumOf(budgeted.map(({ spent }) => spent)));
+}
+
+/** The total budget, or else the sum of the categories'. Null without any, or while one that counts has no rate. */
+export function tripBudget(categories: Category[], budgets: Budget[], home: CurrencyCode): Decimal | null {
+  const set = budgets.filter(({ amount }) => amount !== null);
+  const total = set.find(({ categoryId }) => categoryId === null);
+  const counted = total ? [total] : categories.flatMap(({ id }) => set.find((each) => each.categoryId === id) ?? []);
+  const amounts = counted.map((budget) => budgetAtHome(budget, home));
+  return amounts.length > 0 && amounts.every((amount) => amount !== null) ? sumOf(amounts) : null;
 }

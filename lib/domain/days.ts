@@ -7,6 +7,7 @@ dayjs.extend(utc);
 // All arithmetic is in UTC: the engine's own zone goes stale after a flight.
 const DAY_FORMAT = 'YYYY-MM-DD';
 const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const wallClock = ({ occurredAt, utcOffset }: Omit<Moment, 'day'>) => dayjs.utc(occurredAt).add(utcOffset, 'minute');
 
@@ -46,6 +47,9 @@ export const isDay = (text: string): boolean =>
   /^\d{4}-\d\d-\d\d$/.test(text) && dayjs.utc(text).format(DAY_FORMAT) === text;
 
 export const addDays = (day: Day, count: number): Day => dayjs.utc(day).add(count, 'day').format(DAY_FORMAT);
+
+/** Both ends included. */
+export const countDays = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
 
 export const addMonths = (day: Day, count: number): Day => dayjs.utc(day).add(count, 'month').format(DAY_FORMAT);
 

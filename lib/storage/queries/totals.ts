@@ -27,7 +27,7 @@ interface TotalRow {
 export async function sumTotals(ledger: Reader, key: string, source: string, params: SqlValue[]) {
   const rows = await ledger.select<TotalRow>(
     `SELECT ${key} AS key, IIF(isConverted, NULL, currency) AS local, SUM(count) AS count, ${exactSum('amount')} AS sum
-     FROM ${source} GROUP BY 1, 2 ORDER BY 1, 2`,
+     FROM ${source} GROUP BY 1, 2 HAVING SUM(count) > 0 ORDER BY 1, 2`,
     params,
   );
   const totals: Record<string, Total> = {};
