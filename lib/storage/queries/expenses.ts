@@ -23,7 +23,7 @@ const CONDITIONS: Record<ExpenseFilter['by'], string> = {
   category: 'categoryId = ?',
 };
 
-const LISTED_COLUMNS = `${fieldsOf('expenses').join(', ')},
+export const LISTED_COLUMNS = `${fieldsOf('expenses').join(', ')},
   (SELECT COUNT(*) FROM photos WHERE expenseId = expenses.id) AS photoCount`;
 
 const matching = (tripId: Id, filter: ExpenseFilter) => ({
@@ -31,7 +31,7 @@ const matching = (tripId: Id, filter: ExpenseFilter) => ({
   params: filter.by === 'category' ? [tripId, filter.categoryId] : [tripId],
 });
 
-const asTotalRows = (where: string) =>
+export const asTotalRows = (where: string) =>
   `(SELECT tripId, day, currency, convertedAmount IS NOT NULL AS isConverted, 1 AS count,
     ${totalledAmountOf('expenses')} AS amount FROM expenses WHERE ${where})`;
 
