@@ -9,6 +9,13 @@ const BY_CARD = { amount: '220', paymentMethodId: 'card' };
 
 const worthOf = async (team, { id }) => (await team.stored(id)).convertedAmount;
 
+test('an exchange’s fee is named for it, and can be in another currency', async () => {
+  const solo = await createCashTeam('');
+  const fee = { amount: '5', currency: 'USD', paymentMethodId: 'card' };
+  await solo.cash.withdrawWithFee(solo.trip.id, exchangeInput('100 USD', '750 GTQ'), fee, 'booth');
+  expect(await solo.stored('booth.fee')).toMatchObject({ ...fee, item: 'Exchange fee' });
+});
+
 describe('a withdrawal', () => {
   test('of ¥30,000 with a fee of ¥220, and ¥4,500 spent in cash, make ¥4,720 spent and ¥25,500 left', async () => {
     const solo = await createCashTeam('', 'JPY');

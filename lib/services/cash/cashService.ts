@@ -9,7 +9,7 @@ import { NO_PLACE } from '@/lib/domain/expenseDraft';
 import { defaultSharing, equalShares } from '@/lib/domain/presence';
 import { tripCash } from '@/lib/storage/queries/cash';
 import { requireTrip } from '@/lib/storage/queries/trips';
-import type { Day, Decimal, Id, Money } from '@/types/basics';
+import type { CurrencyCode, Day, Decimal, Id, Money } from '@/types/basics';
 import type { OwnerId } from '@/types/cash';
 import type { Expense } from '@/types/expense';
 import { FUND } from '@/types/people';
@@ -19,9 +19,10 @@ import type { ExpenseService } from '@/lib/services/expenses';
 import { putExchange } from '@/lib/services/rates/exchanges';
 import { repriceTrip } from '@/lib/services/rates/reprice';
 
-/** In the currency withdrawn. */
 export interface Fee {
   amount: Decimal;
+  /** The currency got, unless given. */
+  currency?: CurrencyCode;
   paymentMethodId: Id;
 }
 
@@ -47,13 +48,13 @@ export function createCashService({ repository, clock, newId }: Core, { expenses
       return { ...usual, shares, ...moveToDay(clock.now(), day), ...NO_PLACE, note: '' };
     });
 
-  /** A withdrawal and its fee, both or neither. The fee comes off the card, and not out of the cash. */
+  /** A withdrawal or an exchange and its fee, both or neither. The fee is an ordinary expense. */
   async function withdrawWithFee(tripId: Id, withdrawal: ExchangeInput, fee: Fee, id = newId()): Promise<void> {
-    const { ownerId = null, day, gotCurrency: currency } = withdrawal;
-    const input = { ...(await paidBy(tripId, ownerId, day)), ...fee, currency };
+    const { ownerId = null, day, gotCurrency, isWithdrawal } = withdrawal;
+    const input = { ...(await paidBy(tripId, ownerId, day)), ...fee, currency: fee.currency ?? gotCurrency };
     await expenses.add(
       tripId,
-      { ...input, item: 'Withdrawal fee', categoryId: OTHER_CATEGORY_ID },
+      { ...input, item: isWithdrawal ? 'Withdrawal fee' : 'Exchange fee', categoryId: OTHER_CATEGORY_ID },
       { id: `${id}.fee`, alongside: (ledger) => putExchange(ledger, tripId, withdrawal, id) },
     );
     await repriceTrip(repository, tripId);
