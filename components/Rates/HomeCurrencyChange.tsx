@@ -47,6 +47,14 @@ export function HomeCurrencyChange({ trip, input, onChanged, onCancel }: Props) 
             detail={`Removed: a rate into ${former} does not hold for ${currency}.`}
           />
         )}
+        {trip.settlesBy === 'dues' && (
+          <ListRow
+            icon="people-outline"
+            title="Dues"
+            tone="warning"
+            detail={`Not converted: set them again in ${currency}.`}
+          />
+        )}
         {exchanges > 0 && (
           <ListRow
             icon="swap-horizontal"
