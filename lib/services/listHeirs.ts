@@ -85,12 +85,14 @@ export async function passOnSome(ledger: Writer): Promise<boolean> {
   return true;
 }
 
-/** "Gifts" made on two devices is one category. A method that stays answers to the other's aliases too. */
+/** "Gifts" made on two devices is one category. A method that stays takes the other's aliases, and its fee if it has none. */
 export async function uniteNamesakes(ledger: Writer): Promise<void> {
   await ledger.update('categories', mergeNamesakes(await allEntries(ledger, 'categories')), BACKGROUND);
   for (const merged of mergeNamesakes(await allEntries(ledger, 'paymentMethods'))) {
     const pair = await stampedByIds(ledger, 'paymentMethods', [merged.id, merged.heirId]);
     const aliases = [...new Set(pair.flatMap((method) => method.aliases))];
-    await ledger.update('paymentMethods', [merged, { id: merged.heirId, aliases }], BACKGROUND);
+    const feeOf = (id: Id) => pair.find((method) => method.id === id)?.foreignFee;
+    const foreignFee = feeOf(merged.heirId) ?? feeOf(merged.id);
+    await ledger.update('paymentMethods', [merged, { id: merged.heirId, aliases, foreignFee }], BACKGROUND);
   }
 }

@@ -53,14 +53,14 @@ test('two devices that delete every method between them, each into another, keep
   expect(await namesIn(phone, 'paymentMethods')).toEqual(['Cash']);
 });
 
-test('a category or method made on both devices is one, with the expenses, budget and aliases of both', async () => {
+test('a category or method made on both devices is one, with the expenses, budget, aliases and fee of both', async () => {
   const { phone, tablet, trip, meet } = await twoDevices();
-  for (const [device, name, alias] of [
-    [phone, 'Gifts', 'green'],
-    [tablet, 'gifts', 'travel money'],
+  for (const [device, name, alias, foreignFee] of [
+    [phone, 'Gifts', 'green', null],
+    [tablet, 'gifts', 'travel money', '3'],
   ]) {
     await device.lists.saveCategory({ ...GIFTS, name });
-    await device.lists.savePaymentMethod({ name: 'Wise', aliases: [alias] });
+    await device.lists.savePaymentMethod({ name: 'Wise', aliases: [alias], foreignFee });
     const [categoryId, paymentMethodId] = [await lastId(device, 'categories'), await lastId(device, 'paymentMethods')];
     await device.expenses.add(trip.id, expenseInput({ categoryId, paymentMethodId }));
   }
@@ -69,7 +69,10 @@ test('a category or method made on both devices is one, with the expenses, budge
   const { expenses, budgets, trips } = await meet();
 
   const [gifts, wise] = [(await tablet.list('categories')).slice(6), (await tablet.list('paymentMethods')).slice(3)];
-  expect([gifts, wise]).toMatchObject([[{ name: 'Gifts' }], [{ name: 'Wise', aliases: ['green', 'travel money'] }]]);
+  expect([gifts, wise]).toMatchObject([
+    [{ name: 'Gifts' }],
+    [{ name: 'Wise', aliases: ['green', 'travel money'], foreignFee: '3' }],
+  ]);
   expect(expenses).toMatchObject(Array(2).fill({ categoryId: gifts[0].id, paymentMethodId: wise[0].id }));
   expect(budgets.filter(({ amount }) => amount)).toMatchObject([{ categoryId: gifts[0].id, amount: '50' }]);
   expect(trips).toMatchObject([{ usualPaymentMethodId: wise[0].id }]);
