@@ -84,6 +84,11 @@ export interface RestoreCounts {
   trips: number;
   expenses: number;
   photos: number;
+  /** These four count only in trips that were here already. */
+  people: number;
+  budgets: number;
+  exchanges: number;
+  handovers: number;
 }
 
 export interface RestoreReview {

@@ -70,9 +70,23 @@ export function describeSetAside(files: SetAsideFile[]): string {
   );
 }
 
+const NOUNS: Record<keyof RestoreCounts, [one: string, many?: string]> = {
+  trips: ['trip'],
+  expenses: ['expense'],
+  photos: ['photo'],
+  people: ['person', 'people'],
+  budgets: ['budget'],
+  exchanges: ['exchange or withdrawal', 'exchanges or withdrawals'],
+  handovers: ['record of money handed over', 'records of money handed over'],
+};
+
 /** Empty when all are zero. */
-export const describeCounts = ({ trips = 0, expenses = 0, photos = 0 }: Partial<RestoreCounts>): string =>
-  counted({ trip: trips, expense: expenses, photo: photos });
+export const describeCounts = (counts: Partial<RestoreCounts>): string =>
+  joinWithAnd(
+    (Object.keys(NOUNS) as (keyof RestoreCounts)[]).flatMap((kind) =>
+      counts[kind] ? countOf(counts[kind], ...NOUNS[kind]) : [],
+    ),
+  );
 
 export function describeRestored({ questions, changed, deleted, declined, ...counts }: Restored): string {
   const added = describeCounts(counts);

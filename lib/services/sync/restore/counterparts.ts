@@ -1,4 +1,4 @@
-import type { Wording } from '@/lib/domain/sync/differences';
+import type { Wording } from '@/lib/domain/sync/portraits';
 import { UNNAMED } from '@/lib/domain/lists';
 import { allEntries } from '@/lib/storage/queries/lists';
 import { idsInScopes, kindsOf, livingId, stampedByIds } from '@/lib/storage/queries/syncRecords';

@@ -1,14 +1,9 @@
 import { UNNAMED } from '@/lib/domain/lists';
 import { describeCounts } from '@/lib/domain/sync/describe';
-import {
-  describeDifference,
-  differencesOf,
-  isFirstConversion,
-  portraitOf,
-  type Wording,
-} from '@/lib/domain/sync/differences';
+import { describeDifference, differencesOf, onlyLacksRate } from '@/lib/domain/sync/differences';
 import { originOf } from '@/lib/domain/sync/lineage';
 import { mergeRecord } from '@/lib/domain/sync/merge';
+import { portraitOf, type Wording } from '@/lib/domain/sync/portraits';
 import { kindsOf } from '@/lib/storage/queries/syncRecords';
 import { byKind, tableOf, type Kind, type Stamped } from '@/lib/storage/records';
 import type { Id } from '@/types/basics';
@@ -42,6 +37,11 @@ const isNobodysWork = (record: Stamped<Kind>, hasTrips: boolean) =>
   'removedAs' in record &&
   !record.stamps.name &&
   (record.name === UNNAMED || (!hasTrips && Object.keys(record.stamps).length === 0));
+
+const isProvisional = (record: Stamped<Kind>) =>
+  'rateProvisional' in record ? record.rateProvisional : 'gaveRate' in record && !!record.gaveRate?.isProvisional;
+
+const isFrozenBy = (here: Stamped<Kind>, merged: Stamped<Kind>) => isProvisional(here) && !isProvisional(merged);
 
 function photoCounts(photos: Stamped<'photos'>[]) {
   const counts = new Map<Id, number>();
@@ -109,8 +109,10 @@ export async function planSnapshot(comparison: Comparison): Promise<Plan> {
     if (merged === here) return undefined;
     if (isNobodysWork(here, comparison.hasTrips)) return true;
     const differences = differencesOf(portraitOf(kind, here, words), portraitOf(kind, merged, words));
-    if (differences.length === 0) return undefined;
-    if (isFirstConversion(here, differences)) return true;
+    // A rate that was frozen there looks the same today, and would otherwise move here tomorrow.
+    if (differences.length === 0) return isFrozenBy(here, merged) || undefined;
+    if (onlyLacksRate(here, differences)) return true;
+    if (onlyLacksRate(merged, differences)) return undefined;
     const isDeletion =
       'removedAs' in merged && 'removedAs' in here && merged.removedAs === 'deleted' && !here.removedAs;
     return offer(isDeletion ? 'delete' : 'change', kind, here, differences.map(describeDifference));

@@ -4,10 +4,11 @@ import { beginRestore, endRestore } from '@/lib/storage/queries/syncState';
 import { KINDS } from '@/lib/storage/records';
 import type { Repository } from '@/lib/storage/repository';
 import type { Id } from '@/types/basics';
-import type { PickedFile, RestoreChoice, RestoreCounts, Restored, RestoreGuide, RestoreProgress } from '@/types/sync';
+import type { PickedFile, RestoreChoice, Restored, RestoreGuide, RestoreProgress } from '@/types/sync';
 import { readBackup, type Backup, type WaitingSentence } from '../backupFile';
 import { mergeSnapshot } from '../merge';
 import type { Snapshot } from '../snapshot';
+import { countAdditions } from './additions';
 import { withLivingIds } from './copies';
 import { readCounterparts, readListNames, wordingOf } from './counterparts';
 import { isMet, narrowed, planSnapshot } from './plan';
@@ -37,7 +38,7 @@ type Part = Awaited<ReturnType<typeof compare>>;
 
 /** What these picks come to. A photo whose record is here and whose file is not gets its file too. */
 function workFor(parts: Part[], picked: Set<string>, isMissing: (from: string, to: string) => boolean) {
-  const snapshots = parts.map(({ snapshot, plan }) => narrowed(snapshot, plan, picked));
+  const taken = parts.map(({ snapshot, plan, stored }) => ({ snapshot: narrowed(snapshot, plan, picked), stored }));
   const files = parts.flatMap(({ original, snapshot, stored, plan }) =>
     snapshot.records.photos.flatMap((photo, index) => {
       const [from = '', to] = [original.records.photos[index]?.fileName, photo.fileName];
@@ -45,11 +46,8 @@ function workFor(parts: Part[], picked: Set<string>, isMissing: (from: string, t
       return isWanted && isMissing(from, to) ? [{ from, to }] : [];
     }),
   );
-  const added = (kind: 'trips' | 'expenses') =>
-    snapshots.flatMap(({ records }, index) => records[kind].filter(({ id }) => !parts[index]?.stored[kind].has(id)))
-      .length;
-  const counts: RestoreCounts = { trips: added('trips'), expenses: added('expenses'), photos: files.length };
-  return { snapshots, files, counts };
+  const counts = { ...countAdditions(taken), photos: files.length };
+  return { snapshots: taken.map(({ snapshot }) => snapshot), files, counts };
 }
 
 /** The files go first and the records in one transaction, so a restore that is cut off leaves nothing behind. */
