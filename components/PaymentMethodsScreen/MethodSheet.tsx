@@ -3,6 +3,7 @@ import { TextField } from '@/components/Shared/Field';
 import { CheckRow } from '@/components/Shared/ListRow';
 import { Notice } from '@/components/Shared/Notice';
 import { isCashMethod } from '@/lib/domain/cash/methods';
+import { toTyped } from '@/lib/domain/money/format';
 import { countOf } from '@/lib/domain/text';
 import { useListUsage, usePaymentMethodForm, useRepricedCount } from '@/lib/hooks/useListForms';
 import { useServices } from '@/lib/hooks/useServices';
@@ -62,7 +63,9 @@ export function MethodSheet({ control, method, methods }: Props) {
         title="This is cash"
         detail="What it pays comes off the cash left"
         isChecked={values.isCash}
-        onChange={(isCash) => set({ isCash, ...(isCash && { foreignFee: '' }) })}
+        onChange={(isCash) =>
+          set({ isCash, foreignFee: isCash || !method.foreignFee ? '' : toTyped(method.foreignFee) })
+        }
       />
       {entry && values.isCash !== isCashMethod(entry) && <CashChange method={{ ...entry, isCash: values.isCash }} />}
       {(!values.isCash || values.foreignFee !== '') && (
