@@ -1,4 +1,6 @@
-import type { Instant } from './basics';
+import type { Id, Instant } from './basics';
+import type { Person } from './people';
+import type { Trip } from './trip';
 
 /** Why iCloud cannot move a file. */
 export type TransferProblem = { kind: 'full' | 'offline' } | { kind: 'failed'; reason: string };
@@ -75,9 +77,12 @@ export type SyncStatus =
 /** Something that a restore does only if the user picks it. */
 export interface RestoreChoice {
   key: string;
+  recordId: Id;
   action: 'bringBack' | 'change' | 'delete';
   title: string;
   detail: string;
+  /** Ticked to begin with. */
+  isSuggested?: boolean;
 }
 
 export interface RestoreCounts {
@@ -95,10 +100,17 @@ export interface RestoreReview {
   /** What this device has never had, and gets whatever is picked. */
   additions: RestoreCounts;
   choices: RestoreChoice[];
+  isSharedTrip: boolean;
+}
+
+/** Which of a shared trip's people holds this phone. */
+export interface IdentityQuestion {
+  tripName: string;
+  people: Person[];
 }
 
 export interface RestoreProgress {
-  step: 'checking' | 'restoring';
+  step: 'checking' | 'restoring' | 'merging';
   /** 0 to 1. */
   done: number;
 }
@@ -107,12 +119,16 @@ export interface RestoreProgress {
 export interface RestoreGuide {
   /** Gives the keys of the choices that they pick. Not called when there are none. */
   choose(review: RestoreReview): Promise<Set<string>>;
+  /** Null when they are none of them. */
+  identify(question: IdentityQuestion): Promise<Id | null>;
   onProgress(progress: RestoreProgress): void;
   isCancelled(): boolean;
 }
 
 /** What a restore added, and what else it did or left. */
 export interface Restored extends RestoreCounts {
+  /** The trip as it now is, when the file was a shared one. */
+  sharedTrip: Trip | null;
   /** Sentences that wait for an answer. */
   questions: number;
   changed: number;

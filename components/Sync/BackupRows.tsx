@@ -21,7 +21,7 @@ export function BackupRows() {
       />
       <ActionRow
         title="Restore from a file"
-        detail="Asks before it changes anything here."
+        detail="A backup or a shared trip. Asks before it changes anything here."
         icon="folder-open-outline"
         action={restoring}
         disabled={saving.isBusy}

@@ -8,9 +8,9 @@ import { themedStyles } from '@/lib/hooks/useTheme';
 import type { RestoreChoice } from '@/types/sync';
 
 const GROUPS: [RestoreChoice['action'], { heading: string; hint: string }][] = [
-  ['bringBack', { heading: 'Bring back', hint: 'Deleted on this device, and still in the backup.' }],
-  ['change', { heading: 'Change', hint: 'The backup has a later version.' }],
-  ['delete', { heading: 'Delete', hint: 'Deleted where the backup was made, and still here.' }],
+  ['bringBack', { heading: 'Bring back', hint: 'Deleted on this device, and still in the file.' }],
+  ['change', { heading: 'Change', hint: 'The file has a later version.' }],
+  ['delete', { heading: 'Delete', hint: 'Deleted where the file was made, and still here.' }],
 ];
 
 const [FIRST_ROWS, MORE_ROWS] = [5, 50];
@@ -23,7 +23,8 @@ interface Props {
 
 function Group({ heading, hint, choices, picked, onChange }: Props & { heading: string; hint: string }) {
   const styles = useStyles();
-  const [shown, setShown] = useState(FIRST_ROWS);
+  // What is ticked to begin with must be in sight before it is agreed to.
+  const [shown, setShown] = useState(choices.some(({ isSuggested }) => isSuggested) ? MORE_ROWS : FIRST_ROWS);
   if (choices.length === 0) return null;
   const hasAll = choices.every(({ key }) => picked.has(key));
   const all = hasAll ? 'Clear' : `Select all ${choices.length.toLocaleString()}`;
@@ -85,6 +86,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
     minHeight: SIZE.touch,
     borderTopWidth: 1,

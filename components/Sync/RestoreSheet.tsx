@@ -2,16 +2,23 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { Button, ButtonRow } from '@/components/Shared/Button';
+import { ListRow } from '@/components/Shared/ListRow';
 import { Sheet } from '@/components/Shared/Sheet';
 import { RADIUS } from '@/lib/constants/theme';
-import { describeCounts } from '@/lib/domain/sync/describe';
+import { describeReview } from '@/lib/domain/sync/describe';
 import type { RestoreStage } from '@/lib/hooks/sync/useRestore';
 import type { AnySheetControl } from '@/lib/hooks/useSheet';
 import { themedStyles } from '@/lib/hooks/useTheme';
 import type { RestoreProgress } from '@/types/sync';
 import { ChoiceGroups } from './ChoiceGroups';
 
-const TITLES = { checking: 'Checking the backup', choosing: 'Review the backup', restoring: 'Restoring' };
+const TITLES = {
+  checking: 'Checking the file',
+  choosing: 'Review the file',
+  identifying: 'Which one are you?',
+  restoring: 'Restoring',
+  merging: 'Merging',
+};
 
 function Progress({ step, done }: RestoreProgress) {
   const styles = useStyles();
@@ -34,6 +41,19 @@ function Progress({ step, done }: RestoreProgress) {
   );
 }
 
+function WhoAreYou({ tripName, people, answer }: Extract<RestoreStage, { step: 'identifying' }>) {
+  return (
+    <>
+      <AppText tone="secondary">In {tripName}, “me” and “my own money” will mean this person.</AppText>
+      <View>
+        {people.map(({ id, name }) => (
+          <ListRow key={id} title={name} icon="person-outline" onPress={() => answer(id)} />
+        ))}
+      </View>
+    </>
+  );
+}
+
 interface Props {
   control: AnySheetControl;
   stage: RestoreStage;
@@ -42,17 +62,19 @@ interface Props {
 
 /** Mounted for one restore, so that no pick outlasts it. */
 export function RestoreSheet({ control, stage, onCancel }: Props) {
-  const [picked, setPicked] = useState(new Set<string>());
+  const [ticked, setTicked] = useState<Set<string>>();
   const review = stage.step === 'choosing' ? stage : null;
+  const picked = ticked ?? new Set(review?.choices.filter(({ isSuggested }) => isSuggested).map(({ key }) => key));
   const deletions = review?.choices.filter(({ action, key }) => action === 'delete' && picked.has(key)).length ?? 0;
-  const additions = review && describeCounts(review.additions);
+  const verb = review?.isSharedTrip ? 'Merge' : 'Restore';
   const footer = (
     <ButtonRow>
       <Button kind="plain" label="Cancel" onPress={onCancel} />
+      {stage.step === 'identifying' && <Button kind="plain" label="None of them" onPress={() => stage.answer(null)} />}
       {review && (
         <Button
           kind={deletions > 0 ? 'danger' : 'primary'}
-          label={deletions > 0 ? `Restore and delete ${deletions.toLocaleString()}` : 'Restore'}
+          label={deletions > 0 ? `${verb} and delete ${deletions.toLocaleString()}` : verb}
           onPress={() => review.answer(picked)}
         />
       )}
@@ -60,17 +82,14 @@ export function RestoreSheet({ control, stage, onCancel }: Props) {
   );
   return (
     <Sheet control={control} title={TITLES[stage.step]} onDismiss={onCancel} footer={footer}>
-      {stage.step === 'choosing' ? (
+      {review && (
         <>
-          <AppText tone="secondary">
-            {additions ? `It adds ${additions}. ` : ''}Pick what {additions ? 'else ' : ''}to take from it. The rest
-            stays as it is on this device.
-          </AppText>
-          <ChoiceGroups choices={stage.choices} picked={picked} onChange={setPicked} />
+          <AppText tone="secondary">{describeReview(review)}</AppText>
+          <ChoiceGroups choices={review.choices} picked={picked} onChange={setTicked} />
         </>
-      ) : (
-        <Progress {...stage} />
       )}
+      {stage.step === 'identifying' && <WhoAreYou {...stage} />}
+      {'done' in stage && <Progress {...stage} />}
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { IconButton } from '@/components/Shared/Button';
 import { Header } from '@/components/Shared/Header';
+import { ShareTripSheet } from '@/components/Sync/ShareTripSheet';
 import { TripForm } from '@/components/TripForm';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useSheet } from '@/lib/hooks/useSheet';
@@ -10,6 +11,7 @@ import { TripOptions } from '.';
 export function TripHeader({ trip }: { trip: Trip }) {
   const navigation = useAppNavigation();
   const options = useSheet();
+  const sharing = useSheet();
   const form = useSheet<TripFormSubject>();
   return (
     <>
@@ -27,7 +29,8 @@ export function TripHeader({ trip }: { trip: Trip }) {
           </>
         }
       />
-      <TripOptions control={options} trip={trip} onEdit={() => form.open(trip)} />
+      <TripOptions control={options} trip={trip} onEdit={() => form.open(trip)} onShare={sharing.open} />
+      <ShareTripSheet control={sharing} trip={trip} />
       <TripForm control={form} />
     </>
   );

@@ -38,7 +38,14 @@ function ChoiceRow<Value>({ icon, ...choice }: ChoiceRowProps<Value>) {
   );
 }
 
-export function TripOptions({ control, trip, onEdit }: { control: AnySheetControl; trip: Trip; onEdit: () => void }) {
+interface Props {
+  control: AnySheetControl;
+  trip: Trip;
+  onEdit: () => void;
+  onShare: () => void;
+}
+
+export function TripOptions({ control, trip, onEdit, onShare }: Props) {
   const { trips } = useServices();
   const methods = usePaymentMethods() ?? [];
   const change = useAction((changes: TripChanges) => trips.edit(trip.id, changes), { isRepeatable: true });
@@ -46,6 +53,7 @@ export function TripOptions({ control, trip, onEdit }: { control: AnySheetContro
     <Sheet control={control} title="Trip options">
       <View>
         <ListRow title="Name, dates and currency" icon="create-outline" onPress={() => control.close(onEdit)} />
+        <ListRow title="Share this trip" icon="share-outline" onPress={() => control.close(onShare)} />
         <ChoiceRow
           title="Usual payment"
           icon="card-outline"

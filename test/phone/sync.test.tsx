@@ -84,7 +84,7 @@ test('a backup goes to the share sheet as a file, and comes back through the pic
   letter.write('Dear Anna');
   getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: letter.uri }] });
   await press('Restore from a file');
-  await screen.findByText('This file is not a Voice Ledger backup.');
+  await screen.findByText('This file is not a Voice Ledger backup or shared trip.');
 
   getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri }] });
   await press('Restore from a file');

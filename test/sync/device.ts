@@ -33,6 +33,13 @@ export async function createDevice(
   const voice = () => (voiceService ??= createVoiceService(core, core));
   const connectivity = { isOnline: async () => replica.isOnline, onChanceToRetry: () => () => {} };
 
+  async function fileFrom(write) {
+    const pieces = [];
+    const share = { shareFile: ({ content }) => content((piece) => pieces.push(piece)) };
+    await write(createBackupService(core, { photoFiles, share, voice: voice() }));
+    return Buffer.concat(pieces);
+  }
+
   return {
     ...core,
     replica,
@@ -60,12 +67,8 @@ export async function createDevice(
       return id;
     },
 
-    async backUp() {
-      const pieces = [];
-      const share = { shareFile: ({ content }) => content((piece) => pieces.push(piece)) };
-      await createBackupService(core, { photoFiles, share, voice: voice() }).save();
-      return Buffer.concat(pieces);
-    },
+    backUp: () => fileFrom((service) => service.save()),
+    shareTrip: (tripId) => fileFrom((service) => service.shareTrip(tripId)),
 
     /** `pick` is given the choices, and answers with those to take. */
     restore(file, pick = (choices) => assert.deepEqual(choices, []), guide = {}) {

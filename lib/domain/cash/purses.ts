@@ -70,6 +70,15 @@ export function unplacedCash({ outlays }: CashBooks, holdings: OwnedHolding[], m
   );
 }
 
+/** What moves a person's cash and names nobody. It counts as the user's, whoever's phone it is on. */
+export function unnamedCash({ outlays, exchanges }: CashBooks, holdings: OwnedHolding[]) {
+  const held = holdings.filter(({ ownerId }) => ownerId !== FUND).map(({ currency }) => currency);
+  return {
+    expenses: countIn(outlays.filter(({ payerId, isCash, currency }) => !payerId && isCash && held.includes(currency))),
+    exchanges: exchanges.filter(({ ownerId }) => !ownerId).length,
+  };
+}
+
 /** The cash that the user pays from: the fund's where it is the usual payer, else their own, else the fund's. */
 export function leadingHolding(holdings: OwnedHolding[], { usualPayerId, mePersonId }: Trip): OwnedHolding | null {
   const owners = usualPayerId === FUND ? [FUND, mePersonId] : [mePersonId, FUND];

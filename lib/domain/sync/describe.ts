@@ -1,7 +1,7 @@
 import { formatDayFrom, momentAt, timeOf } from '@/lib/domain/days';
 import { countOf, joinWithAnd } from '@/lib/domain/text';
 import type { Instant, Moment } from '@/types/basics';
-import type { FileFault, RestoreCounts, Restored, SetAsideFile, SyncStatus } from '@/types/sync';
+import type { FileFault, RestoreCounts, Restored, RestoreReview, SetAsideFile, SyncStatus } from '@/types/sync';
 import { megabytes, SYNC_LIMITS } from './faults';
 
 const counted = (counts: Record<string, number>) =>
@@ -88,10 +88,34 @@ export const describeCounts = (counts: Partial<RestoreCounts>): string =>
     ),
   );
 
-export function describeRestored({ questions, changed, deleted, declined, ...counts }: Restored): string {
-  const added = describeCounts(counts);
+export function describeReview({ additions, choices }: RestoreReview): string {
+  const added = describeCounts(additions);
+  const ticked = choices.filter(({ isSuggested }) => isSuggested).length;
   return sentences(
-    added ? `Restored ${added}.` : 'The backup added no trips, expenses or photos.',
+    added && `It adds ${added}.`,
+    ticked > 0
+      ? `${countOf(ticked, 'thing is', 'things are')} ticked so that both phones agree. Untick what should stay as it is here.`
+      : `Pick what ${added && 'else '}to take from it. The rest stays as it is on this device.`,
+  );
+}
+
+function describeAdded(restored: Restored): string {
+  const { sharedTrip, trips, changed, deleted } = restored;
+  const added = describeCounts({ ...restored, ...(sharedTrip && { trips: 0 }) });
+  if (!sharedTrip) return added ? `Restored ${added}.` : 'The file added no trips, expenses or photos.';
+  const name = `“${sharedTrip.name}”`;
+  if (trips > 0) return `Added ${name}${added && `, with ${added}`}.`;
+  if (added) return `Added ${added} to ${name}.`;
+  return changed + deleted > 0 ? `Updated ${name}.` : `The file added nothing to ${name}.`;
+}
+
+export const describePhotosLeftOut = (count: number): string =>
+  `The file lacks ${countOf(count, 'photo')} that this device has not received yet.`;
+
+export function describeRestored(restored: Restored): string {
+  const { questions, changed, deleted, declined } = restored;
+  return sentences(
+    describeAdded(restored),
     questions > 0 && `${countOf(questions, 'entry waits', 'entries wait')} for your answer.`,
     changed > 0 && `Made ${countOf(changed, 'change')}.`,
     deleted > 0 && `Made ${countOf(deleted, 'deletion')}.`,

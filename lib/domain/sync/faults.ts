@@ -17,7 +17,7 @@ export const megabytes = (bytes: number): string => `${(bytes / MEGABYTE).toLoca
 
 const MESSAGES: Record<FileFault, string> = {
   damaged: 'This file is damaged or incomplete. Try another copy of it.',
-  foreign: 'This file is not a Voice Ledger backup.',
+  foreign: 'This file is not a Voice Ledger backup or shared trip.',
   newer: 'This file was made by a newer version of the app. Update the app, then try again.',
   tooLarge:
     `This file is too large. A backup holds up to ${megabytes(SYNC_LIMITS.backupBytes)}, ` +

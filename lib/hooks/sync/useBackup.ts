@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { describeRestored } from '@/lib/domain/sync/describe';
-import { countOf } from '@/lib/domain/text';
+import { describePhotosLeftOut, describeRestored } from '@/lib/domain/sync/describe';
 import { useAction } from '@/lib/hooks/useAction';
+import { useLedgerQuery } from '@/lib/hooks/useLedgerQuery';
 import { useServices } from '@/lib/hooks/useServices';
+import { isRestoreUnfinished } from '@/lib/storage/queries/syncState';
 import { useRestore } from './useRestore';
 
 export function useBackup() {
@@ -15,9 +16,7 @@ export function useBackup() {
       setLatest('saving');
       setOutcome(null);
       const { photosLeftOut } = await backup.save();
-      if (photosLeftOut === 0) return;
-      const message = `The backup lacks ${countOf(photosLeftOut, 'photo')} that this device has not received yet.`;
-      setOutcome({ message, tone: 'warning' });
+      if (photosLeftOut > 0) setOutcome({ message: describePhotosLeftOut(photosLeftOut), tone: 'warning' });
     },
     { failure: 'The backup could not be made.', isInline: true },
   );
@@ -30,5 +29,20 @@ export function useBackup() {
     onRestored: (restored) => setOutcome({ message: describeRestored(restored), tone: 'good' }),
   });
 
-  return { saving, ...restore, outcome, error: { saving, restoring: restore.restoring }[latest].error };
+  const { data: isUnfinished } = useLedgerQuery({
+    key: ['unfinishedRestore'],
+    reads: ['unfinishedRestore'],
+    read: isRestoreUnfinished,
+  });
+  const forgetting = useAction(backup.forgetInterruption);
+  const wasInterrupted = !!isUnfinished && !restore.restoring.isBusy;
+
+  return {
+    saving,
+    ...restore,
+    wasInterrupted,
+    forgetting,
+    outcome,
+    error: { saving, restoring: restore.restoring }[latest].error,
+  };
 }

@@ -1,36 +1,34 @@
 import { useRef, useState } from 'react';
 import { useAction } from '@/lib/hooks/useAction';
-import { useLedgerQuery } from '@/lib/hooks/useLedgerQuery';
 import { useServices } from '@/lib/hooks/useServices';
 import { useSheet } from '@/lib/hooks/useSheet';
-import { isRestoreUnfinished } from '@/lib/storage/queries/syncState';
-import type { Restored, RestoreProgress, RestoreReview } from '@/types/sync';
+import type { Id } from '@/types/basics';
+import type { IdentityQuestion, Restored, RestoreProgress, RestoreReview } from '@/types/sync';
 
-export type RestoreStage = RestoreProgress | (RestoreReview & { step: 'choosing'; answer(picked: Set<string>): void });
+export type RestoreStage =
+  | RestoreProgress
+  | (RestoreReview & { step: 'choosing'; answer(picked: Set<string>): void })
+  | (IdentityQuestion & { step: 'identifying'; answer(personId: Id | null): void });
 
 const PERCENT = 100;
 
 /** A restore from the picking of its file to its end, in one sheet. */
-export function useRestore({ onStart, onRestored }: { onStart(): void; onRestored(restored: Restored): void }) {
+export function useRestore({ onStart, onRestored }: { onStart?(): void; onRestored(restored: Restored): void }) {
   const { backup } = useServices();
   const sheet = useSheet();
   const [stage, setStage] = useState<RestoreStage>({ step: 'checking', done: 0 });
   const isCancelled = useRef(false);
-  const { data: isUnfinished } = useLedgerQuery({
-    key: ['unfinishedRestore'],
-    reads: ['unfinishedRestore'],
-    read: isRestoreUnfinished,
-  });
 
   const restoring = useAction(
     async () => {
-      onStart();
+      onStart?.();
       isCancelled.current = false;
       let shown: RestoreProgress | undefined;
       try {
         const restored = await backup.restore({
           isCancelled: () => isCancelled.current,
           choose: (review) => new Promise((answer) => setStage({ ...review, step: 'choosing', answer })),
+          identify: (question) => new Promise((answer) => setStage({ ...question, step: 'identifying', answer })),
           onProgress({ step, done: exact }) {
             const done = Math.floor(exact * PERCENT) / PERCENT;
             if (!shown) sheet.open();
@@ -42,15 +40,14 @@ export function useRestore({ onStart, onRestored }: { onStart(): void; onRestore
         if (shown) sheet.close();
       }
     },
-    { failure: 'The restore did not finish. Try the same file again.', isInline: true },
+    { failure: 'The file could not be taken in. Try it again.', isInline: true },
   );
 
   function cancel() {
     isCancelled.current = true;
     if (stage.step === 'choosing') stage.answer(new Set());
+    if (stage.step === 'identifying') stage.answer(null);
   }
 
-  const forgetting = useAction(backup.forgetInterruption);
-
-  return { restoring, forgetting, sheet, stage, cancel, wasInterrupted: !!isUnfinished && !restoring.isBusy };
+  return { restoring, sheet, stage, cancel };
 }

@@ -8,11 +8,10 @@ import type { PhotoFolder } from '@/lib/services/photos/photoFolder';
 import { allPhotoFiles } from '@/lib/storage/queries/syncRecords';
 import { listSubjects } from '@/lib/storage/queries/syncState';
 import { LISTS_SCOPE } from '@/lib/storage/records';
-import type { Repository } from '@/lib/storage/repository';
 import type { PickedFile } from '@/types/sync';
 import { pace } from './pace';
 import { gzip, lengthOfAll } from './packing';
-import { readSigned, readSnapshot, SIGNATURE, writeSnapshot, type Snapshot } from './snapshot';
+import { readSigned, readSnapshot, SIGNATURE, writeSnapshot, type Edition, type Snapshot } from './snapshot';
 import { openZip } from './zipReader';
 
 const MANIFEST = 'backup.json';
@@ -33,23 +32,18 @@ const manifestSchema = z.object({
   snapshots: z.array(z.string()),
   photos: z.array(z.string()),
   waiting: z._default(z.array(sentenceSchema), []),
+  isSharedTrip: z._default(z.boolean(), false),
 });
+
+type Manifest = z.infer<typeof manifestSchema>;
 
 // More than the two headers and the manifest's line that each file in the zip brings.
 const ENTRY_OVERHEAD = 500;
 
-async function settledSnapshot(repository: Repository, id: string): Promise<Uint8Array[]> {
-  const subject = (await repository.read(listSubjects)).find((each) => each.id === id);
-  return subject ? ((await writeSnapshot(repository, subject)) ?? settledSnapshot(repository, id)) : [];
-}
-
-/** Writes nothing that `readBackup` would refuse. Gives the number of photos whose files are not on this device. */
-export async function writeBackup(
-  { repository, photoFiles }: PhotoFolder,
-  waiting: WaitingSentence[],
-  append: (piece: Uint8Array) => void,
-) {
-  const manifest: z.infer<typeof manifestSchema> = { snapshots: [], photos: [], waiting };
+/** Makes the zip a piece at a time, and puts in nothing that `readBackup` would refuse. */
+export function startBackup({ repository, photoFiles }: PhotoFolder, append: (piece: Uint8Array) => void) {
+  const listed: Pick<Manifest, 'snapshots' | 'photos'> = { snapshots: [], photos: [] };
+  let photosLeftOut = 0;
   const used = { backupBytes: 0, backupFiles: 0, textBytes: 0 };
   const zip = new Zip((error, piece) => {
     if (error) throw error;
@@ -73,31 +67,56 @@ export async function writeBackup(
     entry.push(bytes, true);
   }
 
-  // The lists go last, so that they have every category that a trip came to use meanwhile.
-  const tripIds = (await repository.read(listSubjects)).map(({ id }) => id).filter((id) => id !== LISTS_SCOPE);
-  for (const id of [...tripIds, LISTS_SCOPE]) {
-    const lines = await settledSnapshot(repository, id);
-    if (lines.length === 0) continue;
+  /** Starts again if the subject changes meanwhile. `scopes` narrows it to one trip. */
+  async function addSnapshot(id: string, part?: { scopes: string[]; edition: Edition }): Promise<void> {
+    const subject = (await repository.read(listSubjects)).find((each) => each.id === id);
+    if (!subject && !part) return;
+    const { version = 0, scopes = [id] } = { ...subject, ...part };
+    const lines = await writeSnapshot(repository, { id, version, scopes }, part?.edition);
+    if (!lines) return addSnapshot(id, part);
+    const name = `${part?.edition.subject ?? id}.snapshot`;
     used.textBytes += lengthOfAll(lines);
-    add(`${id}.snapshot`, await gzip(lines));
-    manifest.snapshots.unshift(`${id}.snapshot`);
+    add(name, await gzip(lines));
+    listed.snapshots.unshift(name);
   }
-  const fileNames = new Set((await repository.read(allPhotoFiles)).map(({ fileName }) => fileName));
-  for (const fileName of fileNames) {
-    const bytes = await photoFiles.read(fileName);
-    if (!bytes) continue;
-    add(`photos/${fileName}`, bytes);
-    manifest.photos.push(fileName);
-    await pace();
-  }
-  add(MANIFEST, strToU8(JSON.stringify({ ...SIGNATURE, ...manifest })));
-  zip.end();
-  return { photosLeftOut: fileNames.size - manifest.photos.length };
+
+  return {
+    addSnapshot,
+    async addPhoto(fileName: string, nameInZip = fileName) {
+      const bytes = await photoFiles.read(fileName);
+      if (!bytes) return void photosLeftOut++;
+      add(`photos/${nameInZip}`, bytes);
+      listed.photos.push(nameInZip);
+      await pace();
+    },
+    /** Gives the number of photos whose files are not on this device. */
+    finish(rest: Partial<Manifest>) {
+      add(MANIFEST, strToU8(JSON.stringify({ ...SIGNATURE, ...listed, ...rest })));
+      zip.end();
+      return { photosLeftOut };
+    },
+  };
+}
+
+export async function writeBackup(
+  folder: PhotoFolder,
+  waiting: WaitingSentence[],
+  append: (piece: Uint8Array) => void,
+) {
+  const backup = startBackup(folder, append);
+  // The lists go last, so that they have every category that a trip came to use meanwhile.
+  const tripIds = (await folder.repository.read(listSubjects)).map(({ id }) => id).filter((id) => id !== LISTS_SCOPE);
+  for (const id of [...tripIds, LISTS_SCOPE]) await backup.addSnapshot(id);
+  const fileNames = (await folder.repository.read(allPhotoFiles)).map(({ fileName }) => fileName);
+  for (const fileName of new Set(fileNames)) await backup.addPhoto(fileName);
+  return backup.finish({ waiting });
 }
 
 export interface Backup {
   snapshots: Snapshot[];
   waiting: WaitingSentence[];
+  /** One trip from someone else's phone, and no backup of the user's own. */
+  isSharedTrip: boolean;
   /** A backup lacks the files that its device had not received. */
   photos: Set<string>;
   readPhoto(fileName: string): Promise<Uint8Array>;
@@ -128,5 +147,5 @@ export async function readBackup(file: PickedFile, onProgress: (done: number) =>
   }
   const photos = new Set(manifest.photos);
   for (const name of photos) await read(name);
-  return { snapshots, waiting: manifest.waiting, photos, readPhoto: zip.read };
+  return { ...manifest, snapshots, photos, readPhoto: zip.read };
 }

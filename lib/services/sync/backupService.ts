@@ -1,6 +1,9 @@
+import { fileNameFrom } from '@/lib/domain/fileNames';
 import type { Core } from '@/lib/services/core';
 import type { createVoiceService } from '@/lib/services/voice/voiceService';
 import { endRestore } from '@/lib/storage/queries/syncState';
+import { requireTrip } from '@/lib/storage/queries/trips';
+import type { Id } from '@/types/basics';
 import type { ShareDoor } from '@/types/doors';
 import type { PhotoFiles } from '@/types/photoDoors';
 import type { FilePicker, Restored, RestoreGuide } from '@/types/sync';
@@ -10,6 +13,21 @@ interface BackupParts {
   photoFiles: PhotoFiles;
   share: ShareDoor;
   voice: Pick<ReturnType<typeof createVoiceService>, 'waiting' | 'reopen'>;
+}
+
+type WriteZip = (append: (piece: Uint8Array) => void) => Promise<{ photosLeftOut: number }>;
+
+async function shareZip(share: ShareDoor, name: string, write: WriteZip) {
+  let outcome = { photosLeftOut: 0 };
+  await share.shareFile({
+    name,
+    mimeType: 'application/zip',
+    uti: 'public.zip-archive',
+    content: async (append) => {
+      outcome = await write(append);
+    },
+  });
+  return outcome;
 }
 
 export const createBackupService = (
@@ -28,16 +46,16 @@ export const createBackupService = (
       country,
       isCutOff,
     }));
-    let outcome = { photosLeftOut: 0 };
-    await share.shareFile({
-      name: `Voice-Ledger-backup-${clock.now().day}.zip`,
-      mimeType: 'application/zip',
-      uti: 'public.zip-archive',
-      content: async (append) => {
-        outcome = await writeBackup({ repository, photoFiles }, waiting, append);
-      },
-    });
-    return outcome;
+    const name = `Voice-Ledger-backup-${clock.now().day}.zip`;
+    return shareZip(share, name, (append) => writeBackup({ repository, photoFiles }, waiting, append));
+  },
+
+  /** One trip alone, for someone else's phone. `restore` opens it. */
+  async shareTrip(tripId: Id): Promise<{ photosLeftOut: number }> {
+    const { writeSharedTrip } = await import('./engine');
+    const trip = await repository.read((ledger) => requireTrip(ledger, tripId));
+    const name = fileNameFrom(`${trip.name} shared ${clock.now().day}`, 'zip');
+    return shareZip(share, name, (append) => writeSharedTrip({ repository, photoFiles }, tripId, append));
   },
 
   /** The user has read that a restore was interrupted. */

@@ -36,6 +36,13 @@ export interface Snapshot {
   textBytes: number;
 }
 
+/** A subject as it is to be written or merged, where that is not as it is stored. */
+export interface Edition {
+  subject: string;
+  records<K extends Kind>(kind: K, records: Stamped<K>[]): Stamped<K>[];
+  deleted(kind: Kind, ids: Id[]): Id[];
+}
+
 /** Opens a snapshot and a backup's manifest. The format rises with the schema, since records are stored whole. */
 export const SIGNATURE = { app: 'voice-ledger', format: SCHEMA_VERSION };
 
@@ -63,20 +70,27 @@ function inFixedOrder<K extends Kind>(kind: K, record: Stamped<K>) {
  * A subject as lines of JSON, the same to the byte on devices that agree. It is read a page at a time, and
  * given up (null) if the subject changes meanwhile, so it never mixes two states.
  */
-export async function writeSnapshot(repository: Repository, subject: Subject): Promise<Uint8Array[] | null> {
-  const lines = [lineOf({ ...SIGNATURE, subject: subject.id })];
+export async function writeSnapshot(
+  repository: Repository,
+  subject: Pick<Subject, 'id' | 'scopes' | 'version'>,
+  edition?: Edition,
+): Promise<Uint8Array[] | null> {
+  const lines = [lineOf({ ...SIGNATURE, subject: edition?.subject ?? subject.id })];
   for (const kind of kindsOf(subject.id)) {
     const [ids, deleted] = await repository.read(
       async (ledger) =>
         [await idsInScopes(ledger, kind, subject.scopes), await deletedInScopes(ledger, kind, subject.scopes)] as const,
     );
-    lines.push(...pagesOf(deleted, 5000).map((page) => lineOf({ kind, deleted: page })));
+    lines.push(
+      ...pagesOf(edition?.deleted(kind, deleted) ?? deleted, 5000).map((page) => lineOf({ kind, deleted: page })),
+    );
     for (const page of pagesOf(ids)) {
       const records = await repository.read(
         async (ledger) => (await isUnchanged(ledger, subject)) && stampedByIds(ledger, kind, page),
       );
       if (!records) return null;
-      lines.push(lineOf({ kind, records: records.map((record) => inFixedOrder(kind, record)) }));
+      const written = edition?.records(kind, records) ?? records;
+      lines.push(lineOf({ kind, records: written.map((record) => inFixedOrder(kind, record)) }));
       await pace();
     }
   }

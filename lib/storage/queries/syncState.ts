@@ -38,7 +38,7 @@ export async function listSubjects(ledger: Reader): Promise<Subject[]> {
   return [...subjects.values()];
 }
 
-export async function isUnchanged(ledger: Reader, { id, version }: Subject): Promise<boolean> {
+export async function isUnchanged(ledger: Reader, { id, version }: Pick<Subject, 'id' | 'version'>): Promise<boolean> {
   const later = await ledger.select('SELECT 1 FROM scopeVersions WHERE (scope = ? OR scope GLOB ?) AND version > ?', [
     id,
     `${id}-r[0-9]*`,

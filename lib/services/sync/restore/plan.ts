@@ -63,7 +63,13 @@ export async function planSnapshot(comparison: Comparison): Promise<Plan> {
     const { title, summary } = portraitOf(kind, record, words);
     const key = `${action} ${kind} ${record.id}`;
     const whereabouts = [kind !== 'trips' && trip?.name, summary].filter(Boolean).join(' · ');
-    plan.choices.push({ key, action, title, detail: [whereabouts, ...lines].filter(Boolean).join('\n') });
+    plan.choices.push({
+      key,
+      recordId: record.id,
+      action,
+      title,
+      detail: [whereabouts, ...lines].filter(Boolean).join('\n'),
+    });
     return key;
   }
 
@@ -79,7 +85,7 @@ export async function planSnapshot(comparison: Comparison): Promise<Plan> {
         ? { expenses: marked('expenses'), photos: marked('photos') }
         : { photos: photosHere.get(here.id) };
     const key = isBack
-      ? offer('change', kind, here, ['Replaced by the backup’s copy, which was deleted and brought back'])
+      ? offer('change', kind, here, ['Replaced by the file’s copy, which was deleted and brought back'])
       : offer('delete', kind, here, [holding(counts)]);
     if (kind === 'trips') tripDeletedWith = key;
     else deletedWith.set(here.id, key);

@@ -3,10 +3,13 @@ import { isDeleted } from '@/lib/storage/queries/syncRecords';
 import { beginRestore, endRestore } from '@/lib/storage/queries/syncState';
 import { KINDS } from '@/lib/storage/records';
 import type { Repository } from '@/lib/storage/repository';
+import type { Patch } from '@/lib/storage/writer';
 import type { Id } from '@/types/basics';
 import type { PickedFile, RestoreChoice, Restored, RestoreGuide, RestoreProgress } from '@/types/sync';
 import { readBackup, type Backup, type WaitingSentence } from '../backupFile';
 import { mergeSnapshot } from '../merge';
+import { candidatesForMe, withSuggestions } from '../sharedTrip/questions';
+import { receiveSharedTrip } from '../sharedTrip/receive';
 import type { Snapshot } from '../snapshot';
 import { countAdditions } from './additions';
 import { withLivingIds } from './copies';
@@ -26,15 +29,16 @@ const PHOTO_WEIGHT = 50;
 // The part of the check that is reading the file. The rest is comparing it with the ledger.
 const READING = 0.8;
 
-async function compare(repository: Repository, original: Snapshot, listNames: Map<Id, string>) {
-  const { snapshot, returning } = await repository.read((ledger) => withLivingIds(ledger, original));
+async function compare(repository: Repository, incoming: Snapshot, listNames: Map<Id, string>) {
+  const { snapshot, returning } = await repository.read((ledger) => withLivingIds(ledger, incoming));
   const counterparts = await readCounterparts(repository, snapshot);
   const words = wordingOf(snapshot, counterparts, listNames);
   const plan = await planSnapshot({ ...counterparts, snapshot, returning, words });
-  return { original, snapshot, stored: counterparts.stored, plan };
+  return { ...counterparts, snapshot, plan };
 }
 
-type Part = Awaited<ReturnType<typeof compare>>;
+/** `original` is the snapshot as the file has it, with its photos in the same order. */
+type Part = Awaited<ReturnType<typeof compare>> & { original: Snapshot };
 
 /** What these picks come to. A photo whose record is here and whose file is not gets its file too. */
 function workFor(parts: Part[], picked: Set<string>, isMissing: (from: string, to: string) => boolean) {
@@ -50,8 +54,19 @@ function workFor(parts: Part[], picked: Set<string>, isMissing: (from: string, t
   return { snapshots: taken.map(({ snapshot }) => snapshot), files, counts };
 }
 
+type Work = ReturnType<typeof workFor>;
+
+/** Asks which of a shared trip's people the user is, if that is not known. */
+async function identify(guide: RestoreGuide, parts: Part[], work: Work): Promise<Patch<'trips'>[]> {
+  const [part, taken] = [parts.at(-1), work.snapshots.at(-1)];
+  const [trip] = part?.snapshot.records.trips ?? [];
+  const people = part && taken ? candidatesForMe(part.snapshot, taken, part) : [];
+  if (!trip || people.length === 0) return [];
+  return [{ id: trip.id, mePersonId: await guide.identify({ tripName: trip.name, people }) }];
+}
+
 /** The files go first and the records in one transaction, so a restore that is cut off leaves nothing behind. */
-async function carryOut(folder: PhotoFolder, backup: Backup, work: ReturnType<typeof workFor>, report: Report) {
+async function carryOut(folder: PhotoFolder, backup: Backup, work: Work, roles: Patch<'trips'>[], report: Report) {
   const { snapshots, files } = work;
   const records = snapshots.flatMap((each) => KINDS.map((kind) => each.records[kind].length));
   const total = records.reduce((sum, count) => sum + count, files.length * PHOTO_WEIGHT + 1);
@@ -69,6 +84,7 @@ async function carryOut(folder: PhotoFolder, backup: Backup, work: ReturnType<ty
       }
       await folder.repository.write(async (ledger) => {
         for (const snapshot of snapshots) await mergeSnapshot({ write: (job) => job(ledger) }, snapshot, advance);
+        await ledger.update('trips', roles);
         await endRestore(ledger);
       });
     },
@@ -101,20 +117,27 @@ async function restore(setup: RestoreParts, file: PickedFile, guide: RestoreGuid
   const backup = await readBackup(file, (done) => report('checking', done * READING));
   const listNames = await readListNames(repository, backup.snapshots);
   const parts: Part[] = [];
-  for (const snapshot of backup.snapshots) {
-    parts.push(await compare(repository, snapshot, listNames));
+  const received = backup.isSharedTrip
+    ? await repository.read((ledger) => receiveSharedTrip(ledger, backup.snapshots))
+    : [];
+  for (const [index, original] of backup.snapshots.entries()) {
+    parts.push({ ...(await compare(repository, received[index] ?? original, listNames)), original });
     report('checking', READING + ((1 - READING) * parts.length) / backup.snapshots.length);
   }
   const filesHere = new Set(await photoFiles.list());
   const isMissing = (from: string, to: string) => backup.photos.has(from) && !filesHere.has(to);
-  const choices = parts.flatMap(({ plan }) => plan.choices);
+  const shared = backup.isSharedTrip ? parts.at(-1)?.snapshot.records.trips[0] : undefined;
+  const offered = parts.flatMap(({ plan }) => plan.choices);
+  const choices = shared ? await repository.read((ledger) => withSuggestions(ledger, offered, shared.id)) : offered;
   const additions = workFor(parts, new Set(), isMissing).counts;
-  const picked = choices.length > 0 ? await guide.choose({ additions, choices }) : new Set<string>();
+  const picked =
+    choices.length > 0 ? await guide.choose({ additions, choices, isSharedTrip: !!shared }) : new Set<string>();
   const work = workFor(parts, picked, isMissing);
+  const roles = shared && !guide.isCancelled() ? await identify(guide, parts, work) : [];
 
   await repository.write(beginRestore);
   try {
-    await carryOut(setup, backup, work, (done) => report('restoring', done));
+    await carryOut(setup, backup, work, roles, (done) => report(shared ? 'merging' : 'restoring', done));
   } catch (error) {
     // The user is told of this failure at once. If even this write fails, they are told again.
     await repository.write(endRestore).catch(() => undefined);
@@ -124,6 +147,7 @@ async function restore(setup: RestoreParts, file: PickedFile, guide: RestoreGuid
     choices.filter((each) => each.action === action && picked.has(each.key)).length;
   return {
     ...work.counts,
+    sharedTrip: shared ? await repository.read((ledger) => ledger.get('trips', shared.id)) : null,
     questions: await reopenQuestions(setup, backup.waiting, parts),
     changed: taken('change'),
     deleted: taken('delete'),
