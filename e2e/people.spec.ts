@@ -106,7 +106,9 @@ test('a repayment is recorded, edited and deleted, and each step can be undone',
   await expect(record).toContainText('€10.50');
 
   await button(page, 'Back').click();
-  await expect(personRow(page, 'A')).toContainText('Paid €30.00 Received €10.50Gets back €4.50');
+  await expect(personRow(page, 'A')).toHaveText(
+    'AGets back €4.50Share €15.00Paid €30.00 − Received €10.50 − Share €15.00',
+  );
   await personRow(page, 'B').click();
   await expect(button(page, /^Dinner/)).toContainText('€15.00');
   await expectAccessible(page);
@@ -144,7 +146,7 @@ test('a fund with a gift in it is settled line by line, and ends empty', async (
   await expect(expenseRow(page, 'Snack')).toBeVisible();
   await expect(expenseRow(page, 'Paint')).toHaveCount(0);
   await openTab(page, 'People');
-  await expect(button(page, /^Money handed over/)).toContainText('Fund holds €0.00');
+  await expect(button(page, /^Team fund/)).toContainText('Holds €0.00');
 });
 
 test('Unassigned is a row of the table, and leads to those expenses', async ({ page }) => {

@@ -43,7 +43,7 @@ test('a refund made from its expense lowers the total, the budget and each share
   await openTab(page, 'Budget');
   await expect(button(page, /^Lodging/)).toContainText('€210.00 spent');
   await openTab(page, 'People');
-  await expect(personRow(page, 'Ana')).toContainText(/€70\.00.*Gets back €140\.00/);
+  await expect(personRow(page, 'Ana')).toContainText(/Gets back €140\.00.*€70\.00/);
 });
 
 test('a refund can be typed into the form, and outlives a deleted expense', async ({ page }) => {

@@ -118,7 +118,7 @@ test('twelve people, ten days and a fund with a grant, from an empty app to the 
   }
 
   await openTab(page, 'People');
-  await expect(personRow(page, 'Ben')).toContainText('Paid $2,400.00 Handed over $300.00');
+  await expect(personRow(page, 'Ben')).toContainText('Paid $2,400.00 + Handed over $300.00');
   await expect(button(page, 'Make the book')).toBeInViewport();
   await openPlan(page);
   await button(page, /^Mark as paid: .*Kofi/).click();

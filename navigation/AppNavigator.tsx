@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { CategoriesScreen } from '@/components/CategoriesScreen';
 import { CashScreen } from '@/components/CashScreen';
 import { ExpenseEditor } from '@/components/ExpenseEditor';
+import { FundScreen } from '@/components/FundScreen';
 import { HandoversScreen } from '@/components/HandoversScreen';
 import { PaymentMethodsScreen } from '@/components/PaymentMethodsScreen';
 import { PhotoViewer } from '@/components/PhotoViewer';
@@ -25,6 +26,7 @@ const Expense = withTrip(ExpenseEditor);
 const Cash = withTrip(CashScreen);
 const Statement = withTrip(StatementScreen);
 const Handovers = withTrip(HandoversScreen);
+const Fund = withTrip(FundScreen);
 const Plan = withTrip(PlanScreen);
 
 // Gives a browser's Back button the app's own history. The address never changes, so a launch opens the trips.
@@ -58,6 +60,7 @@ export function AppNavigator() {
         <Stack.Screen name="Cash" component={Cash} />
         <Stack.Screen name="Statement" component={Statement} />
         <Stack.Screen name="Handovers" component={Handovers} />
+        <Stack.Screen name="Fund" component={Fund} />
         <Stack.Screen name="Plan" component={Plan} />
         <Stack.Screen name="Settings">{({ route }) => <SettingsScreen {...route.params} />}</Stack.Screen>
         <Stack.Screen name="Categories" component={CategoriesScreen} />

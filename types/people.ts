@@ -4,7 +4,7 @@ import type { Priced } from './rates';
 /** Stands where a person's id can: the team's common fund. */
 export const FUND = 'fund';
 
-/** Stands as the giver of a gift to the fund from outside the team. */
+/** Stands for whoever is outside the team: the giver of a gift, and the sender, to whom what is left returns. */
 export const OUTSIDE = 'outside';
 
 export interface Person {
@@ -29,6 +29,8 @@ export interface Sharing {
   shares: Shares;
   /** How the weights were entered: all 1, as ratios, or as exact local amounts. */
   splitMode: 'equal' | 'weights' | 'amounts';
+  /** On a trip that settles by dues: borne by its sharers, not by the fund. */
+  isPersonal?: boolean;
 }
 
 /** Money that changes hands without being spent: a repayment, a contribution, a refund or a gift. */
@@ -37,7 +39,7 @@ export interface Handover extends Priced, Timestamps {
   tripId: Id;
   /** A person, `FUND` or `OUTSIDE`. */
   fromId: Id;
-  /** A person or `FUND`. */
+  /** A person, `FUND` or, from the fund, `OUTSIDE`. */
   toId: Id;
   note: string;
   /** Recorded by "Mark as paid" on a line of the plan. */

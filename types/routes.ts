@@ -18,6 +18,7 @@ export type StackRoutes = {
   Cash: { tripId: Id };
   Statement: { tripId: Id; personId: Id };
   Handovers: { tripId: Id };
+  Fund: { tripId: Id };
   Plan: { tripId: Id };
   Settings: { tripId?: Id };
   Categories: undefined;

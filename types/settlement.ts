@@ -1,16 +1,20 @@
-import type { CurrencyCode, Day, Decimal, Id, Money } from './basics';
+import type { Day, Decimal, Id, Money } from './basics';
 import type { Holding } from './cash';
 import type { ExpenseKind, Total } from './expense';
 import type { Handover, Person } from './people';
+import type { Trip } from './trip';
 
 // Unless it names its own currency, a figure here is in the home currency, rounded to its smallest real unit.
 
-/** A row of the table. As shown, balance = paid + handedOver − received − owed + covered − heldBack. */
+/** A row of the table. As shown, balance = paid + handedOver − received − owed + covered − heldBack − dues. */
 export interface PersonAccount {
   person: Person;
   /** Their part of every converted expense. These and Unassigned add up to the trip's total. */
   share: Decimal;
-  /** Their part of the expenses that have a payer: `share` once all have one, but for the fund's `rateDifference`. */
+  /**
+   * Their part of the expenses that have a payer: `share` once all have one, but for the fund's `rateDifference`.
+   * By dues, their part of the personal ones alone.
+   */
   owed: Decimal;
   /** What they paid for expenses that can be settled. */
   paid: Decimal;
@@ -20,6 +24,10 @@ export interface PersonAccount {
   covered: Decimal;
   /** Kept from what they would get back, because the fund has spent it on expenses that nobody shares yet. */
   heldBack: Decimal;
+  /** Zero on a trip that settles by shares. */
+  dues: Decimal;
+  /** The part of `dues` that they have still to pay. */
+  duesUnpaid: Decimal;
   /** Above zero they get money back, below zero they owe. */
   balance: Decimal;
 }
@@ -32,12 +40,17 @@ export interface FundAccount {
   spent: Decimal;
   /** The part of `spent` that is in no expense: what rates and rounding add once the foreign money is gone. */
   rateDifference: Decimal;
+  /** Paid back to people. */
   refunds: Decimal;
-  /** Spent and refunds. */
+  /** Paid back to the sender. */
+  returned: Decimal;
+  /** Spent, refunds and returned. */
   moneyOut: Decimal;
   left: Decimal;
-  /** The part of the gifts that no expense has used. It stays in the fund. */
+  /** The part of the gifts that no expense has used. Zero by dues, where gifts are not told apart. */
   giftsLeft: Decimal;
+  /** What is still to go back to the sender once everyone is settled. Below zero, it is to come from the sender. */
+  toSender: Decimal;
   /** Entries without a rate. Those in cash are in `byCurrency` all the same. */
   unconvertedCount: number;
   /** Exchanges that do not say whose money they were. */
@@ -45,10 +58,9 @@ export interface FundAccount {
   byCurrency: Holding[];
 }
 
+/** Either end is a person, `FUND` or `OUTSIDE`. */
 export interface Payment {
-  /** A person or `FUND`. */
   fromId: Id;
-  /** A person or `FUND`. */
   toId: Id;
   amount: Decimal;
 }
@@ -68,8 +80,10 @@ export interface Unsettled {
   handovers: Money[];
 }
 
-export interface Settlement {
-  homeCurrency: CurrencyCode;
+/** What a trip says about how it is settled. */
+export type Terms = Pick<Trip, 'homeCurrency' | 'settlesBy' | 'dues' | 'fundName' | 'organisation'>;
+
+export interface Settlement extends Terms {
   /** What the figures are rounded to. */
   unit: Decimal;
   /** In the order in which the people were added. */
@@ -78,7 +92,9 @@ export interface Settlement {
   unassigned: { amount: Decimal; count: number };
   /** The trip's total, with what is unconverted. */
   total: Total;
-  /** Some expense has a payer, or money was handed over. Until then only the shares mean anything. */
+  /** Some dues are in a former home currency. There are no balances until they are set again. */
+  hasOutdatedDues: boolean;
+  /** There are dues, a payer or money handed over. Until then only the shares mean anything. */
   hasBalances: boolean;
   /** Null on a trip that does not use it. */
   fund: FundAccount | null;
@@ -96,6 +112,8 @@ export interface StatementLine extends Money {
   sharerCount: number;
   isShared: boolean;
   isEven: boolean;
+  /** The trip settles by dues, and the sharers bear this all the same. */
+  isPersonal: boolean;
   /** Null without a rate. The lines add up to the person's `share`. */
   part: Decimal | null;
   /** As shown. Null without a rate. */
@@ -118,6 +136,8 @@ export interface RemovalEffect {
   handoverCount: number;
   /** They have changed or withdrawn money, which keeps them in the books too. */
   ownsCash?: boolean;
+  /** The dues that they would no longer owe. */
+  dues: Decimal;
   /** Their share, which passes to the others or to Unassigned. */
   share: Decimal;
   /** Expenses that only they shared. */

@@ -9,16 +9,22 @@ import { currentPeople } from '@/lib/domain/presence';
 import { hasGiver, hasTaker } from '@/lib/domain/settlement/forms';
 import type { HandoverKind } from '@/lib/domain/settlement/handovers';
 import type { HandoverForm } from '@/lib/hooks/people/useHandoverForm';
-import type { CurrencyCode } from '@/types/basics';
-import type { Person } from '@/types/people';
+import { OUTSIDE, type Person } from '@/types/people';
+import type { Trip } from '@/types/trip';
 import { Givers } from './Givers';
 
-const KINDS: { kind: HandoverKind; label: string; meaning: string }[] = [
-  { kind: 'contribution', label: 'Into the fund', meaning: 'Someone puts their own money into the team fund.' },
+const KINDS: { kind: HandoverKind; label: string; meaning: string; byDues?: string }[] = [
+  {
+    kind: 'contribution',
+    label: 'Into the fund',
+    meaning: 'Someone puts their own money into the team fund.',
+    byDues: 'Someone pays into the fund. It counts toward their dues.',
+  },
   {
     kind: 'gift',
     label: 'Gift to the fund',
     meaning: 'Money from outside, such as a grant. It lowers the cost of what the fund pays for.',
+    byDues: 'Money from outside the team, such as the sender’s advance or a donation.',
   },
   { kind: 'repayment', label: 'Repayment', meaning: 'One person gives money to another.' },
   {
@@ -26,15 +32,19 @@ const KINDS: { kind: HandoverKind; label: string; meaning: string }[] = [
     label: 'Out of the fund',
     meaning: 'The fund gives money to someone. What it buys is an expense instead.',
   },
+  { kind: 'return', label: 'Return to the sender', meaning: 'The fund gives back money that the team did not spend.' },
 ];
 
-export function HandoverFields({ form, people, home }: { form: HandoverForm; people: Person[]; home: CurrencyCode }) {
+export function HandoverFields({ form, people, trip }: { form: HandoverForm; people: Person[]; trip: Trip }) {
   const { values, errors, set } = form.draft;
   const { kind, giverIds } = values;
+  const byDues = trip.settlesBy === 'dues';
+  const chosen = KINDS.find((each) => each.kind === kind);
+  const offered = KINDS.filter((each) => each.kind !== 'return' || byDues || form.saved?.toId === OUTSIDE);
   return (
     <>
       <ChipRow>
-        {KINDS.map((each) => (
+        {offered.map((each) => (
           <Chip
             key={each.kind}
             label={each.label}
@@ -43,7 +53,7 @@ export function HandoverFields({ form, people, home }: { form: HandoverForm; peo
           />
         ))}
       </ChipRow>
-      <AppText variant="caption">{KINDS.find((each) => each.kind === kind)?.meaning}</AppText>
+      <AppText variant="caption">{(byDues && chosen?.byDues) || chosen?.meaning}</AppText>
       <FieldRow>
         <AmountField
           label={hasGiver(kind) && giverIds.length > 1 ? 'Amount each' : 'Amount'}
@@ -55,7 +65,7 @@ export function HandoverFields({ form, people, home }: { form: HandoverForm; peo
         <CurrencyField
           label="Currency"
           value={values.currency}
-          likely={[home]}
+          likely={[trip.homeCurrency]}
           onChange={(currency) => set({ currency })}
         />
       </FieldRow>

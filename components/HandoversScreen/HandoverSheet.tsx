@@ -33,12 +33,12 @@ export function HandoverSheet({ control, trip, people, subject }: Props) {
   );
   return (
     <FormSheet control={control} title={saved ? 'Edit record' : 'Record money'} isDirty={draft.isDirty} footer={footer}>
-      <HandoverFields form={form} people={people} home={home} />
+      <HandoverFields form={form} people={people} trip={trip} />
       {saved && (
         <ConfirmSheet
           control={deleting}
           title="Delete this record?"
-          message={`${describeEnds(saved, people)}, ${formatMoney(saved.amount, saved.currency, home)}. The balances will no longer count it.`}
+          message={`${describeEnds(saved, people, trip)}, ${formatMoney(saved.amount, saved.currency, home)}. The balances will no longer count it.`}
           confirmLabel="Delete"
           onConfirm={remove}
           onDone={() => control.close()}

@@ -8,7 +8,6 @@ import { useHandovers, useSettlement } from '@/lib/hooks/people/queries';
 import type { HandoverSubject } from '@/lib/hooks/people/useHandoverForm';
 import { useSheet } from '@/lib/hooks/useSheet';
 import type { Trip } from '@/types/trip';
-import { FundSummary } from './FundSummary';
 import { HandoverRow } from './HandoverRow';
 import { HandoverSheet } from './HandoverSheet';
 
@@ -23,7 +22,6 @@ export function HandoversScreen({ trip }: { trip: Trip }) {
       title="Money handed over"
       footer={<Button label="Record money" icon="add" onPress={() => editing.open({ kind: likelyKind })} />}
     >
-      {settlement?.fund && <FundSummary trip={trip} fund={settlement.fund} />}
       {!settlement || !handovers ? (
         <Loading />
       ) : handovers.length === 0 ? (
@@ -35,7 +33,13 @@ export function HandoversScreen({ trip }: { trip: Trip }) {
       ) : (
         <Section title="Handed over">
           {handovers.map((handover) => (
-            <HandoverRow key={handover.id} handover={handover} people={people} onPress={() => editing.open(handover)} />
+            <HandoverRow
+              key={handover.id}
+              handover={handover}
+              people={people}
+              names={trip}
+              onPress={() => editing.open(handover)}
+            />
           ))}
         </Section>
       )}

@@ -19,7 +19,7 @@ const browserProps = (text: string, submit: () => void) => ({
   },
 });
 
-export function AddPeople({ tripId, isFirst }: { tripId: Id; isFirst: boolean }) {
+export function AddPeople({ tripId, isFirst, heading }: { tripId: Id; isFirst: boolean; heading: string }) {
   const styles = useStyles();
   const field = useRef<TextInput>(null);
   const { isOpen, text, error, added, reading, open, close, type, submit } = useAddPeople(tripId);
@@ -35,7 +35,7 @@ export function AddPeople({ tripId, isFirst }: { tripId: Id; isFirst: boolean })
   return (
     <>
       {!isFirst && (
-        <SectionHeading title="Shares">
+        <SectionHeading title={heading}>
           <Button kind="quiet" {...button} />
         </SectionHeading>
       )}

@@ -30,7 +30,7 @@ export function BookTile({ tripId }: { tripId: Id }) {
         title="Make the book"
         detail={progress ?? 'The settlement, as a PDF to hand in'}
         onPress={() => (photoCount > 0 && progress === null ? asking.open() : make(false))}
-        style={useStyles().fullTile}
+        style={useStyles().wideTile}
       />
       <Sheet control={asking} title="Settlement book" footer={footer}>
         <AppText tone="secondary">It lists every expense, each share and who pays whom.</AppText>

@@ -1,3 +1,4 @@
+import { AmountField } from '@/components/Shared/AmountField';
 import { AppText } from '@/components/Shared/AppText';
 import { Button, ButtonRow } from '@/components/Shared/Button';
 import { DayField } from '@/components/Shared/DayField';
@@ -5,6 +6,8 @@ import { FieldRow, TextField } from '@/components/Shared/Field';
 import { FormSheet } from '@/components/Shared/FormSheet';
 import { CheckRow } from '@/components/Shared/ListRow';
 import { Notice } from '@/components/Shared/Notice';
+import { duesHint } from '@/lib/domain/settlement/duesWording';
+import { typedDues } from '@/lib/domain/settlement/forms';
 import { usePersonForm } from '@/lib/hooks/people/usePersonForm';
 import type { AnySheetControl } from '@/lib/hooks/useSheet';
 import type { Person } from '@/types/people';
@@ -27,6 +30,7 @@ export function PersonSheet({ control, trip, person, people }: Props) {
   const form = usePersonForm(trip, person, people, control);
   const { draft, save, removal, putBack } = form;
   const { values, errors, set } = draft;
+  const home = trip.homeCurrency;
   const footer = (
     <ButtonRow>
       <Button kind="danger" label="Remove" onPress={removal.open} />
@@ -56,6 +60,17 @@ export function PersonSheet({ control, trip, person, people }: Props) {
         isChecked={values.isMe}
         onChange={(isMe) => set({ isMe })}
       />
+      {trip.settlesBy === 'dues' && !person.isRemoved && (
+        <AmountField
+          label={`Their dues, in ${home}`}
+          placeholder={typedDues(trip.dues, home)}
+          value={values.dues}
+          error={errors.dues}
+          hint={duesHint(person.dues, home, 'Leave it empty for the team’s dues, or type 0 for none.')}
+          currency={home}
+          onChangeText={(dues) => set({ dues })}
+        />
+      )}
       <FieldRow>
         {DATES.map(({ name, ...words }) => (
           <DayField
@@ -73,7 +88,7 @@ export function PersonSheet({ control, trip, person, people }: Props) {
         On other days, “everyone” leaves them out. Expenses that are already entered stay as they are.
       </AppText>
       {removal.phase !== 'closed' && (
-        <RemovePersonSheet person={person} home={trip.homeCurrency} form={form} onRemoved={() => control.close()} />
+        <RemovePersonSheet person={person} home={home} form={form} onRemoved={() => control.close()} />
       )}
     </FormSheet>
   );

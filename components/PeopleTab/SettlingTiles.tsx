@@ -1,23 +1,24 @@
 import { View } from 'react-native';
-import { formatMoney } from '@/lib/domain/money/format';
 import { describeProgress } from '@/lib/domain/settlement/wording';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import type { Settlement } from '@/types/settlement';
 import type { Trip } from '@/types/trip';
 import { BookTile } from './BookTile';
+import { FundTile } from './FundTile';
+import { RemarksTile } from './RemarksTile';
 import { useStyles } from './style';
 import { Tile } from './Tile';
 
 export function SettlingTiles({ trip, settlement }: { trip: Trip; settlement: Settlement }) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { fund, homeCurrency } = settlement;
-  const waiting = fund && fund.unconvertedCount > 0 ? `, +${fund.unconvertedCount} without a rate` : '';
+  const hasFund = settlement.fund !== null;
   return (
     <View style={styles.tiles}>
+      <FundTile tripId={trip.id} settlement={settlement} />
       <Tile
         title="Money handed over"
-        detail={fund ? `Fund holds ${formatMoney(fund.left, homeCurrency)}${waiting}` : 'Repayments, team fund'}
+        detail={hasFund ? 'Payments and gifts' : 'Repayments, team fund'}
         onPress={() => navigation.navigate('Handovers', { tripId: trip.id })}
         style={styles.wideTile}
       />
@@ -27,6 +28,7 @@ export function SettlingTiles({ trip, settlement }: { trip: Trip; settlement: Se
         onPress={() => navigation.navigate('Plan', { tripId: trip.id })}
       />
       <BookTile tripId={trip.id} />
+      {(hasFund || !!(trip.organisation || trip.remarks)) && <RemarksTile trip={trip} />}
     </View>
   );
 }

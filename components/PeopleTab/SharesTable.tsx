@@ -1,13 +1,14 @@
 import { View } from 'react-native';
-import { AppText } from '@/components/Shared/AppText';
+import { AppText, type Tone } from '@/components/Shared/AppText';
 import { Badge } from '@/components/Shared/Badge';
 import { IconButton } from '@/components/Shared/Button';
 import { Card } from '@/components/Shared/Card';
 import { Icon } from '@/components/Shared/Icon';
 import { Tappable } from '@/components/Shared/Tappable';
 import { formatMoney } from '@/lib/domain/money/format';
+import { duesBadge } from '@/lib/domain/settlement/duesWording';
 import { describeStay } from '@/lib/domain/settlement/roster';
-import { describeBalance, describeOutlay } from '@/lib/domain/settlement/wording';
+import { describeBalance, describeSum } from '@/lib/domain/settlement/wording';
 import { countOf } from '@/lib/domain/text';
 import { useOpenExpenses } from '@/lib/hooks/people/useOpenExpenses';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
@@ -23,7 +24,7 @@ interface Props {
   onEdit: (person: Person) => void;
 }
 
-function FigureLine({ name, figure, isMe }: { name: string; figure: string; isMe?: boolean }) {
+function FigureLine({ name, figure, tone, isMe }: { name: string; figure: string; tone?: Tone; isMe?: boolean }) {
   const styles = useStyles();
   return (
     <View style={styles.line}>
@@ -33,7 +34,7 @@ function FigureLine({ name, figure, isMe }: { name: string; figure: string; isMe
         </AppText>
         {isMe && <Badge label="Me" />}
       </View>
-      <AppText variant="amount" style={styles.figure}>
+      <AppText variant="amount" tone={tone} style={styles.figure}>
         {figure}
       </AppText>
     </View>
@@ -46,6 +47,9 @@ function PersonRow({ trip, settlement, onEdit, account }: Props & { account: Per
   const { person, share, balance } = account;
   const home = settlement.homeCurrency;
   const stay = describeStay(person);
+  const sum = describeSum(settlement, account);
+  const unpaid = duesBadge(account);
+  const whose = { name: person.name, isMe: trip.mePersonId === person.id };
   return (
     <View style={[styles.row, styles.ruled]}>
       <Tappable
@@ -53,16 +57,19 @@ function PersonRow({ trip, settlement, onEdit, account }: Props & { account: Per
         onPress={() => navigation.navigate('Statement', { tripId: trip.id, personId: person.id })}
         style={styles.cells}
       >
-        <FigureLine name={person.name} figure={formatMoney(share, home)} isMe={trip.mePersonId === person.id} />
-        {settlement.hasBalances && (
-          <View style={[styles.line, styles.topAligned]}>
-            <AppText variant="caption" style={styles.shrinks}>
-              {describeOutlay(account, home)}
-            </AppText>
-            <AppText variant="caption" tone={balanceTone(balance)} style={styles.figure}>
-              {describeBalance(balance, home)}
-            </AppText>
-          </View>
+        {settlement.hasBalances ? (
+          <>
+            <FigureLine {...whose} figure={describeBalance(balance, home)} tone={balanceTone(balance)} />
+            <View style={styles.line}>
+              {unpaid && <Badge label={unpaid} tone="warning" />}
+              <AppText variant="caption" tone="text" style={styles.figure}>
+                Share {formatMoney(share, home)}
+              </AppText>
+            </View>
+            {sum ? <AppText variant="caption">{sum}</AppText> : null}
+          </>
+        ) : (
+          <FigureLine {...whose} figure={formatMoney(share, home)} />
         )}
         {stay && <AppText variant="caption">{stay}</AppText>}
       </Tappable>
@@ -74,7 +81,7 @@ function PersonRow({ trip, settlement, onEdit, account }: Props & { account: Per
 export function SharesTable(props: Props) {
   const styles = useStyles();
   const openExpenses = useOpenExpenses(props.trip.id);
-  const { accounts, unassigned, total, homeCurrency } = props.settlement;
+  const { accounts, unassigned, total, homeCurrency, hasBalances } = props.settlement;
   return (
     <Card style={styles.table}>
       {accounts.map((account) => (
@@ -93,7 +100,10 @@ export function SharesTable(props: Props) {
       )}
       <View accessible style={styles.row}>
         <View style={styles.cells}>
-          <FigureLine name="Total" figure={formatMoney(total.converted, homeCurrency)} />
+          <FigureLine
+            name={hasBalances ? 'Total of the shares' : 'Total'}
+            figure={formatMoney(total.converted, homeCurrency)}
+          />
         </View>
         <View style={styles.rowEnd} />
       </View>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { TappableCard } from '@/components/Shared/Card';
@@ -5,7 +6,14 @@ import { Icon } from '@/components/Shared/Icon';
 import type { TappableProps } from '@/components/Shared/Tappable';
 import { useStyles } from './style';
 
-export function Tile({ title, detail, style, ...props }: TappableProps & { title: string; detail: string }) {
+interface Props extends TappableProps {
+  title: string;
+  detail: string;
+  /** Further lines. */
+  children?: ReactNode;
+}
+
+export function Tile({ title, detail, style, children, ...props }: Props) {
   const styles = useStyles();
   return (
     <TappableCard {...props} style={[styles.tile, style]}>
@@ -18,6 +26,7 @@ export function Tile({ title, detail, style, ...props }: TappableProps & { title
         </View>
       </View>
       <AppText variant="caption">{detail}</AppText>
+      {children}
     </TappableCard>
   );
 }

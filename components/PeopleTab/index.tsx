@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { OutdatedDuesNote } from '@/components/FundScreen/FundTerms';
 import { UnconvertedNote } from '@/components/Rates/UnconvertedNote';
 import { EmptyState } from '@/components/Shared/EmptyState';
 import { Headline } from '@/components/Shared/Headline';
@@ -39,11 +40,12 @@ export function PeopleTab({ trip }: { trip: Trip }) {
           <>
             <Headline label="Trip total" value={formatMoney(settlement.total.converted, settlement.homeCurrency)} />
             <UnconvertedNote trip={trip} total={settlement.total} />
+            <OutdatedDuesNote trip={trip} settlement={settlement} />
             <SettlingTiles trip={trip} settlement={settlement} />
           </>
         )}
       </View>
-      <AddPeople tripId={trip.id} isFirst={isSolo} />
+      <AddPeople tripId={trip.id} isFirst={isSolo} heading={settlement.hasBalances ? 'Balances' : 'Shares'} />
       {!isSolo && (
         <>
           <SharesTable trip={trip} settlement={settlement} onEdit={editing.open} />

@@ -6,6 +6,7 @@ export const useStyles = themedStyles((colors) => ({
   invitation: { paddingTop: 56 },
   firstButton: { alignSelf: 'center' },
   nameField: { maxHeight: 150 },
+  remarksField: { minHeight: 150, maxHeight: 220, fontSize: 15, textAlignVertical: 'top' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SIZE.gap, paddingTop: 6 },
   tile: {
     flexGrow: 1,
@@ -28,7 +29,6 @@ export const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     columnGap: 8,
   },
-  topAligned: { alignItems: 'flex-start' },
   figureRow: { justifyContent: 'center', gap: 2, minHeight: SIZE.touch, paddingVertical: 8 },
   // Words wrap beside their figure, until a very long figure needs a line of its own.
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },

@@ -22,7 +22,7 @@ interface Props {
 export function PlanCard({ trip, line, people, isWaiting }: Props) {
   const toggle = usePlanLine(trip.id, line);
   const isPaid = line.handoverId !== null;
-  const payment = describePayment(line, people);
+  const payment = describePayment(line, people, trip);
   const amount = formatMoney(line.amount, trip.homeCurrency);
   const action = isPaid ? 'Mark as unpaid' : 'Mark as paid';
   const tone = isPaid ? 'secondary' : 'text';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { OutdatedDuesNote } from '@/components/FundScreen/FundTerms';
 import { UnsettledNote } from '@/components/PeopleTab/UnsettledNote';
 import { IconButton } from '@/components/Shared/Button';
 import { SectionHeading } from '@/components/Shared/Card';
@@ -13,9 +14,9 @@ import { describeOverdrawn, waitsForCash } from '@/lib/domain/settlement/fundCas
 import { openFirst } from '@/lib/domain/settlement/plan';
 import { planText } from '@/lib/domain/settlement/sharedText';
 import {
-  describeGiftsLeft,
   describeHeldBack,
   describeProgress,
+  describeSendersLine,
   describeUnsettled,
   peopleOf,
 } from '@/lib/domain/settlement/wording';
@@ -32,10 +33,11 @@ function Plan({ trip, settlement }: { trip: Trip; settlement: Settlement }) {
   const [paidBefore] = useState(() => new Set(plan.map(({ handoverId }) => handoverId)));
   const notes = (
     <>
+      <OutdatedDuesNote trip={trip} settlement={settlement} />
       <UnsettledNote tripId={trip.id} settlement={settlement} />
       <Notice icon="lock-closed-outline" message={describeHeldBack(settlement)} />
       <Notice tone="warning" message={describeOverdrawn(settlement)} />
-      <Notice icon="gift-outline" message={describeGiftsLeft(settlement)} />
+      <Notice icon="business-outline" message={describeSendersLine(settlement)} />
     </>
   );
   if (plan.length === 0) {

@@ -1,5 +1,5 @@
 import { OptionField, type Option } from '@/components/Shared/OptionField';
-import { FUND_NAME } from '@/lib/domain/settlement/parties';
+import { fundNameOf } from '@/lib/domain/settlement/parties';
 import { usePeople } from '@/lib/hooks/queries/people';
 import { useHasFund } from '@/lib/hooks/queries/trips';
 import type { Id } from '@/types/basics';
@@ -14,7 +14,11 @@ export function usePayerOptions(trip: Trip, payerId: Id | null = null): Option<I
     name,
     detail: id === trip.mePersonId ? 'Me' : undefined,
   }));
-  const fund = { id: FUND, name: FUND_NAME, detail: hasFund ? undefined : 'Start a common fund that people pay into' };
+  const fund = {
+    id: FUND,
+    name: fundNameOf(trip),
+    detail: hasFund ? undefined : 'Start a common fund that people pay into',
+  };
   return [{ id: null, name: 'No payer' }, ...(hasFund ? [fund, ...people] : [...people, fund])];
 }
 

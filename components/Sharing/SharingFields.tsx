@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { Button } from '@/components/Shared/Button';
-import { FieldRow } from '@/components/Shared/Field';
 import { Notice } from '@/components/Shared/Notice';
 import { OptionField, type Option } from '@/components/Shared/OptionField';
 import { sharersOf } from '@/lib/domain/sharing/describe';
@@ -13,6 +12,7 @@ import type { Sharing } from '@/types/people';
 import type { Trip } from '@/types/trip';
 import { PayerPicker } from './PayerPicker';
 import { PeopleChecklist } from './PeopleChecklist';
+import { PersonalRow } from './PersonalRow';
 import { UnevenParts } from './UnevenParts';
 
 const SPLIT_MODES: Option<Sharing['splitMode']>[] = [
@@ -40,26 +40,9 @@ export function SharingFields({ trip, amount, currency, day, payerLabel, value, 
   const isUneven = value.splitMode !== 'equal';
   const change = (changes: Partial<Sharing>) => onChange({ ...value, ...changes });
   const choose = (personIds: Id[]) => change(withSharers(value, personIds));
-  const fields = [
-    <PayerPicker
-      key="payer"
-      trip={trip}
-      label={payerLabel}
-      value={value.payerId}
-      onChange={(payerId) => change({ payerId })}
-    />,
-    (sharers.length > 1 || isUneven) && (
-      <OptionField
-        key="split"
-        label="Split"
-        options={SPLIT_MODES}
-        value={value.splitMode}
-        onChange={(mode) => mode !== value.splitMode && change(inMode(value.shares, mode))}
-      />
-    ),
-  ];
   return (
     <View style={styles.fields}>
+      <PayerPicker trip={trip} label={payerLabel} value={value.payerId} onChange={(payerId) => change({ payerId })} />
       <View>
         <View style={styles.heading}>
           <AppText variant="label" style={styles.label}>
@@ -70,7 +53,14 @@ export function SharingFields({ trip, amount, currency, day, payerLabel, value, 
         </View>
         <PeopleChecklist people={people} checked={sharers.map(({ id }) => id)} onChange={choose} />
       </View>
-      <FieldRow>{fields.filter(Boolean)}</FieldRow>
+      {(sharers.length > 1 || isUneven) && (
+        <OptionField
+          label="Split"
+          options={SPLIT_MODES}
+          value={value.splitMode}
+          onChange={(mode) => mode !== value.splitMode && change(inMode(value.shares, mode))}
+        />
+      )}
       {isUneven && (
         <UnevenParts
           sharers={sharers}
@@ -81,6 +71,7 @@ export function SharingFields({ trip, amount, currency, day, payerLabel, value, 
           onChange={(shares) => change({ shares })}
         />
       )}
+      {trip.settlesBy === 'dues' && <PersonalRow sharing={value} onChange={(isPersonal) => change({ isPersonal })} />}
       <Notice tone="bad" message={error} />
     </View>
   );

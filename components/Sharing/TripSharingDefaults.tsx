@@ -1,6 +1,8 @@
+import { FundTermsRow } from '@/components/FundScreen/FundTerms';
 import { CheckRow, ListRow } from '@/components/Shared/ListRow';
 import { OptionSheet } from '@/components/Shared/OptionField';
 import { usePeople } from '@/lib/hooks/queries/people';
+import { useHasFund } from '@/lib/hooks/queries/trips';
 import { useAction } from '@/lib/hooks/useAction';
 import { useServices } from '@/lib/hooks/useServices';
 import { useSheet } from '@/lib/hooks/useSheet';
@@ -11,6 +13,7 @@ export function TripSharingDefaults({ trip }: { trip: Trip }) {
   const { trips } = useServices();
   const people = usePeople(trip.id);
   const payers = usePayerOptions(trip);
+  const hasFund = useHasFund(trip.id);
   const payerSheet = useSheet();
   const edit = useAction((changes: Partial<Trip>) => trips.edit(trip.id, changes), { isRepeatable: true });
   if (!people?.length) return null;
@@ -29,6 +32,7 @@ export function TripSharingDefaults({ trip }: { trip: Trip }) {
         value={payers.find(({ id }) => id === trip.usualPayerId)?.name}
         onPress={payerSheet.open}
       />
+      {hasFund && <FundTermsRow trip={trip} />}
       <OptionSheet
         control={payerSheet}
         title="Usual payer"

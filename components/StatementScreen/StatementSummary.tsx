@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { HandoverRow } from '@/components/HandoversScreen/HandoverRow';
 import { balanceTone } from '@/components/PeopleTab/balanceTone';
 import { FigureRow } from '@/components/PeopleTab/FigureRow';
+import { AppText } from '@/components/Shared/AppText';
 import { Section, SectionHeading } from '@/components/Shared/Card';
 import { Headline } from '@/components/Shared/Headline';
 import { Notice } from '@/components/Shared/Notice';
@@ -46,13 +47,24 @@ export function StatementSummary({ statement, onEdit }: Props) {
               isSum
             />
           </Section>
+          {settlement.settlesBy === 'dues' && (
+            <AppText variant="caption" style={styles.remark}>
+              The trip settles by dues, so the fund bears their share, except for what is personal.
+            </AppText>
+          )}
           <Notice message={describeUnsettled(settlement)} />
         </>
       )}
       {handovers.length > 0 && (
         <Section title="Money handed over">
           {handovers.map((handover) => (
-            <HandoverRow key={handover.id} handover={handover} people={people} onPress={() => onEdit(handover)} />
+            <HandoverRow
+              key={handover.id}
+              handover={handover}
+              people={people}
+              names={settlement}
+              onPress={() => onEdit(handover)}
+            />
           ))}
         </Section>
       )}

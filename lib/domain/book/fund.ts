@@ -2,6 +2,7 @@ import { describeExchangeRate, flowsIn } from '@/lib/domain/cash/wording';
 import { formatDay } from '@/lib/domain/days';
 import { figureIn } from '@/lib/domain/money/format';
 import { fundRemarks, fundRows, type FundRow } from '@/lib/domain/settlement/fundRows';
+import { isGift } from '@/lib/domain/settlement/handovers';
 import { partyName } from '@/lib/domain/settlement/parties';
 import { countOf } from '@/lib/domain/text';
 import type { Book } from '@/types/book';
@@ -24,7 +25,7 @@ function byCurrencyTable(rows: Holding[]): Content {
   ]);
 }
 
-export function fundSection({ trip: { homeCurrency: home }, settlement: { fund } }: Book): Content {
+export function fundSection({ trip, settlement: { fund, homeCurrency: home } }: Book): Content {
   if (!fund) return null;
   const column = (head: string, side: FundRow['side']): Column<FundRow> => ({
     head,
@@ -35,13 +36,13 @@ export function fundSection({ trip: { homeCurrency: home }, settlement: { fund }
   });
   return section(
     'The team fund',
-    table(fundRows(fund), [
+    table(fundRows(fund, trip), [
       { head: `In ${home}`, width: 40, cell: ({ label }) => label, foot: 'Total' },
       column('In', 'moneyIn'),
       column('Out', 'moneyOut'),
       { head: 'Left', width: 20, isFigure: true, cell: () => null, foot: figureIn(home, fund.left) },
     ]),
-    fundRemarks(fund, home).map((each) => remark(each)),
+    fundRemarks(fund).map((each) => remark(each)),
     remark(
       fund.unconvertedCount > 0 &&
         `Not in the ${home} figures: ${countOf(fund.unconvertedCount, 'entry', 'entries')} with no rate yet.`,
@@ -82,7 +83,11 @@ export function handoversSection({ trip, people, handovers, exchanges }: Book): 
     'Money handed over',
     table(handovers, [
       dateColumn,
-      { head: 'From', width: 24, cell: ({ fromId, note }) => [partyName(fromId, people), detail(note)] },
+      {
+        head: 'From',
+        width: 24,
+        cell: (row) => [isGift(row) ? 'Gift from outside' : partyName(row.fromId, people), detail(row.note)],
+      },
       {
         head: 'To',
         width: 16,

@@ -3,19 +3,21 @@ import { FUND, OUTSIDE } from '@/types/people';
 import { apportion } from './apportion';
 import type { Transfer } from './payments';
 import { addTo, type Spending, type Sums } from './spending';
-import { addUp, lesserOf, roundToUnit, type Fine } from './units';
+import { aboveZero, addUp, lesserOf, roundToUnit, type Fine } from './units';
 
 export type Account = Record<'share' | 'owed' | 'paid' | 'handedOver' | 'received' | 'covered' | 'balance', Fine>;
 
 interface Books {
   personIds: Id[];
   spending: Spending;
-  /** What the balances go by: `spending` itself, or the same with what the fund really spent. */
+  /** What the balances go by: `spending` itself, the same with what the fund really spent, or as dues have it. */
   borne: Spending;
   transfers: Transfer[];
   /** The trip's total, unrounded. */
   total: Fine;
   unit: Fine;
+  /** Gifts then cover nobody's share. */
+  byDues: boolean;
 }
 
 const sumAt = (id: Id, ...sums: Sums[]) => addUp(sums.map((each) => each.get(id) ?? 0n));
@@ -26,7 +28,7 @@ const sumAll = (sums: Sums) => addUp([...sums.values()]);
  * The table, rounded once. Each figure is within a unit of the exact one, each column adds up, and a balance is
  * the sum of its row as shown. `FUND` and `OUTSIDE` have accounts too.
  */
-export function roundAccounts({ personIds, spending, borne, transfers, total, unit }: Books) {
+export function roundAccounts({ personIds, spending, borne, transfers, total, unit, byDues }: Books) {
   const ids = [...personIds, FUND, OUTSIDE];
   const { person, fund, nobody } = borne.shares;
   const sumsOf = (amounts: Fine[]): Sums => new Map(ids.map((id, index) => [id, amounts[index] ?? 0n]));
@@ -62,14 +64,10 @@ export function roundAccounts({ personIds, spending, borne, transfers, total, un
   const received = column(-1n, (id) => sumAt(id, taken), moved);
 
   const fundPaid = sumAt(FUND, borne.paid);
+  const giftsKept = aboveZero(sumAt(OUTSIDE, handedOver) - sumAt(OUTSIDE, received));
   // Refunds can pass what the fund paid, and then there is nothing to cover.
-  const coverable = (gifts: Fine, spent: Fine) => (fundPaid > 0n ? lesserOf(gifts, spent) : 0n);
-  const giftsUsed = coverable(sumAt(OUTSIDE, given), fundPaid);
-  const covered = column(
-    1n,
-    (id) => (giftsUsed === 0n ? 0n : (sumAt(id, fund) * giftsUsed) / fundPaid),
-    coverable(sumAt(OUTSIDE, handedOver), sumAt(FUND, paid)),
-  );
+  const giftsUsed = fundPaid > 0n && !byDues ? lesserOf(giftsKept, sumAt(FUND, paid)) : 0n;
+  const covered = column(1n, (id) => (giftsUsed === 0n ? 0n : (sumAt(id, fund) * giftsUsed) / fundPaid), giftsUsed);
 
   const share = sumsOf(shares);
   const accountOf = (id: Id): Account => ({

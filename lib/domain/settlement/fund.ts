@@ -1,8 +1,9 @@
-import type { CurrencyCode } from '@/types/basics';
+import type { CurrencyCode, Id } from '@/types/basics';
 import type { Holding } from '@/types/cash';
 import { FUND } from '@/types/people';
 import type { Transfer } from './payments';
-import type { Spending, Sums } from './spending';
+import { splitAmong } from './shares';
+import { addTo, type Spending, type Sums } from './spending';
 import { addUp, toFine, type Fine } from './units';
 
 /**
@@ -17,13 +18,23 @@ export function realSpending(byCurrency: Holding[], transfers: Transfer[], home:
 
 export const listedSpending = ({ paid, unassigned }: Spending): Fine => (paid.get(FUND) ?? 0n) + unassigned.paidByFund;
 
+/** With what the fund really spent, the difference borne in equal parts. */
+export function withDifferenceOn(bearerIds: Id[], spending: Spending, real: Fine | null): Spending {
+  const difference = real === null ? 0n : real - listedSpending(spending);
+  if (difference === 0n || bearerIds.length === 0) return spending;
+  const fund = new Map(spending.shares.fund);
+  for (const [id, part] of splitAmong(difference, {}, bearerIds)) addTo(fund, id, part);
+  return { ...spending, shares: { ...spending.shares, fund }, paid: addTo(new Map(spending.paid), FUND, difference) };
+}
+
 /**
  * The fund's expenses, each converted and rounded by itself, can add up to a little more or less than it really
- * spent. Those who shared them bear the difference, so that an empty envelope reads zero.
+ * spent. Those who shared them bear the difference, so that an empty envelope reads zero. Where the fund only changed
+ * money, or got back more than it spent, the whole team does.
  */
-export function withRealSpending(spending: Spending, real: Fine | null): Spending {
+export function withRealSpending(teamIds: Id[], spending: Spending, real: Fine | null): Spending {
   const listed = listedSpending(spending);
-  if (real === null || real <= 0n || listed <= 0n || listed === real) return spending;
+  if (real === null || real <= 0n || listed <= 0n || listed === real) return withDifferenceOn(teamIds, spending, real);
   const scaled = (amount: Fine) => (amount * real) / listed;
   const paidByFund = scaled(spending.unassigned.paidByFund);
   const fund: Sums = new Map([...spending.shares.fund].map(([id, share]) => [id, scaled(share)]));

@@ -1,8 +1,6 @@
 import { apportion } from './apportion';
 import type { Balance } from './payments';
-import { addUp, lesserOf, type Fine } from './units';
-
-const aboveZero = (amount: Fine) => (amount > 0n ? amount : 0n);
+import { aboveZero, addUp, lesserOf, type Fine } from './units';
 
 /**
  * What the fund paid for nobody is in no share, yet the money is gone. Unused gifts bear it first. The rest is held

@@ -10,7 +10,11 @@ import { FUND_NAME } from './parties';
 const SHOWN_LENGTH = 20;
 
 /** Why these names cannot join those already on the trip, or null if they can. */
-export function namesProblem(names: string[], others: Pick<Person, 'name' | 'isRemoved'>[]): string | null {
+export function namesProblem(
+  names: string[],
+  others: Pick<Person, 'name' | 'isRemoved'>[],
+  fundName = '',
+): string | null {
   if (names.length === 0) return 'Enter a name.';
   if (others.length + names.length > LIMITS.peoplePerTrip) {
     return `A trip holds ${LIMITS.peoplePerTrip} people at most. This would make ${others.length + names.length}.`;
@@ -21,7 +25,7 @@ export function namesProblem(names: string[], others: Pick<Person, 'name' | 'isR
       isRemoved ? `${name} was removed, and can be put back from their row.` : `${name} is already on this trip.`,
     ]),
   );
-  taken.set(foldText(FUND_NAME), `“${FUND_NAME}” is the name of the common fund.`);
+  for (const name of [FUND_NAME, fundName]) taken.set(foldText(name), `“${name}” is the name of the common fund.`);
   for (const name of names) {
     const issue = personNameField.safeParse(name).error?.issues[0];
     if (issue)

@@ -7,11 +7,11 @@ import { openFirst } from './plan';
 import {
   balanceTerms,
   describeBalance,
-  describeGiftsLeft,
   describeHeldBack,
   describeLine,
   describePart,
   describePayment,
+  describeSendersLine,
   describeUnconverted,
   describeUnsettled,
   peopleOf,
@@ -27,7 +27,7 @@ export function planText(tripName: string, settlement: Settlement): string {
   const { plan, homeCurrency: home } = settlement;
   const lines = openFirst(plan).map(
     (line) =>
-      `${describePayment(line, peopleOf(settlement))} ${formatMoney(line.amount, home)}${line.handoverId ? ' (paid)' : ''}`,
+      `${describePayment(line, peopleOf(settlement), settlement)} ${formatMoney(line.amount, home)}${line.handoverId ? ' (paid)' : ''}`,
   );
   return paragraphs([
     [`${tripName}: settling up`],
@@ -37,7 +37,7 @@ export function planText(tripName: string, settlement: Settlement): string {
       describeOverdrawn(settlement),
       describeUnsettled(settlement),
       describeHeldBack(settlement),
-      describeGiftsLeft(settlement),
+      describeSendersLine(settlement),
     ],
   ]);
 }
@@ -60,7 +60,7 @@ export function statementText(tripName: string, statement: Statement): string {
       handovers.length > 0 && 'Money handed over',
       ...handovers.map(
         (handover) =>
-          `${formatDay(handover.day)}, ${describeEnds(handover, people)}: ${formatMoney(handover.amount, handover.currency, home)}`,
+          `${formatDay(handover.day)}, ${describeEnds(handover, people, settlement)}: ${formatMoney(handover.amount, handover.currency, home)}`,
       ),
     ],
     [

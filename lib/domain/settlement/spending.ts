@@ -30,16 +30,16 @@ export interface Spending {
   lacking: { unassigned: number; noPayer: number; rateMissing: number };
 }
 
-/** Someone who is no longer on the trip counts as neither payer nor sharer. */
-export function addUpSpending(groups: ExpenseGroup[], personIds: Id[]): Spending {
-  const known = new Set(personIds);
-  const spending: Spending = {
-    shares: { person: new Map(), fund: new Map(), nobody: new Map() },
-    paid: new Map(),
-    unassigned: { amount: 0n, count: 0, paidByFund: 0n },
-    unsettled: { amount: 0n, count: 0 },
-    lacking: { unassigned: 0, noPayer: 0, rateMissing: 0 },
-  };
+export const noSpending = (): Spending => ({
+  shares: { person: new Map(), fund: new Map(), nobody: new Map() },
+  paid: new Map(),
+  unassigned: { amount: 0n, count: 0, paidByFund: 0n },
+  unsettled: { amount: 0n, count: 0 },
+  lacking: { unassigned: 0, noPayer: 0, rateMissing: 0 },
+});
+
+/** Someone who is not `known` counts as neither payer nor sharer. */
+export function addSpending(spending: Spending, groups: ExpenseGroup[], known: Set<Id>): void {
   const { lacking, unassigned, unsettled } = spending;
   for (const { payerId, shares, count, amount } of groups) {
     const sharerIds = Object.keys(shares).filter((id) => known.has(id));
@@ -65,5 +65,4 @@ export function addUpSpending(groups: ExpenseGroup[], personIds: Id[]): Spending
       unsettled.count += count;
     }
   }
-  return spending;
 }

@@ -2,6 +2,7 @@ import type { Id } from '@/types/basics';
 import type { Shares } from '@/types/people';
 import type { PersonAccount, Settlement, StatementLine } from '@/types/settlement';
 import { apportion } from './apportion';
+import { isBorneBySharers } from './dues';
 import { isEven, splitAmong } from './shares';
 import { fromFine, toFine } from './units';
 
@@ -9,7 +10,7 @@ export type StatementExpense = Omit<StatementLine, 'sharerCount' | 'isShared' | 
 
 /** Each expense with the person's part of it, rounded so that the parts add up to their share in the table. */
 export function statementLines(
-  { unit, accounts }: Settlement,
+  { unit, accounts, settlesBy }: Settlement,
   account: PersonAccount,
   expenses: StatementExpense[],
 ): StatementLine[] {
@@ -19,8 +20,9 @@ export function statementLines(
     const sharerIds = Object.keys(shares).filter((sharer) => known.has(sharer));
     const isShared = id in shares;
     const parts = isShared ? splitAmong(toFine(expense.convertedAmount ?? '0'), shares, sharerIds) : [];
+    const isPersonal = settlesBy === 'dues' && isBorneBySharers({ ...expense, shares });
     return {
-      line: { ...expense, sharerCount: sharerIds.length, isShared, isEven: isEven(shares, sharerIds) },
+      line: { ...expense, isPersonal, sharerCount: sharerIds.length, isShared, isEven: isEven(shares, sharerIds) },
       exact: parts.find(([sharer]) => sharer === id)?.[1] ?? 0n,
     };
   });

@@ -24,6 +24,8 @@ export const addUp = (amounts: bigint[]): bigint => amounts.reduce((sum, amount)
 
 export const lesserOf = (one: bigint, other: bigint): bigint => (one < other ? one : other);
 
+export const aboveZero = (amount: bigint): bigint => (amount > 0n ? amount : 0n);
+
 export const descending = (one: bigint, other: bigint): number => Number(other > one) - Number(other < one);
 
 /** Halves go away from zero. */

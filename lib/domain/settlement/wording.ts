@@ -3,10 +3,10 @@ import { sumOf } from '@/lib/domain/money/decimal';
 import { formatAmounts, formatMoney, formatUnconverted } from '@/lib/domain/money/format';
 import { countOf } from '@/lib/domain/text';
 import type { CurrencyCode, Decimal } from '@/types/basics';
-import { FUND, type Person } from '@/types/people';
+import { FUND, OUTSIDE, type Person } from '@/types/people';
 import type { Payment, PersonAccount, Settlement, Statement, StatementLine } from '@/types/settlement';
 import { overdrawnBy } from './fundCash';
-import { partyName, receiverName } from './parties';
+import { partyName, receiverName, senderOf, type PartyNames } from './parties';
 
 export const RATES_AND_ROUNDING = 'Rates and rounding';
 
@@ -29,24 +29,51 @@ export const describeBalance = (balance: Decimal, home: CurrencyCode): string =>
 
 export const peopleOf = ({ accounts }: Settlement): Person[] => accounts.map(({ person }) => person);
 
-/** The terms that add up to a balance, without those that are zero. */
-export function balanceTerms({ account, lines }: Statement) {
-  const { share, owed, paid, handedOver, received, covered, heldBack } = account;
-  const lacksPayer = lines.some(({ payerId, part }) => payerId === null && part !== null);
-  const difference = lacksPayer ? 'Left out: no payer yet' : RATES_AND_ROUNDING;
+/** Why what they owe by shares is not their share. */
+function differenceLabel({ unsettled, fund }: Settlement): string {
+  if (unsettled.lacking.noPayer === 0) return RATES_AND_ROUNDING;
+  return fund && fund.rateDifference !== '0' ? 'No payer yet, and rounding' : 'Left out: no payer yet';
+}
+
+/** The terms that add up to a balance, without those that are zero. `brief` is for a row of the table. */
+export function balanceTerms({ settlement, account }: Pick<Statement, 'settlement' | 'account'>) {
+  const { share, owed, dues, paid, handedOver, received, covered, heldBack } = account;
+  const term = (amount: Decimal, brief: string, label = brief) => ({ label, brief, amount });
+  const charges =
+    settlement.settlesBy === 'dues'
+      ? [term(negated(dues), 'Dues'), term(negated(owed), 'Personal', 'Personal expenses')]
+      : [
+          term(negated(share), 'Share', 'Share of expenses'),
+          term(sumOf([share, negated(owed)]), differenceLabel(settlement)),
+        ];
   return [
-    { label: 'Paid for expenses', amount: paid },
-    { label: 'Handed over', amount: handedOver },
-    { label: 'Covered by gifts', amount: covered },
-    { label: 'Received', amount: negated(received) },
-    { label: 'Share of expenses', amount: negated(share) },
-    { label: 'Held back: Unassigned, paid by the fund', amount: negated(heldBack) },
-    { label: difference, amount: sumOf([share, negated(owed)]) },
+    term(paid, 'Paid', 'Paid for expenses'),
+    term(handedOver, 'Handed over'),
+    term(covered, 'Gifts', 'Covered by gifts'),
+    term(negated(received), 'Received'),
+    ...charges,
+    term(negated(heldBack), 'Held back', 'Held back: Unassigned, paid by the fund'),
   ].filter(({ amount }) => amount !== '0');
 }
 
-export const describePayment = ({ fromId, toId }: Payment, people: Person[]): string =>
-  `${partyName(fromId, people)} pays ${receiverName(toId, people)}`;
+/** The sum that gives the figure beside it: "Share €15.00 − Paid €10.00" for someone who owes €5.00. */
+export function describeSum(settlement: Settlement, account: PersonAccount): string {
+  const owes = standingOf(account.balance) === 'owes';
+  const terms = balanceTerms({ settlement, account });
+  const adds = ({ amount }: { amount: Decimal }) => amount.startsWith('-') === owes;
+  return [...terms.filter(adds), ...terms.filter((term) => !adds(term))]
+    .map((term, index) => {
+      const sign = index === 0 ? '' : adds(term) ? '+ ' : '− ';
+      return `${sign}${term.brief} ${formatMoney(sizeOf(term.amount), settlement.homeCurrency)}`.replace(
+        / /g,
+        '\u00a0',
+      );
+    })
+    .join(' ');
+}
+
+export const describePayment = ({ fromId, toId }: Payment, people: Person[], names?: PartyNames): string =>
+  `${partyName(fromId, people, names)} ${toId === OUTSIDE ? 'returns to' : 'pays'} ${receiverName(toId, people, names)}`;
 
 /** What the balances leave out, or null when they hold everything. */
 export function describeUnsettled({ unsettled: { expenses, handovers }, homeCurrency }: Settlement): string | null {
@@ -64,7 +91,7 @@ export function describeUnsettled({ unsettled: { expenses, handovers }, homeCurr
 export function describeLine(line: StatementLine, people: Person[], home: CurrencyCode): string {
   const amount = formatMoney(line.amount, line.currency, home);
   const sharers = ['for nobody yet', line.isShared ? 'alone' : 'for someone else'][line.sharerCount];
-  const sharing = `${amount} ${sharers ?? `${line.isEven ? '' : 'unevenly '}among ${line.sharerCount}`}`;
+  const sharing = `${amount} ${sharers ?? `${line.isEven ? '' : 'unevenly '}among ${line.sharerCount}`}${line.isPersonal ? ' · personal' : ''}`;
   const payer = line.payerId === FUND ? 'the fund' : line.payerId && partyName(line.payerId, people);
   if (line.kind === 'refund') return `${sharing} · refunded${payer ? ` to ${payer}` : ''}`;
   return payer ? `${sharing} · paid by ${payer}` : sharing;
@@ -84,14 +111,6 @@ export function describeUnconverted({ lines, settlement }: Statement): string | 
   return note && `${note}. Their part of that is not counted yet.`;
 }
 
-/** "Paid €30.00", then "Handed over €300.00" and "Received €12.00", each on a line and only if there is any. */
-export function describeOutlay({ paid, handedOver, received, heldBack }: PersonAccount, home: CurrencyCode): string {
-  const lines = Object.entries({ Paid: paid, 'Handed over': handedOver, Received: received, 'Held back': heldBack })
-    .filter(([, amount]) => amount !== '0')
-    .map(([label, amount]) => `${label} ${formatMoney(amount, home)}`);
-  return lines.join('\n') || `Paid ${formatMoney('0', home)}`;
-}
-
 export function describeProgress(settlement: Settlement): string {
   const { plan, hasBalances, unsettled, homeCurrency } = settlement;
   const open = plan.filter(({ handoverId }) => handoverId === null).length;
@@ -102,10 +121,17 @@ export function describeProgress(settlement: Settlement): string {
   return unsettled.expenses.count + unsettled.handovers.length > 0 ? 'Settled so far' : 'All settled';
 }
 
-export const describeGiftsLeft = ({ fund, homeCurrency }: Settlement): string | null =>
-  fund && fund.giftsLeft !== '0'
-    ? `${formatMoney(fund.giftsLeft, homeCurrency)} of the gifts is unused. It stays in the fund and is not shared out.`
-    : null;
+/** Why the plan has a line for the sender. */
+export function describeSendersLine(settlement: Settlement): string | null {
+  const { fund, settlesBy, homeCurrency } = settlement;
+  if (!fund || fund.toSender === '0') return null;
+  const [amount, sender] = [formatMoney(sizeOf(fund.toSender), homeCurrency), senderOf(settlement)];
+  if (fund.toSender.startsWith('-'))
+    return `The fund is ${amount} short once everyone is settled. That comes from ${sender}.`;
+  return settlesBy === 'dues'
+    ? `${amount} is left once everyone is settled. It goes back to ${sender}.`
+    : `${amount} of the gifts is unused. It goes back to ${sender}, and is not shared out.`;
+}
 
 export function describeHeldBack({ accounts, homeCurrency }: Settlement): string | null {
   const held = sumOf(accounts.map(({ heldBack }) => heldBack));

@@ -2,6 +2,7 @@ import { currentPeople } from '@/lib/domain/presence';
 import { partyName } from '@/lib/domain/settlement/parties';
 import type { ExpenseInput } from '@/types/expense';
 import type { Person, Shares, Sharing } from '@/types/people';
+import type { Terms } from '@/types/settlement';
 
 type Named = Pick<Person, 'id' | 'name' | 'isRemoved'>;
 
@@ -32,8 +33,11 @@ export function sharersInFull(shares: Shares, all: Named[]): string {
 export const payerVerb = (kind: ExpenseInput['kind']): string => (kind === 'refund' ? 'got it back' : 'paid');
 
 /** "Everyone · Ana paid", or for a refund "Everyone · Ana got it back". */
-export function sharingInBrief(entry: Sharing & Pick<ExpenseInput, 'kind'>, people: Named[]): string {
+export function sharingInBrief(entry: Sharing & Pick<ExpenseInput, 'kind'>, people: Named[], terms?: Terms): string {
   const { shares, splitMode, payerId, kind } = entry;
-  const payer = payerId && `${partyName(payerId, people)} ${payerVerb(kind)}`;
-  return [sharersInBrief(shares, people), splitMode !== 'equal' && 'uneven', payer].filter(Boolean).join(' · ');
+  const payer = payerId && `${partyName(payerId, people, terms)} ${payerVerb(kind)}`;
+  const personal = terms?.settlesBy === 'dues' && entry.isPersonal && 'personal';
+  return [sharersInBrief(shares, people), splitMode !== 'equal' && 'uneven', personal, payer]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -1,6 +1,7 @@
 import { formatDay } from '@/lib/domain/days';
-import { personForm, type PersonValues } from '@/lib/domain/settlement/forms';
+import { personForm, typedDues, type PersonValues } from '@/lib/domain/settlement/forms';
 import { stayIfLeft } from '@/lib/domain/settlement/roster';
+import type { PersonChanges } from '@/lib/services/people/peopleService';
 import type { Person } from '@/types/people';
 import type { Trip } from '@/types/trip';
 import { useAction } from '../useAction';
@@ -17,9 +18,9 @@ export function usePersonForm(trip: Trip, person: Person, everyone: Person[], sh
   const removal = useSheet();
   const { id, name, joinedOn, leftOn } = person;
   const others = everyone.filter((other) => other.id !== id);
-  const draft = useDraft<PersonValues, PersonValues>(
-    { name, joinedOn, leftOn, isMe: trip.mePersonId === id },
-    (values) => personForm(values, person, others),
+  const draft = useDraft<PersonValues, PersonChanges>(
+    { name, joinedOn, leftOn, isMe: trip.mePersonId === id, dues: typedDues(person.dues, trip.homeCurrency) },
+    (values) => personForm(values, person, others, trip),
   );
 
   const save = useAction(
@@ -34,7 +35,9 @@ export function usePersonForm(trip: Trip, person: Person, everyone: Person[], sh
 
   const stay = stayIfLeft(draft.values, trip, today);
   const markAsLeft = useAction(async () => {
-    await people.edit(id, { ...draft.values, ...stay });
+    const values = draft.check();
+    if (!values) return removal.close();
+    await people.edit(id, { ...values, ...stay });
     removal.close(() => sheet.close());
     const when = stay.leftOn < trip.startDate ? 'That is before the trip, so' : 'After it,';
     toast({ message: `${name}’s last day is ${formatDay(stay.leftOn)}. ${when} “everyone” leaves them out.` });

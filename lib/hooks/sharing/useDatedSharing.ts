@@ -33,7 +33,7 @@ export function useDatedSharing(trip: Trip, { chosen, day, firstDay, isFixed, is
     setChosenOn(day);
     if (!keepsSharers) setHasPicked(true);
     const isUsual = isNew && !isFixed && !hasPicked && keepsSharers && Object.keys(value.shares).length === 0;
-    onChange(isUsual ? defaultSharing(trip, people, day, sharing.payerId) : sharing);
+    onChange(isUsual ? { ...sharing, ...defaultSharing(trip, people, day, sharing.payerId) } : sharing);
   }
 
   function notice() {

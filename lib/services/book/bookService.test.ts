@@ -156,7 +156,7 @@ describe('the settlement book', () => {
     const { html } = await setup.print();
     expect(rowsOf(html, 'The team fund').pop()).toBe('Total | 500.00 | 150.00 | 350.00');
     expect(rowsOf(html, 'Money handed over')).toContain('1 Jun 2026 | Gift from outside Grant | Team fund | 200.00');
-    expect(textOf(html)).toContain('€50.00 of the gifts is unspent');
+    expect(rowsOf(html, 'Settling up').pop()).toBe('Team fund | Sender | 50.00 | To pay');
   });
 
   it('names what rates and rounding add to the fund’s spending, and prints whole won as such', async () => {

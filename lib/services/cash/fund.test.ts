@@ -43,7 +43,7 @@ describe('the fund’s cash', () => {
     await team.give('A', 'fund', '20 USD');
     await team.change('fund', '10 USD', '74 GTQ');
     for (const amount of [24, 24, 24, 2]) await team.pay('fund', `${amount} GTQ`);
-    expect(fundRows((await team.settlement()).fund).map(Object.values)).toEqual([
+    expect(fundRows((await team.settlement()).fund, team.trip).map(Object.values)).toEqual([
       ['Contributions from the team', 'moneyIn', '20'],
       ['Expenses paid', 'moneyOut', '9.99'],
       ['Rates and rounding', 'moneyOut', '0.01'],

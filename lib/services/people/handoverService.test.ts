@@ -73,7 +73,7 @@ test('a gift covers only what the fund paid, and the rest of it is not shared ou
   await team.spend('60', { A: '2', B: '1' }, FUND);
   await team.spend('10', 'AB', 'A');
   expect(await team.column('covered')).toEqual(['40', '20']);
-  expect(await team.plan()).toEqual(['B>fund 5', 'fund>A 5']);
+  expect(await team.plan()).toEqual(['B>fund 5', 'fund>A 5', 'fund>outside 40']);
   expect((await team.settlement()).fund).toMatchObject({ left: '40', giftsLeft: '40' });
 });
 
@@ -97,6 +97,7 @@ test('an edit and a deletion can each be undone', async () => {
 test.each([
   ['A', 'A', '1', 'two different people'],
   [OUTSIDE, 'A', '1', 'goes to the team fund'],
+  ['A', OUTSIDE, '1', 'Only the team fund returns'],
   ['A', 'stranger', '1', 'no longer on the trip'],
   ['A', FUND, '1.001', '2 decimals at most'],
   ['A', FUND, '0', 'more than zero'],

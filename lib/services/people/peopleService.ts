@@ -8,15 +8,17 @@ import type { Id } from '@/types/basics';
 import type { Person } from '@/types/people';
 import { removePerson, undoRemoval, type Removal } from './removal';
 
-export type PersonChanges = Partial<Pick<Person, 'name' | 'joinedOn' | 'leftOn' | 'isRemoved'> & { isMe: boolean }>;
+export type PersonChanges = Partial<
+  Pick<Person, 'name' | 'joinedOn' | 'leftOn' | 'isRemoved' | 'dues'> & { isMe: boolean }
+>;
 
 export const createPeopleService = ({ repository, newId }: Core) => ({
   /** Adds all of the names, or none. */
   add: (tripId: Id, names: string[]): Promise<Person[]> =>
     repository.write(async (ledger) => {
-      await requireTrip(ledger, tripId);
+      const { fundName } = await requireTrip(ledger, tripId);
       const others = await ledger.list('people', tripId);
-      const problem = namesProblem(names, others);
+      const problem = namesProblem(names, others, fundName);
       if (problem) throw new Refusal(problem);
       const nextOrder = (others[others.length - 1]?.sortOrder ?? -1) + 1;
       const added = names.map((name, index) => ({
@@ -39,7 +41,8 @@ export const createPeopleService = ({ repository, newId }: Core) => ({
       const edited = { ...person, ...changes };
       const others = (await ledger.list('people', trip.id)).filter((other) => other.id !== id);
       const problem =
-        (edited.name === person.name ? null : namesProblem([edited.name], others)) ?? datesProblem(edited);
+        (edited.name === person.name ? null : namesProblem([edited.name], others, trip.fundName)) ??
+        datesProblem(edited);
       if (problem) throw new Refusal(problem);
       await ledger.update('people', [{ ...changes, id }]);
       if (isMe !== undefined && isMe !== (trip.mePersonId === id)) {

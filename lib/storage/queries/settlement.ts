@@ -1,9 +1,9 @@
-import { settle, type TripMoney } from '@/lib/domain/settlement/settle';
+import { settle, termsOf, type TripMoney } from '@/lib/domain/settlement/settle';
 import type { Id } from '@/types/basics';
 import type { Settlement } from '@/types/settlement';
 import type { Reader } from '../reader';
 import { tripExchanges, tripOutlays } from './cash';
-import { expenseGroups } from './expenseGroups';
+import { expenseGroups, personalGroups } from './expenseGroups';
 import { tripTotal } from './totals';
 import { requireTrip, tripHasFund } from './trips';
 
@@ -12,15 +12,23 @@ const fundsCash = async (ledger: Reader, tripId: Id): Promise<TripMoney['fund']>
     ? { outlays: await tripOutlays(ledger, tripId), exchanges: await tripExchanges(ledger, tripId) }
     : null;
 
-export const tripMoney = async (ledger: Reader, tripId: Id): Promise<TripMoney> => ({
-  homeCurrency: (await requireTrip(ledger, tripId)).homeCurrency,
-  people: await ledger.list('people', tripId),
-  total: await tripTotal(ledger, tripId),
-  handovers: await ledger.find('handovers', 'WHERE tripId = ? ORDER BY createdAt, rowid', [tripId]),
-  fund: await fundsCash(ledger, tripId),
-  groups: await expenseGroups(ledger, tripId),
-});
+/** In the order in which they were recorded. */
+export const recordedHandovers = (ledger: Reader, tripId: Id) =>
+  ledger.find('handovers', 'WHERE tripId = ? ORDER BY createdAt, rowid', [tripId]);
 
-/** The one result that every screen and the book read. */
+export async function tripMoney(ledger: Reader, tripId: Id): Promise<TripMoney> {
+  const trip = await requireTrip(ledger, tripId);
+  return {
+    ...termsOf(trip),
+    people: await ledger.list('people', tripId),
+    total: await tripTotal(ledger, tripId),
+    handovers: await recordedHandovers(ledger, tripId),
+    fund: await fundsCash(ledger, tripId),
+    groups: await expenseGroups(ledger, tripId),
+    personal: trip.settlesBy === 'dues' ? await personalGroups(ledger, tripId) : [],
+  };
+}
+
+/** The one result that every screen reads. */
 export const tripSettlement = async (ledger: Reader, tripId: Id): Promise<Settlement> =>
   settle(await tripMoney(ledger, tripId));

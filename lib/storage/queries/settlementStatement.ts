@@ -8,7 +8,7 @@ import { handoversNaming, NAMING_PERSON } from './people';
 import { tripSettlement } from './settlement';
 
 const COLUMNS = `'expenseId', id, 'day', day, 'item', item, 'currency', currency, 'payerId', payerId,
-  'shares', shares, 'kind', kind, 'amount', ${signed('expenses', 'amount')},
+  'shares', shares, 'kind', kind, 'isPersonal', isPersonal, 'amount', ${signed('expenses', 'amount')},
   'convertedAmount', ${signed('expenses', shownAmountOf('expenses'))}`;
 
 /** Null once the person has been removed. */

@@ -47,7 +47,7 @@ export async function tripContents(ledger: Reader, tripId: Id): Promise<TripCont
 /** The fund appears only on trips that use it. */
 export async function tripHasFund(ledger: Reader, tripId: Id): Promise<boolean> {
   const rows = await ledger.select(
-    `SELECT 1 FROM trips WHERE id = ? AND (usualPayerId = 'fund'
+    `SELECT 1 FROM trips WHERE id = ? AND (usualPayerId = 'fund' OR settlesBy = 'dues'
        OR EXISTS (SELECT 1 FROM handovers WHERE tripId = trips.id AND 'fund' IN (fromId, toId))
        OR EXISTS (SELECT 1 FROM exchanges WHERE tripId = trips.id AND ownerId = 'fund')
        OR EXISTS (SELECT 1 FROM paidTotals WHERE tripId = trips.id AND payerId = 'fund'))`,
