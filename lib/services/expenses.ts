@@ -3,8 +3,10 @@ import { decimalsProblem } from '@/lib/domain/money/readAmount';
 import { isRepriced } from '@/lib/domain/rates/conversion';
 import { describeExcess, isRefund, PLAIN_EXPENSE } from '@/lib/domain/refunds';
 import { refundedExpense } from '@/lib/storage/queries/refunds';
+import { expensesById } from '@/lib/storage/queries/sharing';
 import { requireTrip } from '@/lib/storage/queries/trips';
 import type { Reader } from '@/lib/storage/reader';
+import { writeInChunks } from '@/lib/storage/repository';
 import type { Writer } from '@/lib/storage/writer';
 import type { Id } from '@/types/basics';
 import type { Expense, ExpenseChanges, ExpenseInput } from '@/types/expense';
@@ -13,6 +15,7 @@ import type { GivenRate } from '@/types/rates';
 import type { Core } from './core';
 import { movePhotosWith } from './places/photoPlaces';
 import { priceEntry } from './rates/pricing';
+import type { BulkOutcome } from './sharing';
 
 export interface AddOptions {
   /** Given by an entry that may be submitted twice, which then makes one expense. */
@@ -26,11 +29,15 @@ export interface AddOptions {
   alongside?: (ledger: Writer) => Promise<void>;
 }
 
+async function checkCategory(ledger: Reader, id: Id) {
+  if (!(await ledger.get('categories', id))) throw new Refusal('That category has been deleted.');
+}
+
 // What an open form or question refers to can be deleted meanwhile, here or by sync.
 async function checkInput(ledger: Reader, tripId: Id, input: ExpenseInput) {
   const problem = decimalsProblem(input.amount, input.currency);
   if (problem) throw new Refusal(problem);
-  if (!(await ledger.get('categories', input.categoryId))) throw new Refusal('That category has been deleted.');
+  await checkCategory(ledger, input.categoryId);
   if (!(await ledger.get('paymentMethods', input.paymentMethodId))) {
     throw new Refusal('That payment method has been deleted.');
   }
@@ -98,11 +105,40 @@ export function createExpenseService({ repository, newId }: Core) {
       return describeExcess(linked.expense, [...linked.refunds.filter((other) => other.id !== id), entry]);
     });
 
+  async function setCategory(tripId: Id, ids: Id[], categoryId: Id): Promise<BulkOutcome> {
+    const former = new Map<Id, Pick<Expense, 'id' | 'categoryId' | 'categoryChosenAt'>>();
+    await writeInChunks(repository, ids, async (ledger, chunk) => {
+      await checkCategory(ledger, categoryId);
+      const found = await expensesById(ledger, tripId, chunk);
+      await ledger.update(
+        'expenses',
+        found.map(({ id }) => ({ id, categoryId, categoryChosenAt: ledger.now })),
+      );
+      for (const { id, categoryId: was, categoryChosenAt } of found)
+        former.set(id, { id, categoryId: was, categoryChosenAt });
+    });
+    // Leaves alone what was changed again since, and what had a category that is now deleted.
+    const undo = () =>
+      writeInChunks(repository, ids, async (ledger, chunk) => {
+        const known = new Set((await ledger.list('categories')).map(({ id }) => id));
+        const patches = (await expensesById(ledger, tripId, chunk))
+          .flatMap((expense) => (expense.categoryId === categoryId && former.get(expense.id)) || [])
+          .filter((patch) => known.has(patch.categoryId));
+        await ledger.update('expenses', patches);
+      });
+    return { count: former.size, undo };
+  }
+
+  /** One transaction, so that a failure deletes none. Their photos go with them. */
+  const removeMany = (ids: Id[]) => repository.write((ledger) => ledger.remove('expenses', ids));
+
   return {
     excessIfSaved,
     add,
     edit,
-    remove: (id: Id) => repository.write((ledger) => ledger.remove('expenses', [id])),
+    setCategory,
+    remove: (id: Id) => removeMany([id]),
+    removeMany,
     /** For what follows a save and must never delay it. Returns the way to stop. */
     onAdded(listener: (expense: Expense) => void): () => void {
       listeners.add(listener);
