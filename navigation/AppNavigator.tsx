@@ -9,6 +9,7 @@ import { HandoversScreen } from '@/components/HandoversScreen';
 import { PaymentMethodsScreen } from '@/components/PaymentMethodsScreen';
 import { PhotoViewer } from '@/components/PhotoViewer';
 import { PlanScreen } from '@/components/PlanScreen';
+import { SearchScreen } from '@/components/SearchScreen';
 import { SettingsScreen } from '@/components/SettingsScreen';
 import { ProblemBoundary } from '@/components/Shared/ProblemBoundary';
 import { StatementScreen } from '@/components/StatementScreen';
@@ -62,6 +63,7 @@ export function AppNavigator() {
         <Stack.Screen name="Handovers" component={Handovers} />
         <Stack.Screen name="Fund" component={Fund} />
         <Stack.Screen name="Plan" component={Plan} />
+        <Stack.Screen name="Search">{({ route }) => <SearchScreen {...route.params} />}</Stack.Screen>
         <Stack.Screen name="Settings">{({ route }) => <SettingsScreen {...route.params} />}</Stack.Screen>
         <Stack.Screen name="Categories" component={CategoriesScreen} />
         <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />

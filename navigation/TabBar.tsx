@@ -7,6 +7,7 @@ import { AppText } from '@/components/Shared/AppText';
 import { Glass } from '@/components/Shared/Glass';
 import { Icon, type IconName } from '@/components/Shared/Icon';
 import { Tappable } from '@/components/Shared/Tappable';
+import { ToastSlot } from '@/components/Shared/Toasts';
 import { BAR_TEXT_SCALE, RADIUS, SIZE } from '@/lib/constants/theme';
 import { usePageInsets } from '@/lib/hooks/usePageInsets';
 import { themedStyles } from '@/lib/hooks/useTheme';
@@ -25,39 +26,47 @@ export function TabBar({ state: { routes, index }, navigation }: BottomTabBarPro
   const [tabWidth, setTabWidth] = useState(0);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(index * tabWidth) }] }));
   return (
-    <View
-      style={[styles.bar, { height: tabBar }]}
-      onLayout={({ nativeEvent }) => setTabWidth(nativeEvent.layout.width / routes.length)}
-    >
-      <Glass />
-      <Animated.View style={[styles.track, { width: `${100 / routes.length}%` }, slide]}>
-        <View style={styles.highlight} />
-      </Animated.View>
-      <View role="tablist" style={styles.tabs}>
-        {routes.map(({ key, name }, position) => {
-          const tone = position === index ? 'accentText' : 'secondary';
-          return (
-            <Tappable
-              key={key}
-              role="tab"
-              aria-label={name}
-              aria-selected={position === index}
-              onPress={() => navigation.dispatch(CommonActions.navigate(name, undefined, { merge: true }))}
-              style={styles.tab}
-            >
-              <Icon name={ICONS[name as keyof TripTabRoutes]} size={22} tone={tone} />
-              <AppText
-                variant="badge"
-                tone={position === index ? 'text' : 'secondary'}
-                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+    <>
+      {/* The Expenses tab has its own, above the talk button. */}
+      {routes[index]?.name !== 'Expenses' && (
+        <View style={[styles.toast, { bottom: tabBar }]}>
+          <ToastSlot />
+        </View>
+      )}
+      <View
+        style={[styles.bar, { height: tabBar }]}
+        onLayout={({ nativeEvent }) => setTabWidth(nativeEvent.layout.width / routes.length)}
+      >
+        <Glass />
+        <Animated.View style={[styles.track, { width: `${100 / routes.length}%` }, slide]}>
+          <View style={styles.highlight} />
+        </Animated.View>
+        <View role="tablist" style={styles.tabs}>
+          {routes.map(({ key, name }, position) => {
+            const tone = position === index ? 'accentText' : 'secondary';
+            return (
+              <Tappable
+                key={key}
+                role="tab"
+                aria-label={name}
+                aria-selected={position === index}
+                onPress={() => navigation.dispatch(CommonActions.navigate(name, undefined, { merge: true }))}
+                style={styles.tab}
               >
-                {name}
-              </AppText>
-            </Tappable>
-          );
-        })}
+                <Icon name={ICONS[name as keyof TripTabRoutes]} size={22} tone={tone} />
+                <AppText
+                  variant="badge"
+                  tone={position === index ? 'text' : 'secondary'}
+                  maxFontSizeMultiplier={BAR_TEXT_SCALE}
+                >
+                  {name}
+                </AppText>
+              </Tappable>
+            );
+          })}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 
@@ -71,12 +80,13 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.accentEdge,
   },
+  toast: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   tabs: { flexDirection: 'row', height: SIZE.tabBar },
-  tab: { flex: 1, alignItems: 'center', gap: 8, paddingTop: 12 },
-  track: { position: 'absolute', top: 6, alignItems: 'center' },
+  tab: { flex: 1, alignItems: 'center', gap: 6, paddingTop: 9 },
+  track: { position: 'absolute', top: 5, alignItems: 'center' },
   highlight: {
     width: 54,
-    height: 35,
+    height: 32,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: colors.accentEdge,

@@ -20,6 +20,8 @@ export type StackRoutes = {
   Handovers: { tripId: Id };
   Fund: { tripId: Id };
   Plan: { tripId: Id };
+  /** Without a trip, it searches them all. */
+  Search: { tripId?: Id; query?: string };
   Settings: { tripId?: Id };
   Categories: undefined;
   PaymentMethods: undefined;

@@ -15,10 +15,13 @@ export function CashTile({ trip, isAlone }: { trip: Trip; isAlone?: boolean }) {
   if (!holding && isAlone)
     return <Button kind="quiet" label="Add cash" icon="cash-outline" onPress={open} style={styles.link} />;
   if (!holding)
-    return <Stat label="Cash" value={holding === null ? 'Add cash' : '\u00a0'} tone="accentText" onPress={open} />;
+    return (
+      <Stat isSlim label="Cash" value={holding === null ? 'Add cash' : '\u00a0'} tone="accentText" onPress={open} />
+    );
   const { ownerId, left, currency } = holding;
   return (
     <Stat
+      isSlim
       label={cashLabel(ownerId)}
       value={formatMoney(left, currency, trip.homeCurrency)}
       tone={left.startsWith('-') ? 'bad' : undefined}
@@ -27,4 +30,4 @@ export function CashTile({ trip, isAlone }: { trip: Trip; isAlone?: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({ link: { flexGrow: 1, marginVertical: -8 } });
+const styles = StyleSheet.create({ link: { flexGrow: 1 } });

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { SectionHeading } from '@/components/Shared/Card';
 import { formatDayFrom } from '@/lib/domain/days';
@@ -18,12 +17,10 @@ interface Props {
 export const DayHeading = memo(function DayHeading({ day, today, total, home }: Props) {
   const styles = useStyles();
   return (
-    <View style={styles.day}>
-      <SectionHeading title={formatDayFrom(day, today)}>
-        <AppText variant="caption" style={styles.dayTotal}>
-          {total && formatWholeTotal(total, home)}
-        </AppText>
-      </SectionHeading>
-    </View>
+    <SectionHeading title={formatDayFrom(day, today)} style={styles.day}>
+      <AppText variant="caption" style={styles.dayTotal}>
+        {total && formatWholeTotal(total, home)}
+      </AppText>
+    </SectionHeading>
   );
 });

@@ -1,9 +1,8 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { LocationOffer } from '@/components/Place/LocationOffer';
 import { EmptyState } from '@/components/Shared/EmptyState';
 import { List } from '@/components/Shared/List';
-import { BulkSharingBar } from '@/components/Sharing/BulkSharingBar';
 import { VoiceCapture } from '@/components/VoiceCapture';
 import { Examples } from '@/components/VoiceCapture/Examples';
 import { SIZE } from '@/lib/constants/theme';
@@ -11,21 +10,26 @@ import { useCategories, usePaymentMethods } from '@/lib/hooks/queries/lists';
 import { usePeople } from '@/lib/hooks/queries/people';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useExpenseList, type ListLine } from '@/lib/hooks/useExpenseList';
+import { useLedgerScroll } from '@/lib/hooks/useLedgerScroll';
 import { usePageInsets } from '@/lib/hooks/usePageInsets';
 import { useSelection } from '@/lib/hooks/useSelection';
+import { useSize } from '@/lib/hooks/useSize';
 import { useToday } from '@/lib/hooks/useToday';
 import type { Id } from '@/types/basics';
 import type { ExpenseFilter } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 import { DayHeading } from './DayHeading';
-import { ExpenseRow } from './ExpenseRow';
+import { FOLD, LEAD_HEIGHT } from './FoldingFigure';
+import { LedgerLead } from './LedgerLead';
+import { LedgerRow } from './LedgerRow';
 import { LedgerTop } from './LedgerTop';
+import { SelectionBar } from './SelectionBar';
 import { useStyles } from './style';
 
 const ALL: ExpenseFilter = { by: 'all' };
 
-// The last row scrolls clear of the talk button and the sentence field.
-const DOCK_CLEARANCE = 180;
+/** Enough with large text too, once the figure has folded. */
+const ROOM_FOR_A_ROW = 92;
 
 interface Props {
   trip: Trip;
@@ -42,7 +46,11 @@ export function ExpensesTab({ trip, filter = ALL, onFilter }: Props) {
   const methods = usePaymentMethods();
   const hasPeople = !!usePeople(trip.id)?.length;
   const selection = useSelection(trip.id, filter);
-  const { lines, listRef, loadMore } = useExpenseList(trip.id, filter, () => onFilter(ALL));
+  const { lines, loadMore } = useExpenseList(trip.id, filter, () => onFilter(ALL));
+  const [lead, measureLead] = useSize();
+  const leadBottom = insets.header + (lead?.height ?? LEAD_HEIGHT);
+  const [covered, setCovered] = useState(insets.tabBar);
+  const { listRef, scrolled, onScroll } = useLedgerScroll(trip.id, lines, { top: leadBottom - FOLD, bottom: covered });
   const open = useCallback(
     (expenseId: Id) => navigation.navigate('Expense', { tripId: trip.id, expenseId }),
     [navigation, trip.id],
@@ -52,14 +60,14 @@ export function ExpensesTab({ trip, filter = ALL, onFilter }: Props) {
     line.type === 'day' ? (
       <DayHeading day={line.key} today={today} total={line.total} home={trip.homeCurrency} />
     ) : (
-      <ExpenseRow
+      <LedgerRow
         trip={trip}
         expense={line.expense}
         category={categories?.find(({ id }) => id === line.expense.categoryId)}
         methodName={methods?.find(({ id }) => id === line.expense.paymentMethodId)?.name}
         isChecked={selection.ids?.has(line.key)}
         onPress={selection.ids ? selection.toggle : open}
-        onLongPress={hasPeople ? selection.toggle : undefined}
+        onLongPress={selection.toggle}
       />
     );
 
@@ -72,47 +80,38 @@ export function ExpensesTab({ trip, filter = ALL, onFilter }: Props) {
 
   return (
     <View style={styles.fill}>
+      <LedgerLead
+        trip={trip}
+        scrolled={scrolled}
+        onLayout={measureLead}
+        onSelect={selection.ids ? undefined : selection.start}
+      />
       <List
         ref={listRef}
         data={lines}
         renderItem={renderLine}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
         onEndReached={loadMore}
         onEndReachedThreshold={0.8}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
-          <LedgerTop
-            trip={trip}
-            today={today}
-            filter={filter}
-            hasPeople={hasPeople}
-            selection={selection}
-            onFilter={(next) => {
-              selection.stop();
-              onFilter(next);
-            }}
-          />
+          <LedgerTop trip={trip} filter={filter} hasPeople={hasPeople} selection={selection} onFilter={onFilter} />
         }
         ListFooterComponent={lines?.length ? <LocationOffer /> : null}
         ListEmptyComponent={lines && empty}
         contentContainerStyle={{
-          paddingTop: insets.header + SIZE.gap,
-          paddingBottom: insets.tabBar + DOCK_CLEARANCE,
+          paddingTop: leadBottom,
+          paddingBottom: covered + SIZE.gap,
           paddingHorizontal: SIZE.gutter,
         }}
       />
-      {selection.ids ? (
-        <View style={[styles.bulkBar, { bottom: insets.tabBar + SIZE.gap }]}>
-          <BulkSharingBar trip={trip} expenseIds={[...selection.ids]} onDone={selection.stop} />
-        </View>
-      ) : (
-        <View style={styles.overlay}>
-          <VoiceCapture trip={trip} />
-        </View>
-      )}
+      {selection.ids && <SelectionBar trip={trip} selection={selection} onCover={setCovered} />}
+      <VoiceCapture trip={trip} isAway={!!selection.ids} ceiling={leadBottom + ROOM_FOR_A_ROW} onCover={setCovered} />
     </View>
   );
 }

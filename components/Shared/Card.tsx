@@ -14,9 +14,9 @@ export function TappableCard(props: TappableProps) {
 }
 
 /** A small upper-case heading, with room on its right for a figure or a button. */
-export function SectionHeading({ title, children }: { title: string; children?: ReactNode }) {
+export function SectionHeading({ title, children, style }: { title: string } & Pick<ViewProps, 'children' | 'style'>) {
   return (
-    <View style={useStyles().heading}>
+    <View style={[useStyles().heading, style]}>
       <AppText variant="label" role="heading" aria-level={2}>
         {title}
       </AppText>

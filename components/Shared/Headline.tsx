@@ -15,7 +15,7 @@ const FIGURE_WIDTH = 0.6;
 export const fontSizeToFit = (figure: string, room: number): number =>
   Math.min(FULL_SIZE, room / (figure.length * FIGURE_WIDTH));
 
-function Glow() {
+export function Glow() {
   const { accent, scheme } = useTheme();
   const id = useId();
   return (
@@ -33,7 +33,7 @@ function Glow() {
   );
 }
 
-interface Figure {
+export interface Figure {
   label: string;
   value: string;
   tone?: Tone;
@@ -63,8 +63,10 @@ export function Stat({
   value,
   tone,
   detail,
+  isSlim,
   onPress,
-}: Figure & { detail?: string | null; onPress?: () => void }) {
+}: Figure & { detail?: string | null; isSlim?: boolean; onPress?: () => void }) {
+  const style = isSlim ? styles.slimStat : styles.stat;
   const lines = (
     <>
       <View style={styles.statLabel}>
@@ -73,22 +75,24 @@ export function Stat({
         </AppText>
         {onPress && <Icon name="chevron-forward" size={14} tone="accentText" />}
       </View>
-      <AppText variant="amount" tone={tone}>
-        {value}
-      </AppText>
-      {detail ? (
-        <AppText variant="badge" tone="warning">
-          {detail}
+      <View style={isSlim ? styles.slimValue : styles.value}>
+        <AppText variant={isSlim ? 'control' : 'amount'} tone={tone}>
+          {value}
         </AppText>
-      ) : null}
+        {detail ? (
+          <AppText variant="badge" tone="warning">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
     </>
   );
   return onPress ? (
-    <TappableCard aria-label={`${label}, ${value}`} onPress={onPress} style={styles.stat}>
+    <TappableCard aria-label={`${label}, ${value}`} onPress={onPress} style={style}>
       {lines}
     </TappableCard>
   ) : (
-    <Card accessible style={styles.stat}>
+    <Card accessible style={style}>
       {lines}
     </Card>
   );
@@ -100,6 +104,17 @@ const styles = StyleSheet.create({
   figure: { alignItems: 'center', gap: 2 },
   stats: { flexDirection: 'row', flexWrap: 'wrap', gap: SIZE.gap },
   statLabel: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 6 },
+  value: { gap: 2 },
+  slimValue: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   shrinks: { flexShrink: 1 },
   stat: { flexGrow: 1, minWidth: '45%', gap: 2, paddingVertical: 11, borderRadius: RADIUS.stat },
+  slimStat: {
+    flexGrow: 1,
+    minWidth: '45%',
+    minHeight: SIZE.touch,
+    justifyContent: 'center',
+    paddingVertical: 3,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.row,
+  },
 });

@@ -14,10 +14,13 @@ export function Icon({ name, size = 20, tone = 'text' }: { name: IconName; size?
 const TINT_ALPHA = '22';
 
 /** An icon on a tint of its own colour, which is a six-digit hex. A category fits the props. */
-export function IconTile({ icon, color }: { icon: string; color?: string }) {
+export function IconTile({ icon, color, isSmall }: { icon: string; color?: string; isSmall?: boolean }) {
   const { accent } = useTheme();
   return (
-    <View style={[styles.tile, { backgroundColor: (color ?? accent) + TINT_ALPHA }]} aria-hidden>
+    <View
+      style={[styles.tile, isSmall && styles.small, { backgroundColor: (color ?? accent) + TINT_ALPHA }]}
+      aria-hidden
+    >
       <Ionicons name={icon as IconName} size={20} color={color ?? accent} />
     </View>
   );
@@ -25,4 +28,5 @@ export function IconTile({ icon, color }: { icon: string; color?: string }) {
 
 const styles = StyleSheet.create({
   tile: { width: 40, height: 40, borderRadius: RADIUS.tile, alignItems: 'center', justifyContent: 'center' },
+  small: { width: 34, height: 34, borderRadius: RADIUS.tile - 3 },
 });

@@ -2,7 +2,7 @@ import { createContext, use, useLayoutEffect, useState, type ReactNode } from 'r
 import { Platform, StyleSheet, View } from 'react-native';
 import { SIZE } from '@/lib/constants/theme';
 import { SheetTurns } from './SheetTurns';
-import { ToastView } from './Toasts';
+import { IsUnderSheet, TopToast } from './Toasts';
 
 const CoverLayer = createContext<((update: (covers: number) => number) => void) | null>(null);
 
@@ -26,8 +26,10 @@ export function Layer({ children, isClosing, onHidden }: Props) {
   return (
     <CoverLayer value={setCovers}>
       <View style={styles.column} aria-hidden={isHidden}>
-        <SheetTurns isClosing={isClosing}>{children}</SheetTurns>
-        {covers === 0 && <ToastView />}
+        <IsUnderSheet value={covers > 0}>
+          <SheetTurns isClosing={isClosing}>{children}</SheetTurns>
+        </IsUnderSheet>
+        {covers === 0 && <TopToast isOverSheet={coverBelow !== null} />}
       </View>
     </CoverLayer>
   );

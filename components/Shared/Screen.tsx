@@ -6,6 +6,7 @@ import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { usePageInsets } from '@/lib/hooks/usePageInsets';
 import { themedStyles } from '@/lib/hooks/useTheme';
 import { Header, type HeaderProps } from './Header';
+import { ToastSlot } from './Toasts';
 
 const BREATHING_ROOM = 24;
 
@@ -50,21 +51,20 @@ export function Screen({ title, actions, footer, isRoot, ...page }: ScreenProps)
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { homeBar } = usePageInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [footHeight, setFootHeight] = useState(0);
   return (
     <View style={styles.fill}>
       <Header title={title} actions={actions} onBack={isRoot ? undefined : navigation.goBack} />
-      <Page {...page} coveredBelow={footer ? footerHeight : homeBar} />
-      {footer && (
-        <KeyboardStickyView offset={{ opened: homeBar }} style={styles.footerPlace}>
-          <View
-            style={[styles.footer, { paddingBottom: homeBar + SIZE.gap }]}
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      )}
+      <Page {...page} coveredBelow={Math.max(footHeight, homeBar)} />
+      <KeyboardStickyView offset={{ opened: homeBar }} style={[styles.footerPlace, styles.passesTaps]}>
+        <View
+          style={[styles.passesTaps, !footer && { paddingBottom: homeBar }]}
+          onLayout={({ nativeEvent }) => setFootHeight(nativeEvent.layout.height)}
+        >
+          <ToastSlot />
+          {footer && <View style={[styles.footer, { paddingBottom: homeBar + SIZE.gap }]}>{footer}</View>}
+        </View>
+      </KeyboardStickyView>
     </View>
   );
 }
@@ -73,6 +73,7 @@ const useStyles = themedStyles((colors) => ({
   fill: { flex: 1, backgroundColor: colors.page },
   content: { flexGrow: 1, gap: SIZE.gap, paddingHorizontal: SIZE.gutter },
   footerPlace: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  passesTaps: { pointerEvents: 'box-none' },
   footer: {
     gap: SIZE.gap,
     paddingHorizontal: SIZE.gutter,

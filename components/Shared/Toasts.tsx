@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { RADIUS, SIZE } from '@/lib/constants/theme';
@@ -13,12 +14,16 @@ const READ_AND_ACT_MS = 8000;
 
 const CurrentToast = createContext<Toast | null>(null);
 
+export const IsUnderSheet = createContext(false);
+
+const takesAGlance = ({ isError, action }: Toast) => !isError && !action;
+
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), toast.isError || toast.action ? READ_AND_ACT_MS : GLANCE_MS);
+    const timer = setTimeout(() => setToast(null), takesAGlance(toast) ? GLANCE_MS : READ_AND_ACT_MS);
     return () => clearTimeout(timer);
   }, [toast]);
   return (
@@ -28,46 +33,63 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   );
 }
 
-export function ToastView() {
+function ToastBody({ toast: { message, isError, action } }: { toast: Toast }) {
   const styles = useStyles();
   const show = useToast();
+  return (
+    <View style={[styles.toast, !action && styles.seeThrough]} role="alert">
+      {isError && <Icon name="alert-circle" tone="bad" />}
+      <AppText isCentered={!isError && !action} style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Button
+          kind="quiet"
+          label={action.label}
+          onPress={() => {
+            show(null);
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+/** On the header's bar, where it hides no content: a toast that takes a glance, and any toast over a sheet. */
+export function TopToast({ isOverSheet }: { isOverSheet: boolean }) {
+  const styles = useStyles();
   const toast = use(CurrentToast);
   const { header } = usePageInsets();
-  if (!toast) return null;
-  const { message, isError, action } = toast;
+  if (!toast || !(isOverSheet || takesAGlance(toast))) return null;
   return (
-    <View style={[styles.place, { top: header + 8 }]}>
-      <View style={[styles.toast, !action && styles.seeThrough]} role="alert">
-        {isError && <Icon name="alert-circle" tone="bad" />}
-        <AppText style={styles.message}>{message}</AppText>
-        {action && (
-          <Button
-            kind="quiet"
-            label={action.label}
-            onPress={() => {
-              show(null);
-              action.onPress();
-            }}
-          />
-        )}
-      </View>
+    <View style={[styles.place, styles.onHeader, { top: header - SIZE.header }]}>
+      <ToastBody toast={toast} />
+    </View>
+  );
+}
+
+/** Where a screen makes room, above its own buttons, for a toast that has to be read or acted on. */
+export function ToastSlot() {
+  const styles = useStyles();
+  const toast = use(CurrentToast);
+  const isUnderSheet = use(IsUnderSheet);
+  if (!useIsFocused() || isUnderSheet || !toast || takesAGlance(toast)) return null;
+  return (
+    <View style={styles.place}>
+      <ToastBody toast={toast} />
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  place: {
-    position: 'absolute',
-    left: SIZE.gutter,
-    right: SIZE.gutter,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
+  place: { paddingHorizontal: SIZE.gutter, paddingVertical: 4, pointerEvents: 'box-none' },
+  onHeader: { position: 'absolute', left: 0, right: 0, minHeight: SIZE.header, justifyContent: 'center' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    maxWidth: '100%',
+    minHeight: SIZE.touch + 2,
     paddingHorizontal: 18,
     borderRadius: RADIUS.card,
     borderWidth: 1,
@@ -76,5 +98,5 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: colors.shadow,
   },
   seeThrough: { pointerEvents: 'none' },
-  message: { flexShrink: 1, paddingVertical: 13 },
+  message: { flex: 1, paddingVertical: 11 },
 }));

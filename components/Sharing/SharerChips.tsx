@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { Chip, ChipRow } from '@/components/Shared/Chip';
+import { SIZE } from '@/lib/constants/theme';
 import { sharersInBrief } from '@/lib/domain/sharing/describe';
 import { everyoneIds } from '@/lib/domain/sharing/everyone';
 import { isSharedByExactly } from '@/lib/domain/sharing/split';
@@ -16,22 +16,25 @@ export function SharerChips({ trip, expense: saved }: { trip: Trip; expense: Exp
   if (!people?.length) return null;
   const { shares, splitMode, day } = expense;
   const isEveryone = isSharedByExactly(shares, everyoneIds(trip, people, day));
+  // A tap cannot say what a person's exact part is.
+  if (splitMode === 'amounts') return null;
   return (
-    <View style={styles.chips}>
-      <AppText variant="caption" aria-live="polite">
-        {sharersInBrief(shares, people, 0)}
-      </AppText>
-      {/* A tap cannot say what a person's exact part is. */}
-      {splitMode !== 'amounts' && (
-        <ChipRow scrolls>
-          <Chip label="Everyone" icon="people-outline" isSelected={isEveryone} onPress={toggleEveryone} />
-          {people.map(({ id, name }) => (
-            <PersonChip key={id} name={name} isChecked={id in shares} onPress={() => toggleSharer(id)} />
-          ))}
-        </ChipRow>
-      )}
-    </View>
+    <ChipRow scrolls inset={SIZE.gutter}>
+      <Chip label="Everyone" icon="people-outline" isSelected={isEveryone} onPress={toggleEveryone} />
+      {people.map(({ id, name }) => (
+        <PersonChip key={id} name={name} isChecked={id in shares} onPress={() => toggleSharer(id)} />
+      ))}
+    </ChipRow>
   );
 }
 
-const styles = StyleSheet.create({ chips: { gap: 2, paddingTop: 6 } });
+/** "10 of 12", since a large team's chips run off the screen. */
+export function SharerCount({ trip, expense }: { trip: Trip; expense: Expense }) {
+  const people = usePeople(trip.id);
+  if (!people?.length) return null;
+  return (
+    <AppText variant="caption" aria-live="polite">
+      {sharersInBrief(expense.shares, people, 0)}
+    </AppText>
+  );
+}

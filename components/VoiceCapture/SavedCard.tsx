@@ -3,7 +3,7 @@ import { CameraButton } from '@/components/Photos/CameraButton';
 import { AppText } from '@/components/Shared/AppText';
 import { Button, IconButton } from '@/components/Shared/Button';
 import { Icon } from '@/components/Shared/Icon';
-import { SharerChips } from '@/components/Sharing/SharerChips';
+import { SharerChips, SharerCount } from '@/components/Sharing/SharerChips';
 import { formatAmounts } from '@/lib/domain/money/format';
 import { asCounted } from '@/lib/domain/refunds';
 import { usePhotos } from '@/lib/hooks/photos/usePhotos';
@@ -37,7 +37,13 @@ function CardContents({ trip, saved, undo, keep, dismiss }: Omit<JustSaved, 'sav
       }}
     >
       {/* With large text on a small screen this part scrolls, and the buttons stay. */}
-      <ScrollView style={styles.cardText} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false} tabIndex={0}>
+      <ScrollView
+        style={styles.cardText}
+        contentContainerStyle={styles.cardLines}
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        tabIndex={0}
+      >
         <View style={styles.row}>
           <Icon name="checkmark-circle" size={28} tone="good" />
           <View style={styles.grow}>
@@ -51,6 +57,7 @@ function CardContents({ trip, saved, undo, keep, dismiss }: Omit<JustSaved, 'sav
       </ScrollView>
       <View style={styles.cardActions}>
         <CameraButton expense={expense} kind="quiet" />
+        {others.length === 0 && <SharerCount trip={trip} expense={expense} />}
         <View style={styles.grow} />
         {!hasPhoto && <Button kind="quiet" label="Undo" onPress={undo} style={styles.cardAction} />}
         <Button kind="quiet" label="Edit" onPress={edit} style={styles.cardAction} />

@@ -1,9 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useEffect } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { IconButton } from '@/components/Shared/Button';
+import { ToastSlot } from '@/components/Shared/Toasts';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { usePageInsets } from '@/lib/hooks/usePageInsets';
+import { useSize } from '@/lib/hooks/useSize';
 import { useTheme } from '@/lib/hooks/useTheme';
 import { useVoiceCapture } from '@/lib/hooks/voice/useVoiceCapture';
 import type { Trip } from '@/types/trip';
@@ -17,29 +20,60 @@ import { DOCK_HEIGHT, useStyles } from './style';
 import { TalkButton } from './TalkButton';
 import { WaitingBanner } from './WaitingBanner';
 
-export function VoiceCapture({ trip }: { trip: Trip }) {
+const KEYBOARD_GAP = 4;
+
+/** The stack gets this much even above its ceiling, as when a browser's keyboard has shortened the window. */
+const LEAST_ROOM = 288;
+
+interface Props {
+  trip: Trip;
+  /** Something else has its place for now. A typed sentence is kept. */
+  isAway: boolean;
+  /** The cards shrink before they rise above this. */
+  ceiling: number;
+  /** How much of the screen's foot is covered, by the buttons and by whatever stands on them. */
+  onCover: (height: number) => void;
+}
+
+export function VoiceCapture({ trip, isAway, ceiling, onCover }: Props) {
   const styles = useStyles();
   const { page } = useTheme();
   const navigation = useAppNavigation();
   const { header, tabBar } = usePageInsets();
   const { talk, waiting, question, typing } = useVoiceCapture(trip.id);
   const dockTop = tabBar + DOCK_HEIGHT;
+  const top = Math.max(header, Math.min(ceiling, useWindowDimensions().height - dockTop - LEAST_ROOM));
+  const keyboardTop = useKeyboardState(({ isVisible, height }) => (isVisible ? height + KEYBOARD_GAP : 0));
+  const [stack, measureStack] = useSize();
+  const cover = stack && !isAway ? stack.height + ((typing.isShown && keyboardTop) || dockTop) : null;
+  useEffect(() => {
+    if (cover !== null) onCover(cover);
+  }, [cover, onCover]);
+  if (isAway) return null;
 
   return (
-    <View style={[styles.overlay, { paddingTop: header, paddingBottom: dockTop }]}>
+    <View style={[styles.overlay, { paddingTop: top, paddingBottom: dockTop }]}>
       <View style={[styles.ground, { height: dockTop }]} />
-      <KeyboardStickyView enabled={typing.isShown} offset={{ opened: dockTop - 4 }} style={styles.shrink}>
-        <LinearGradient colors={[`${page}00`, page]} style={styles.fade} />
-        <View style={styles.stack}>
-          <View style={talk.hold ? styles.hidden : styles.shrink}>
-            <SavedCard trip={trip} />
-            {waiting.next && question.phase === 'closed' && (
-              <WaitingBanner next={waiting.next} count={waiting.count} onPress={waiting.openNext} />
-            )}
-            <RecogniserNote recordings={talk.recordings} />
-            {typing.isShown && <SentenceField typing={typing} />}
+      <KeyboardStickyView enabled={typing.isShown} offset={{ opened: dockTop - KEYBOARD_GAP }} style={styles.aboveDock}>
+        {/* The live words come and go with the finger, so the list stays still for them. */}
+        <View
+          testID="dock-stack"
+          style={styles.aboveDock}
+          onLayout={(event) => !talk.isHolding() && measureStack(event)}
+        >
+          <ToastSlot />
+          <LinearGradient colors={[`${page}00`, page]} style={styles.fade} />
+          <View style={styles.stack}>
+            <View style={talk.hold ? styles.hidden : styles.shrink}>
+              <SavedCard trip={trip} />
+              {waiting.next && question.phase === 'closed' && (
+                <WaitingBanner next={waiting.next} count={waiting.count} onPress={waiting.openNext} />
+              )}
+              <RecogniserNote recordings={talk.recordings} />
+              {typing.isShown && <SentenceField typing={typing} />}
+            </View>
+            {talk.hold && <LivePanel hold={talk.hold} level={talk.level} onCancel={talk.cancel} />}
           </View>
-          {talk.hold && <LivePanel hold={talk.hold} level={talk.level} onCancel={talk.cancel} />}
         </View>
       </KeyboardStickyView>
       <View style={[styles.dock, { bottom: tabBar }]}>

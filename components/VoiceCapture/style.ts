@@ -2,15 +2,15 @@ import { StyleSheet } from 'react-native';
 import { FONTS, RADIUS, SIZE } from '@/lib/constants/theme';
 import { themedStyles } from '@/lib/hooks/useTheme';
 
-export const TALK_SIZE = 78;
+export const TALK_SIZE = 72;
 
 /** The row of buttons, from the top of the tab bar. */
-export const DOCK_HEIGHT = TALK_SIZE + 2 * SIZE.gutter;
+export const DOCK_HEIGHT = TALK_SIZE + 12;
 
 export const useStyles = themedStyles((colors) => ({
   overlay: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   ground: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.page },
-  fade: { height: 16 },
+  fade: { height: 6 },
   dock: {
     position: 'absolute',
     left: 0,
@@ -30,10 +30,10 @@ export const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
     backgroundColor: colors.accent,
-    boxShadow: `0 0 0 6px ${colors.accentEdge}, 0 6px 28px ${colors.accent}99`,
+    boxShadow: `0 0 0 4px ${colors.accentEdge}, 0 6px 28px ${colors.accent}99`,
   },
   talkTarget: { borderRadius: RADIUS.pill },
-  talkOff: { backgroundColor: colors.bad, boxShadow: `0 0 0 6px ${colors.badTint}` },
+  talkOff: { backgroundColor: colors.bad, boxShadow: `0 0 0 4px ${colors.badTint}` },
   stack: { flexShrink: 1, paddingHorizontal: SIZE.gutter, backgroundColor: colors.page },
   hidden: { display: 'none' },
   float: {
@@ -66,13 +66,15 @@ export const useStyles = themedStyles((colors) => ({
   note: { minHeight: SIZE.touch, paddingHorizontal: 16, paddingVertical: 8, overflow: 'hidden' },
   progressTrack: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3 },
   progress: { height: 3, backgroundColor: colors.accent },
-  card: { flexShrink: 1, paddingTop: 10, paddingBottom: 2 },
-  cardText: { flexGrow: 0, paddingHorizontal: 14 },
+  card: { flexShrink: 1, paddingTop: 8 },
+  cardText: { flexGrow: 0 },
+  cardLines: { gap: 2, paddingHorizontal: SIZE.gutter },
   cardActions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: 6 },
   cardAction: { paddingHorizontal: 10 },
   summary: { gap: 12 },
   summaryLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
   shrink: { flexShrink: 1 },
+  aboveDock: { flexShrink: 1, pointerEvents: 'box-none' },
   group: { gap: 6 },
   empty: { gap: 8, paddingTop: 18 },
   lesson: { marginBottom: 4 },

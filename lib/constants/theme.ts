@@ -62,7 +62,7 @@ export const PALETTES = { dark, light };
 
 export const FONTS = { regular: 'Inter_400Regular', medium: 'Inter_500Medium', semibold: 'Inter_600SemiBold' };
 
-export const RADIUS = { tile: 14, stat: 20, card: 22, bar: 26, sheet: 30, pill: 999 };
+export const RADIUS = { tile: 14, row: 17, stat: 20, card: 22, bar: 26, sheet: 30, pill: 999 };
 
 export const SIZE = {
   touch: 44,
@@ -70,8 +70,8 @@ export const SIZE = {
   gutter: 14,
   /** Between cards. */
   gap: 10,
-  header: 60,
-  tabBar: 66,
+  header: 56,
+  tabBar: 58,
   /** On a wide window the app is a centred column. */
   column: 560,
 };

@@ -9,6 +9,12 @@ import { useServices } from './useServices';
 export function useSelection(tripId: Id, filter: ExpenseFilter) {
   const { repository } = useServices();
   const [ids, setIds] = useState<ReadonlySet<Id> | null>(null);
+  // What is ticked must never be out of sight behind another filter.
+  const [lastFilter, setLastFilter] = useState(filter);
+  if (filter !== lastFilter) {
+    setLastFilter(filter);
+    setIds(null);
+  }
 
   const toggle = useCallback(
     (id: Id) =>

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Estimate } from '@/components/Rates/Estimate';
 import { AppText } from '@/components/Shared/AppText';
 import { Badge } from '@/components/Shared/Badge';
@@ -16,15 +16,18 @@ import type { Category } from '@/types/lists';
 import type { Trip } from '@/types/trip';
 import { useStyles } from './style';
 
+/** From this width, in text of the usual size, who shared and who paid fit beside the payment. */
+const TWO_LINE_WIDTH = 360;
+
 interface Props {
   trip: Trip;
   expense: ListedExpense;
   category: Category | undefined;
   methodName: string | undefined;
   /** Undefined outside selection mode. */
-  isChecked: boolean | undefined;
+  isChecked?: boolean;
   onPress: (id: Id) => void;
-  onLongPress: ((id: Id) => void) | undefined;
+  onLongPress?: (id: Id) => void;
 }
 
 function PhotoMark({ count }: { count: number }) {
@@ -66,10 +69,12 @@ function ConvertedFigure({ expense }: { expense: ListedExpense }) {
   );
 }
 
-export const ExpenseRow = memo(function ExpenseRow(props: Props) {
+export const LedgerRow = memo(function LedgerRow(props: Props) {
   const expense = asCounted(props.expense);
   const { trip, category, methodName, isChecked, onPress, onLongPress } = props;
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= TWO_LINE_WIDTH;
   const isSelecting = isChecked !== undefined;
   return (
     <TappableCard
@@ -83,7 +88,7 @@ export const ExpenseRow = memo(function ExpenseRow(props: Props) {
         <CheckMark isChecked={isChecked} />
       ) : (
         <View role="img" aria-label={category?.name ?? 'Category'}>
-          <IconTile icon={category?.icon ?? 'ellipse-outline'} color={category?.color} />
+          <IconTile icon={category?.icon ?? 'ellipse-outline'} color={category?.color} isSmall />
         </View>
       )}
       <View style={styles.rowLines}>
@@ -102,10 +107,11 @@ export const ExpenseRow = memo(function ExpenseRow(props: Props) {
               {methodName}
             </AppText>
             {(expense.photoCount > 0 || !isRefund(expense)) && <PhotoMark count={expense.photoCount} />}
+            {isWide && <SharingLine trip={trip} expense={expense} numberOfLines={1} style={styles.sharing} />}
           </View>
           <ConvertedFigure expense={expense} />
         </View>
-        <SharingLine trip={trip} expense={expense} />
+        {!isWide && <SharingLine trip={trip} expense={expense} />}
       </View>
     </TappableCard>
   );
