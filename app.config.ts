@@ -9,6 +9,7 @@ const usesICloud = !/^\s*(off|no|false|0)\s*$/i.test(process.env.ICLOUD ?? '');
 const config: ExpoConfig = {
   name: 'Voice Ledger',
   slug: 'voice-ledger',
+  scheme: 'voiceledger',
   version: '1.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

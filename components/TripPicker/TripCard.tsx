@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
+import { Badge } from '@/components/Shared/Badge';
 import { IconButton } from '@/components/Shared/Button';
 import { TappableCard } from '@/components/Shared/Card';
 import { IconTile } from '@/components/Shared/Icon';
@@ -9,18 +10,29 @@ import { countOf } from '@/lib/domain/text';
 import type { TripSummary } from '@/lib/storage/queries/trips';
 import { useStyles } from './style';
 
-export function TripCard({ trip, onOpen, onMore }: { trip: TripSummary; onOpen: () => void; onMore: () => void }) {
+interface Props {
+  trip: TripSummary;
+  /** The picker's talk button logs to it. */
+  isInProgress: boolean;
+  onOpen: () => void;
+  onMore: () => void;
+}
+
+export function TripCard({ trip, isInProgress, onOpen, onMore }: Props) {
   const styles = useStyles();
   const { name, startDate, endDate, homeCurrency, total } = trip;
   const unconverted = formatUnconverted(total, homeCurrency);
   return (
     <View>
-      <TappableCard onPress={onOpen} style={styles.trip}>
+      <TappableCard onPress={onOpen} style={[styles.trip, isInProgress && styles.inProgress]}>
         <View style={styles.tripTop}>
-          <IconTile icon={trip.isSample ? 'flask-outline' : 'airplane-outline'} />
+          <IconTile icon={isInProgress ? 'mic' : trip.isSample ? 'flask-outline' : 'airplane-outline'} />
           <View style={styles.words}>
             <AppText variant="name">{name}</AppText>
-            <AppText variant="caption">{formatDayRange(startDate, endDate)}</AppText>
+            <View style={styles.dates}>
+              <AppText variant="caption">{formatDayRange(startDate, endDate)}</AppText>
+              {isInProgress && <Badge label="In progress" />}
+            </View>
           </View>
         </View>
         <View style={styles.tripTotal}>

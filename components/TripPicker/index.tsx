@@ -3,8 +3,10 @@ import { AppText } from '@/components/Shared/AppText';
 import { Button, IconButton } from '@/components/Shared/Button';
 import { EmptyState } from '@/components/Shared/EmptyState';
 import { Screen } from '@/components/Shared/Screen';
+import { OpenTripFileButton } from '@/components/Sync/OpenTripFile';
 import { TripForm } from '@/components/TripForm';
 import { useRecoveredPhoto } from '@/lib/hooks/photos/useRecoveredPhoto';
+import { useTalkLink } from '@/lib/hooks/picker/useTalkLink';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useSheet } from '@/lib/hooks/useSheet';
 import type { TripFormSubject } from '@/lib/hooks/useTripForm';
@@ -12,29 +14,41 @@ import { useTripPicker } from '@/lib/hooks/useTripPicker';
 import type { Trip } from '@/types/trip';
 import { CalendarButton } from './CalendarButton';
 import { useStyles } from './style';
+import { TalkFooter } from './TalkFooter';
 import { TripCard } from './TripCard';
 import { TripMenu } from './TripMenu';
 
 export function TripPicker() {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { isLoading, hasTrips, years, range, setRange, lastHomeCurrency, mayBeCleared, addSample } = useTripPicker();
+  const { isLoading, hasTrips, years, range, setRange, lastHomeCurrency, mayBeCleared, addSample, inProgress } =
+    useTripPicker();
   useRecoveredPhoto();
+  useTalkLink();
   const form = useSheet<TripFormSubject>();
   const menu = useSheet<Trip>();
   const create = () => form.open({ startDate: range?.start, endDate: range?.end, homeCurrency: lastHomeCurrency });
   const canCreate = hasTrips || range;
+  const newTrip = (
+    <Button
+      kind={inProgress ? 'plain' : 'primary'}
+      label={range ? 'New trip on these dates' : 'New trip'}
+      icon="add"
+      onPress={create}
+    />
+  );
 
   return (
     <Screen
       isRoot
       title="Trips"
       actions={
-        <IconButton label="Settings" icon="settings-outline" onPress={() => navigation.navigate('Settings', {})} />
+        <>
+          {hasTrips && <IconButton label="Search" icon="search" onPress={() => navigation.navigate('Search', {})} />}
+          <IconButton label="Settings" icon="settings-outline" onPress={() => navigation.navigate('Settings', {})} />
+        </>
       }
-      footer={
-        canCreate && <Button label={range ? 'New trip on these dates' : 'New trip'} icon="add" onPress={create} />
-      }
+      footer={inProgress ? <TalkFooter trip={inProgress}>{newTrip}</TalkFooter> : canCreate && newTrip}
     >
       <CalendarButton range={range} onChange={setRange} />
       {!isLoading && !canCreate && (
@@ -63,12 +77,14 @@ export function TripPicker() {
             <TripCard
               key={trip.id}
               trip={trip}
+              isInProgress={trip === inProgress}
               onOpen={() => navigation.navigate('Trip', { tripId: trip.id })}
               onMore={() => menu.open(trip)}
             />
           ))}
         </Fragment>
       ))}
+      {!isLoading && <OpenTripFileButton />}
       {mayBeCleared && (
         <AppText variant="caption" isCentered style={styles.footnote}>
           This browser has not promised to keep your trips, and a private window forgets them. Back them up to a file

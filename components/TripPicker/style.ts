@@ -23,6 +23,9 @@ export const useStyles = themedStyles((colors) => ({
   },
   words: { flex: 1, gap: 3 },
   trip: { gap: 12 },
+  inProgress: { borderColor: colors.accentEdge },
+  dates: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 3 },
+  talkRow: { flexDirection: 'row', alignItems: 'center', gap: 18, paddingRight: 6 },
   tripTop: { flexDirection: 'row', alignItems: 'center', gap: 12, marginRight: SIZE.touch - 12 },
   tripTotal: {
     flexDirection: 'row',

@@ -16,13 +16,13 @@ function isFromPointer({ nativeEvent }: GestureResponderEvent) {
   return 'touches' in nativeEvent || Boolean((nativeEvent as { detail?: number }).detail);
 }
 
-export function TalkButton({ talk }: { talk: Talk }) {
+export function TalkButton({ talk, testID = 'talk' }: { talk: Talk; testID?: string }) {
   const styles = useStyles();
   const { hold, level } = talk;
   const isHeld = hold?.phase === 'held';
 
   const gesture = Gesture.LongPress()
-    .withTestId('talk')
+    .withTestId(testID)
     .runOnJS(true)
     .minDuration(0)
     .maxDistance(ANY_DISTANCE)

@@ -71,6 +71,8 @@ export const TOURS: Record<string, (page: Page, stop: Stop) => Promise<void>> = 
     await visit('waiting entry', () => Promise.resolve());
     await visit('own rate', 'Use own rate', 'Close');
     await visit('selecting', () => press('Select', 'Select all'));
+    await visit('bulk category', 'Set category', 'Close');
+    await visit('bulk delete', 'Delete', 'Cancel');
     await visit('bulk sharers', 'Set sharers', 'Close', 'Stop selecting');
     await expenseRow(page, 'Flights home').click();
     await visit('expense', () => addPhotos(page, 2));
@@ -135,5 +137,9 @@ export const TOURS: Record<string, (page: Page, stop: Stop) => Promise<void>> = 
     await visit('plan', () => openPlan(page), 'Back');
     await visit('trip options', 'Trip options', 'Close');
     await visit('trips', () => press('Back'));
+    await visit('search', 'Search');
+    await visit('nothing found', () => field(page, 'Search expenses').fill('zzz'));
+    await visit('found', () => field(page, 'Search expenses').fill('an'), 'Back');
+    await visit('holding on the picker', () => holdAndSpeak(page, 'lunch 15 dollars card'));
   },
 };

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { tripInProgress } from '@/lib/domain/talkShortcut';
 import { overlaps, type DayRange } from '@/lib/domain/trips';
 import { addSampleTrip } from '@/lib/services/sampleTrip';
 import type { TripSummary } from '@/lib/storage/queries/trips';
@@ -32,6 +33,7 @@ export function useTripPicker() {
     isLoading: !trips,
     hasTrips,
     years: [...years],
+    inProgress: tripInProgress(trips ?? [], today),
     range,
     setRange,
     addSample,

@@ -9,14 +9,21 @@ import { useToast } from '../useToast';
 import { useHold } from './useHold';
 import { useSpeechStatus } from './useSpeechStatus';
 
+/** A hold that has ended with words, or with a recording whose words are still to come. */
+export interface Captured {
+  outcome: Extract<HoldOutcome, { type: 'heard' | 'recorded' }>;
+  moment: Moment;
+}
+
+export const READY_TO_TALK = 'Ready. Hold the button while you speak.';
+
 /** The talk button: a hold where the user can talk, and otherwise the permission question or the reason why not. */
-export function useTalk(tripId: Id, onHeard: (utterance: Utterance, moment: Moment) => void) {
+export function useTalkButton(tripId: Id, onCaptured: (captured: Captured) => void) {
   const { doors, clock } = useServices();
   const { speech, haptics } = doors;
   const toast = useToast();
   const { status, canTalk, recheck } = useSpeechStatus();
   const help = useSheet<SpeechObstacle>();
-  const [recordings, setRecordings] = useState(0);
   const finger = useRef<{ onLift?: () => void } | null>(null);
 
   // A sheet that opened under the finger would take its lifting for a tap.
@@ -31,18 +38,8 @@ export function useTalk(tripId: Id, onHeard: (utterance: Utterance, moment: Mome
     else toast({ message: "Didn't catch that" });
   }
 
-  async function transcribe({ finish, ending }: Extract<HoldOutcome, { type: 'recorded' }>) {
-    const moment = clock.now();
-    setRecordings((count) => count + 1);
-    const transcripts = await finish().catch(() => null);
-    setRecordings((count) => count - 1);
-    if (transcripts?.length) onHeard({ transcripts, ending }, moment);
-    else miss(transcripts ? undefined : 'broken');
-  }
-
   const { hold, isHolding, level, send } = useHold(tripId, (outcome: HoldOutcome) => {
-    if (outcome.type === 'heard') onHeard(outcome, clock.now());
-    else if (outcome.type === 'recorded') void transcribe(outcome);
+    if (outcome.type === 'heard' || outcome.type === 'recorded') onCaptured({ outcome, moment: clock.now() });
     else if (outcome.type === 'cancelled') toast({ message: 'Cancelled' });
     else miss(outcome.type === 'blocked' ? outcome.obstacle : undefined);
   });
@@ -50,7 +47,7 @@ export function useTalk(tripId: Id, onHeard: (utterance: Utterance, moment: Mome
   async function explain(found: SpeechStatus) {
     if (found === 'needsPermission') await speech.requestPermission().catch(() => undefined);
     const latest = found === 'needsPermission' ? await recheck() : found;
-    if (latest === 'ready') toast({ message: 'Ready. Hold the button while you speak.' });
+    if (latest === 'ready') toast({ message: READY_TO_TALK });
     else help.open(latest === 'needsPermission' ? 'denied' : latest);
   }
 
@@ -74,9 +71,8 @@ export function useTalk(tripId: Id, onHeard: (utterance: Utterance, moment: Mome
     hold,
     isHolding,
     level,
-    /** How many holds still wait for their words. */
-    recordings,
     help,
+    miss,
     press() {
       if (finger.current) return;
       finger.current = {};
@@ -95,4 +91,26 @@ export function useTalk(tripId: Id, onHeard: (utterance: Utterance, moment: Mome
   };
 }
 
-export type Talk = ReturnType<typeof useTalk>;
+export type Talk = ReturnType<typeof useTalkButton>;
+
+/** The talk button, with each hold turned into words. */
+export function useTalk(tripId: Id, onHeard: (utterance: Utterance, moment: Moment) => void) {
+  const [recordings, setRecordings] = useState(0);
+  const button = useTalkButton(tripId, (captured) => void hear(captured));
+
+  async function hear({ outcome, moment }: Captured) {
+    if (outcome.type === 'heard') return onHeard(outcome, moment);
+    setRecordings((count) => count + 1);
+    const transcripts = await outcome.finish().catch(() => null);
+    setRecordings((count) => count - 1);
+    if (transcripts?.length) onHeard({ transcripts, ending: outcome.ending }, moment);
+    else button.miss(transcripts ? undefined : 'broken');
+  }
+
+  return {
+    ...button,
+    hear,
+    /** How many holds still wait for their words. */
+    recordings,
+  };
+}

@@ -4,6 +4,7 @@ import { messageOf, Refusal } from '@/lib/domain/errors';
 import { tidyText } from '@/lib/domain/text';
 import type { Id, Moment } from '@/types/basics';
 import type { Utterance } from '@/types/speech';
+import { usePassedSpeech } from '../picker/passedSpeech';
 import { useAction } from '../useAction';
 import { useServices } from '../useServices';
 import { useSheet } from '../useSheet';
@@ -53,6 +54,7 @@ export function useVoiceCapture(tripId: Id) {
   }
 
   const talk = useTalk(tripId, (utterance, moment) => void log(utterance, moment));
+  usePassedSpeech(tripId, (captured) => void talk.hear(captured));
   const isFocused = useIsFocused();
   useLayoutEffect(() => {
     isFree.current = () => isFocused && !talk.isHolding() && question.phase !== 'open';
