@@ -51,7 +51,7 @@ export function CountSheet({ control, trip, cash: { holdings, people }, first }:
           label="Which cash"
           options={holdings.map((each) => ({
             id: keyOf(each),
-            name: `${purseName(each.ownerId, people, trip.mePersonId)} · ${each.currency}`,
+            name: `${purseName(each.ownerId, people, trip.mePersonId, trip)} · ${each.currency}`,
           }))}
           value={key}
           onChange={(chosen) => {

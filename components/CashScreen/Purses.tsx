@@ -9,7 +9,7 @@ import { HoldingRow } from './HoldingRow';
 export function Purses({ trip, cash: { books, holdings, people } }: { trip: Trip; cash: TripCash }) {
   const rateOf = ownersRatesOf(books.exchanges, books.home);
   return [...new Set(holdings.map(({ ownerId }) => ownerId))].map((ownerId) => (
-    <Section key={ownerId ?? ''} title={purseName(ownerId, people, trip.mePersonId)}>
+    <Section key={ownerId ?? ''} title={purseName(ownerId, people, trip.mePersonId, trip)}>
       {holdings
         .filter((holding) => holding.ownerId === ownerId)
         .map((holding) => (

@@ -40,7 +40,7 @@ function Cash({ trip, cash, onEdit }: { trip: Trip; cash: TripCash; onEdit: (exc
   const leading = leadingHolding(holdings, trip);
   const first = leading ?? holdings[0];
   const waiting = awaitingDayRate(exchanges, home);
-  const ownerOf = ({ ownerId }: Exchange) => (ownerId ? partyName(ownerId, people) : hasFund ? 'Whose?' : null);
+  const ownerOf = ({ ownerId }: Exchange) => (ownerId ? partyName(ownerId, people, trip) : hasFund ? 'Whose?' : null);
   return (
     <>
       {leading && (

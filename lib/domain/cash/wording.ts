@@ -1,7 +1,7 @@
 import { figureIn, formatMoney } from '@/lib/domain/money/format';
 import { gaveRateOf, isUnpriced } from '@/lib/domain/rates/cashRates';
 import { formatExchangeRate, formatRate } from '@/lib/domain/rates/formatRate';
-import { partyName } from '@/lib/domain/settlement/parties';
+import { partyName, type PartyNames } from '@/lib/domain/settlement/parties';
 import { countOf } from '@/lib/domain/text';
 import type { CurrencyCode } from '@/types/basics';
 import type { CashFlow, Holding, OwnerId } from '@/types/cash';
@@ -28,9 +28,9 @@ export const describeFlows = (holding: Holding): string =>
     .join(' · ');
 
 /** "My cash", "Ben’s cash", "Team fund". */
-export function purseName(ownerId: OwnerId, people: Person[], meId: OwnerId): string {
+export function purseName(ownerId: OwnerId, people: Person[], meId: OwnerId, names?: PartyNames): string {
   if (ownerId === null || ownerId === meId) return 'My cash';
-  return partyName(ownerId, people) + (ownerId === FUND ? '' : '’s cash');
+  return partyName(ownerId, people, names) + (ownerId === FUND ? '' : '’s cash');
 }
 
 /** "¥30,000 for $200.00", "¥30,000 withdrawn". */
