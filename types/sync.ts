@@ -78,7 +78,7 @@ export type SyncStatus =
 export interface RestoreChoice {
   key: string;
   recordId: Id;
-  action: 'bringBack' | 'change' | 'delete';
+  action: 'add' | 'bringBack' | 'change' | 'delete';
   title: string;
   detail: string;
   /** Ticked to begin with. */

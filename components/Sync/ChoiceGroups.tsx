@@ -8,6 +8,7 @@ import { themedStyles } from '@/lib/hooks/useTheme';
 import type { RestoreChoice } from '@/types/sync';
 
 const GROUPS: [RestoreChoice['action'], { heading: string; hint: string }][] = [
+  ['add', { heading: 'Add', hint: 'New cash, which can change the rate of cash expenses.' }],
   ['bringBack', { heading: 'Bring back', hint: 'Deleted on this device, and still in the file.' }],
   ['change', { heading: 'Change', hint: 'The file has a later version.' }],
   ['delete', { heading: 'Delete', hint: 'Deleted where the file was made, and still here.' }],

@@ -44,7 +44,9 @@ function Progress({ step, done }: RestoreProgress) {
 function WhoAreYou({ tripName, people, answer }: Extract<RestoreStage, { step: 'identifying' }>) {
   return (
     <>
-      <AppText tone="secondary">In {tripName}, “me” and “my own money” will mean this person.</AppText>
+      <AppText tone="secondary">
+        These are the people of “{tripName}”. When you say “me” or “my own money”, it will mean the one you pick.
+      </AppText>
       <View>
         {people.map(({ id, name }) => (
           <ListRow key={id} title={name} icon="person-outline" onPress={() => answer(id)} />

@@ -122,7 +122,7 @@ const PORTRAITS: { [K in keyof Portrayed]: (record: Portrayed[K], words: Wording
     const aspects = { Gave, Got, Date: formatDay(exchange.day), 'Whose money': named(exchange.ownerId ?? null, words) };
     return {
       title: exchange.isWithdrawal ? describeExchange(exchange, words.home) : `Exchange of ${Gave} for ${Got}`,
-      summary: `${aspects.Date} · Sets the rate of cash expenses`,
+      summary: [aspects.Date, aspects['Whose money'], 'Sets the cash rate'].filter(Boolean).join(' · '),
       aspects: {
         ...aspects,
         Kind: exchange.isWithdrawal ? 'withdrawal' : 'exchange',

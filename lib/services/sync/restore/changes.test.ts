@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
 import { describeRestored } from '@/lib/domain/sync/describe';
+import { createExchanges } from '@/lib/services/rates/exchanges';
 import { freezeRates } from '@/lib/services/rates/freeze';
 import { cacheTable } from '@/lib/storage/queries/ratesCache';
 import { expenseInput, TODAY, tripInput } from '@/test/support/core';
+import { exchangeInput } from '@/test/support/rates';
 import { createDevice } from '@/test/sync/device';
 
 const DUES = { amount: '600', currency: 'EUR' };
@@ -62,4 +64,23 @@ test('a rate that the other device failed to get later on is not offered as a ch
   await editFirst(tablet, 'expenses', { rateStatus: 'missing', rateProblem: 'offline' }, { background: true });
   await phone.restore(await tablet.backUp());
   expect(await phone.list('expenses')).toMatchObject([fetched]);
+});
+
+test('the figures that a new exchange moved are one choice, apart from a real edit', async () => {
+  const { phone, tablet, trip } = await twoCopies();
+  await createExchanges(phone).addExchange(trip.id, exchangeInput('100 EUR', '800 GTQ'));
+  const cash = expenseInput({ item: 'Tacos', amount: '80', currency: 'GTQ', paymentMethodId: 'cash' });
+  for (let count = 0; count < 5; count++) await phone.expenses.add(trip.id, cash);
+  await tablet.restore(await phone.backUp(), (choices) => choices);
+  await createExchanges(tablet).addExchange(trip.id, exchangeInput('100 EUR', '1200 GTQ'));
+  await editFirst(tablet, 'expenses', { note: 'With Ana' });
+  await phone.restore(await tablet.backUp(), (choices) => {
+    expect(choices).toMatchObject([
+      { action: 'add' },
+      { title: 'Lunch' },
+      { title: 'A newer rate for 5 entries', detail: `Lisbon\n${'Tacos: €10.00 → €8.00\n'.repeat(3)}and 2 more` },
+    ]);
+    return choices;
+  });
+  expect(await phone.contents()).toEqual(await tablet.contents());
 });

@@ -1,5 +1,5 @@
 import { copySuffix } from '@/lib/domain/sync/lineage';
-import { deletedAmong, isDeleted, livingId } from '@/lib/storage/queries/syncRecords';
+import { CHILD_KINDS, deletedAmong, isDeleted, livingId } from '@/lib/storage/queries/syncRecords';
 import type { Reader } from '@/lib/storage/reader';
 import type { Kind } from '@/lib/storage/records';
 import type { Id } from '@/types/basics';
@@ -26,13 +26,17 @@ async function withLivingTrip(ledger: Reader, snapshot: Snapshot): Promise<Snaps
 export async function withLivingIds(ledger: Reader, original: Snapshot) {
   const snapshot = await withLivingTrip(ledger, original);
   const newIds = new Map<Id, Id>();
-  for (const kind of RETURNING_KINDS) {
+  const gone = new Set<Id>();
+  for (const kind of CHILD_KINDS) {
     const deleted = await deletedAmong(
       ledger,
       kind,
       snapshot.records[kind].map(({ id }) => id),
     );
-    for (const id of deleted) newIds.set(id, await livingId(ledger, kind, id));
+    for (const id of deleted) {
+      if (RETURNING_KINDS.includes(kind)) newIds.set(id, await livingId(ledger, kind, id));
+      else gone.add(id);
+    }
   }
   const living = (id: Id) => newIds.get(id) ?? id;
   const renewed = RETURNING_KINDS.map((kind) => [
@@ -49,5 +53,6 @@ export async function withLivingIds(ledger: Reader, original: Snapshot) {
   return {
     snapshot: { ...snapshot, records: { ...snapshot.records, ...Object.fromEntries(renewed), photos } } as Snapshot,
     returning: new Set([...tripIds, ...newIds.values()]),
+    gone,
   };
 }

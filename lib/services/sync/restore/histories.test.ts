@@ -57,5 +57,5 @@ test('after any use of two devices, a restore changes nothing unpicked, and any 
     assertWhole(contents);
     expect(Object.keys(contents.files)).toEqual(contents.photos.map(({ fileName }) => fileName).sort());
   }
-  expect(offered).toEqual(new Set(['bringBack', 'change', 'delete']));
+  expect(offered).toEqual(new Set(['add', 'bringBack', 'change', 'delete']));
 }, 120_000);

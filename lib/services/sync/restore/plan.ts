@@ -1,9 +1,10 @@
 import { UNNAMED } from '@/lib/domain/lists';
 import { describeCounts } from '@/lib/domain/sync/describe';
-import { describeDifference, differencesOf, onlyLacksRate } from '@/lib/domain/sync/differences';
+import { describeDifference, differencesOf, onlyLacksRate, type Difference } from '@/lib/domain/sync/differences';
 import { originOf } from '@/lib/domain/sync/lineage';
 import { mergeRecord } from '@/lib/domain/sync/merge';
 import { portraitOf, type Wording } from '@/lib/domain/sync/portraits';
+import { repeatedTicks } from '@/lib/domain/sync/ticks';
 import { kindsOf } from '@/lib/storage/queries/syncRecords';
 import { byKind, tableOf, type Kind, type Stamped } from '@/lib/storage/records';
 import type { Id } from '@/types/basics';
@@ -12,6 +13,7 @@ import { pace } from '../pace';
 import type { Snapshot } from '../snapshot';
 import { RETURNING_KINDS } from './copies';
 import type { Counterparts } from './counterparts';
+import { isFrozenBy, isReconversion, reconversionChoice, reconversionKey } from './rateChanges';
 
 /** A record is taken outright (true), or if the choice with this key is picked. */
 export type Condition = true | string;
@@ -27,6 +29,8 @@ interface Comparison extends Counterparts {
   snapshot: Snapshot;
   /** The ids under which records that were deleted here would come back. */
   returning: Set<Id>;
+  /** Those that were deleted here and cannot come back. */
+  gone: Set<Id>;
   words: Wording;
 }
 
@@ -37,11 +41,6 @@ const isNobodysWork = (record: Stamped<Kind>, hasTrips: boolean) =>
   'removedAs' in record &&
   !record.stamps.name &&
   (record.name === UNNAMED || (!hasTrips && Object.keys(record.stamps).length === 0));
-
-const isProvisional = (record: Stamped<Kind>) =>
-  'rateProvisional' in record ? record.rateProvisional : 'gaveRate' in record && !!record.gaveRate?.isProvisional;
-
-const isFrozenBy = (here: Stamped<Kind>, merged: Stamped<Kind>) => isProvisional(here) && !isProvisional(merged);
 
 function photoCounts(photos: Stamped<'photos'>[]) {
   const counts = new Map<Id, number>();
@@ -58,18 +57,17 @@ export async function planSnapshot(comparison: Comparison): Promise<Plan> {
   // A trip's or an expense's choice covers all that is in it.
   const [addedWith, deletedWith] = [new Map<Id | null, string>(), new Map<Id | null, string>()];
   let [tripAddedWith, tripDeletedWith]: (string | undefined)[] = [];
+  const reconverted: Difference[] = [];
+  // A payment that both devices marked is kept once by the merge itself, which is no deletion to ask about.
+  const newPayments = snapshot.records.handovers.filter(({ id }) => !stored.handovers.has(id) && !returning.has(id));
+  const repeats = new Set(repeatedTicks([...stored.handovers.values(), ...newPayments]));
 
   function offer(action: RestoreChoice['action'], kind: Kind, record: Stamped<Kind>, lines: string[]): string {
     const { title, summary } = portraitOf(kind, record, words);
     const key = `${action} ${kind} ${record.id}`;
     const whereabouts = [kind !== 'trips' && trip?.name, summary].filter(Boolean).join(' · ');
-    plan.choices.push({
-      key,
-      recordId: record.id,
-      action,
-      title,
-      detail: [whereabouts, ...lines].filter(Boolean).join('\n'),
-    });
+    const detail = [whereabouts, ...lines].filter(Boolean).join('\n');
+    plan.choices.push({ key, recordId: record.id, action, title, detail });
     return key;
   }
 
@@ -105,20 +103,23 @@ export async function planSnapshot(comparison: Comparison): Promise<Plan> {
       if (kind === 'trips') tripAddedWith = key;
       return key;
     }
-    return kind === 'exchanges' && comparison.hasForeignMoney
-      ? offer('change', kind, record, ['New to this device'])
-      : true;
+    return kind === 'exchanges' && comparison.hasForeignMoney ? offer('add', kind, record, []) : true;
   }
 
   function planChange(kind: Kind, here: Stamped<Kind>, there: Stamped<Kind>): Condition | undefined {
     const merged = mergeRecord<Stamped<Kind>>(tableOf(kind).groups, here, there);
     if (merged === here) return undefined;
     if (isNobodysWork(here, comparison.hasTrips)) return true;
-    const differences = differencesOf(portraitOf(kind, here, words), portraitOf(kind, merged, words));
+    const before = portraitOf(kind, here, words);
+    const differences = differencesOf(before, portraitOf(kind, merged, words));
     // A rate that was frozen there looks the same today, and would otherwise move here tomorrow.
     if (differences.length === 0) return isFrozenBy(here, merged) || undefined;
     if (onlyLacksRate(here, differences)) return true;
     if (onlyLacksRate(merged, differences)) return undefined;
+    if (trip && isReconversion([here, merged], differences)) {
+      reconverted.push(...differences.map((difference) => ({ ...difference, label: before.title })));
+      return reconversionKey(trip);
+    }
     const isDeletion =
       'removedAs' in merged && 'removedAs' in here && merged.removedAs === 'deleted' && !here.removedAs;
     return offer(isDeletion ? 'delete' : 'change', kind, here, differences.map(describeDifference));
@@ -134,7 +135,7 @@ export async function planSnapshot(comparison: Comparison): Promise<Plan> {
       const isFollowed = origins.has(originOf(id));
       const isBack = isFollowed && RETURNING_KINDS.includes(kind);
       // Any other marker is left out, since sync would carry it to a device that has the record.
-      if (!here && !isFollowed) continue;
+      if ((!here && !isFollowed) || repeats.has(id)) continue;
       const condition = here
         ? planDeletion(kind, here, isBack)
         : kind === 'trips' && tripDeletedWith
@@ -144,6 +145,7 @@ export async function planSnapshot(comparison: Comparison): Promise<Plan> {
       plan.markers.push({ kind, id, condition });
     }
     for (const record of records) {
+      if (comparison.gone.has(record.id)) continue;
       const here = stored[kind].get(record.id);
       const condition = here
         ? planChange(kind, here, record)
@@ -153,6 +155,7 @@ export async function planSnapshot(comparison: Comparison): Promise<Plan> {
       await pace();
     }
   }
+  if (trip && reconverted.length > 0) plan.choices.push(reconversionChoice(trip, reconverted));
   return plan;
 }
 

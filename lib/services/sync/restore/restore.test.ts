@@ -116,7 +116,7 @@ test('an exchange that would convert expenses here again is asked about', async 
   await phone.expenses.add(lisbon.id, expenseInput({ currency: 'USD', paymentMethodId: 'cash' }));
   const exchange = { id: 'changed', tripId: lisbon.id, ...exchangeInput('100 EUR', '200 USD'), gaveRate: null };
   await tablet.repository.write((ledger) => ledger.put('exchanges', [exchange]));
-  expect(await offered(phone, await tablet.backUp())).toEqual([expect.stringMatching(/^change Exchange of €100.00/)]);
+  expect(await offered(phone, await tablet.backUp())).toEqual([expect.stringMatching(/^add Exchange of €100.00/)]);
   expect(await phone.list('exchanges')).toEqual([]);
 });
 

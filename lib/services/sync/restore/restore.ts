@@ -30,10 +30,10 @@ const PHOTO_WEIGHT = 50;
 const READING = 0.8;
 
 async function compare(repository: Repository, incoming: Snapshot, listNames: Map<Id, string>) {
-  const { snapshot, returning } = await repository.read((ledger) => withLivingIds(ledger, incoming));
+  const { snapshot, ...deletedHere } = await repository.read((ledger) => withLivingIds(ledger, incoming));
   const counterparts = await readCounterparts(repository, snapshot);
   const words = wordingOf(snapshot, counterparts, listNames);
-  const plan = await planSnapshot({ ...counterparts, snapshot, returning, words });
+  const plan = await planSnapshot({ ...counterparts, ...deletedHere, snapshot, words });
   return { ...counterparts, snapshot, plan };
 }
 

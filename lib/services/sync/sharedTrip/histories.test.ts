@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { sharedTripId, uncopied } from '@/lib/domain/sync/lineage';
+import { passOnSome, uniteNamesakes } from '@/lib/services/listHeirs';
 import { createHistory, userActions } from '@/test/sync/actions';
 import { twoLeaders } from '@/test/sync/leaders';
 import { assertWhole } from '@/test/sync/promises';
@@ -40,6 +41,9 @@ test('whatever two leaders do between swaps, they end with the same books and th
 
     async function send(from, to) {
       const theirs = (await from.list('trips')).find(isOf(trip));
+      // The random user can make two entries of one name, which the screens refuse.
+      await to.repository.write(uniteNamesakes);
+      while (!(await to.repository.write(passOnSome)));
       const before = privateLifeOf(await to.contents(), trip);
       await to.open(theirs ? await from.shareTrip(theirs.id) : first);
       assertWhole(await to.contents());

@@ -22,5 +22,6 @@ export function candidatesForMe(whole: Snapshot, taken: Snapshot, { trip, stored
   if (trip?.mePersonId || whole.records.people.some(({ id }) => stored.people.has(id))) return [];
   if (currentPeople(taken.records.people).length === 0) return [];
   const inOrder = (people: Person[]) => currentPeople(people).sort((one, other) => one.sortOrder - other.sortOrder);
-  return [...inOrder([...stored.people.values()]), ...inOrder(taken.records.people)];
+  const staying = [...stored.people.values()].filter(({ id }) => !taken.deleted.people.includes(id));
+  return [...inOrder(staying), ...inOrder(taken.records.people)];
 }

@@ -133,7 +133,15 @@ test('a line of the plan that both marked as paid is one payment', async () => {
   for (const leader of [ana, ben]) await leader.handovers.markPaid(trip.id, (await planOn(leader))[0]);
   expect(await ana.open(await ben.share())).toMatchObject({ handovers: 0 });
   await ben.open(await ana.share());
+  expect(ben.offered).toEqual([]);
   expect([await ana.list('handovers'), await ben.list('handovers')]).toMatchObject(Array(2).fill([{ amount: '7.5' }]));
+});
+
+test('people who were removed here neither count as new nor are offered as the user', async () => {
+  const { ana, ben, anaId, benId } = await twoLeaders();
+  await ben.open(await ana.share());
+  for (const id of [anaId, benId]) await ana.people.remove(id);
+  expect([await ana.open(await ben.share()), ana.asked]).toMatchObject([{ people: 0 }, []]);
 });
 
 test('cancelling at "Which one are you?" leaves nothing behind', async () => {
