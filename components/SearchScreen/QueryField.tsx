@@ -1,8 +1,8 @@
-import { useRef } from 'react';
-import { TextInput, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { View, type TextInput } from 'react-native';
+import { BareInput } from '@/components/Shared/BareInput';
 import { IconButton } from '@/components/Shared/Button';
 import { Icon } from '@/components/Shared/Icon';
-import { useTheme } from '@/lib/hooks/useTheme';
 import { useStyles } from './style';
 
 interface Props {
@@ -13,28 +13,27 @@ interface Props {
 
 export function QueryField({ onChange, ...props }: Props) {
   const styles = useStyles();
-  const colors = useTheme();
   const input = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
   function clear() {
     onChange('');
     input.current?.focus();
   }
   return (
-    <View style={styles.pill}>
+    <View style={[styles.pill, isFocused && styles.focused]}>
       <Icon name="search" size={18} tone="secondary" />
-      <TextInput
+      <BareInput
         {...props}
         ref={input}
         aria-label="Search expenses"
         placeholder="Search"
-        placeholderTextColor={colors.secondary}
-        selectionColor={colors.accent}
-        keyboardAppearance={colors.scheme}
         enterKeyHint="search"
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={styles.input}
       />
       {props.value !== '' && <IconButton kind="quiet" label="Clear" icon="close-circle" onPress={clear} />}

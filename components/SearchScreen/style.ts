@@ -1,4 +1,4 @@
-import { FONTS, RADIUS, SIZE } from '@/lib/constants/theme';
+import { RADIUS, SIZE } from '@/lib/constants/theme';
 import { themedStyles } from '@/lib/hooks/useTheme';
 
 export const useStyles = themedStyles((colors) => ({
@@ -12,20 +12,11 @@ export const useStyles = themedStyles((colors) => ({
     paddingRight: 4,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
-    borderColor: colors.accent,
+    borderColor: colors.accentEdge,
     backgroundColor: colors.card,
-    boxShadow: `0 4px 16px ${colors.accentEdge}`,
   },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 50,
-    color: colors.text,
-    fontFamily: FONTS.regular,
-    fontSize: 17,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  focused: { borderColor: colors.accent, boxShadow: `0 4px 16px ${colors.accentEdge}` },
+  input: { minHeight: 50, fontSize: 17 },
   sum: { alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: 4 },
   sumFigure: { fontSize: 32, letterSpacing: -0.8 },
   heading: { paddingTop: 6, paddingBottom: 5 },

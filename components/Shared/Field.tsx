@@ -1,8 +1,9 @@
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, View, type TextInput, type TextInputProps } from 'react-native';
 import { FONTS } from '@/lib/constants/theme';
-import { themedStyles, useTheme } from '@/lib/hooks/useTheme';
+import { themedStyles } from '@/lib/hooks/useTheme';
 import { AppText } from './AppText';
+import { BareInput } from './BareInput';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
@@ -48,19 +49,15 @@ export function TextField({ label, error, hint, trailing, style, ref, autoFocus,
     return () => clearTimeout(timer);
   }, [focusesLate]);
   const styles = useStyles();
-  const colors = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} error={error} hint={hint}>
       <View style={[styles.line, isFocused && styles.focused, !!error && styles.invalid]}>
-        <TextInput
+        <BareInput
           ref={input}
           autoFocus={autoFocus && !focusesLate}
           aria-label={label}
           aria-invalid={!!error}
-          placeholderTextColor={colors.secondary}
-          selectionColor={colors.accent}
-          keyboardAppearance={colors.scheme}
           {...props}
           onFocus={(event) => {
             setIsFocused(true);
@@ -130,8 +127,7 @@ const useStyles = themedStyles((colors) => ({
   focused: { borderBottomColor: colors.accent, boxShadow: `0 1px 0 ${colors.accent}` },
   invalid: { borderBottomColor: colors.bad },
   value: { flex: 1, minWidth: 0, color: colors.text, fontFamily: FONTS.regular, fontSize: 18 },
-  // The underline shows the focus.
-  input: { paddingVertical: 12, paddingHorizontal: 0, outlineWidth: 0, outlineStyle: 'solid' },
+  input: { paddingVertical: 12, paddingHorizontal: 0 },
   placeholder: { color: colors.secondary },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 16 },
   cell: { flexGrow: 1, flexBasis: 134 },

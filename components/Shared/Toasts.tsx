@@ -10,13 +10,14 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 
 const GLANCE_MS = 3500;
+const GLANCE_LENGTH = 50;
 const READ_AND_ACT_MS = 8000;
 
 const CurrentToast = createContext<Toast | null>(null);
 
 export const IsUnderSheet = createContext(false);
 
-const takesAGlance = ({ isError, action }: Toast) => !isError && !action;
+const takesAGlance = ({ message, isError, action }: Toast) => !isError && !action && message.length <= GLANCE_LENGTH;
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
@@ -33,15 +34,14 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   );
 }
 
-function ToastBody({ toast: { message, isError, action } }: { toast: Toast }) {
+function ToastBody({ toast }: { toast: Toast }) {
+  const { message, isError, action } = toast;
   const styles = useStyles();
   const show = useToast();
   return (
     <View style={[styles.toast, !action && styles.seeThrough]} role="alert">
       {isError && <Icon name="alert-circle" tone="bad" />}
-      <AppText isCentered={!isError && !action} style={styles.message}>
-        {message}
-      </AppText>
+      <AppText style={[styles.message, takesAGlance(toast) && styles.glance]}>{message}</AppText>
       {action && (
         <Button
           kind="quiet"
@@ -99,4 +99,5 @@ const useStyles = themedStyles((colors) => ({
   },
   seeThrough: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: 11 },
+  glance: { paddingVertical: 4, textAlign: 'center' },
 }));

@@ -48,7 +48,15 @@ export function TripPicker() {
           <IconButton label="Settings" icon="settings-outline" onPress={() => navigation.navigate('Settings', {})} />
         </>
       }
-      footer={inProgress ? <TalkFooter trip={inProgress}>{newTrip}</TalkFooter> : canCreate && newTrip}
+      footer={
+        inProgress ? (
+          <TalkFooter key={inProgress.id} trip={inProgress}>
+            {newTrip}
+          </TalkFooter>
+        ) : (
+          canCreate && newTrip
+        )
+      }
     >
       <CalendarButton range={range} onChange={setRange} />
       {!isLoading && !canCreate && (

@@ -56,9 +56,7 @@ async function readTrip(repository: Repository, tripId: Id): Promise<Searchable[
   return ids.flatMap((id) => entries.get(id) ?? []);
 }
 
-function entriesOf(repository: Repository, { id, version }: TripVersion): Promise<Searchable[]> {
-  const prepared: Prepared = preparedFor.get(repository) ?? new Map();
-  preparedFor.set(repository, prepared);
+function entriesOf(repository: Repository, prepared: Prepared, { id, version }: TripVersion): Promise<Searchable[]> {
   const known = prepared.get(id);
   if (known?.version === version) return known.entries;
   const entries = readTrip(repository, id);
@@ -69,10 +67,14 @@ function entriesOf(repository: Repository, { id, version }: TripVersion): Promis
 
 /** What a query finds in a trip, or in all of them. An empty one finds nothing, and readies them for the next. */
 export async function searchExpenses(repository: Repository, query: string, tripId?: Id): Promise<Found> {
+  const prepared: Prepared = preparedFor.get(repository) ?? new Map();
+  preparedFor.set(repository, prepared);
+  // Else each of a sync's many writes would start a reading of its own.
+  await Promise.allSettled([...prepared.values()].map(({ entries }) => entries));
   const trips = await repository.read((ledger) => tripVersions(ledger, tripId));
   const matches = matcherFor(query);
   const byTrip: Searchable[][] = [];
-  for (const trip of trips) byTrip.push((await entriesOf(repository, trip)).filter(matches));
+  for (const trip of trips) byTrip.push((await entriesOf(repository, prepared, trip)).filter(matches));
   const found = byTrip.flat();
   return { ids: found.map(({ id }) => id), totals: totalsOf(found) };
 }

@@ -4,8 +4,11 @@ import { Linking } from 'react-native';
 import { hasOnDeviceModel } from '@/modules/on-device-speech/onDeviceSpeech';
 import { addExpense, createTrip, fill, press } from './ledger';
 import { renderApp } from './renderApp';
+import { openTab } from './team';
 
 const emit = (name, event) => act(async () => native.emit(name, event));
+const follow = (url) =>
+  act(async () => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
 const expectLead = (text) => waitFor(() => expect(screen.getByTestId('lead-figure')).toHaveTextContent(text));
 
 beforeEach(async () => {
@@ -44,13 +47,22 @@ test('what is said on the picker is logged once, by the trip’s own screen', as
 test('the link opens the trip without listening, and keeps a form that was being filled in', async () => {
   await press('Add expense');
   await fill('Item', 'Tram');
-  const listeners = Linking.addEventListener.mock.calls.map(([, listener]) => listener);
-  await act(async () => listeners.forEach((listener) => listener({ url: 'voiceledger://talk?text=tea+3+euros+cash' })));
+  await follow('voiceledger://talk?text=tea+3+euros+cash');
   await screen.findByRole('button', { name: 'Hold to talk' });
   await expectLead('Total spent€0.00');
   expect(native.start).not.toHaveBeenCalled();
   await press('Back');
   expect(await screen.findByLabelText('Item')).toHaveDisplayValue('Tram');
+});
+
+test('the link leads back to the talk button from another tab, each time', async () => {
+  for (const tab of ['Budget', 'People']) {
+    await openTab(tab);
+    await follow('voiceledger://talk');
+    await screen.findByRole('tab', { name: 'Expenses', selected: true });
+  }
+  await press('Back');
+  await screen.findByRole('button', { name: 'New trip' });
 });
 
 test('a row is found by its amount, and a long press starts a selection that deletes it', async () => {
