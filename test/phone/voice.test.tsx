@@ -132,6 +132,28 @@ test('half a price is confirmed when the recogniser ends during the hold', async
   await screen.findByText(/Listening was cut off/);
 });
 
+test.each([
+  ['never answers', async () => undefined],
+  ['answers with an error', () => emit('error', { error: 'client', message: '' })],
+])('half a price is confirmed when stopping the recogniser %s', async (_, answer) => {
+  await launch();
+  await holdAndSpeak('dinner card forty');
+  await lift();
+  await stopped();
+  await answer();
+  await screen.findByText(/Listening was cut off/);
+});
+
+test('growing results that are each marked final are one sentence', async () => {
+  await launch();
+  await holdAndSpeak('');
+  for (const sofar of ['lunch', 'lunch 20', 'lunch 25 euros', 'lunch 25 euros card']) await words(sofar, true);
+  await lift();
+  await stopped();
+  await emit('end');
+  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Saved Lunch, €25.00'));
+});
+
 if (isIos) {
   test('words from before a pause survive a transcript that starts over', async () => {
     await launch();

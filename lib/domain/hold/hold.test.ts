@@ -79,6 +79,14 @@ const sequences = {
     [start, final('lunch'), final('Lunch 15'), final('lunch 15 euros'), final('lunch 15 euros.'), release, end],
     heard('lunch 15 euros.'),
   ],
+  'a number grows from one final to the next': [
+    [start, final('hotel 100'), final('hotel 120'), final('hotel 125 euros'), release, end],
+    heard('hotel 125 euros'),
+  ],
+  'another price for the same item is no repeat': [
+    [start, final('coffee 3'), final('coffee 4 euros'), release, end],
+    heard('coffee 3 coffee 4 euros'),
+  ],
   'a partial repeats the finals before it': [
     [start, final('lunch'), final('15'), partial('lunch 15 euros'), release, end],
     unsettled('lunch 15 euros'),
@@ -86,6 +94,18 @@ const sequences = {
   'iOS starts over after a pause': [
     [start, ...['lunch', 'lunch 15 euros', 'by', 'by card'].map(onOldIos), release, final('by card'), end],
     heard('lunch 15 euros by card'),
+  ],
+  'iOS starts over with a word like the first': [
+    [start, ...['Car rental €80', 'Card'].map(onOldIos), release, final('Card'), end],
+    heard('Car rental €80 Card'),
+  ],
+  'iOS starts over with a number after a count': [
+    [start, ...['2 coffees', '7', '€7 cash'].map(onOldIos), release, final('€7 cash'), end],
+    heard('2 coffees €7 cash'),
+  ],
+  'iOS writes a long price in figures': [
+    [start, ...['Tea four dollars and five cents', 'Tea $4.05'].map(onOldIos), release, end],
+    unsettled('Tea $4.05'),
   ],
   'iOS revises its words': [
     [start, ...['launch', 'lunch fifteen', 'Lunch €15'].map(onOldIos), release, end],

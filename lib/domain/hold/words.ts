@@ -58,23 +58,35 @@ export const transcriptsOf = ({ finals, partial }: Words): Transcript[] => joinS
 const wordsIn = (stretches: Transcript[][]): string[] =>
   foldText(stretches.map(([best]) => best?.text).join(' ')).match(/[\p{L}\d]+/gu) ?? [];
 
+const NUMBER = /^(\d|a$|one|two|three|four|five|six|seven|eight|nine|ten$|eleven|twe|thir|fort|fif|hundred|thousand)/;
+const WITHIN_A_NUMBER = /^(and|point|cents?)$/;
+
+/** "20" becomes "25" and "twenty" becomes "20" as more is said, but "3" does not become "4". */
+const hasGrown = (word: string, into = '') =>
+  NUMBER.test(word) && /^\d/.test(into) && (!/^\d/.test(word) || into.startsWith(word.replace(/0+$/, '')));
+
 /** Some recognisers give all the words so far again, each time marked as final. */
 function withoutRepeated(finals: Transcript[][], stretch: Transcript[]): Transcript[][] {
   const words = wordsIn([stretch]);
-  const from = finals.findIndex((_, index) => wordsIn(finals.slice(index)).every((word, at) => word === words[at]));
+  const isRepeated = (word: string, at: number) => word === words[at] || (at > 0 && hasGrown(word, words[at]));
+  const from = finals.findIndex((_, index) => wordsIn(finals.slice(index)).every(isRepeated));
   return from < 0 ? finals : finals.slice(0, from);
 }
 
-const NUMBER = /^(\d|a$|one|two|three|four|five|six|seven|eight|nine|ten$|eleven|twe|thir|fort|fif|hundred|thousand)/;
+/** In words and currency signs. A number can be written in any count of words, so it is left out. */
+const lengthOf = (stretch: Transcript[]) =>
+  wordsIn([stretch]).filter((word) => !NUMBER.test(word) && !WITHIN_A_NUMBER.test(word)).length +
+  (stretch[0]?.text.match(/\p{Sc}/gu)?.length ?? 0);
 
-/** A recogniser revises its words, and writes a number anew, but it does not change them all at once. */
+/** A recogniser revises its words, and writes a number anew, but it does not change or drop them all at once. */
 function isRevision(before: Transcript[], after: Transcript[]): boolean {
   const [old, now] = [wordsIn([before]), wordsIn([after])];
+  if (old.filter((word) => now.includes(word)).length * 2 >= old.length) return true;
   const [oldFirst = '', first = ''] = [old[0], now[0]];
   const isNumberRewritten = NUMBER.test(oldFirst) && NUMBER.test(first);
   const isRespelled =
     first.startsWith(oldFirst) || distance(oldFirst, first) * 2 < Math.max(oldFirst.length, first.length);
-  return isNumberRewritten || isRespelled || old.filter((word) => now.includes(word)).length * 2 >= old.length;
+  return (isNumberRewritten || isRespelled) && lengthOf(after) >= lengthOf(before);
 }
 
 /** The same object if the result adds nothing. */
