@@ -1,3 +1,4 @@
+import { getAllCountries, getAllTimezones } from 'countries-and-timezones';
 import { CURRENCIES, currencyOf } from '@/lib/constants/currencies';
 import { HOMOPHONES, SMALL_NUMBERS } from '@/lib/constants/vocabulary/numbers';
 import { PAYMENT_WORDS } from '@/lib/constants/vocabulary/payments';
@@ -33,11 +34,20 @@ const WAY_WEIGHT = 0.5;
 const numberClassOf = (value: number) => (value < 10 ? CLASS.ones : value < 20 ? CLASS.teens : CLASS.tens);
 const pluralOf = (phrase: string) => phrase.replace(/([^aeiou])y$/, '$1ie').replace(/(s|x|ch|sh)$/, '$1e') + 's';
 
+/** Countries, and the cities that time zones are named for. */
+const placeNames = () => [
+  ...Object.values(getAllCountries()).map(({ name }) => name),
+  ...Object.values(getAllTimezones({ deprecated: true }))
+    .filter(({ name, countries }) => name.includes('/') && countries.length > 0)
+    .map(({ name }) => name.replace(/.*\//, '')),
+];
+
 /** The class of each phrase that the parser knows. A later list overrules an earlier one. */
 function listedClasses(): Map<string, string> {
   const things = Object.values(KEYWORDS_BY_CATEGORY).flatMap((groups) => groups.flatMap(({ words }) => listOf(words)));
   const lists: [string, string[]][] = [
     [CLASS.rare, Object.values(PEOPLE_WORDS).flatMap(listOf).flatMap(wordsOf)],
+    [CLASS.place, placeNames()],
     [CLASS.thing, [...things, ...EVERYDAY_ITEMS, ...things.filter((thing) => !thing.endsWith('s')).map(pluralOf)]],
     [CLASS.currency, CURRENCIES.flatMap(({ code }) => spokenNamesOf(code))],
     [CLASS.payment, ['cash', 'card', 'credit', 'debit', 'transfer', ...Object.values(PAYMENT_WORDS).flatMap(listOf)]],
@@ -64,6 +74,13 @@ function aloud({ say, want }: Example, dialect: Dialect): string {
     .replace(/(\d)[,.](?=\d{3})/g, '$1')
     .replace(/\d+/g, (digits) => ` ${spell(digits)} `);
 }
+
+/** The acoustic model often writes 740 as "seven four zero". Other runs of digits are left: "four two seven" may be 47. */
+const hundredsByDigit = () =>
+  Array.from({ length: 90 }, (_, index): Member => {
+    const figure = String(100 + 10 * index);
+    return [figure, 1, [...figure].map((digit) => spellNumber(Number(digit), 'american')).join(' ')];
+  });
 
 /** Counts the word model from labelled sentences and the parser's vocabulary. */
 export function countWords(examples: Example[]): WordCounts {
@@ -123,5 +140,5 @@ export function countWords(examples: Example[]): WordCounts {
     const weight = (seen.get(written) ?? 0) * HOMOPHONE_SHARE;
     members[numberClassOf(Number(value))]?.push(...listOf(words).map((heard): Member => [written, weight, heard]));
   }
-  return { trigrams, members };
+  return { trigrams, members: { ...members, [CLASS.figure]: hundredsByDigit() } };
 }

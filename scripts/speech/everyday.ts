@@ -27,6 +27,13 @@ const OCCASIONAL = `brunch, supper, dessert, takeaway, takeout, picnic, meal, co
   toiletries, toothpaste, toothbrush, shampoo, soap, deodorant, tissues, medicine, painkillers, pharmacy, batteries, charger,
   phone charger, adapter, headphones, sim card, water bottle, supplies, donation, offering, haircut, insurance, postage`;
 
+const LONGER = `taxi to the airport, taxi to the hotel, taxi from the station, taxi home, bus to the airport, bus to town,
+  train to Paris, train to Rome, flight to Berlin, bus to Madrid, ferry to the island, lunch at the market, dinner at the hotel,
+  coffee at the airport, drinks at the bar, coffee and cake, burger and fries, beer and pizza, bread and milk, gift for my wife,
+  gift for dad, present for mom, flowers for mum, gifts for the kids, tip for the driver, tip for the guide, room for the night,
+  chicken salad, cheese sandwich, seafood dinner, hotel breakfast, airport parking, palace tour, harbour tour, food tour,
+  zoo entry, cathedral tickets, beach towel, museum shop`;
+
 const SHAPES = `ITEM PRICE PAID, ITEM PRICE PAID, ITEM PRICE by card, ITEM PRICE in cash, ITEM PRICE on my card,
   ITEM PRICE with my card, ITEM PRICE paid PAID, ITEM PRICE paid by card, ITEM PAID PRICE, ITEM was PRICE PAID,
   the ITEM cost PRICE PAID, ITEM for PRICE PAID, PRICE for ITEM PAID, PRICE PAID for ITEM, PRICE PAID ITEM,
@@ -35,19 +42,29 @@ const SHAPES = `ITEM PRICE PAID, ITEM PRICE PAID, ITEM PRICE by card, ITEM PRICE
 
 const PAYMENTS = ['cash', 'card', 'cash', 'card', 'credit card', 'cash', 'card', 'debit card', 'card'];
 const UNITS = ['euros', 'dollars', 'pounds'];
+const SMALL_PRICES = ['NUMBER UNIT', 'NUMBER CENTS', 'NUMBER UNIT', 'NUMBER UNIT CENTS', 'NUMBER UNIT'];
+const CENTS = ['fifty', 'twenty', 'ninety nine', 'fifty', 'eighty', 'seventy five', 'forty'];
+const MOST_WITH_CENTS = 25;
 const DAILY_REPEATS = 6;
 
 export const EVERYDAY_ITEMS = [DAILY, OCCASIONAL].flatMap(listOf);
 
-/** Each item in a few shapes of sentence, with prices that grow rarer as they rise. */
+export const turnOf = (list: string[], index: number) => list[index % list.length] ?? '';
+
+/** From 2 to 200, in no order, and rarer as they rise. */
+export const priceAt = (index: number) => Math.round(2 * 100 ** (((index * 37) % 101) / 101));
+
+/** Each item in a few shapes of sentence. */
 export function everydaySentences(): string[] {
-  const items = [...Array<string>(DAILY_REPEATS).fill(DAILY), OCCASIONAL, OCCASIONAL].flatMap(listOf);
+  const items = [...Array<string>(DAILY_REPEATS).fill(DAILY), OCCASIONAL, OCCASIONAL, LONGER, LONGER].flatMap(listOf);
   const shapes = listOf(SHAPES);
-  return items.map((item, index) => {
-    const price = Math.round(2 * 100 ** (((index * 37) % 101) / 101));
-    return (shapes[index % 2 === 0 ? 0 : (index >> 1) % shapes.length] ?? '')
+  return items.map((item, index) =>
+    turnOf(shapes, index % 2 === 0 ? 0 : index >> 1)
       .replace('ITEM', item)
-      .replace('PRICE', `${price} ${UNITS[index % UNITS.length]}`)
-      .replace('PAID', PAYMENTS[index % PAYMENTS.length] ?? '');
-  });
+      .replace('PRICE', priceAt(index) < MOST_WITH_CENTS ? turnOf(SMALL_PRICES, index) : 'NUMBER UNIT')
+      .replace('NUMBER', String(priceAt(index)))
+      .replace('CENTS', turnOf(CENTS, index))
+      .replace('UNIT', turnOf(UNITS, index))
+      .replace('PAID', turnOf(PAYMENTS, index)),
+  );
 }

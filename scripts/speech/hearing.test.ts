@@ -27,6 +27,13 @@ test('the trip’s currency and people are heard', async () => {
   });
 });
 
+test.each([
+  ['change', 'make that sixteen'],
+  ['handover', 'Ben paid me back twenty'],
+])('a %s is heard in its own words', async (name, heard) => {
+  expect(await hear(clip(name), { ...LISBON, people: ['Sam', 'Ben'], me: 'Sam' })).toMatchObject({ heard });
+});
+
 test('no amount is made up', async () => {
   expect(await hear(clip('taxi'), LISBON)).toMatchObject({ item: 'Taxi', amount: null, ask: ['amount'] });
 });

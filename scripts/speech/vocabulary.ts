@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Vocabulary } from '@/types/recogniser';
 import { ROOT } from '../support/run.mjs';
+import { commandExamples } from './commands';
 import { countWords, type Example } from './countWords';
 import { everydaySentences } from './everyday';
 
@@ -10,7 +11,7 @@ const ENGLISH_PIECE = /^ ?([\p{Script=Latin}']+|[\d.,?!$€£¥:-])?$/u;
 
 /** The parser's labelled sentences, without those written to trip it up. */
 function labelledExamples(): Example[] {
-  const files = readdirSync(SENTENCES).filter((file) => file.startsWith('batch'));
+  const files = readdirSync(SENTENCES).filter((file) => /^(batch|talk)/.test(file));
   const lines = files.sort().flatMap((file) => readFileSync(join(SENTENCES, file), 'utf8').trim().split('\n'));
   return lines.map((line) => JSON.parse(line)).filter(({ ask }) => !ask.includes('amount'));
 }
@@ -22,5 +23,5 @@ export async function makeVocabulary(): Promise<Vocabulary> {
     .map((piece) => piece.replaceAll('▁', ' '))
     .map((piece) => (ENGLISH_PIECE.test(piece) ? piece : ''));
   const everyday = everydaySentences().map((say) => ({ say, trip: {}, want: {} }));
-  return { pieces, counts: countWords([...labelledExamples(), ...everyday]) };
+  return { pieces, counts: countWords([...labelledExamples(), ...everyday, ...commandExamples()]) };
 }

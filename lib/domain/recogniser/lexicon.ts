@@ -12,9 +12,13 @@ export const CLASS = {
   person: '<person>',
   payment: '<payment>',
   thing: '<thing>',
+  place: '<place>',
   rare: '<rare>',
   unknown: '<unknown>',
 } as const;
+
+export const SCALE_CLASSES = ['hundred', 'thousand', 'million'];
+export const NUMBER_CLASSES: string[] = [CLASS.ones, CLASS.teens, CLASS.tens, CLASS.figure, ...SCALE_CLASSES];
 
 const WORD = /\d+(?:[.,:]\d+)*|\p{Sc}|\p{L}+(?:'\p{L}*)?/gu;
 

@@ -1,11 +1,13 @@
 import { distance } from 'fastest-levenshtein';
 import type { ClassModel } from './classTrigrams';
 import { CLASS, lettersOf, type Lexicon, type Term } from './lexicon';
-import { soundKeyOf } from './soundKey';
 
 const MOST_PATHS = 4;
 const MOST_UNFINISHED = 2;
-const ITEM_CLASSES: string[] = [CLASS.thing, CLASS.rare, CLASS.unknown];
+/** A word that the acoustic model does not know comes out as up to this many that it does. */
+const MOST_PARTS = 3;
+const WHOLE_FIGURE = /^\d+(,\d{3})*([.:]\d+)?$/;
+const ITEM_CLASSES: string[] = [CLASS.thing, CLASS.place, CLASS.rare, CLASS.unknown];
 
 /** Of the word model's log probability, against the acoustic model's. */
 const WEIGHT = 0.8;
@@ -17,6 +19,7 @@ const CHANCE = {
   splitApart: -2.5,
   soundalike: -4,
   soundalikeLetter: -0.5,
+  soundalikeSpace: -1.5,
   unknown: -4.5,
   unknownLetter: -0.75,
   digit: -2.3,
@@ -25,7 +28,8 @@ const CHANCE = {
 export interface WordModel {
   classModel: ClassModel;
   lexicon: Lexicon;
-  thingsBySound: Map<string, Term[]>;
+  /** The terms that these words, run together, could be a spelling of. */
+  soundalikesOf(parts: string[]): Term[];
 }
 
 export interface Word {
@@ -48,6 +52,12 @@ interface Path {
   /** The letters since the last whole term. */
   open: Lexicon;
   logChance: number;
+}
+
+/** The last word or two, and the paths up to where they began. */
+interface Tail {
+  paths: Path[];
+  parts: string[];
 }
 
 /** A digit or a sign takes about as long to say as four letters. */
@@ -75,6 +85,7 @@ export class Phrasing {
   private constructor(
     private readonly model: WordModel,
     private readonly length: number,
+    private readonly tails: Tail[],
     /** The paths up to the last word, that word as far as it goes, and the paths into it. */
     private readonly before: Path[],
     private readonly word = '',
@@ -83,7 +94,7 @@ export class Phrasing {
 
   static empty(model: WordModel): Phrasing {
     const history = { words: [], gist: '', nextClass: model.classModel(CLASS.edge, CLASS.edge) };
-    return new Phrasing(model, 0, [{ history, open: model.lexicon, logChance: 0 }]);
+    return new Phrasing(model, 0, [], [{ history, open: model.lexicon, logChance: 0 }]);
   }
 
   with(piece: string): Phrasing {
@@ -152,33 +163,45 @@ export class Phrasing {
       }
       paths = best(next, MOST_PATHS + MOST_UNFINISHED);
     }
-    return new Phrasing(this.model, this.length + spokenLengthOf(text), this.before, this.word + text, paths);
+    return new Phrasing(
+      this.model,
+      this.length + spokenLengthOf(text),
+      this.tails,
+      this.before,
+      this.word + text,
+      paths,
+    );
   }
 
-  /** The last word as spelled, or as a thing that sounds like it. */
-  private offLexicon(): Path[] {
+  private asSpelled(): Path[] {
     const text = this.word.replace(/[.,:]$/, '');
-    const letters = lettersOf(text);
     const [wordClass, logChance] = unlisted(text);
-    const alike = this.model.thingsBySound.get(soundKeyOf(letters)) ?? [];
-    return atBoundary(this.before).flatMap((path) => [
-      this.withWord(path, { text, wordClass, letters: letters.length }, logChance),
-      ...alike.map((term) =>
-        adding(
-          this.withTerm(path, term, letters.length),
-          CHANCE.soundalike + CHANCE.soundalikeLetter * distance(letters, term.letters),
-        ),
-      ),
-    ]);
+    const word = { text, wordClass, letters: lettersOf(text).length };
+    const oddness = wordClass === CLASS.figure && !WHOLE_FIGURE.test(text) ? CHANCE.unknown : 0;
+    return atBoundary(this.before).map((path) => this.withWord(path, word, logChance + oddness));
+  }
+
+  private bySound({ paths, parts }: Tail): Path[] {
+    const letters = parts.join('');
+    return this.model.soundalikesOf(parts).flatMap((term) => {
+      const spaces = Math.max(0, parts.length - 1 - term.breaks.length);
+      const logChance =
+        CHANCE.soundalike + CHANCE.soundalikeLetter * distance(letters, term.letters) + CHANCE.soundalikeSpace * spaces;
+      return paths.map((path) => adding(this.withTerm(path, term, letters.length), logChance));
+    });
   }
 
   /** It also splits words, so a term may go on after a space. */
   private endWord(): Phrasing {
     if (this.word === '') return this;
     if (!this.ended) {
-      const whole = [...this.within.flatMap((path) => this.close(path)), ...this.offLexicon()];
+      const tails = [{ paths: atBoundary(this.before), parts: [] }, ...this.tails.slice(0, MOST_PARTS - 1)].map(
+        ({ paths, parts }) => ({ paths, parts: [...parts, lettersOf(this.word)] }),
+      );
+      const listed = this.within.flatMap((path) => this.close(path));
+      const whole = [...listed, ...this.asSpelled(), ...tails.flatMap((tail) => this.bySound(tail))];
       const unfinished = this.within.map((path) => adding(path, path.open.hasBreak ? 0 : CHANCE.splitApart));
-      this.ended = new Phrasing(this.model, this.length, [
+      this.ended = new Phrasing(this.model, this.length, tails, [
         ...best(whole, MOST_PATHS),
         ...best(unfinished, MOST_UNFINISHED),
       ]);

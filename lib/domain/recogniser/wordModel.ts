@@ -1,16 +1,18 @@
 import type { Member, WordCounts } from '@/types/recogniser';
 import type { SpeechHints } from '@/types/speech';
 import { classModelOf } from './classTrigrams';
-import { CLASS, Lexicon, termsOf, type Term } from './lexicon';
+import { CLASS, Lexicon, NUMBER_CLASSES, termsOf } from './lexicon';
 import type { WordModel } from './phrasing';
-import { soundKeyOf } from './soundKey';
+import { nearSounding, sameSounding } from './soundalikes';
 
 /** How the chance of a currency's name divides, and that of one currency among its names. */
 const CURRENCY_SHARES = { latest: 0.8, onTrip: 0.17, elsewhere: 0.03 };
 const NAME_SHARES = { usual: 0.7, any: 0.3, misheard: 0.3 };
+/** The acoustic model writes this for a currency that it does not know, so it counts for less on a trip in another. */
+const HABIT = { word: 'dollars', share: 0.15 };
 const OWN_PAYMENT_SHARE = 0.1;
-const SHORTEST_SOUND_KEY = 3;
-const MOST_SOUNDALIKES = 3;
+const SHORTEST_SOUNDALIKE = 4;
+const MONEY_CLASSES = [...NUMBER_CLASSES, CLASS.currency, CLASS.payment];
 
 function scaled(members: Member[], share: number): Member[] {
   const total = members.reduce((sum, [, weight]) => sum + weight, 0);
@@ -18,6 +20,12 @@ function scaled(members: Member[], share: number): Member[] {
 }
 
 const evenly = (words: string[]): Member[] => words.map((word) => [word, 1]);
+
+const lessHabit = ([written, weight, heard]: Member): Member => [
+  written,
+  written === HABIT.word ? weight * HABIT.share : weight,
+  heard,
+];
 
 function currencyMembers({ names, soundalikes }: SpeechHints['currencies'][number]): Member[] {
   const [usual = ''] = names;
@@ -36,8 +44,8 @@ function tripMembers({ members }: WordCounts, { currencies, people, payments }: 
   return {
     [CLASS.currency]: [
       ...scaled(latest, CURRENCY_SHARES.latest),
-      ...scaled(others.flat(), CURRENCY_SHARES.onTrip),
-      ...scaled(members[CLASS.currency] ?? [], CURRENCY_SHARES.elsewhere),
+      ...scaled(others.flat(), CURRENCY_SHARES.onTrip).map(lessHabit),
+      ...scaled(members[CLASS.currency] ?? [], CURRENCY_SHARES.elsewhere).map(lessHabit),
     ],
     [CLASS.payment]: [
       ...scaled(members[CLASS.payment] ?? [], 1 - OWN_PAYMENT_SHARE),
@@ -50,23 +58,30 @@ function tripMembers({ members }: WordCounts, { currencies, people, payments }: 
 const termsByClass = (members: WordCounts['members']) =>
   Object.fromEntries(Object.entries(members).map(([wordClass, list]) => [wordClass, termsOf(wordClass, list)]));
 
-function bySound(terms: Term[]): Map<string, Term[]> {
-  const groups = new Map<string, Term[]>();
-  for (const term of [...terms].sort((a, b) => b.probability - a.probability)) {
-    const key = soundKeyOf(term.letters);
-    const group = groups.get(key) ?? [];
-    if (key.length >= SHORTEST_SOUND_KEY && group.length < MOST_SOUNDALIKES) groups.set(key, [...group, term]);
-  }
-  return groups;
-}
-
 /** Gives the word model for a trip: the counted one, with that trip's currencies, people and payment methods. */
 export function wordModelsOf(counts: WordCounts): (hints: SpeechHints) => WordModel {
   const classModel = classModelOf(counts.trigrams, [...Object.keys(counts.members), ...Object.values(CLASS)]);
   const counted = termsByClass(counts.members);
-  const thingsBySound = bySound(counted[CLASS.thing] ?? []);
+  const frequent = Object.values(counted)
+    .flat()
+    .filter(({ wordClass, written, letters }) => wordClass === written && letters.length >= SHORTEST_SOUNDALIKE);
+  const wordsLike = sameSounding([...frequent, ...[CLASS.thing, CLASS.payment].flatMap((name) => counted[name] ?? [])]);
+  const moneyWords = new Set(MONEY_CLASSES.flatMap((name) => counted[name] ?? []).map(({ letters }) => letters));
   return (hints) => {
-    const terms = Object.values({ ...counted, ...termsByClass(tripMembers(counts, hints)) }).flat();
-    return { classModel, thingsBySound, lexicon: new Lexicon(terms) };
+    const own = termsByClass(tripMembers(counts, hints));
+    const usualNames = hints.currencies.map(({ names }) => names[0]);
+    const currenciesLike = nearSounding(
+      own[CLASS.currency]?.filter(({ written }) => usualNames.includes(written)) ?? [],
+    );
+    return {
+      classModel,
+      lexicon: new Lexicon(Object.values({ ...counted, ...own }).flat()),
+      soundalikesOf(parts) {
+        const letters = parts.join('');
+        if (!parts.some((part) => moneyWords.has(part))) return [...wordsLike(letters), ...currenciesLike(letters)];
+        // "Eight" is not "auto", nor "lira" "naira", though "four in its" may be "forints".
+        return parts.length > 1 ? currenciesLike(letters) : [];
+      },
+    };
   };
 }
