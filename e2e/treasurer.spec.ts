@@ -148,7 +148,7 @@ test('twelve people, ten days and a fund with a grant, from an empty app to the 
     const [from, to, amount, status] = plan.find((line) => line.includes(name));
     expect([from, to]).toEqual(balanceOf(name) < 0 ? [name, 'Team fund'] : ['Team fund', name]);
     expectWithinACent(amount, Math.abs(balanceOf(name)));
-    expect(status).toBe(name === 'Kofi' ? 'Paid' : 'To pay');
+    expect(status).toBe(name === 'Kofi' ? 'Paid 10 Jun 2026' : 'To pay');
     expectWithinACent(people[index].at(-1), name === 'Kofi' ? 0 : balanceOf(name));
   }
   expect(printed(sum(TWELVE.map((_, index) => figure(people[index][1]))))).toBe(printed(cost(EXPENSES)));
@@ -156,8 +156,8 @@ test('twelve people, ten days and a fund with a grant, from an empty app to the 
   // Once every line of the plan is paid, the fund is empty.
   const paidOut = plan.map(([from, , amount]) => figure(amount) * (from === 'Team fund' ? 1 : -1));
   expect(printed(sum(paidOut))).toBe(printed(FUND_IN - cost(FROM_FUND)));
-  const fund = await rows('The team fund');
-  expect(fund).toContainEqual(['Gifts from outside', printed(GRANT), '', '']);
-  expect(fund).toContainEqual(['Expenses paid', '', printed(cost(FROM_FUND)), '']);
-  expect(fund).toContainEqual(['GTQ', '0.00', '22,500.00', '0.00', '19,735.00', '2,765.00']);
+  const fund = await rows('Summary');
+  expect(fund).toContainEqual(['Gifts from outside', printed(GRANT)]);
+  expect(fund).toContainEqual(['Expenses paid', printed(cost(FROM_FUND))]);
+  expect((await rows('Cash journal, GTQ')).pop().slice(-3)).toEqual(['22,500.00', '19,735.00', '2,765.00']);
 });

@@ -2,6 +2,7 @@ import type { Day, Decimal, Id, Money } from './basics';
 import type { Holding } from './cash';
 import type { ExpenseKind, Total } from './expense';
 import type { Handover, Person } from './people';
+import type { Exchange } from './rates';
 import type { Trip } from './trip';
 
 // Unless it names its own currency, a figure here is in the home currency, rounded to its smallest real unit.
@@ -53,8 +54,12 @@ export interface FundAccount {
   toSender: Decimal;
   /** Entries without a rate. Those in cash are in `byCurrency` all the same. */
   unconvertedCount: number;
+  /** Those among them that are to come out of its account, and are not in `byCurrency` yet. */
+  undrawnCount: number;
   /** Exchanges that do not say whose money they were. */
   unownedCount: number;
+  /** The exchanges that count as its own. */
+  exchanges: Exchange[];
   byCurrency: Holding[];
 }
 

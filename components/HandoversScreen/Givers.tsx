@@ -1,11 +1,15 @@
 import { Chip, ChipRow } from '@/components/Shared/Chip';
 import { Field } from '@/components/Shared/Field';
 import { PersonChip } from '@/components/Sharing/PersonChip';
+import { addDays } from '@/lib/domain/days';
+import { everyoneIds } from '@/lib/domain/sharing/everyone';
 import { toggled } from '@/lib/domain/sharing/split';
 import type { Id } from '@/types/basics';
 import type { Person } from '@/types/people';
+import type { Trip } from '@/types/trip';
 
 interface Props {
+  trip: Trip;
   people: Person[];
   value: Id[];
   error?: string;
@@ -13,18 +17,19 @@ interface Props {
 }
 
 /** A team often puts in the same sum each, which then takes one form. */
-export function Givers({ people, value, error, onChange }: Props) {
-  const isEveryone = people.every(({ id }) => value.includes(id));
+export function Givers({ trip, people, value, error, onChange }: Props) {
+  const allWhoGo = everyoneIds(trip, people, addDays(trip.startDate, -1));
+  const isEveryone = allWhoGo.every((id) => value.includes(id));
   return (
     <Field label="From" error={error}>
       <ChipRow>
-        {people.length > 1 && (
+        {allWhoGo.length > 1 && (
           <Chip
             role="checkbox"
             label="Everyone"
             icon="people-outline"
             aria-checked={isEveryone}
-            onPress={() => onChange(isEveryone ? [] : people.map(({ id }) => id))}
+            onPress={() => onChange(isEveryone ? [] : allWhoGo)}
           />
         )}
         {people.map(({ id, name }) => (

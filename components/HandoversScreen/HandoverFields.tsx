@@ -71,6 +71,7 @@ export function HandoverFields({ form, people, trip }: { form: HandoverForm; peo
       </FieldRow>
       {!form.saved && kind === 'contribution' ? (
         <Givers
+          trip={trip}
           people={currentPeople(people, giverIds)}
           value={giverIds}
           error={errors.giverIds}

@@ -52,3 +52,9 @@ export const moneyColumns = ({ home, showsRates, total }: MoneyColumns): (Column
     foot: total && totalCell(total, home),
   },
 ];
+
+export const numberColumn = (count: number): Column<{ number: number }> => ({
+  head: 'No.',
+  width: count < 1000 ? 6 : 9,
+  cell: ({ number }) => number,
+});

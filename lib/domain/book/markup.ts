@@ -1,29 +1,33 @@
 import escapeHtml from 'escape-html';
 
 /** HTML that is safe as it stands. Everything else that enters a page is escaped. */
-export interface Markup {
+interface Source {
   readonly source: string;
 }
 
-export type Content = Markup | string | number | false | null | undefined | Content[];
+/** A function is called once, in its turn, when the page is written out. That lets a long book be made in steps. */
+export type Content = Source | string | number | false | null | undefined | Content[] | (() => Content);
 
-function sourceOf(content: Content): string {
+export function sourceOf(content: Content): string {
   if (content === false || content === null || content === undefined) return '';
   if (Array.isArray(content)) return content.map(sourceOf).join('');
+  if (typeof content === 'function') return sourceOf(content());
   return typeof content === 'object' ? content.source : escapeHtml(String(content));
 }
 
-export const markup = (parts: TemplateStringsArray, ...values: Content[]): Markup => ({
-  source: parts.reduce((source, part, index) => source + sourceOf(values[index - 1]) + part),
-});
+/** A page as one run of small pieces, to be written out in order. */
+export const piecesOf = (content: Content): Content[] => ([content] as unknown[]).flat(Infinity) as Content[];
 
-export const section = (title: string, ...body: Content[]): Markup =>
+export const markup = (parts: TemplateStringsArray, ...values: Content[]): Content =>
+  parts.map((source, index) => [{ source }, values[index]]);
+
+export const section = (title: string, ...body: Content[]): Content =>
   markup`<section aria-label="${title}"><h2>${title}</h2>${body}</section>`;
 
 /** Moves to the next page rather than break across two, where it fits on one. */
-export const together = (content: Content): Markup => markup`<div class="together">${content}</div>`;
+export const together = (content: Content): Content => markup`<div class="together">${content}</div>`;
 
-export const subheading = (title: string): Markup => markup`<h3>${title}</h3>`;
+export const subheading = (title: string): Content => markup`<h3>${title}</h3>`;
 
 export const remark = (text: string | false | null): Content => text && markup`<p class="remark">${text}</p>`;
 

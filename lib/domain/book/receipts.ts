@@ -2,7 +2,7 @@ import { formatDay } from '@/lib/domain/days';
 import { isRefund } from '@/lib/domain/refunds';
 import { countOf } from '@/lib/domain/text';
 import type { Book, BookEntry, BookPictures } from '@/types/book';
-import { withCode } from './figures';
+import { numberColumn, withCode } from './figures';
 import { markup, remark, section, together, type Content } from './markup';
 import { table } from './table';
 
@@ -39,7 +39,7 @@ export function missingReceiptsSection({ entries }: Book): Content {
     missing.length === 0
       ? remark('None: every expense has a receipt.')
       : table(missing, [
-          { head: 'No.', width: 6, cell: ({ number }) => number },
+          numberColumn(entries.length),
           { head: 'Date', width: 15, cell: ({ day }) => formatDay(day) },
           { head: 'Item', width: 54, cell: ({ item }) => item },
           { head: 'Amount', width: 25, isFigure: true, cell: withCode },

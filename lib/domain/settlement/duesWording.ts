@@ -26,9 +26,9 @@ export function describeDuesPaid(settlement: Settlement): string | null {
   return `Dues: ${asked - unpaid.length} of ${asked} paid. Not yet: ${namesOf(unpaid)}.`;
 }
 
-export function duesBadge({ dues, duesUnpaid }: PersonAccount): string | null {
+export function duesBadge({ handedOver, duesUnpaid }: PersonAccount): string | null {
   if (duesUnpaid === '0') return null;
-  return duesUnpaid === dues ? 'Dues unpaid' : 'Dues part paid';
+  return handedOver === '0' ? 'Dues unpaid' : 'Dues part paid';
 }
 
 /** "By shares", "By dues of $600.00 each · sent by Grace Church". */

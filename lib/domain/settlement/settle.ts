@@ -1,5 +1,6 @@
 import type { CashBooks } from '@/lib/domain/cash/purse';
 import { fundsPurse } from '@/lib/domain/cash/purses';
+import { fundsExchanges } from '@/lib/domain/cash/unowned';
 import { shownAmount } from '@/lib/domain/money/decimal';
 import { currentPeople } from '@/lib/domain/presence';
 import type { Total } from '@/types/expense';
@@ -73,7 +74,8 @@ export function settleTally(books: TripBooks, tally: Tally): Settlement {
     ...spending.paid.values(),
     ...[spending.unassigned, ...transfers].map(({ amount }) => amount),
   ]);
-  const purse = fund && fundsPurse({ ...fund, handovers, home: homeCurrency });
+  const cash = fund && { ...fund, handovers, home: homeCurrency };
+  const purse = cash && fundsPurse(cash);
   const byCurrency = purse?.holdings ?? [];
   const unconvertedCount =
     (purse?.unconvertedCount ?? 0) + unconverted.filter(({ fromId, toId }) => fromId === FUND || toId === FUND).length;
@@ -116,7 +118,7 @@ export function settleTally(books: TripBooks, tally: Tally): Settlement {
     total,
     hasOutdatedDues,
     hasBalances: !hasOutdatedDues && (byDues || handovers.length > 0 || spending.lacking.noPayer < total.count),
-    fund: fund && {
+    fund: cash && {
       ...asDecimals({
         contributions: moneyIn - gifts,
         gifts,
@@ -131,7 +133,9 @@ export function settleTally(books: TripBooks, tally: Tally): Settlement {
         toSender,
       }),
       unconvertedCount,
-      unownedCount: fund.exchanges.filter(({ ownerId }) => !ownerId).length,
+      undrawnCount: purse?.undrawnCount ?? 0,
+      exchanges: fundsExchanges(cash),
+      unownedCount: cash.exchanges.filter(({ ownerId }) => !ownerId).length,
       byCurrency,
     },
     unsettled: {

@@ -8,6 +8,9 @@ type Named = Pick<Person, 'id' | 'name' | 'isRemoved'>;
 
 const MOST_NAMES_IN_A_ROW = 2;
 
+/** Enough for any part of a team of twelve. Without a limit, a book grows with its entries times its people. */
+const MOST_NAMES_IN_THE_BOOK = 6;
+
 export const sharersOf = <Member extends Named>(shares: Shares, people: Member[]): Member[] =>
   people.filter(({ id }) => id in shares);
 
@@ -21,12 +24,13 @@ export function sharersInBrief(shares: Shares, all: Named[], mostNames = MOST_NA
   return `${sharers.length} of ${people.length}`;
 }
 
-/** Names the sharers or those left out, whichever is the shorter list. */
+/** Names the sharers or those left out, whichever is the shorter list, or counts them where both are long. */
 export function sharersInFull(shares: Shares, all: Named[]): string {
   const people = currentPeople(all, Object.keys(shares));
   const absent = people.filter(({ id }) => !(id in shares));
   const names = (list: Named[]) => list.map(({ name }) => name).join(', ');
-  if (absent.length === 0 || absent.length === people.length) return sharersInBrief(shares, people);
+  const shorter = Math.min(absent.length, people.length - absent.length);
+  if (shorter === 0 || shorter > MOST_NAMES_IN_THE_BOOK) return sharersInBrief(shares, people);
   return absent.length * 2 < people.length - 1 ? `All but ${names(absent)}` : names(sharersOf(shares, people));
 }
 

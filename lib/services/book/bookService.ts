@@ -1,11 +1,14 @@
+import { piecesOf, sourceOf, type Content } from '@/lib/domain/book/markup';
 import { MOST_BOOK_PHOTOS, receiptSide } from '@/lib/domain/book/pictureSize';
 import { Refusal } from '@/lib/domain/errors';
 import { fileNameFrom } from '@/lib/domain/fileNames';
 import type { Core } from '@/lib/services/core';
-import { readBook } from '@/lib/storage/queries/book';
+import { pace, pagesOf } from '@/lib/services/sync/pace';
 import type { Id } from '@/types/basics';
+import type { BookProgress } from '@/types/book';
 import type { PhotoFiles } from '@/types/photoDoors';
 import type { Printer } from '@/types/printer';
+import { readBook } from './readBook';
 
 interface BookParts {
   photoFiles: Pick<PhotoFiles, 'scaledDataUri'>;
@@ -14,8 +17,20 @@ interface BookParts {
 
 export interface BookOptions {
   withReceipts: boolean;
-  /** Told how many of the photos are ready. */
-  onProgress?: (done: number) => void;
+  onProgress?: (progress: BookProgress) => void;
+}
+
+/** A few rows at a time, so that touches and saves get through. */
+async function writeOut(content: Content, onProgress: BookOptions['onProgress']): Promise<string> {
+  await pace();
+  const runs = pagesOf(piecesOf(content));
+  const written: string[] = [];
+  for (const run of runs) {
+    written.push(sourceOf(run));
+    onProgress?.({ step: 'writing', done: written.length, count: runs.length });
+    await pace();
+  }
+  return written.join('');
 }
 
 export function createBookService({ repository, clock }: Core, { photoFiles, printer }: BookParts) {
@@ -25,11 +40,11 @@ export function createBookService({ repository, clock }: Core, { photoFiles, pri
     }
     const pictures = new Map<string, string>();
     // One at a time: a photo takes tens of megabytes while it is being scaled.
-    for (const [index, fileName] of fileNames.entries()) {
+    for (const [done, fileName] of fileNames.entries()) {
+      onProgress?.({ step: 'photos', done, count: fileNames.length });
       // The book says where a photo is missing, so one bad file need not stop it.
       const picture = await photoFiles.scaledDataUri(fileName, receiptSide(fileNames.length)).catch(() => null);
       if (picture) pictures.set(fileName, picture);
-      onProgress?.(index + 1);
     }
     return pictures;
   }
@@ -38,11 +53,12 @@ export function createBookService({ repository, clock }: Core, { photoFiles, pri
     /** Resolves to the number of photos that could not be read. */
     async print(tripId: Id, { withReceipts, onProgress }: BookOptions): Promise<number> {
       const { bookHtml } = await import('@/lib/domain/book/bookHtml');
-      const book = await repository.read((ledger) => readBook(ledger, tripId));
+      const book = await readBook(repository, tripId, onProgress);
+      await pace();
       const fileNames = book.entries.flatMap(({ photos }) => photos);
       const pictures = withReceipts ? await scaledPictures(fileNames, onProgress) : null;
       await printer.print({
-        html: bookHtml(book, pictures, clock.now().day),
+        html: await writeOut(bookHtml(book, pictures, clock.now().day), onProgress),
         fileName: fileNameFrom(`${book.trip.name} settlement book`, 'pdf'),
       });
       return pictures ? fileNames.filter((name) => !pictures.has(name)).length : 0;
