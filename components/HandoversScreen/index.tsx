@@ -9,6 +9,7 @@ import type { HandoverSubject } from '@/lib/hooks/people/useHandoverForm';
 import { useSheet } from '@/lib/hooks/useSheet';
 import type { Trip } from '@/types/trip';
 import { HandoverRow } from './HandoverRow';
+import { HandoversExportButton } from './HandoversExport';
 import { HandoverSheet } from './HandoverSheet';
 
 export function HandoversScreen({ trip }: { trip: Trip }) {
@@ -20,6 +21,7 @@ export function HandoversScreen({ trip }: { trip: Trip }) {
   return (
     <Screen
       title="Money handed over"
+      actions={<HandoversExportButton tripId={trip.id} />}
       footer={<Button label="Record money" icon="add" onPress={() => editing.open({ kind: likelyKind })} />}
     >
       {!settlement || !handovers ? (

@@ -4,7 +4,9 @@ import type { ListedExpense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 import { countryOf } from './country';
 import { timeOf } from './days';
+import { shownAmount } from './money/decimal';
 import { asCounted } from './refunds';
+import { isBorneBySharers } from './settlement/dues';
 import { partyName } from './settlement/parties';
 import { sharersOf } from './sharing/describe';
 
@@ -18,8 +20,14 @@ export const CSV_EXPENSE_FIELDS = [
   'convertedAmount',
   'homeCurrency',
   'rateStatus',
+  'rateSource',
+  'rateDate',
+  'rateProvisional',
+  'rateProblem',
+  'cardFee',
   'paymentMethodId',
   'shares',
+  'isPersonal',
   'lat',
   'lng',
   'note',
@@ -36,7 +44,8 @@ export type CsvExpense = Pick<ListedExpense, (typeof CSV_EXPENSE_FIELDS)[number]
 type Named = { id: Id; name: string };
 
 export interface CsvContext {
-  trip: Pick<Trip, 'name'>;
+  trip: Trip;
+  cashMethodIds: Id[];
   categories: Named[];
   paymentMethods: Named[];
   people: Named[];
@@ -44,8 +53,12 @@ export interface CsvContext {
 
 const nameIn = (list: Named[], wanted: Id) => list.find(({ id }) => id === wanted)?.name;
 
+type Columns = Record<string, (expense: CsvExpense, context: CsvContext) => string | number | null | undefined>;
+
+export const yesOrNo = (isSo: boolean): string => (isSo ? 'yes' : 'no');
+
 // Money is exact text, below zero for a refund, so that a column adds up.
-const COLUMNS: Record<string, (expense: CsvExpense, context: CsvContext) => string | number | null | undefined> = {
+const ENTRY_COLUMNS: Columns = {
   trip: (_, { trip }) => trip.name,
   date: ({ day }) => day,
   item: ({ item }) => item,
@@ -67,10 +80,23 @@ const COLUMNS: Record<string, (expense: CsvExpense, context: CsvContext) => stri
   note: ({ note }) => note,
   time: (expense) => timeOf(expense),
   kind: ({ kind }) => kind,
-  payer: ({ payerId }, { people }) => payerId && partyName(payerId, people),
+  payer: ({ payerId }, { people, trip }) => payerId && partyName(payerId, people, trip),
   place: ({ placeName }) => placeName,
   country: (expense) => countryOf(expense),
 };
+
+/** What a spreadsheet needs besides to work out each balance. */
+const BALANCE_COLUMNS: Columns = {
+  weights: ({ shares }, { people }) =>
+    sharersOf(shares, people)
+      .map(({ id }) => shares[id])
+      .join('; '),
+  personal: (expense, { trip }) => (trip.settlesBy === 'dues' ? yesOrNo(isBorneBySharers(expense)) : null),
+  cash: ({ paymentMethodId }, { cashMethodIds }) => yesOrNo(cashMethodIds.includes(paymentMethodId)),
+  counted: (expense) => shownAmount(expense),
+};
+
+const COLUMNS = { ...ENTRY_COLUMNS, ...BALANCE_COLUMNS };
 
 const LINE_END = '\r\n';
 
@@ -78,13 +104,15 @@ const LINE_END = '\r\n';
 // A plain negative number is no formula.
 const STARTS_A_FORMULA = /^(?!-\d+(\.\d+)?$)[=+\-@\t\r＝＋－＠]/;
 
-const toLines = (rows: (string | number)[][]) =>
+export const toCsvLines = (rows: (string | number)[][]): string =>
   rows.length === 0 ? '' : Papa.unparse(rows, { quotes: true, escapeFormulae: STARTS_A_FORMULA }) + LINE_END;
 
 /** Without the byte-order mark, Excel does not read the file as UTF-8. */
-export const CSV_HEADER = Papa.BYTE_ORDER_MARK + toLines([Object.keys(COLUMNS)]);
+export const csvHeader = (names: readonly string[]): string => Papa.BYTE_ORDER_MARK + toCsvLines([[...names]]);
+
+export const CSV_HEADER = csvHeader(Object.keys(COLUMNS));
 
 export function csvLines(expenses: CsvExpense[], context: CsvContext): string {
   const cells = Object.values(COLUMNS);
-  return toLines(expenses.map(asCounted).map((expense) => cells.map((cell) => cell(expense, context) ?? '')));
+  return toCsvLines(expenses.map(asCounted).map((expense) => cells.map((cell) => cell(expense, context) ?? '')));
 }

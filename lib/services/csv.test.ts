@@ -42,8 +42,9 @@ describe('the CSV export', () => {
     expect(name).toBe('Lisbon.csv');
     expect(content).toBe(
       '\ufeff"trip","date","item","category","amount","currency","rate","converted","home currency","rate status",' +
-        '"payment","people","latitude","longitude","photo count","note","time","kind","payer","place","country"\r\n' +
-        '"Lisbon","2026-06-10","Lunch","Food","15","EUR","1","15","EUR","same","Card","Ana; Ben","38.7","-9.14","1","","11:00","expense","Ana","Alfama","PT"\r\n',
+        '"payment","people","latitude","longitude","photo count","note","time","kind","payer","place","country",' +
+        '"weights","personal","cash","counted"\r\n' +
+        '"Lisbon","2026-06-10","Lunch","Food","15","EUR","1","15","EUR","same","Card","Ana; Ben","38.7","-9.14","1","","11:00","expense","Ana","Alfama","PT","1; 1","","no","15"\r\n',
     );
   });
 

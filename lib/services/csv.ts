@@ -1,12 +1,22 @@
 import { CSV_HEADER, csvLines } from '@/lib/domain/csv';
 import { fileNameFrom } from '@/lib/domain/fileNames';
+import { handoversCsv } from '@/lib/domain/handoversCsv';
+import { bookFrame } from '@/lib/storage/queries/book';
 import { csvPage, expenseIdsInOrder, tripsInOrder } from '@/lib/storage/queries/csv';
+import { tripSettlement } from '@/lib/storage/queries/settlement';
 import { requireTrip } from '@/lib/storage/queries/trips';
 import type { Id } from '@/types/basics';
 import type { ShareDoor } from '@/types/doors';
 import type { Core } from './core';
 
 const PAGE_SIZE = 500;
+
+const csvFile = (title: string, content: string) => ({
+  name: fileNameFrom(title, 'csv'),
+  mimeType: 'text/csv',
+  uti: 'public.comma-separated-values-text',
+  content,
+});
 
 export const createCsvService = ({ repository, clock }: Core, { share }: { share: ShareDoor }) => ({
   /** One trip, or all of them. It reads a page at a time, so that a save never waits behind it. */
@@ -20,11 +30,17 @@ export const createCsvService = ({ repository, clock }: Core, { share }: { share
         parts.push(csvLines(...page));
       }
     }
-    await share.shareFile({
-      name: fileNameFrom(only?.name ?? `All trips ${clock.now().day}`, 'csv'),
-      mimeType: 'text/csv',
-      uti: 'public.comma-separated-values-text',
-      content: parts.join(''),
-    });
+    await share.shareFile(csvFile(only?.name ?? `All trips ${clock.now().day}`, parts.join('')));
+  },
+
+  /** The second file: with the expenses, it gives every balance. */
+  async exportHandovers(tripId: Id): Promise<void> {
+    const { records, fund } = await repository.read(async (ledger) => ({
+      records: await bookFrame(ledger, tripId),
+      fund: (await tripSettlement(ledger, tripId)).fund,
+    }));
+    await share.shareFile(
+      csvFile(`${records.trip.name} money handed over`, handoversCsv(records, fund?.exchanges ?? [])),
+    );
   },
 });

@@ -88,7 +88,7 @@ test('each currency has a journal with receipt numbers and a running balance', a
     '| From B | 600.00 | | 1,200.00',
     '| Gift from outside | 500.00 | | 1,700.00',
     '| Changed into 3,000.00 GTQ | | 400.00 | 1,300.00',
-    '2 | Hostel | | 1,200.00 | 100.00',
+    '2 | Hostel 9,600.00 GTQ | | 1,200.00 | 100.00',
     '| | Total, and left in the fund | 1,700.00 | 1,600.00 | 100.00',
   ]);
   expect(journal('GTQ').slice(1, -1)).toEqual([

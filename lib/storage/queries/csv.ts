@@ -3,6 +3,7 @@ import type { Id } from '@/types/basics';
 import type { Trip } from '@/types/trip';
 import { IN_LIST, type Reader } from '../reader';
 import { decodeRow, type Row } from '../records';
+import { cashMethodIds } from './cash';
 
 /** Oldest first. Pages are cut from this list, so an expense edited during the export is neither lost nor doubled. */
 export async function expenseIdsInOrder(ledger: Reader, tripId: Id): Promise<Id[]> {
@@ -24,6 +25,7 @@ export async function csvPage(ledger: Reader, trip: Trip, ids: Id[]): Promise<[C
     trip,
     categories: await ledger.list('categories'),
     paymentMethods: await ledger.list('paymentMethods'),
+    cashMethodIds: await cashMethodIds(ledger),
     people: await ledger.list('people', trip.id),
   };
   return [rows.map((row) => decodeRow<CsvExpense>('expenses', row)), context];

@@ -32,3 +32,13 @@ export async function tripMoney(ledger: Reader, tripId: Id): Promise<TripMoney> 
 /** The one result that every screen reads. */
 export const tripSettlement = async (ledger: Reader, tripId: Id): Promise<Settlement> =>
   settle(await tripMoney(ledger, tripId));
+
+export async function hasHandoversCsv(ledger: Reader, tripId: Id): Promise<boolean> {
+  const rows = await ledger.select(
+    `SELECT 1 FROM trips WHERE id = ? AND (settlesBy = 'dues'
+       OR EXISTS (SELECT 1 FROM handovers WHERE tripId = trips.id)
+       OR EXISTS (SELECT 1 FROM exchanges WHERE tripId = trips.id))`,
+    [tripId],
+  );
+  return rows.length > 0;
+}
