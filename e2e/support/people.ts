@@ -30,6 +30,15 @@ export async function editPerson(page: Page, person: string, { name = '', isMe =
 
 export const openHandovers = (page: Page) => button(page, /^Money handed over/).click();
 
+export const openFund = (page: Page) => button(page, /Holds .* settles by/).click();
+
+/** From the fund's screen or the trip's options. Leaves the form open. */
+export async function chooseDues(page: Page, amount: string) {
+  await button(page, /^Fund, dues and sender/).click();
+  await button(page, 'By dues').click();
+  await page.getByRole('textbox', { name: /^Dues each/ }).fill(amount);
+}
+
 export const openPlan = (page: Page) => button(page, /^Settle up/).click();
 
 interface Handover {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { fillWithdrawal, openCash } from './cash';
 import { addTrip, button, expenseRow, field, openTab, openTrip } from './ledger';
-import { openHandovers, openPlan, personRow } from './people';
+import { chooseDues, openFund, openHandovers, openPlan, personRow } from './people';
 import { addPhotos, openPlace, thumbnails } from './photos';
 import { holdAndSpeak, installSpeech, say } from './speech';
 
@@ -121,6 +121,23 @@ export const TOURS: Record<string, (page: Page, stop: Stop) => Promise<void>> = 
     await openTab(page, 'People');
     await visit('a plan that needs cash changed', () => openPlan(page));
     await visit('changing back', 'Change it back');
+  },
+
+  async dues(page, stop) {
+    const { press, visit } = guide(page, stop);
+    await openSample(page);
+    await openTab(page, 'People');
+    await visit('the fund', () => openFund(page));
+    await chooseDues(page, '600');
+    await visit('fund form', () => field(page, 'Sent by').fill('First Presbyterian Church of Santa Barbara'), 'Save');
+    await visit('the fund with dues unpaid', () => page.getByText('Dues still to pay').waitFor(), 'Back');
+    await visit('people by dues', () => personRow(page, 'Ben').scrollIntoViewIfNeeded());
+    await visit('their dues', 'Edit Ben', 'Close');
+    await visit('remarks', /^Remarks/, 'Close');
+    await visit('plan by dues', () => openPlan(page), 'Back');
+    await openTab(page, 'Expenses');
+    await expenseRow(page, 'Team dinner').click();
+    await visit('personal expense', () => page.getByRole('checkbox', { name: 'Personal expense' }).click());
   },
 
   async 'a team'(page, stop) {
