@@ -1,6 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from './support/app';
-import { button, chooseOption, createTrip, field, fillExpense, openTab, saveExpense } from './support/ledger';
+import {
+  button,
+  chooseOption,
+  createTrip,
+  expenseRow,
+  field,
+  fillExpense,
+  openTab,
+  saveExpense,
+} from './support/ledger';
 import { addPeople, chooseDues, openFund, openHandovers, openPlan, personRow, recordMoney } from './support/people';
 import { makeBook, recordPrinting, sharer } from './support/sharing';
 
@@ -36,12 +45,11 @@ test('a church’s team settles by dues, returns what is left, and hands in the 
     await fillExpense(page, { item, amount });
     await chooseOption(page, 'Paid by', payer);
     await button(page, item === 'Hammock' ? 'None' : 'Everyone').click();
-    if (item === 'Hammock') {
-      await sharer(page, 'Ana').click();
-      await page.getByRole('checkbox', { name: 'Personal expense' }).click();
-    }
+    if (item === 'Hammock') await sharer(page, 'Ana').click();
     await saveExpense(page);
   }
+  await sharer(page, 'Personal').click();
+  await expect(expenseRow(page, 'Hammock')).toContainText('personal');
 
   await openTab(page, 'People');
   await expect(button(page, /^Mission fund/)).toContainText('Dues: 2 of 3 paid. Not yet: Cy.');

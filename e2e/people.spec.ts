@@ -106,9 +106,7 @@ test('a repayment is recorded, edited and deleted, and each step can be undone',
   await expect(record).toContainText('€10.50');
 
   await button(page, 'Back').click();
-  await expect(personRow(page, 'A')).toHaveText(
-    'AGets back €4.50Share €15.00Paid €30.00 − Received €10.50 − Share €15.00',
-  );
+  await expect(personRow(page, 'A')).toHaveText('AGets back €4.50Paid €30.00 − Received €10.50Share €15.00');
   await personRow(page, 'B').click();
   await expect(button(page, /^Dinner/)).toContainText('€15.00');
   await expectAccessible(page);

@@ -28,7 +28,7 @@ export function BookTile({ tripId }: { tripId: Id }) {
         aria-label="Make the book"
         aria-busy={progress !== null}
         title="Make the book"
-        detail={progress ?? 'The settlement, as a PDF to hand in'}
+        detail={progress ?? 'A PDF to hand in'}
         onPress={() => (photoCount > 0 && progress === null ? asking.open() : make(false))}
         style={useStyles().wideTile}
       />

@@ -7,7 +7,7 @@ import { FormSheet } from '@/components/Shared/FormSheet';
 import { CheckRow } from '@/components/Shared/ListRow';
 import { Notice } from '@/components/Shared/Notice';
 import { duesHint } from '@/lib/domain/settlement/duesWording';
-import { typedDues } from '@/lib/domain/settlement/forms';
+import { owesDues, typedDues } from '@/lib/domain/settlement/forms';
 import { usePersonForm } from '@/lib/hooks/people/usePersonForm';
 import type { AnySheetControl } from '@/lib/hooks/useSheet';
 import type { Person } from '@/types/people';
@@ -60,7 +60,7 @@ export function PersonSheet({ control, trip, person, people }: Props) {
         isChecked={values.isMe}
         onChange={(isMe) => set({ isMe })}
       />
-      {trip.settlesBy === 'dues' && !person.isRemoved && (
+      {owesDues(person, trip) && (
         <AmountField
           label={`Their dues, in ${home}`}
           placeholder={typedDues(trip.dues, home)}

@@ -40,11 +40,7 @@ export function RemarksTile({ trip }: { trip: Trip }) {
   const editing = useSheet();
   return (
     <>
-      <Tile
-        title="Remarks"
-        detail={trip.remarks ? 'On the book’s first page' : 'Add them to the book'}
-        onPress={editing.open}
-      />
+      <Tile title="Remarks" detail="For the book" onPress={editing.open} />
       {editing.phase !== 'closed' && <FirstPageSheet control={editing} trip={trip} />}
     </>
   );

@@ -47,7 +47,6 @@ function PersonRow({ trip, settlement, onEdit, account }: Props & { account: Per
   const { person, share, balance } = account;
   const home = settlement.homeCurrency;
   const stay = describeStay(person);
-  const sum = describeSum(settlement, account);
   const unpaid = duesBadge(account);
   const whose = { name: person.name, isMe: trip.mePersonId === person.id };
   return (
@@ -60,13 +59,17 @@ function PersonRow({ trip, settlement, onEdit, account }: Props & { account: Per
         {settlement.hasBalances ? (
           <>
             <FigureLine {...whose} figure={describeBalance(balance, home)} tone={balanceTone(balance)} />
-            <View style={styles.line}>
-              {unpaid && <Badge label={unpaid} tone="warning" />}
-              <AppText variant="caption" tone="text" style={styles.figure}>
-                Share {formatMoney(share, home)}
+            <View style={[styles.line, styles.topAligned]}>
+              <AppText variant="caption" style={styles.shrinks}>
+                {describeSum(settlement, account)}
               </AppText>
+              <View style={[styles.figure, styles.aside]}>
+                <AppText variant="caption" tone="text">
+                  Share {formatMoney(share, home)}
+                </AppText>
+                {unpaid && <Badge label={unpaid} tone="warning" />}
+              </View>
             </View>
-            {sum ? <AppText variant="caption">{sum}</AppText> : null}
           </>
         ) : (
           <FigureLine {...whose} figure={formatMoney(share, home)} />

@@ -29,6 +29,8 @@ export const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     columnGap: 8,
   },
+  topAligned: { alignItems: 'flex-start' },
+  aside: { alignItems: 'flex-end', gap: 3, maxWidth: '100%' },
   figureRow: { justifyContent: 'center', gap: 2, minHeight: SIZE.touch, paddingVertical: 8 },
   // Words wrap beside their figure, until a very long figure needs a line of its own.
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },

@@ -12,7 +12,7 @@ import { PersonChip } from './PersonChip';
 
 export function SharerChips({ trip, expense: saved }: { trip: Trip; expense: Expense }) {
   const people = usePeople(trip.id);
-  const { expense, toggleEveryone, toggleSharer } = useSharerTaps(saved);
+  const { expense, toggleEveryone, togglePersonal, toggleSharer } = useSharerTaps(saved);
   if (!people?.length) return null;
   const { shares, splitMode, day } = expense;
   const isEveryone = isSharedByExactly(shares, everyoneIds(trip, people, day));
@@ -21,6 +21,15 @@ export function SharerChips({ trip, expense: saved }: { trip: Trip; expense: Exp
   return (
     <ChipRow scrolls inset={SIZE.gutter}>
       <Chip label="Everyone" icon="people-outline" isSelected={isEveryone} onPress={toggleEveryone} />
+      {trip.settlesBy === 'dues' && (
+        <Chip
+          role="checkbox"
+          label="Personal"
+          icon="person-outline"
+          aria-checked={expense.isPersonal}
+          onPress={togglePersonal}
+        />
+      )}
       {people.map(({ id, name }) => (
         <PersonChip key={id} name={name} isChecked={id in shares} onPress={() => toggleSharer(id)} />
       ))}

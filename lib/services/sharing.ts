@@ -25,16 +25,16 @@ export function createSharingService({ repository }: Core) {
     };
   }
 
-  async function changeSharers(
-    { id, tripId }: Pick<Expense, 'id' | 'tripId'>,
-    choose: (expense: Expense, everyone: Id[]) => Id[],
-  ) {
-    const { count } = await applyToMany(tripId, [id], (expense, everyone) => {
+  async function applyToOne({ id, tripId }: Pick<Expense, 'id' | 'tripId'>, rule: Rule) {
+    const { count } = await applyToMany(tripId, [id], rule);
+    if (count === 0) throw new Refusal('This expense has been deleted.');
+  }
+
+  const changeSharers = (saved: Pick<Expense, 'id' | 'tripId'>, choose: (expense: Expense, everyone: Id[]) => Id[]) =>
+    applyToOne(saved, (expense, everyone) => {
       if (expense.splitMode === 'amounts') throw new Refusal('This is split by exact amounts. Open it to change them.');
       return withSharers(expense, choose(expense, everyone));
     });
-    if (count === 0) throw new Refusal('This expense has been deleted.');
-  }
 
   return {
     toggleSharer: (expense: Pick<Expense, 'id' | 'tripId'>, personId: Id) =>
@@ -42,6 +42,9 @@ export function createSharingService({ repository }: Core) {
 
     toggleEveryone: (expense: Pick<Expense, 'id' | 'tripId'>) =>
       changeSharers(expense, ({ shares }, everyone) => (isSharedByExactly(shares, everyone) ? [] : everyone)),
+
+    togglePersonal: (expense: Pick<Expense, 'id' | 'tripId'>) =>
+      applyToOne(expense, ({ isPersonal }) => ({ isPersonal: !isPersonal })),
 
     /** Splits equally. "Everyone" passes over an expense on a day when nobody was on the trip. */
     setSharers: (tripId: Id, expenseIds: Id[], sharers: Id[] | 'everyone') =>

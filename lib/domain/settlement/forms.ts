@@ -35,13 +35,15 @@ const duesField = (currency: CurrencyCode) =>
 /** `dues` is the text as typed, and empty for the trip's own. */
 export type PersonValues = Pick<Person, 'name' | 'joinedOn' | 'leftOn'> & { isMe: boolean; dues: string };
 
+export const owesDues = ({ isRemoved }: Person, { settlesBy }: Terms): boolean => settlesBy === 'dues' && !isRemoved;
+
 export const personForm = (values: PersonValues, person: Person, others: Person[], terms: Terms) =>
   z.object({
     name: z.string().check(without(values.name !== person.name && namesProblem([values.name], others, terms.fundName))),
     isMe: z.boolean(),
     joinedOn: z.nullable(dayField),
     leftOn: z.nullable(dayField).check(without(datesProblem(values))),
-    dues: unlessBlank(duesField(terms.homeCurrency)),
+    dues: owesDues(person, terms) ? unlessBlank(duesField(terms.homeCurrency)) : z.transform(() => person.dues),
   });
 
 const tidied = (field: z.ZodMiniType<string, string>) => z.pipe(z.transform(tidyText), field);

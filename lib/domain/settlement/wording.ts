@@ -10,6 +10,8 @@ import { partyName, receiverName, senderOf, type PartyNames } from './parties';
 
 export const RATES_AND_ROUNDING = 'Rates and rounding';
 
+const SHARE = 'Share';
+
 export type Standing = 'owes' | 'getsBack' | 'settled';
 
 export const STANDING_WORDS: Record<Standing, string> = { owes: 'Owes', getsBack: 'Gets back', settled: 'Settled' };
@@ -43,8 +45,12 @@ export function balanceTerms({ settlement, account }: Pick<Statement, 'settlemen
     settlement.settlesBy === 'dues'
       ? [term(negated(dues), 'Dues'), term(negated(owed), 'Personal', 'Personal expenses')]
       : [
-          term(negated(share), 'Share', 'Share of expenses'),
-          term(sumOf([share, negated(owed)]), differenceLabel(settlement)),
+          term(negated(share), SHARE, 'Share of expenses'),
+          term(
+            sumOf([share, negated(owed)]),
+            settlement.unsettled.lacking.noPayer > 0 ? 'No payer yet' : 'Rounding',
+            differenceLabel(settlement),
+          ),
         ];
   return [
     term(paid, 'Paid', 'Paid for expenses'),
@@ -56,20 +62,22 @@ export function balanceTerms({ settlement, account }: Pick<Statement, 'settlemen
   ].filter(({ amount }) => amount !== '0');
 }
 
-/** The sum that gives the figure beside it: "Share €15.00 − Paid €10.00" for someone who owes €5.00. */
+/**
+ * A row's terms, a line each. By shares they are what stands against the share beside them. By dues, where the share
+ * is no part of it, they come to the balance itself: "Dues $600.00", "− Paid $100.00" for someone who owes $500.00.
+ */
 export function describeSum(settlement: Settlement, account: PersonAccount): string {
-  const owes = standingOf(account.balance) === 'owes';
-  const terms = balanceTerms({ settlement, account });
-  const adds = ({ amount }: { amount: Decimal }) => amount.startsWith('-') === owes;
-  return [...terms.filter(adds), ...terms.filter((term) => !adds(term))]
-    .map((term, index) => {
-      const sign = index === 0 ? '' : adds(term) ? '+ ' : '− ';
-      return `${sign}${term.brief} ${formatMoney(sizeOf(term.amount), settlement.homeCurrency)}`.replace(
-        / /g,
-        '\u00a0',
-      );
-    })
-    .join(' ');
+  const startsFromDebt = settlement.settlesBy === 'dues' && standingOf(account.balance) !== 'getsBack';
+  const terms = balanceTerms({ settlement, account }).filter(({ brief }) => brief !== SHARE);
+  const adds = ({ amount }: { amount: Decimal }) => amount.startsWith('-') === startsFromDebt;
+  return (
+    [...terms.filter(adds), ...terms.filter((term) => !adds(term))]
+      .map((term, index) => {
+        const sign = !adds(term) ? '− ' : index > 0 ? '+ ' : '';
+        return `${sign}${term.brief} ${formatMoney(sizeOf(term.amount), settlement.homeCurrency)}`;
+      })
+      .join('\n') || `Paid ${formatMoney('0', settlement.homeCurrency)}`
+  );
 }
 
 export const describePayment = ({ fromId, toId }: Payment, people: Person[], names?: PartyNames): string =>

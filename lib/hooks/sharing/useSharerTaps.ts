@@ -14,6 +14,7 @@ export function useSharerTaps(saved: Expense) {
   return {
     expense: useExpense(saved.id) ?? saved,
     toggleEveryone: () => void sharing.toggleEveryone(saved).catch(report),
+    togglePersonal: () => void sharing.togglePersonal(saved).catch(report),
     toggleSharer: (personId: Id) => void sharing.toggleSharer(saved, personId).catch(report),
   };
 }

@@ -22,7 +22,7 @@ async function duesTeam(paidUp = 'ABC') {
 
 async function rowSums({ settlement }) {
   const figures = await settlement();
-  return figures.accounts.map((account) => describeSum(figures, account).replaceAll('\u00a0', ' '));
+  return figures.accounts.map((account) => describeSum(figures, account).replaceAll('\n', ' '));
 }
 
 describe('dues of 600 that A and B have paid, a gift of 500, 1,400 spent by the fund and 100 by B', () => {
@@ -49,7 +49,7 @@ describe('dues of 600 that A and B have paid, a gift of 500, 1,400 spent by the 
     expect(await team.column('share')).toEqual(['500', '500', '500']);
     expect(describeDuesPaid(await team.settlement())).toBe('Dues: 2 of 3 paid. Not yet: C.');
     expect(await rowSums(team)).toEqual([
-      'Handed over $600.00 − Dues $600.00',
+      'Dues $600.00 − Handed over $600.00',
       'Paid $100.00 + Handed over $600.00 − Dues $600.00',
       'Dues $600.00',
     ]);
@@ -171,7 +171,8 @@ test('by shares, a row shows the part that gifts cover, and an unused gift goes 
   await team.hand(OUTSIDE, FUND, '100');
   await team.spend('60', 'AB', FUND);
   await team.spend('10', 'AB', 'A');
-  expect(await rowSums(team)).toEqual(['Paid $10.00 + Gifts $30.00 − Share $35.00', 'Share $35.00 − Gifts $30.00']);
+  expect(await rowSums(team)).toEqual(['Paid $10.00 + Gifts $30.00', 'Gifts $30.00']);
+  expect(await team.column('share')).toEqual(['35', '35']);
   await team.payLine(2);
   expect(await team.plan()).toEqual(['B>fund 5', 'fund>A 5', 'fund>outside 40 paid']);
 });
