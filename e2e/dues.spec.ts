@@ -53,7 +53,7 @@ test('a church’s team settles by dues, returns what is left, and hands in the 
 
   await openTab(page, 'People');
   await expect(button(page, /^Mission fund/)).toContainText('Dues: 2 of 3 paid. Not yet: Cy.');
-  await expect(personRow(page, 'Ana')).toContainText(/Owes \$30\.00.*Share \$530\.00/);
+  await expect(personRow(page, 'Ana')).toContainText(/Owes \$30\.00.*Share \$530\.00/s);
   await expect(personRow(page, 'Cy')).toContainText(/Owes \$600\.00.*Dues unpaid/);
   await button(page, /^Remarks/).click();
   await field(page, 'Treasurer’s remarks').fill('Cement cost more than quoted.');

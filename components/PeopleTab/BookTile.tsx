@@ -5,15 +5,14 @@ import { Sheet } from '@/components/Shared/Sheet';
 import { MOST_BOOK_PHOTOS } from '@/lib/domain/book/pictureSize';
 import { countOf } from '@/lib/domain/text';
 import { useBook } from '@/lib/hooks/book/useBook';
-import { useSheet } from '@/lib/hooks/useSheet';
 import type { Id } from '@/types/basics';
 import { useStyles } from './style';
 import { Tile } from './Tile';
 
 /** Makes the book at once, or asks first about its receipts if the trip has any. */
 export function BookTile({ tripId }: { tripId: Id }) {
-  const { make, progress, photoCount } = useBook(tripId);
-  const asking = useSheet();
+  const { start, asking, make, progress } = useBook(tripId);
+  const photoCount = asking.subject ?? 0;
   const fitsPhotos = photoCount <= MOST_BOOK_PHOTOS;
   const choose = (withReceipts: boolean) => () => asking.close(() => void make(withReceipts));
   const footer = (
@@ -29,7 +28,7 @@ export function BookTile({ tripId }: { tripId: Id }) {
         aria-busy={progress !== null}
         title="Make the book"
         detail={progress ?? 'A PDF to hand in'}
-        onPress={() => (photoCount > 0 && progress === null ? asking.open() : make(false))}
+        onPress={start}
         style={useStyles().wideTile}
       />
       <Sheet control={asking} title="Settlement book" footer={footer}>

@@ -124,7 +124,7 @@ export const TOURS: Record<string, (page: Page, stop: Stop) => Promise<void>> = 
   },
 
   async dues(page, stop) {
-    const { press, visit } = guide(page, stop);
+    const { visit } = guide(page, stop);
     await openSample(page);
     await openTab(page, 'People');
     await visit('the fund', () => openFund(page));
