@@ -15,7 +15,7 @@ test('check 12: a trip with 2 expenses exports a header and 2 rows', async ({ pa
     header: true,
     skipEmptyLines: true,
   });
-  expect(meta.fields).toHaveLength(21);
+  expect(meta.fields).toHaveLength(25);
   expect(data.map((row) => [row.item, Number(row.amount), row.currency])).toEqual([
     ['Lunch, "big"', 15, 'EUR'],
     ['Taxi', 20, 'USD'],
