@@ -99,10 +99,14 @@ test('a refund is saved against the expense that the user picks, and more than w
 }) => {
   await enter(page, 'hotel 200 euros card');
   await expect(expenseRow(page, 'Hotel')).toBeVisible();
-  await enter(page, 'hotel refund 250 euros');
+  await enter(page, 'refund 150 euros');
   await button(page, 'Save').click();
   await expect(sheet(page)).toContainText('Choose what this money is for.');
   await choice(page, /^Hotel €200/).click();
+  await button(page, 'Save').click();
+  await expect(expenseRow(page, 'Hotel')).toContainText(['−€150.00', '€200.00']);
+  await button(page, 'Undo').click();
+  await enter(page, 'hotel refund 250 euros');
   await button(page, 'Save').click();
   await expect(sheet(page)).toContainText('Hotel cost €200.00, and its refund is €250.00.');
   await expect(button(page, 'Save anyway')).toBeVisible();

@@ -60,6 +60,7 @@ const nameIn = (list: { id: Id; name: string }[], id: Id | null) => list.find((e
 export const answerTo = (say: string, trip: CaseTrip) => answerOf(parse(say, contextOf(trip)));
 
 export function answerOf(result: ParseResult) {
+  const { exchange, handover } = result;
   const category = nameIn(SEEDED_CATEGORIES, result.category.value);
   return {
     item: result.item ?? (result.ask.includes('category') ? null : category),
@@ -70,6 +71,10 @@ export function answerOf(result: ParseResult) {
     sharedBy: result.sharedBy.value ?? [],
     payer: result.payer.value,
     date: result.day,
+    intent: result.intent.value,
+    ...(exchange?.gave && { gave: exchange.gave }),
+    ...(exchange?.fee && { fee: exchange.fee }),
+    ...(handover && { from: handover.from.value ?? [], to: handover.to.value }),
     ask: result.ask,
     ...(result.problem && { problem: result.problem }),
   };

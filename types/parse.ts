@@ -1,6 +1,7 @@
 import type { CurrencyCode, Day, Decimal, Id, Money } from './basics';
+import type { Expense } from './expense';
 import type { Category, PaymentMethod } from './lists';
-import type { Person } from './people';
+import type { Person, Shares } from './people';
 import type { Trip } from './trip';
 
 export interface ParseContext {
@@ -37,33 +38,100 @@ export interface Reading<Value> {
   options: Value[];
 }
 
-export type AskedField = 'amount' | 'currency' | 'payment' | 'category' | 'people';
+export type Intent = 'expense' | 'refund' | 'exchange' | 'handover' | 'change' | 'delete' | 'question' | 'none';
 
-export interface ParseResult {
-  transcript: string;
-  /** Why the transcript was refused unread, as a message for the user. Every field is then empty and asked for. */
-  problem: string | null;
+/** `amount` covers an exchange's other sums, `people` every party, and `category` the item's name. */
+export type AskedField = 'intent' | 'amount' | 'currency' | 'payment' | 'category' | 'people' | 'date';
+
+export type SpokenField = 'item' | 'amount' | 'currency' | 'payment' | 'category' | 'sharedBy' | 'payer' | 'date';
+
+export interface ExpenseReading {
   /** Null when no words are left: the item is then the category's name. */
   item: string | null;
+  /** The item holds words that nobody would write in a ledger. */
+  isItemUnclear: boolean;
   /** What did not fit in the item. */
   note: string;
+  /** The likeliest day, even where `date` selects none. */
   day: Day;
+  date: Reading<Day>;
+  /** HH:mm. */
+  time: string | null;
+  spread: Expense['spread'];
   amount: Reading<Decimal>;
   currency: Reading<CurrencyCode>;
   payment: Reading<Id>;
   category: Reading<Id>;
   /** Null with full confidence when the sentence names no sharers. */
   sharedBy: Reading<Id[]>;
+  /** What each of the sharers had, where the sentence says so. */
+  parts: Shares | null;
   /** A person or `FUND`. Null with full confidence when the sentence names no payer. */
   payer: Reading<Id>;
-  /** The doubtful fields. Empty means save at once. */
-  ask: AskedField[];
-  /** Every price in a sentence that has several, each of which could be saved. */
-  prices: Money[];
+  /** The fields that the sentence gives, as against those that the trip does. */
+  spoken: SpokenField[];
   /** The amount is possible for the item, but far from what it mostly costs. */
   isUnusualPrice: boolean;
-  /** Money coming in, which is never saved unasked. */
-  isRefund: boolean;
   /** The payer's doubt is whether "I paid" means the fund, so the answer is worth remembering. */
   asksWhatIPaidMeans: boolean;
+}
+
+/** The cash received is the result's amount, and its owner the result's payer. */
+export interface ExchangeReading {
+  isWithdrawal: boolean;
+  gave: Money | null;
+  fee: Money | null;
+}
+
+export interface HandoverReading {
+  /** People, `FUND` or `OUTSIDE`. Each gave the result's amount. */
+  from: Reading<Id[]>;
+  to: Reading<Id>;
+}
+
+/** How a sentence points at an entry. With nothing given, it is the last one. */
+export interface Reference {
+  words: string[];
+  amount: Decimal | null;
+  day: Day | null;
+  /** "The last taxi". */
+  isLatest: boolean;
+  /** A bare "undo", which takes back a change if that was the last thing done. */
+  isUndo?: boolean;
+}
+
+/** The new values are the result's `spoken` fields. */
+export interface ChangeReading {
+  /** Whether the sharers named replace the entry's, join them or leave them. */
+  sharers: 'replace' | 'join' | 'leave';
+  /** Whether the amount is the new one, or a step from the old one. */
+  step: 'to' | 'up' | 'down';
+  /** Given when a budget is changed: its category, `WHOLE_TRIP`, or null if it names none that there is. */
+  budgetOf?: Id | null;
+}
+
+export const WHOLE_TRIP = 'trip';
+
+export type Query =
+  | { about: 'spent' | 'left'; categoryId: Id | null; days: { from: Day; to: Day } | null }
+  | { about: 'balance'; personId: Id | null }
+  | { about: 'conversion'; into: CurrencyCode }
+  | { about: 'search'; text: string }
+  | { about: 'cash' | 'fund' | 'dues' | 'unknown' };
+
+/** Whatever the intent, the fields that it has no use for are those of the sentence read as an expense. */
+export interface ParseResult extends ExpenseReading {
+  transcript: string;
+  /** Why the transcript was refused unread, as a message for the user. Every field is then empty and asked for. */
+  problem: string | null;
+  intent: Reading<Intent> & { value: Intent };
+  /** The doubtful fields. Empty means carry it out at once. */
+  ask: AskedField[];
+  /** Each expense of a sentence that has several. */
+  several: ExpenseReading[];
+  exchange?: ExchangeReading;
+  handover?: HandoverReading;
+  reference?: Reference;
+  change?: ChangeReading;
+  query?: Query;
 }

@@ -12,8 +12,8 @@ export type TripTabRoutes = {
 export type StackRoutes = {
   Trips: undefined;
   Trip: { tripId: Id } & Partial<NavigatorScreenParams<TripTabRoutes>>;
-  /** Without an expense, it is the form for a new one, or for a refund of `refundOf`. */
-  Expense: { tripId: Id; expenseId?: Id; refundOf?: Id };
+  /** Without an expense, it is the form for a new one, for a refund of `refundOf`, or for a waiting entry. */
+  Expense: { tripId: Id; expenseId?: Id; refundOf?: Id; entryId?: Id };
   Photo: { expenseId: Id; photoId: Id };
   Cash: { tripId: Id };
   Statement: { tripId: Id; personId: Id };

@@ -2,6 +2,7 @@ import { IconButton } from '@/components/Shared/Button';
 import { Header } from '@/components/Shared/Header';
 import { ShareTripSheet } from '@/components/Sync/ShareTripSheet';
 import { TripForm } from '@/components/TripForm';
+import { PhraseBook } from '@/components/VoiceCapture/PhraseBook';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useSheet } from '@/lib/hooks/useSheet';
 import type { TripFormSubject } from '@/lib/hooks/useTripForm';
@@ -12,6 +13,7 @@ export function TripHeader({ trip }: { trip: Trip }) {
   const navigation = useAppNavigation();
   const options = useSheet();
   const sharing = useSheet();
+  const phraseBook = useSheet();
   const form = useSheet<TripFormSubject>();
   return (
     <>
@@ -29,7 +31,14 @@ export function TripHeader({ trip }: { trip: Trip }) {
           </>
         }
       />
-      <TripOptions control={options} trip={trip} onEdit={() => form.open(trip)} onShare={sharing.open} />
+      <TripOptions
+        control={options}
+        trip={trip}
+        onEdit={() => form.open(trip)}
+        onShare={sharing.open}
+        onExamples={phraseBook.open}
+      />
+      <PhraseBook trip={trip} control={phraseBook} />
       <ShareTripSheet control={sharing} trip={trip} />
       <TripForm control={form} />
     </>

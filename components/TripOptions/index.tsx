@@ -43,9 +43,10 @@ interface Props {
   trip: Trip;
   onEdit: () => void;
   onShare: () => void;
+  onExamples: () => void;
 }
 
-export function TripOptions({ control, trip, onEdit, onShare }: Props) {
+export function TripOptions({ control, trip, onEdit, onShare, onExamples }: Props) {
   const { trips } = useServices();
   const methods = usePaymentMethods() ?? [];
   const change = useAction((changes: TripChanges) => trips.edit(trip.id, changes), { isRepeatable: true });
@@ -71,6 +72,7 @@ export function TripOptions({ control, trip, onEdit, onShare }: Props) {
           />
         )}
         <TripSharingDefaults trip={trip} />
+        <ListRow title="What can I say?" icon="chatbubble-outline" onPress={() => control.close(onExamples)} />
       </View>
     </Sheet>
   );

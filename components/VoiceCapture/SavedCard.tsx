@@ -1,17 +1,17 @@
-import { Platform, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { CameraButton } from '@/components/Photos/CameraButton';
-import { AppText } from '@/components/Shared/AppText';
-import { Button, IconButton } from '@/components/Shared/Button';
-import { Icon } from '@/components/Shared/Icon';
+import { Button } from '@/components/Shared/Button';
 import { SharerChips, SharerCount } from '@/components/Sharing/SharerChips';
 import { formatAmounts } from '@/lib/domain/money/format';
 import { asCounted } from '@/lib/domain/refunds';
+import { countOf } from '@/lib/domain/text';
 import { usePhotos } from '@/lib/hooks/photos/usePhotos';
 import { useExpense } from '@/lib/hooks/queries/expenses';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
 import { useDetails } from '@/lib/hooks/voice/useDetails';
 import { useJustSaved, type JustSaved, type Saved } from '@/lib/hooks/voice/useJustSaved';
 import type { Trip } from '@/types/trip';
+import { DockCard } from './DockCard';
 import { useStyles } from './style';
 
 function CardContents({ trip, saved, undo, keep, dismiss }: Omit<JustSaved, 'saved'> & { trip: Trip; saved: Saved }) {
@@ -26,54 +26,33 @@ function CardContents({ trip, saved, undo, keep, dismiss }: Omit<JustSaved, 'sav
   if (stored === null) return null;
   const edit = () => navigation.navigate('Expense', { tripId: trip.id, expenseId: expense.id });
 
+  const all = [expense, ...others];
+  const isOne = others.length === 0;
+  const actions = (
+    <>
+      <CameraButton expense={expense} kind="quiet" />
+      {isOne && <SharerCount trip={trip} expense={expense} />}
+      <View style={styles.grow} />
+      {!hasPhoto && <Button kind="quiet" label="Undo" onPress={undo} style={styles.cardAction} />}
+      <Button kind="quiet" label="Edit" onPress={edit} style={styles.cardAction} />
+    </>
+  );
   return (
-    <View
+    <DockCard
       testID="saved-card"
-      style={[styles.float, styles.card]}
-      onFocus={keep}
-      onStartShouldSetResponderCapture={() => {
-        keep();
-        return false;
-      }}
+      kind="done"
+      title={`${formatAmounts(all.map(asCounted), trip.homeCurrency)} · ${[...new Set(all.map(({ item }) => item))].join(', ')}`}
+      detail={`Saved · ${isOne ? details : countOf(all.length, 'expense')}`}
+      actions={actions}
+      onUse={keep}
+      onDismiss={dismiss}
     >
-      {/* With large text on a small screen this part scrolls, and the buttons stay. */}
-      <ScrollView
-        style={styles.cardText}
-        contentContainerStyle={styles.cardLines}
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        tabIndex={0}
-      >
-        <View style={styles.row}>
-          <Icon name="checkmark-circle" size={28} tone="good" />
-          <View style={styles.grow}>
-            <AppText variant="name" numberOfLines={2}>
-              {`${formatAmounts([expense, ...others].map(asCounted), trip.homeCurrency)} · ${expense.item}`}
-            </AppText>
-            <AppText variant="caption">{`Saved · ${details}`}</AppText>
-          </View>
-        </View>
-        {others.length === 0 && <SharerChips trip={trip} expense={expense} />}
-      </ScrollView>
-      <View style={styles.cardActions}>
-        <CameraButton expense={expense} kind="quiet" />
-        {others.length === 0 && <SharerCount trip={trip} expense={expense} />}
-        <View style={styles.grow} />
-        {!hasPhoto && <Button kind="quiet" label="Undo" onPress={undo} style={styles.cardAction} />}
-        <Button kind="quiet" label="Edit" onPress={edit} style={styles.cardAction} />
-        <IconButton kind="quiet" label="Dismiss" icon="close" onPress={dismiss} />
-      </View>
-    </View>
+      {isOne && <SharerChips trip={trip} expense={expense} />}
+    </DockCard>
   );
 }
 
 export function SavedCard({ trip }: { trip: Trip }) {
-  const styles = useStyles();
   const { saved, ...actions } = useJustSaved(trip);
-  // A browser announces only what appears inside a region that was already there. A phone is told directly.
-  return (
-    <View style={styles.shrink} aria-live={Platform.OS === 'web' ? 'polite' : undefined}>
-      {saved && <CardContents key={saved[0].id} trip={trip} saved={saved} {...actions} />}
-    </View>
-  );
+  return saved && <CardContents key={saved[0].id} trip={trip} saved={saved} {...actions} />;
 }

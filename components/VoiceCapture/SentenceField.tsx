@@ -6,7 +6,7 @@ import { useTheme } from '@/lib/hooks/useTheme';
 import type { Typing } from '@/lib/hooks/voice/useVoiceCapture';
 import { useStyles } from './style';
 
-export function SentenceField({ typing }: { typing: Typing }) {
+export function SentenceField({ typing, onHelp }: { typing: Typing; onHelp: () => void }) {
   const styles = useStyles();
   const colors = useTheme();
   const input = useRef<TextInput>(null);
@@ -40,6 +40,7 @@ export function SentenceField({ typing }: { typing: Typing }) {
           onBlur={() => setIsFocused(false)}
           style={[styles.grow, styles.typedInput]}
         />
+        {!sentence && <IconButton kind="quiet" label="Example sentences" icon="help-circle-outline" onPress={onHelp} />}
         <IconButton kind={sentence ? 'primary' : 'quiet'} label="Log it" icon="arrow-up" onPress={typing.submit} />
       </View>
       {problem && (

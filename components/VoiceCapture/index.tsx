@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import { QuestionSheet } from '@/components/QuestionSheet';
 import { IconButton } from '@/components/Shared/Button';
 import { ToastSlot } from '@/components/Shared/Toasts';
 import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
@@ -10,9 +11,12 @@ import { useSize } from '@/lib/hooks/useSize';
 import { useTheme } from '@/lib/hooks/useTheme';
 import { useVoiceCapture } from '@/lib/hooks/voice/useVoiceCapture';
 import type { Trip } from '@/types/trip';
+import { DeletionSheet } from './DeletionSheet';
+import { Announced } from './DockCard';
 import { LivePanel } from './LivePanel';
-import { QuestionSheet } from './QuestionSheet';
+import { PhraseBook } from './PhraseBook';
 import { RecogniserNote } from './RecogniserNote';
+import { ReplyCard } from './ReplyCard';
 import { SavedCard } from './SavedCard';
 import { SentenceField } from './SentenceField';
 import { SpeechHelpSheet } from './SpeechHelpSheet';
@@ -40,7 +44,7 @@ export function VoiceCapture({ trip, isAway, ceiling, onCover }: Props) {
   const { page } = useTheme();
   const navigation = useAppNavigation();
   const { header, tabBar } = usePageInsets();
-  const { talk, waiting, question, typing } = useVoiceCapture(trip.id);
+  const { talk, waiting, question, deletion, phraseBook, typing, logAnyway } = useVoiceCapture(trip.id);
   const dockTop = tabBar + DOCK_HEIGHT;
   const top = Math.max(header, Math.min(ceiling, useWindowDimensions().height - dockTop - LEAST_ROOM));
   const keyboardTop = useKeyboardState(({ isVisible, height }) => (isVisible ? height + KEYBOARD_GAP : 0));
@@ -65,12 +69,15 @@ export function VoiceCapture({ trip, isAway, ceiling, onCover }: Props) {
           <LinearGradient colors={[`${page}00`, page]} style={styles.fade} />
           <View style={styles.stack}>
             <View style={talk.hold ? styles.hidden : styles.shrink}>
-              <SavedCard trip={trip} />
+              <Announced>
+                <SavedCard trip={trip} />
+                <ReplyCard tripId={trip.id} onExamples={phraseBook.open} onLog={logAnyway} />
+              </Announced>
               {waiting.next && question.phase === 'closed' && (
                 <WaitingBanner next={waiting.next} count={waiting.count} onPress={waiting.openNext} />
               )}
               <RecogniserNote recordings={talk.recordings} />
-              {typing.isShown && <SentenceField typing={typing} />}
+              {typing.isShown && <SentenceField typing={typing} onHelp={phraseBook.open} />}
             </View>
             {talk.hold && <LivePanel hold={talk.hold} level={talk.level} onCancel={talk.cancel} />}
           </View>
@@ -94,6 +101,8 @@ export function VoiceCapture({ trip, isAway, ceiling, onCover }: Props) {
         />
       </View>
       <QuestionSheet trip={trip} control={question} />
+      {deletion.subject && <DeletionSheet trip={trip} control={deletion} choices={deletion.subject} />}
+      <PhraseBook trip={trip} control={phraseBook} />
       <SpeechHelpSheet control={talk.help} onType={() => typing.show(true)} />
     </View>
   );

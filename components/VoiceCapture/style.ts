@@ -71,8 +71,6 @@ export const useStyles = themedStyles((colors) => ({
   cardLines: { gap: 2, paddingHorizontal: SIZE.gutter },
   cardActions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: 6 },
   cardAction: { paddingHorizontal: 10 },
-  summary: { gap: 12 },
-  summaryLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
   shrink: { flexShrink: 1 },
   aboveDock: { flexShrink: 1, pointerEvents: 'box-none' },
   group: { gap: 6 },

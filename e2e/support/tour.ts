@@ -96,11 +96,28 @@ export const TOURS: Record<string, (page: Page, stop: Stop) => Promise<void>> = 
     await visit('refund', /^Refunded \d/, 'Back', 'Back');
     await visit('ledger with a refund', () => page.getByText('Refund', { exact: true }).scrollIntoViewIfNeeded());
     await visit('spoken refund', () =>
-      say(page, 'guesthouse refund 900 dollars').then(() => button(page, 'Save').waitFor()),
+      say(page, 'refund 900 dollars for the taxi to the guesthouse').then(() => button(page, 'Save').waitFor()),
     );
     await visit('spoken refund, queried', () =>
       press(/^Guesthouse.* on /, 'Save').then(() => button(page, 'Save anyway').waitFor()),
     );
+  },
+
+  async talk(page, stop) {
+    const { visit } = guide(page, stop);
+    const after = (sentence: string, leave: string) =>
+      visit(sentence, () => say(page, sentence).then(() => button(page, leave).waitFor()), leave);
+    await openSample(page);
+    await after('taxi 12 dollars cash and lunch 15 dollars card', 'Discard');
+    await after('dinner 30 dollars card last week', 'Discard');
+    await after('I changed 300 dollars', 'Discard');
+    await after('she gave me back 20 dollars', 'Discard');
+    await after('change the food one to 16', 'Discard');
+    await after('delete the food', 'Cancel');
+    await after('who owes what', 'Dismiss');
+    await after('remind me to pay the hotel 200', 'Dismiss');
+    await button(page, 'Trip options').click();
+    await visit('what can I say', 'What can I say?');
   },
 
   async cash(page, stop) {

@@ -28,3 +28,6 @@ export const countOf = (count: number, one: string, many = `${one}s`): string =>
 /** "A", "A and B", "A, B and C". */
 export const joinWithAnd = (parts: string[]): string =>
   parts.length < 2 ? parts.join('') : `${parts.slice(0, -1).join(', ')} and ${parts[parts.length - 1]}`;
+
+/** "Food · Card", with only the parts that there are. */
+export const joinDetails = (parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');

@@ -45,7 +45,10 @@ export interface Doors {
 /** Each service names the parts that it needs, and is handed them all. */
 export function createServices(core: Core, doors: Doors) {
   const expenses = createExpenseService(core);
-  const voice = createVoiceService(core, { ...doors, expenses });
+  const rates = createRateService(core, doors);
+  const cash = createCashService(core, { expenses });
+  const handovers = createHandoverService(core);
+  const voice = createVoiceService(core, { expenses, rates, cash, handovers });
   const parts = { ...doors, expenses, voice };
   return {
     ...core,
@@ -56,10 +59,10 @@ export function createServices(core: Core, doors: Doors) {
     lists: createListService(core),
     csv: createCsvService(core, parts),
     voice,
-    rates: createRateService(core, parts),
-    cash: createCashService(core, parts),
+    rates,
+    cash,
     people: createPeopleService(core),
-    handovers: createHandoverService(core),
+    handovers,
     sharing: createSharingService(core),
     book: createBookService(core, parts),
     photos: createPhotoService(core, parts),

@@ -25,7 +25,7 @@ test('a refund is recorded from its expense, after a question when it is more th
 test('a refund in a sentence is saved once its expense is picked', async () => {
   await buyJacket();
   if (!screen.queryByLabelText('Type a sentence')) await press('Use the keyboard');
-  await fill('Type a sentence', 'jacket refund 30 euros');
+  await fill('Type a sentence', 'refund 30 euros');
   fireEvent(screen.getByLabelText('Type a sentence'), 'submitEditing');
   await press(/€80\.00 on/);
   await save();

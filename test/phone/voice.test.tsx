@@ -1,56 +1,27 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { ExpoSpeechRecognitionModule as native } from 'expo-speech-recognition';
-import { AccessibilityInfo, Linking, Platform } from 'react-native';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { hasOnDeviceModel } from '@/modules/on-device-speech/onDeviceSpeech';
-import { createTrip, fill, openTrip, press, save } from './ledger';
+import { AccessibilityInfo, Linking } from 'react-native';
+import { fill, openTrip, press, save } from './ledger';
 import { renderApp } from './renderApp';
+import {
+  allowSpeech,
+  emit,
+  holdAndSpeak,
+  isIos,
+  launch,
+  lift,
+  longEnough,
+  offer,
+  permission,
+  putDown,
+  say,
+  stopped,
+  touch,
+  words,
+} from './speech';
 
-const isIos = Platform.OS === 'ios';
-const permission = (status, canAskAgain) => ({ status, granted: status === 'granted', canAskAgain, expires: 'never' });
-const offer = (installedLocales, locales = ['de-DE', 'en-GB', 'en-US']) => {
-  native.getSupportedLocales.mockResolvedValue({ locales, installedLocales: isIos ? locales : installedLocales });
-  hasOnDeviceModel.mockImplementation((locale) => isIos && installedLocales.includes(locale));
-};
-
-const emit = (name, event) => act(async () => native.emit(name, event));
-const words = (transcript, isFinal = false) =>
-  emit('result', { isFinal, results: [{ transcript, confidence: 0, segments: [] }] });
-const touch = (callback, ...args) => act(async () => void getByGestureTestId('talk').handlers[callback](...args));
-const putDown = () => touch('onBegin', { pointerType: 0 });
-const lift = (isByUser = true) => touch('onFinalize', { pointerType: 0 }, isByUser);
-const longEnough = () => act(() => new Promise((resolve) => setTimeout(resolve, 520)));
-const stopped = () => waitFor(() => expect(native.stop).toHaveBeenCalled());
-
-async function holdAndSpeak(sentence) {
-  native.stop.mockClear();
-  await putDown();
-  await emit('start');
-  await emit('volumechange', { value: 6 });
-  await words(sentence);
-  await longEnough();
-}
-
-async function say(sentence) {
-  await holdAndSpeak(sentence);
-  await lift();
-  await stopped();
-  await words(sentence, true);
-  await emit('end');
-}
-
-async function launch() {
-  await renderApp();
-  await createTrip();
-  await waitFor(() => expect(native.getSupportedLocales).toHaveBeenCalled());
-}
-
-beforeEach(() => {
-  jest.clearAllMocks();
-  native.getPermissionsAsync.mockResolvedValue(permission('granted', true));
-  offer(['en-US']);
-});
+beforeEach(allowSpeech);
 
 test('hold, speak and let go saves on the device, with a haptic and an announcement', async () => {
   await launch();

@@ -1,9 +1,21 @@
 import { withAnswers } from '@/lib/domain/entry/answers';
+import { createCashService } from '@/lib/services/cash/cashService';
+import { createHandoverService } from '@/lib/services/people/handoverService';
+import { createExchanges } from '@/lib/services/rates/exchanges';
 import { createVoiceService } from '@/lib/services/voice/voiceService';
 import { expensesToRefund } from '@/lib/storage/queries/voice';
 import { createTestClock, createTestCore, TODAY, tripInput } from './core';
 
 const NOON = `${TODAY}T12:00:00.000Z`;
+
+/** With the real services behind it, and a rate provider that is never reached. */
+export const createTestVoice = (core) =>
+  createVoiceService(core, {
+    expenses: core.expenses,
+    handovers: createHandoverService(core),
+    cash: createCashService(core, core),
+    rates: { ...createExchanges(core), fetchDay: async () => 'offline' },
+  });
 
 export async function setUpVoice({ zone = 'UTC', people = [], habits = {}, ...input } = {}) {
   const core = await createTestCore({ clock: createTestClock(NOON, zone) });
@@ -18,7 +30,9 @@ export async function setUpVoice({ zone = 'UTC', people = [], habits = {}, ...in
   }));
   await core.repository.write((ledger) => ledger.put('people', team));
   await core.trips.edit(trip.id, habits);
-  const voice = createVoiceService(core, core);
+  const voice = createTestVoice(core);
+  const replies = [];
+  voice.onReply((_, reply) => replies.push(reply));
   const saved = () => core.repository.read((ledger) => expensesToRefund(ledger, trip.id));
   return {
     ...core,
@@ -31,12 +45,20 @@ export async function setUpVoice({ zone = 'UTC', people = [], habits = {}, ...in
       const unfinished = await voice.log(trip.id, said);
       return unfinished && voice.waiting.find(unfinished.entryId);
     },
+    replies,
+    /** The card that a sentence leaves. */
+    async tell(said) {
+      const count = replies.length;
+      await voice.log(trip.id, said);
+      return replies[count];
+    },
+    list: (kind) => core.repository.read((ledger) => ledger.list(kind, trip.id)),
     async answer({ id }, changes = {}) {
       await voice.waiting.revise(id, (entry) => withAnswers(entry, changes));
       await voice.save(id);
     },
     async relaunch() {
-      const { waiting } = createVoiceService(core, core);
+      const { waiting } = createTestVoice(core);
       await waiting.load();
       return waiting.all();
     },

@@ -6,7 +6,7 @@ import { createPeopleService } from '@/lib/services/people/peopleService';
 import { sweepPhotoFiles, withPhotoFiles } from '@/lib/services/photos/photoFolder';
 import { createBackupService } from '@/lib/services/sync/backupService';
 import { createSyncService } from '@/lib/services/sync/syncService';
-import { createVoiceService } from '@/lib/services/voice/voiceService';
+import { createTestVoice } from '@/test/support/voice';
 import { KINDS } from '@/lib/storage/records';
 import { createTestCore, tripInput } from '@/test/support/core';
 import { createTestPhotoFiles } from '@/test/support/photoFiles';
@@ -30,7 +30,7 @@ export async function createDevice(
   const folder = { repository, photoFiles };
   // Made on first use, since its work after each save would run outside the simulation's steps.
   let voiceService;
-  const voice = () => (voiceService ??= createVoiceService(core, core));
+  const voice = () => (voiceService ??= createTestVoice(core));
   const connectivity = { isOnline: async () => replica.isOnline, onChanceToRetry: () => () => {} };
 
   async function fileFrom(write) {

@@ -11,6 +11,33 @@ export const RELATIVE_DAYS: Record<number, Phrases> = {
 export const SPANS_AGO: Record<number, Phrases> = {
   1: 'day ago, days ago, night ago, nights ago, days back, day back, days earlier',
   7: 'week ago, weeks ago, week back, weeks back',
+  30: 'month ago, months ago, month back, months back',
+};
+
+/** A past with no certain day, by roughly how many days ago. */
+export const VAGUE_DAYS: Record<number, Phrases> = {
+  3: `the other day, the other night, the other morning, the other evening, the other afternoon, a few days ago, few days ago,
+    a few days back, few days back, a few nights ago, a few nights back, some days ago, some days back, several days ago, days ago,
+    recently, earlier this week, earlier in the week, sometime this week, last weekend, over the weekend, at the weekend,
+    on the weekend, this past weekend, the day we arrived, the day i arrived, the day we landed, the day i landed, the day we got here,
+    the night we arrived, on the first day, on our first day, on my first day, on our first night, on the first night, earlier in the trip,
+    at the start of the trip, at the beginning of the trip, at the start of the week, at the beginning of the week`,
+  7: `last week, last week's, sometime last week, early last week, late last week, the other week, a while ago, a while back,
+    some time ago, some time back, sometime back, earlier this month, before the trip, before we left, before i left, before we came,
+    before i came, before we flew, before i flew, at the start of the month, at the beginning of the month`,
+  14: `a couple of weeks ago, a couple weeks ago, couple of weeks ago, a couple of weeks back, a couple weeks back, a few weeks ago,
+    few weeks ago, a few weeks back, some weeks ago, several weeks ago, weeks ago, a fortnight ago, the week before last`,
+  30: `last month, ages ago, months ago, a few months ago, a few months back, a couple of months ago, a couple months ago, a long time ago,
+    earlier this year, last year, last spring, last summer, last autumn, last fall, last winter, in the spring, at christmas, at easter,
+    around christmas, around easter, before christmas, before easter`,
+};
+
+export const TIME_WORDS = {
+  at: 'at, at about, at around',
+  beforeNoon: "am, in the morning, this morning, o'clock in the morning, o'clock this morning",
+  afterNoon:
+    "pm, in the afternoon, in the evening, this afternoon, this evening, tonight, last night, o'clock last night",
+  nights: 'night, nights, more nights, extra nights',
 };
 
 export const WEEKDAYS: Record<number, Phrases> = {
@@ -26,8 +53,10 @@ export const WEEKDAYS: Record<number, Phrases> = {
 /** A weekday that is part of a name: Sunday offering, Black Friday, and the sundae that dictation misspells. */
 export const NAMED_DAYS = {
   weekdays: 'friday, saturday, sunday',
-  things: 'market, offering, brunch, paper, newspaper, flea market, farmers market, clothes',
-  after: 'black, good, cyber, easter, palm, ash, taco, ice cream, fudge, chocolate, caramel',
+  things:
+    'school, service, mass, prayers, roast, special, market, offering, brunch, paper, newspaper, flea market, farmers market, clothes',
+  places: 'island, street, avenue, road, square, bridge, park, plaza, beach, bay, night market, walking street',
+  after: 'at, ruby, tgi, black, good, cyber, easter, palm, ash, taco, ice cream, fudge, chocolate, caramel',
 };
 
 export const MONTHS: Record<number, Phrases> = {
@@ -52,7 +81,7 @@ export const ORDINALS: Phrases = `first, second, third, fourth, fifth, sixth, se
   thirtieth, thirty first`;
 
 export const DAY_WORDS = {
-  partOfDay: 'morning, afternoon, evening, night, lunchtime',
+  partOfDay: 'arvo, morning, afternoon, evening, night, lunchtime',
   on: 'on, on the',
   /** Weekdays only after a lead-in, and not in "spent 8 on sun cream". */
   wordlike: 'sun, mon, wed, thu, sat',
@@ -63,6 +92,14 @@ export const DAY_WORDS = {
   /** Before a day of any kind that is only compared with, or booked for. */
   otherDay:
     'as, than, same as on, than on, unlike, just like, since, booked for, reserved for, booking for, reservation for',
+  tomorrow: "tomorrow, tomorrow's",
+  inMonth:
+    'in, back in, last, in early, in late, in mid, early, late, mid, sometime in, the end of, end of, the start of, the beginning of, the middle of',
+  hedgeBefore: 'about, around, maybe, probably, roughly, like, sometime, i think, i think it was, over, almost, nearly',
+  hedgeAfter: 'or so, i think, maybe, or thereabouts',
+  /** Before the day on which the money went. */
+  paid: 'paid, booked, bought, purchased, prepaid, charged, ordered, reserved, paying, booking, settled',
+  paidObject: 'for, it, them, that, just, only, up, online',
   from: 'from',
   leadIn: "on, on the, back on, from, is from, it's from",
   for: 'for',

@@ -20,7 +20,7 @@ export const LINKS: Phrases = `${PREPOSITIONS},${CONJUNCTIONS}`;
 
 /** After one of these, "for" leads to the price: "got a coffee for three fifty". */
 export const BUYING_VERBS: Phrases = `paid, pay, paying, payed, spent, spend, bought, buy, got, get, had, have, took, take,
-  grabbed, purchased, picked up, ordered, booked, rented, hired, caught, ate, drank, gave, give, sent, left, covered`;
+  grabbed, purchased, picked up, ordered, booked, rented, hired, caught, ate, drank, gave, give, sent, left, covered, given, stuck`;
 
 /** Dropped from either end of the item. */
 export const FILLER: Phrases = `i, we, i will, we will, i'll, we'll, i've, we've, i'm, we're, i'd, it, it's, its, that's, thats, they, me, us, he, she,
@@ -33,6 +33,7 @@ export const FILLER: Phrases = `i, we, i will, we will, i'll, we'll, i've, we've
   log, add, record, note, enter, save, track, new expense, expense, entry for, can you, could you, need to, had to,
   want to, let's, ended up, spending, buying, getting, dropped, blew, forked out, shelled out, splurged, handed over,
   stopped, payment, method, payment method, as usual, as always, of course, this time, today's, lah, la, mate, na, po,
+  pick up, a sum of, make an entry for, settled, dated, by the way, pura vida, ta, ag, sometime, either, chucked, too easy, no worries, blimey, crikey, geez, jeez, phew, that'll be, treated myself to, treated ourselves to, topped up the, put in, put down, jot down,
   no, not, sorry, wait, oops, forgot, forgot to, i mean, scratch that, all, both, quick one, one more, for that, each, too, as well`;
 
 export const CORRECTIONS = {
@@ -47,7 +48,6 @@ export const CORRECTIONS = {
     like, oh, only, just, cost, came to, put, say, said, more like, to, think, via, using`,
   /** May open the corrected item. */
   restart: `a, an, the, some, it was, it's, that was`,
-  confirmation: `yes, yeah, yep, so, that is, that's, that was`,
   denial: `not, instead of, rather than, wasn't, isn't`,
   /** What follows did not happen. */
   negation: `didn't, did not, don't, do not, doesn't, does not, wouldn't, won't, couldn't, can't, cannot, never, should have,
@@ -57,6 +57,4 @@ export const CORRECTIONS = {
   /** What an order can come without. */
   leftOut: `sugar, milk, ice, tip, breakfast, cheese, meat, onion, onions, sauce, cream, egg, rice, drink, drinks, alcohol,
     receipt, change, luggage, bag, bags, guide, meter, fries, dessert, insurance, tax, fee, spice, chili`,
-  withdrawal: `never mind, nevermind, cancel that, cancel, forget it, forget that, not sure, don't know, don't remember,
-    can't remember, or was it`,
 };

@@ -1,7 +1,7 @@
 import type { Phrases } from './grammar';
 
 export const SMALL_NUMBERS: Record<number, Phrases> = {
-  0: 'zero, nought',
+  0: 'zero, nought, naught',
   1: 'one',
   2: 'two',
   3: 'three',
@@ -80,7 +80,7 @@ export const WORDLIKE_FIGURES: Phrases = '2, 4';
 export const ONE: Phrases = 'a, an';
 export const AND: Phrases = 'and, &';
 export const POINT: Phrases = 'point, dot, comma';
-export const SPOKEN_ZERO: Phrases = 'oh, o, zero';
+export const SPOKEN_ZERO: Phrases = 'oh, o, zero, naught, nought';
 
 /** Words that show a number to be no price. */
 export const MARKS = {
@@ -102,9 +102,6 @@ export const MARKS = {
   codeBefore: 'number, #, ending in, ending, ending with, code, reference',
   /** May have a number for a name, or cost that much: "bus 42". */
   numberedThings: 'bus, tram, trolleybus, trolley, room, flight, locker, cabin, apartment, dorm, stall',
-  /** Short for "number" before the sentence's first. */
-  numberSign: 'no',
-  addressAfter: 'street, st, road, rd, avenue, ave, boulevard, blvd, lane, drive',
   /** "The 42 bus". */
   nameBefore: 'the',
   partyBefore: 'for',
@@ -129,12 +126,9 @@ export const SUMS = {
   unitPriceBefore: 'at, @, of',
   totalBefore: 'total of, sum of, cost of, price of, bill of',
   times: 'times, x, ×, *, multiplied by',
-  twice: 'twice, double that',
   plus: 'plus, +, on top, and then another, and another, not including, excluding, before tax, before tip, and tip, and a tip',
   minus: 'minus, less, off, discount, take away, voucher, coupon, change',
   percent: '%, percent, per cent',
-  divided: 'divided by, half of, third of, quarter of, my share of, share of, my half, out of',
-  dividedAfter: 'divided by',
   /** Charges that come on top of a price, or off it. */
   extras: 'tip, tax, service, service charge, fee, surcharge, vat, change, deposit',
   /** Leads to another price. */
@@ -149,34 +143,6 @@ export const DOUBTS = {
   /** Part of a number that was not heard whole. */
   unfinished: 'hundred, thousand, million, point',
   /** Here "to" and "for" are no misheard digits. */
-  priceLeadIn: 'for, came to, comes to, up to, out to, it to, that to',
+  priceLeadIn: 'for, came to, comes to, up to, out to, it to, that to, handed over, sent over',
   range: 'or, to',
-};
-
-export const MONEY_IN = {
-  anywhere: `refund, refunds, refunded, reimbursed, reimbursement, rebate, cashback, cash back, money back, deposit back,
-    deposit returned, paid me back, paid us back, paid me, paid us, repaid me, credited, got paid, income,
-    compensation, winnings, donation from, gift from a, contribution from, chargeback, payout, store credit, insurance paid out,
-    someone donated, donated to us`,
-  /** Directly before the price. */
-  beforePrice: `received, receive, got back, get back, gave me, gave us, came back, i was paid, we were paid, gave me back, gave us back, gave back, sent me, sent us,
-    earned, raised, found, i won, we won, collected, was given, were given, returned, owes me, owe me, pay me back`,
-  /** The sentence's verb, wherever the price is. */
-  verbs: 'sold, returned the, returned my, returned a, returned our, received',
-  /** Directly after the price. */
-  afterPrice: 'back, returned, received, to us, to me',
-  /** Around the price: "got 50 euros from Dad", or "got the 40 euros" with nothing after it. */
-  got: 'got',
-  source: 'from, out of',
-  /** These hold a word for money coming in, and mean none. */
-  lookalikes: 'no refund, no refunds, non refund, sold out',
-  /** "Back" is then a direction. */
-  journey: 'back to the, back to town, back home, back to hotel, back and forth',
-  /** Money that only changes pocket. */
-  moved: `withdrew, withdraw, withdrawal, withdrawn, took out cash, exchanged, changed money, converted, budget for, budget is, how much is, lent, loaned, borrowed,
-    from the atm, paid back, owe, into the fund, in the fund, to the fund, into the team fund, to the team fund, into the kitty`,
-  movedBeforePrice: 'took out, changed, saved, i have, we have, still have, only have',
-  /** May stand between the verb and the price. */
-  hedge: 'a, the, my, our, about, like',
-  fee: 'fee, fees, charge, commission',
 };

@@ -48,6 +48,6 @@ export const PAYMENT_GRAMMAR = {
   /** Before the price: "a transfer of 300". */
   sumOf: 'of',
   refusal: 'no, without, out of, ran out of, low on, short of, short on, forgot, lost, declined, rejected, refused',
-  failure: `declined, was declined, got declined, failed, didn't work, not working, not accepted, machine, was rejected,
+  failure: `declined, was declined, got declined, failed, didn't work, not working, not accepted, machine, machine was broken, machine was down, was rejected,
     doesn't work, won't work, wouldn't work, wasn't working, wasn't accepted, bounced`,
 };

@@ -1,6 +1,7 @@
 export const PEOPLE_WORDS = {
   me: 'me, myself, i',
   i: 'i',
+  mine: 'my, mine',
   but: 'but',
   /** What follows is a place or an object, whatever it is called. */
   placeLeadIn: 'to, in, from, at, the',

@@ -8,12 +8,10 @@ import type { Head } from './head';
 import { doubtful, sure } from './reading';
 import { standing } from './text/corrections';
 import { stemOf } from './text/keywords';
-import { lazy, PhraseTable, rebuiltOnChange, type Match } from './text/phrases';
+import { groupTable, PhraseTable, rebuiltOnChange, type Match } from './text/phrases';
 import type { Sentence } from './text/sentence';
 
-const seededNames = lazy(() =>
-  Object.entries(CATEGORY_NAMES).reduce((table, [id, names]) => table.add(names, id), new PhraseTable<Id>()),
-);
+const seededNames = groupTable(CATEGORY_NAMES);
 
 type Categories = ParseContext['categories'];
 
@@ -44,10 +42,21 @@ function standsAlone(sentence: Sentence, { start, end, value }: Match<Id>): bool
   return opensClause && closesClause && !isInList && sentence.hasContent({ start: 0, end: start });
 }
 
-function givenAt(sentence: Sentence, index: number, names: PhraseTable<Id>): Match<Id> | null {
+function nameAt(sentence: Sentence, index: number, names: PhraseTable<Id>): Match<Id> | null {
   const own = sentence.match(names, index);
   const seeded = sentence.match(seededNames(), index);
-  const name = own && own.end >= (seeded?.end ?? 0) ? own : seeded;
+  return own && own.end >= (seeded?.end ?? 0) ? own : seeded;
+}
+
+/** The first of the user's categories that the unclaimed words name. */
+export function namedCategory(sentence: Sentence, { categories }: ParseContext): Match<Id> | undefined {
+  return sentence
+    .scan((index) => nameAt(sentence, index, categoryTable(categories)))
+    .find(({ value }) => categories.some(({ id }) => id === value));
+}
+
+function givenAt(sentence: Sentence, index: number, names: PhraseTable<Id>): Match<Id> | null {
+  const name = nameAt(sentence, index, names);
   if (!name) return null;
   const end = name.end + sentence.next(GRAMMAR.trailer, name.end);
   if (sentence.continuesAt(end) && !sentence.before(GRAMMAR.plainLeadIn, index)) return null;
@@ -62,12 +71,8 @@ function givenAt(sentence: Sentence, index: number, names: PhraseTable<Id>): Mat
 /** A category that is given as such. */
 export function findGivenCategory(sentence: Sentence, names: PhraseTable<Id>): Id | null {
   const found = sentence.scan((index) => givenAt(sentence, index, names));
-  for (const mention of found) {
-    // Only free words: the lead-in may reach back into another field.
-    for (let index = mention.start; index < mention.end; index++) {
-      if (sentence.isFree(index)) sentence.claim({ start: index, end: index + 1 }, 'category');
-    }
-  }
+  // The lead-in may reach back into another field.
+  for (const mention of found) sentence.claimFree(mention, 'category');
   return standing(sentence, found).pop()?.value ?? null;
 }
 

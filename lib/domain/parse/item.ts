@@ -1,4 +1,5 @@
 import { LIMITS } from '@/lib/constants/limits';
+import { TALK } from '@/lib/constants/vocabulary/clauses';
 import { ARTICLES, CORRECTIONS, LINKS, PREPOSITIONS } from '@/lib/constants/vocabulary/grammar';
 import { tidyText } from '@/lib/domain/text';
 import { smallAt } from './money/numerals';
@@ -6,7 +7,8 @@ import { ANY_CORRECTION } from './text/corrections';
 import type { Sentence } from './text/sentence';
 import type { Span } from './text/tokens';
 
-const isLeft = (sentence: Sentence, index: number) => sentence.isFree(index) || sentence.role(index) === 'detail';
+export const isLeft = (sentence: Sentence, index: number) =>
+  sentence.isFree(index) || sentence.role(index) === 'detail';
 
 /** The runs of tokens that no other field claimed, as indexes. */
 function leftoverRuns(sentence: Sentence): number[][] {
@@ -76,12 +78,30 @@ function withoutRetracted(sentence: Sentence, words: number[]): number[] {
   return kept;
 }
 
+/** In "lunch 15 euros, no, not lunch, taxi", the denial takes back the thing that it repeats. */
+export function claimDenied(sentence: Sentence): void {
+  if (!sentence.mayHave(CORRECTIONS.denial)) return;
+  for (const denial of sentence.findAll(CORRECTIONS.denial)) {
+    const denied = sentence.keyword(sentence.skip(ARTICLES, denial.end));
+    const first = sentence.tokens.findIndex(({ word }) => word === sentence.word(denied?.start ?? -1));
+    const said = first < denial.start && sentence.keyword(first);
+    if (!denied || !said) continue;
+    sentence.claimFree(said, 'correction');
+    sentence.claimFree({ start: sentence.skipBack(ANY_CORRECTION, denial.start), end: denied.end }, 'correction');
+  }
+}
+
 /** The tokens of the item, as indexes. */
 export function findItemWords(sentence: Sentence): number[] {
   const words: number[] = [];
   for (const run of leftoverRuns(sentence)) words.push(...trimmed(sentence, run, words.length === 0));
   return sentence.mayHave(ANY_CORRECTION) ? withoutRetracted(sentence, words) : words;
 }
+
+/** Nobody writes "Waiter gave us bread" in a ledger. */
+export const readsAsTalk = (sentence: Sentence, words: number[]): boolean =>
+  words.length > 2 &&
+  words.some((index) => sentence.isGlue(index) && !sentence.isProperName(index) && sentence.at(TALK, index));
 
 export function writeItem(sentence: Sentence, words: number[]): { item: string | null; note: string } {
   const written = words.map((index, place) => {

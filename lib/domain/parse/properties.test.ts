@@ -82,7 +82,7 @@ test('an everyday amount is not asked for', () => {
 const WORDS =
   `lunch taxi a and half point oh hundred thousand k million 0 1 12 50 500 1.500 1,500 12:50 9/11 1.2.3 .5 euros $ ¥ cents
   bot one for to no not wait I mean plus each x % minus card cash visa paid by with split between everyone except me Tom
-  Tom's fund yesterday Monday June days ago category food , . - constructor __proto__ 99999999999999999999`.split(
+  refund back withdrew fee changed gave lent that was make delete how much budget but so Tom's fund yesterday Monday June days ago category food , . - constructor __proto__ 99999999999999999999`.split(
     /\s+/,
   );
 

@@ -24,4 +24,10 @@ export const unknown = <Value>(options: Value[] = []): Reading<Value> => ({
   options: unique(options),
 });
 
+/** Asked for after all, with its selection kept and `rivals` offered too. */
+export const doubted = <Value>({ value, options }: Reading<Value>, ...rivals: Value[]): Reading<Value> => ({
+  ...doubtful([...options, ...rivals]),
+  value,
+});
+
 export const isAsked = ({ confidence }: Reading<unknown>): boolean => confidence < ASK_BELOW;

@@ -48,7 +48,7 @@ test.each([
   ['payment', 'lunch 15 euros card', 'lunch 15 euros cash', LISBON],
   ['people', 'lunch 15 euros card for Ana', 'lunch 15 euros card for Dana', TEAM],
   ['people', 'lunch 15 euros card', 'lunch 15 euros card Tom paid', TEAM],
-  ['amount', 'lunch 15 euros card', 'lunch 15 euros card yesterday', LISBON],
+  ['date', 'lunch 15 euros card', 'lunch 15 euros card yesterday', LISBON],
 ])('only %s is asked for “%s” against “%s”', (field, first, second, context) => {
   expect(
     read(

@@ -1,9 +1,10 @@
 import { weighed } from '@/lib/domain/hold/words';
-import type { ParseContext, ParseResult, Reading } from '@/types/parse';
+import type { Intent, ParseContext, ParseResult, Reading } from '@/types/parse';
 import type { Transcript } from '@/types/speech';
+import { askedFields } from './askedFields';
 import { tripCurrencies } from './money/currencyWords';
 import { isNumberWord, twinsOf } from './money/twins';
-import { askedFields, parse } from './parse';
+import { parse } from './parse';
 import { doubtful, isAsked } from './reading';
 
 /** A rival is close from this share of the best one's weight. */
@@ -16,9 +17,21 @@ const GARBLED = 0.3;
 const MOST_OPTIONS = 4;
 
 /** What a rival's weight is multiplied by for each question that it raises, and each way in which it is odd. */
-const MISFIT = { amount: 0.6, currency: 0.3, payment: 0.5, category: 0.07, people: 0.7, price: 0.6, offTrip: 0.4 };
+const MISFIT = {
+  intent: 0.3,
+  date: 0.7,
+  nothing: 0.02,
+  amount: 0.6,
+  currency: 0.3,
+  payment: 0.5,
+  category: 0.07,
+  people: 0.7,
+  price: 0.6,
+  offTrip: 0.4,
+};
 
-function fitOf({ ask, currency, isUnusualPrice }: ParseResult, context: ParseContext): number {
+function fitOf({ ask, currency, isUnusualPrice, intent, query }: ParseResult, context: ParseContext): number {
+  if (intent.value === 'none' || query?.about === 'unknown') return MISFIT.nothing;
   const isOffTrip = currency.value !== null && !tripCurrencies(context).includes(currency.value);
   const oddness = (isUnusualPrice ? MISFIT.price : 1) * (isOffTrip ? MISFIT.offTrip : 1);
   return ask.reduce((fit, field) => fit * MISFIT[field], oddness);
@@ -39,10 +52,10 @@ function merged<Value>(best: Reading<Value>, rivals: Reading<Value>[]): Reading<
 }
 
 /** The sentence without each word that the recogniser was unsure of. If such a word decides a field, they differ. */
-const withoutUnsureWords = ({ text, words = [] }: Transcript, context: ParseContext): ParseResult[] =>
+const withoutUnsureWords = ({ text, words = [] }: Transcript, context: ParseContext, intent?: Intent): ParseResult[] =>
   words
     .filter((word) => word.confidence < SURE_WORD && !isNumberWord(word.text))
-    .map((word) => parse(` ${text} `.replace(` ${word.text.trim()} `, ' '), context))
+    .map((word) => parse(` ${text} `.replace(` ${word.text.trim()} `, ' '), context, intent))
     .filter(({ amount }) => !isAsked(amount));
 
 const hasUnsureNumber = ({ words = [] }: Transcript) =>
@@ -50,10 +63,10 @@ const hasUnsureNumber = ({ words = [] }: Transcript) =>
     ({ text, confidence }) => isNumberWord(text) && confidence < (twinsOf(text).length > 0 ? SURE_TWIN : SURE_WORD),
   );
 
-/** Reads a recogniser's rival transcripts as one expense. A field on which close ones disagree is asked for. */
-export function parseSpeech(transcripts: Transcript[], context: ParseContext): ParseResult {
+/** Reads a recogniser's rival transcripts as one sentence. A field on which close ones disagree is asked for. */
+export function parseSpeech(transcripts: Transcript[], context: ParseContext, intent?: Intent): ParseResult {
   const rivals = weighed(transcripts).map(({ transcript, weight }) => {
-    const result = parse(transcript.text, context);
+    const result = parse(transcript.text, context, intent);
     return { transcript, result, weight: weight * fitOf(result, context) };
   });
   const [first] = rivals;
@@ -61,13 +74,37 @@ export function parseSpeech(transcripts: Transcript[], context: ParseContext): P
   const [{ transcript, result: best, weight } = first, ...rest] = [...rivals].sort((a, b) => b.weight - a.weight);
   // The recogniser's own choice is never overruled in silence, unless it made no sense of the money.
   const isFirstClose = !isAsked(first.result.amount) && !isAsked(first.result.currency);
-  const close = rest
+  const contenders = rest
     .filter((rival) => rival.weight >= weight * CLOSE || (rival === first && isFirstClose))
     .map(({ result }) => result)
-    .concat(withoutUnsureWords(transcript, context));
+    .concat(withoutUnsureWords(transcript, context, intent));
+  const close = contenders.filter((rival) => rival.intent.value === best.intent.value);
+  // Whatever is garbled reads as an expense, so that is another intent only when it is a whole one.
+  const meanings = contenders.filter((rival) => rival.intent.value !== 'expense' || rival.ask.length === 0);
 
   const result: ParseResult = {
     ...best,
+    intent: {
+      ...merged(
+        best.intent,
+        meanings.map((rival) => rival.intent),
+      ),
+      value: best.intent.value,
+    },
+    date: merged(
+      best.date,
+      close.map(({ date }) => date),
+    ),
+    handover: best.handover && {
+      from: merged(
+        best.handover.from,
+        close.flatMap(({ handover }) => handover?.from ?? []),
+      ),
+      to: merged(
+        best.handover.to,
+        close.flatMap(({ handover }) => handover?.to ?? []),
+      ),
+    },
     amount: merged(
       best.amount,
       close.map(({ amount }) => amount),
@@ -94,20 +131,20 @@ export function parseSpeech(transcripts: Transcript[], context: ParseContext): P
     result.sharedBy = contested(result.sharedBy, []);
   }
 
-  const twins = twinsOf(transcript.text).map((text) => parse(text, context));
+  const twins = twinsOf(transcript.text).map((text) => parse(text, context, intent));
   const isUnrated = transcripts.length === 1 && transcript.confidence === undefined;
   const isTwinLikelier = isUnrated && best.isUnusualPrice && twins.some((twin) => !twin.isUnusualPrice);
-  // The day and the direction have no question of their own, and the sheet shows both above the amount.
-  const isOtherEntry = close.some(({ day, isRefund }) => day !== best.day || isRefund !== best.isRefund);
-  if (hasUnsureNumber(transcript) || isTwinLikelier || isOtherEntry) {
+  const hasOtherSides = close.some(({ exchange }) => JSON.stringify(exchange) !== JSON.stringify(best.exchange));
+  if (hasUnsureNumber(transcript) || isTwinLikelier || hasOtherSides) {
     result.amount = contested(result.amount, [...result.amount.options, ...twins.map(({ amount }) => amount.value)]);
   }
   return { ...result, ask: askedFields(result) };
 }
 
 /** One word more could make another price of these: "forty" may be "forty five", and "15 euros" may have cents. */
-export function mayGrow({ transcript, amount }: ParseResult, context: ParseContext): boolean {
-  const sofar = transcript.replace(/[ ,.]+$/, '');
+export function mayGrow(heard: ParseResult, context: ParseContext): boolean {
+  const sumsOf = ({ amount, exchange }: ParseResult) => JSON.stringify([amount.value, exchange]);
+  const sofar = heard.transcript.replace(/[ ,.]+$/, '');
   const grown = ['five', 'fifty cents', 'thousand'].map((word) => parse(`${sofar} ${word}`, context));
-  return isNumberWord(sofar.split(' ').at(-1) ?? '') || grown.some((result) => result.amount.value !== amount.value);
+  return isNumberWord(sofar.split(' ').at(-1) ?? '') || grown.some((result) => sumsOf(result) !== sumsOf(heard));
 }

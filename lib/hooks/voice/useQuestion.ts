@@ -1,21 +1,24 @@
 import { useState, useSyncExternalStore } from 'react';
 import { alsoAsking, withoutDeleted, type Choices } from '@/lib/domain/entry/answers';
-import { problemsOf } from '@/lib/domain/entry/expenses';
-import { meaningProblem, refundMatches } from '@/lib/domain/entry/refunds';
-import { Refusal } from '@/lib/domain/errors';
+import { problemsOf } from '@/lib/domain/entry/problems';
+import { refundMatches } from '@/lib/domain/entry/refunds';
+import { findTargets } from '@/lib/services/voice/targets';
 import { expensesToRefund } from '@/lib/storage/queries/voice';
 import type { CurrencyCode, Id } from '@/types/basics';
-import type { Entry, EntryProblems } from '@/types/entry';
-import type { AskedField } from '@/types/parse';
+import type { Entry, EntryProblems, Question, Recorded } from '@/types/entry';
+import type { Intent } from '@/types/parse';
 import { useAction } from '../useAction';
 import { useLedgerQuery } from '../useLedgerQuery';
 import { useServices } from '../useServices';
+
+const SHOWN_WITH: Record<string, Question> = { item: 'category', gave: 'amount', fee: 'amount' };
 
 type Revise = (revision: (entry: Entry) => Entry) => void;
 
 /** What each of the sheet's questions is given. */
 export interface Asking {
   entry: Entry;
+  asked: Question[];
   problems: EntryProblems;
   revise: Revise;
 }
@@ -35,12 +38,18 @@ export function useQuestion(entryId: Id, choices: Choices, onDone: () => void) {
     voice.waiting.revise(entryId, (entry) => revision(withoutDeleted(entry, choices))).catch(() => undefined);
   };
 
-  const currency = useAction((code: CurrencyCode) => voice.chooseCurrency(entryId, code), {
-    failure: 'The currency was not changed.',
+  const reread = useAction((job: () => Promise<void>) => job(), {
+    failure: 'That was not changed.',
+    isRepeatable: true,
   });
+  const choose = {
+    currency: (code: CurrencyCode) => reread.run(() => voice.chooseCurrency(entryId, code)),
+    intent: (intent: Intent) => reread.run(() => voice.chooseIntent(entryId, intent)),
+    target: (target: Recorded) => reread.run(() => voice.chooseTarget(entryId, target)),
+  };
 
   const entry = last && withoutDeleted(last, choices);
-  const problems: EntryProblems = entry ? problemsOf(entry.answers) : {};
+  const problems: EntryProblems = entry ? problemsOf(entry) : {};
 
   // A warning holds for the answers that it was about.
   const terms = JSON.stringify(entry?.answers);
@@ -49,9 +58,7 @@ export function useQuestion(entryId: Id, choices: Choices, onDone: () => void) {
   const save = useAction(
     async () => {
       setHasTried(true);
-      const unclear = entry && meaningProblem(entry);
-      if (unclear) throw new Refusal(unclear);
-      const wanting = Object.keys(problems) as AskedField[];
+      const wanting = Object.keys(problems).map((field) => SHOWN_WITH[field] ?? (field as Question));
       revise((latest) => alsoAsking(latest, wanting));
       if (wanting.length > 0) return;
       const found = await voice.excess(entryId);
@@ -64,8 +71,7 @@ export function useQuestion(entryId: Id, choices: Choices, onDone: () => void) {
 
   const discard = useAction(
     async () => {
-      onDone();
-      await voice.waiting.drop(entryId);
+      await voice.waiting.drop(entryId).finally(onDone);
     },
     { failure: 'It may come back when the app next starts.' },
   );
@@ -76,7 +82,7 @@ export function useQuestion(entryId: Id, choices: Choices, onDone: () => void) {
     hasTried,
     warning,
     revise,
-    chooseCurrency: currency.run,
+    choose,
     save,
     discard,
   };
@@ -86,5 +92,12 @@ export const useRefundMatches = ({ id, tripId, heard }: Entry) =>
   useLedgerQuery({
     key: ['refundMatches', id],
     reads: ['expenses'],
-    read: async (ledger) => refundMatches(heard, await expensesToRefund(ledger, tripId)),
+    read: async (ledger) => refundMatches(heard, await expensesToRefund(ledger, tripId)).matches,
+  }).data;
+
+export const useTargets = (entry: Entry) =>
+  useLedgerQuery({
+    key: ['targets', entry.id],
+    reads: ['expenses', 'handovers', 'exchanges'],
+    read: async (ledger) => (await findTargets(ledger, entry)).matches,
   }).data;

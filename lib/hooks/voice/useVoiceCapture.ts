@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect, useRef, useState, useSyncExternalStore } fr
 import { messageOf, Refusal } from '@/lib/domain/errors';
 import { tidyText } from '@/lib/domain/text';
 import type { Id, Moment } from '@/types/basics';
+import type { Logged, Recorded, Unfinished } from '@/types/entry';
 import type { Utterance } from '@/types/speech';
 import { usePassedSpeech } from '../picker/passedSpeech';
 import { useAction } from '../useAction';
@@ -10,11 +11,6 @@ import { useServices } from '../useServices';
 import { useSheet } from '../useSheet';
 import { useToast } from '../useToast';
 import { useTalk } from './useTalk';
-
-export interface Question {
-  entryId: Id;
-  problem: string | null;
-}
 
 function useWaitingEntries(tripId: Id) {
   const { waiting } = useServices().voice;
@@ -31,19 +27,28 @@ export function useVoiceCapture(tripId: Id) {
   const { voice, doors } = useServices();
   const entries = useWaitingEntries(tripId);
   const [lastOpenedId, setLastOpenedId] = useState<Id | null>(null);
-  const question = useSheet<Question>();
+  const question = useSheet<Unfinished>();
+  const deletion = useSheet<Recorded[]>();
+  const phraseBook = useSheet();
   const [sentence, setSentence] = useState('');
   const [problem, setProblem] = useState<string | null>(null);
   const [wantsKeyboard, setWantsKeyboard] = useState<boolean | null>(null);
   const isFree = useRef((): boolean => true);
 
+  function followUp(logged: Logged) {
+    if (!logged) return;
+    doors.haptics.warning();
+    // The user has moved on. The dock's banner leads back to an entry that waits.
+    if (!isFree.current()) return;
+    if ('toDelete' in logged) deletion.open(logged.toDelete);
+    else question.open(logged);
+  }
+
+  const logAnyway = useAction((job: () => Promise<Logged>) => job().then(followUp));
+
   async function log(said: string | Utterance, moment?: Moment) {
     try {
-      const unfinished = await voice.log(tripId, said, moment);
-      if (!unfinished) return;
-      doors.haptics.warning();
-      // Otherwise the user has moved on, and the dock's banner leads back to it.
-      if (isFree.current()) question.open(unfinished);
+      followUp(await voice.log(tripId, said, moment));
     } catch (error) {
       // The words go to the field, from where they can be mended or tried again.
       const words = typeof said === 'string' ? said : said.transcripts[0]?.text;
@@ -57,7 +62,8 @@ export function useVoiceCapture(tripId: Id) {
   usePassedSpeech(tripId, (captured) => void talk.hear(captured));
   const isFocused = useIsFocused();
   useLayoutEffect(() => {
-    isFree.current = () => isFocused && !talk.isHolding() && question.phase !== 'open';
+    isFree.current = () =>
+      isFocused && !talk.isHolding() && [question, deletion, phraseBook].every(({ phase }) => phase !== 'open');
   });
 
   const submit = useAction(log, { isRepeatable: true });
@@ -75,6 +81,9 @@ export function useVoiceCapture(tripId: Id) {
   return {
     talk,
     question,
+    deletion,
+    phraseBook,
+    logAnyway: logAnyway.run,
     waiting: {
       next,
       count: entries.length,

@@ -1,5 +1,6 @@
 import { countryOfZone, localCurrenciesOf } from '@/lib/domain/localCurrency';
 import { categoryOfItem } from '@/lib/domain/parse/categoryOfItem';
+import { withDefaultCurrency } from '@/lib/domain/parse/money/currency';
 import { parse, warmUp } from '@/lib/domain/parse/parse';
 import { mayGrow, parseSpeech } from '@/lib/domain/parse/speech';
 import { speechHints } from '@/lib/domain/parse/speechHints';
@@ -11,4 +12,13 @@ function whereaboutsIn(timeZone: string): Whereabouts {
 }
 
 /** Everything that brings large tables with it, gathered so that it loads in one piece. */
-export const language = { categoryOfItem, mayGrow, parse, parseSpeech, speechHints, warmUp, whereaboutsIn };
+export const language = {
+  categoryOfItem,
+  mayGrow,
+  parse,
+  parseSpeech,
+  speechHints,
+  warmUp,
+  whereaboutsIn,
+  withDefaultCurrency,
+};

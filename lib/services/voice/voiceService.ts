@@ -1,87 +1,52 @@
-import { timeOf } from '@/lib/domain/days';
-import { alsoAsking, newEntry, withCurrency, withoutDeleted } from '@/lib/domain/entry/answers';
-import { answersForHere } from '@/lib/domain/entry/defaultCurrency';
-import { expenseIdOf, expensesOf, habitsOf, problemsOf } from '@/lib/domain/entry/expenses';
-import { meaningProblem } from '@/lib/domain/entry/refunds';
+import {
+  alsoAsking,
+  newEntry,
+  withAmount,
+  withAnswers,
+  withCurrency,
+  withoutDeleted,
+} from '@/lib/domain/entry/answers';
+import { priceOf, problemsOf } from '@/lib/domain/entry/problems';
+import { describeRecorded, screenOf } from '@/lib/domain/entry/recorded';
 import { messageOf, Refusal } from '@/lib/domain/errors';
 import type { Core } from '@/lib/services/core';
-import type { ExpenseService } from '@/lib/services/expenses';
-import { learnedCategories } from '@/lib/storage/queries/lessons';
-import { WAITING_ENTRIES } from '@/lib/storage/queries/waitingEntries';
-import type { CurrencyCode, Id, Moment } from '@/types/basics';
-import type { Entry } from '@/types/entry';
-import type { Expense } from '@/types/expense';
+import type { CurrencyCode, Id } from '@/types/basics';
+import type { Entry, Logged, Recorded, Reply } from '@/types/entry';
+import type { Intent } from '@/types/parse';
 import type { SpeechHints, Utterance } from '@/types/speech';
-import { readContext, type TripContext } from './context';
-import { createTripMemory } from './tripMemory';
+import { saveChange } from './changes';
+import type { TripContext } from './context';
+import { saveExchange, saveHandover } from './movements';
+import type { VoiceParts } from './parts';
+import { answerQuestion } from './questions';
+import { createReplies } from './replies';
+import { createSpokenExpenses } from './spokenExpenses';
+import { findTargets, withRefunded, withTarget } from './targets';
+import { createUnderstanding, loadLanguage } from './understanding';
 import { createWaitingEntries } from './waitingEntries';
-
-/** Null when the sentence is in the ledger. Otherwise it waits, with a `problem` if a write failed. */
-type Logged = { entryId: Id; problem: string | null } | null;
 
 const TYPED = { transcripts: undefined, ending: 'whole' } as const;
 
-// The vocabulary is large, and the trip picker has no need of it.
-const loadLanguage = async () => (await import('./language')).language;
-
-export function createVoiceService(core: Core, { expenses }: { expenses: ExpenseService }) {
+export function createVoiceService(core: Core, services: VoiceParts) {
   const { repository, clock, newId } = core;
+  const parts = { ...core, ...services };
+  const understanding = createUnderstanding(core);
+  const { contextAt, reread } = understanding;
   const waiting = createWaitingEntries(core);
-  const memory = createTripMemory();
-  let latest: { key: string; context: ReturnType<typeof readAt> } | null = null;
-  let rereading: Promise<unknown> = Promise.resolve();
+  const spoken = createSpokenExpenses(parts, understanding);
+  const replies = createReplies(parts);
+  let revising: Promise<unknown> = Promise.resolve();
 
-  const whereabouts = async () => (await loadLanguage()).whereaboutsIn(clock.timeZone());
-
-  async function readAt(tripId: Id, moment: Moment) {
-    const here = await whereabouts();
-    return repository.read(async (ledger) => ({
-      ...(await readContext(ledger, tripId, moment, here)),
-      learnedCategories: await learnedCategories(ledger),
-      country: here.country,
-    }));
-  }
-
-  /** Kept until the ledger, the place or the minute changes, so what is read during a hold serves its save. */
-  function contextAt(tripId: Id, moment: Moment) {
-    const key = [tripId, clock.timeZone(), moment.day, timeOf(moment)].join();
-    if (latest?.key !== key) {
-      latest = { key, context: readAt(tripId, moment) };
-      latest.context.catch(() => (latest = null));
-    }
-    return latest.context;
-  }
-
-  async function inputsOf(entry: Entry, surroundings: TripContext) {
-    const problem = meaningProblem(entry);
-    if (problem) throw new Refusal(problem);
-    const refundOf = entry.answers.meaning?.refundOf;
-    const refunded = refundOf ? await repository.read((ledger) => ledger.get('expenses', refundOf)) : undefined;
-    if (refunded === null) throw new Refusal('That expense has been deleted. Choose again.');
-    return expensesOf(entry, surroundings, refunded);
-  }
-
-  async function store(entry: Entry, surroundings: TripContext) {
-    const inputs = await inputsOf(entry, surroundings);
-    if (inputs.length === 0 || withoutDeleted(entry, surroundings) !== entry) {
-      throw new Refusal(Object.values(problemsOf(entry.answers))[0] ?? 'Something that it names has been deleted.');
-    }
-    const { tripId, heard, asked } = entry;
-    const here = await whereabouts();
-    const habits = habitsOf(entry, surroundings.trip);
-    for (const [index, input] of inputs.entries()) {
-      const added = { id: entry.id, tripId, currency: input.currency };
-      await expenses.add(tripId, input, {
-        id: expenseIdOf(entry, index),
-        transcript: heard.transcript,
-        isCategoryChosen: asked.includes('category') && heard.item !== null,
-        async alongside(ledger) {
-          await memory.keepHabits(ledger, added, habits);
-          if (entry.country !== here.country || surroundings.trip.currencySettledIn === here.country) return;
-          await memory.settleCurrency(ledger, added, here, answersForHere(entry, here.localCurrencies));
-        },
-      });
-    }
+  async function store(entry: Entry, context: TripContext) {
+    const [problem] = Object.values(problemsOf(entry));
+    if (problem || withoutDeleted(entry, context) !== entry)
+      throw new Refusal(problem ?? 'Something that it names has been deleted.');
+    const { exchange, handover } = entry.answers;
+    const price = priceOf(entry.answers);
+    if (entry.heard.change) replies.give(entry, await saveChange(parts, entry, context));
+    else if (exchange && price) replies.give(entry, await saveExchange(parts, entry, price, context));
+    else if (handover && price) replies.give(entry, await saveHandover(parts, entry, price, context));
+    else await spoken.save(entry, context);
   }
 
   async function keep(entry: Entry, problem: string | null): Promise<Logged> {
@@ -92,7 +57,78 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
     return { entryId: entry.id, problem: problem ?? unkept };
   }
 
-  /** Saves a sentence that leaves no doubt, and keeps any other until its questions are answered. */
+  const readAs = async (entry: Entry, intent: Intent, currency?: CurrencyCode) =>
+    newEntry(
+      { ...entry, heard: await reread(entry, intent, currency) },
+      (await contextAt(entry.tripId, entry.moment)).homeCurrency,
+    );
+
+  /** "Make that eight fifty" is read in the currency of the entry that it changes. */
+  async function changing(entry: Entry, { id, currency }: Recorded): Promise<Entry> {
+    const read = await readAs(entry, 'change', currency);
+    const stillAsked = entry.asked.filter((question) => question === 'intent' || question === 'target');
+    return alsoAsking(
+      withAnswers({ ...read, heard: { ...read.heard, intent: entry.heard.intent } }, { targetId: id }),
+      stillAsked,
+    );
+  }
+
+  /** With what it is for, where the ledger says. */
+  async function aimed(entry: Entry): Promise<Entry> {
+    const { intent, change, reference } = entry.heard;
+    if (intent.value === 'refund') return repository.read((ledger) => withRefunded(ledger, entry));
+    if (!change) return entry;
+    const { target } = await repository.read((ledger) => findTargets(ledger, entry));
+    return target ? changing(entry, target) : withTarget(entry, reference ? null : change.budgetOf);
+  }
+
+  /** Writes nothing. A sentence with a sum in it can still be taken for an expense. */
+  function reply(entry: Entry, given: Reply): null {
+    const logAnyway = async () => carryOut(await readAs(entry, 'expense'), await contextAt(entry.tripId));
+    const mayBeExpense = entry.heard.intent.value === 'none' || entry.heard.amount.value !== null;
+    replies.give(entry, { ...given, logAnyway: mayBeExpense ? logAnyway : undefined });
+    return null;
+  }
+
+  async function carryOut(said: Entry, context: TripContext): Promise<Logged> {
+    const { heard } = said;
+    const quoted = `“${heard.transcript}”`;
+    if (heard.intent.value === 'none') return reply(said, { kind: 'nothing', title: 'Nothing saved', detail: quoted });
+    if (heard.query) return reply(said, await answerQuestion(parts, heard, context));
+    if (heard.reference?.isUndo && (await replies.undoChange(said))) return null;
+    const { matches = [], target = undefined } = heard.reference
+      ? await repository.read((ledger) => findTargets(ledger, said))
+      : {};
+    const [first] = matches;
+    if (heard.reference && !first) return reply(said, { kind: 'nothing', title: 'No such entry', detail: quoted });
+    if (heard.intent.value === 'delete') return { toDelete: target ? [target] : matches };
+    if (first && heard.spoken.length === 0) {
+      const title = describeRecorded(first, context.people, context.trip);
+      return reply(said, {
+        kind: 'answer',
+        title,
+        detail: 'Say what it should be, or open it.',
+        opens: screenOf(first),
+      });
+    }
+    const entry = await aimed(said);
+    if (entry.asked.length > 0) return keep(entry, null);
+    if (await spoken.excess(entry, context)) return keep(alsoAsking(entry, ['amount']), null);
+    try {
+      await store(entry, context);
+      return null;
+    } catch (error) {
+      if (!heard.change || !(error instanceof Refusal)) return keep(entry, `Not saved. ${messageOf(error)}`);
+      return reply(said, {
+        kind: 'nothing',
+        title: 'Nothing changed',
+        detail: error.message,
+        opens: target ? screenOf(target) : { screen: 'Budget' },
+      });
+    }
+  }
+
+  /** Carries out a sentence that leaves no doubt, and keeps any other until its questions are answered. */
   async function log(tripId: Id, said: string | Utterance, moment = clock.now()): Promise<Logged> {
     const { country, ...context } = await contextAt(tripId, moment);
     const { parse, parseSpeech, mayGrow } = await loadLanguage();
@@ -100,101 +136,93 @@ export function createVoiceService(core: Core, { expenses }: { expenses: Expense
     const heard = typeof said === 'string' ? parse(said, context) : parseSpeech(said.transcripts, context);
     if (heard.problem) throw new Refusal(heard.problem);
     const isCutOff = ending === 'cutOff' || (ending === 'unsettled' && mayGrow(heard, context));
-    const entry = newEntry({ id: newId(), tripId, moment, country, heard, transcripts, isCutOff });
-    if (entry.asked.length > 0) return keep(entry, null);
-    return store(entry, context).then(
-      () => null,
-      (error: unknown) => keep(entry, `Not saved. ${messageOf(error)}`),
+    return carryOut(
+      newEntry({ id: newId(), tripId, moment, country, heard, transcripts, isCutOff }, context.homeCurrency),
+      context,
     );
   }
 
-  async function reread(id: Id, currency: CurrencyCode) {
+  /** Answers that read the sentence again take turns, and a save waits for them. */
+  function revise(id: Id, prepare: (entry: Entry) => Promise<(current: Entry) => Entry>): Promise<void> {
+    const revised = revising.then(async () => {
+      const entry = waiting.find(id);
+      if (entry) await waiting.revise(id, await prepare(entry));
+    });
+    revising = revised.catch(() => undefined);
+    return revised;
+  }
+
+  async function withWaiting<Result>(id: Id, job: (entry: Entry, context: TripContext) => Promise<Result>) {
+    await revising;
     const entry = waiting.find(id);
-    if (!entry) return;
-    const { parse, parseSpeech } = await loadLanguage();
-    const context = {
-      ...(await contextAt(entry.tripId, entry.moment)),
-      homeCurrency: currency,
-      usedCurrencies: [currency],
-      currencyByDay: {},
-      localCurrencies: [currency],
-      moved: false,
-    };
-    const result = entry.transcripts ? parseSpeech(entry.transcripts, context) : parse(entry.heard.transcript, context);
-    await waiting.revise(id, (current) => withCurrency(current, currency, result));
+    return entry ? job(entry, await contextAt(entry.tripId)) : null;
   }
-
-  async function settleAfterForm(expense: Expense) {
-    const here = await whereabouts();
-    await repository.write((ledger) => memory.settleCurrency(ledger, expense, here, false));
-  }
-
-  repository.subscribe(({ tables }) => {
-    if (tables.size > 1 || !tables.has(WAITING_ENTRIES)) latest = null;
-  });
-
-  // If this fails, the currency is asked for once more.
-  expenses.onAdded((expense) => {
-    if (expense.source === 'manual') settleAfterForm(expense).catch(() => undefined);
-  });
 
   return {
     log,
     waiting,
+    onReply: replies.subscribe,
+    undo: spoken.undo,
 
     /** Puts a sentence from a backup among the waiting ones. False when it is there already. */
     async reopen({ transcript, ...said }: Omit<Entry, 'heard' | 'asked' | 'answers'> & { transcript: string }) {
       await waiting.load();
       if (waiting.find(said.id)) return false;
-      const heard = (await loadLanguage()).parse(transcript, await contextAt(said.tripId, said.moment));
+      const [{ parse }, context] = await Promise.all([loadLanguage(), contextAt(said.tripId, said.moment)]);
+      const read = parse(transcript, context);
+      // It was waiting, so it was to be written.
+      const heard = ['none', 'question', 'delete'].includes(read.intent.value)
+        ? parse(transcript, context, 'expense')
+        : read;
+      const entry = newEntry({ ...said, heard }, context.homeCurrency);
       // A backup holds only the best transcript, so the recogniser's doubt about the amount would be lost.
-      await waiting.add(alsoAsking(newEntry({ ...said, heard }), heard.ask.length > 0 ? [] : ['amount']));
+      const doubts = heard.change ? (['target'] as const) : heard.ask.length > 0 ? [] : (['amount'] as const);
+      await waiting.add(alsoAsking(heard.change ? entry : await aimed(entry), [...doubts]));
       return true;
     },
 
     /** Words for the recogniser to favour. Asking also readies the parser for the first sentence. */
     async hints(tripId: Id): Promise<SpeechHints> {
-      const [language, context] = await Promise.all([loadLanguage(), contextAt(tripId, clock.now())]);
+      const [language, context] = await Promise.all([loadLanguage(), contextAt(tripId)]);
       language.warmUp(context);
       return language.speechHints(context);
     },
 
     /** What a typed entry would get if spoken: its item's category, and the country. */
     async guesses(tripId: Id) {
-      const [language, context] = await Promise.all([loadLanguage(), contextAt(tripId, clock.now())]);
+      const [language, context] = await Promise.all([loadLanguage(), contextAt(tripId)]);
       return { categoryOf: (item: string) => language.categoryOfItem(item, context), country: context.country };
     },
 
-    chooseCurrency(id: Id, currency: CurrencyCode): Promise<void> {
-      const chosen = rereading.then(() => reread(id, currency));
-      rereading = chosen.catch(() => undefined);
-      return chosen;
-    },
+    chooseCurrency: (id: Id, currency: CurrencyCode) =>
+      revise(id, async (entry) => {
+        const result = await reread(entry, entry.heard.intent.value, currency);
+        return (current) => withCurrency(current, currency, result);
+      }),
 
-    /** Takes back a save and all that it taught, so that a wrong answer is asked for again. */
-    async undo(expenseIds: Id[]): Promise<void> {
-      for (const id of expenseIds) {
-        await repository.write((ledger) => memory.forget(ledger, id));
-        await expenses.remove(id);
-      }
-    },
+    chooseIntent: (id: Id, intent: Intent) =>
+      revise(id, async (entry) => {
+        const read = await aimed(await readAs(entry, intent));
+        const options = [...new Set([...entry.heard.intent.options, intent])];
+        return () =>
+          alsoAsking({ ...read, heard: { ...read.heard, intent: { ...read.heard.intent, options } } }, ['intent']);
+      }),
 
-    /** What to ask before a waiting refund is saved, if it would pass what was paid. */
-    async excess(id: Id): Promise<string | null> {
-      await rereading;
-      const entry = waiting.find(id);
-      if (!entry?.answers.meaning?.refundOf) return null;
-      const [input] = await inputsOf(entry, await contextAt(entry.tripId, clock.now()));
-      return input ? expenses.excessIfSaved(entry.tripId, id, input) : null;
-    },
+    chooseTarget: (id: Id, target: Recorded) =>
+      revise(id, async (entry) => {
+        const read = await changing(entry, target);
+        return (current) => (current.answers.isAmountGiven ? withAmount(read, current.answers.typedAmount) : read);
+      }),
+
+    /** The expenses that a waiting entry would make. */
+    expensesOf: (id: Id) => withWaiting(id, spoken.inputsOf),
+
+    excess: (id: Id) => withWaiting(id, spoken.excess),
 
     /** Saves a waiting entry as answered. If that fails, it goes on waiting. */
     async save(id: Id): Promise<void> {
-      await rereading;
-      const entry = waiting.find(id);
-      if (!entry) return;
-      await store(entry, await contextAt(entry.tripId, clock.now()));
-      // The next launch drops an entry whose expense exists.
+      await withWaiting(id, store);
+      // The next launch drops an entry whose record exists.
       await waiting.drop(id).catch(() => undefined);
     },
   };

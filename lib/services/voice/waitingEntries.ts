@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { expenseIdOf } from '@/lib/domain/entry/expenses';
+import { upgraded } from '@/lib/domain/entry/formerEntries';
 import type { Core } from '@/lib/services/core';
 import { removeEntries, storedEntries, storeEntry } from '@/lib/storage/queries/waitingEntries';
 import type { Reader } from '@/lib/storage/reader';
@@ -22,7 +23,8 @@ async function isRefundMade(ledger: Reader, { reduces }: FormerEntry) {
 async function isStillWaiting(ledger: Reader, entry: Entry) {
   const { keepsAllPrices, prices } = entry.answers;
   const lastId = expenseIdOf(entry, keepsAllPrices ? prices.length - 1 : 0);
-  return (await ledger.get('trips', entry.tripId)) !== null && (await ledger.get('expenses', lastId)) === null;
+  const saved = await ledger.get(entry.answers.exchange ? 'exchanges' : 'expenses', lastId);
+  return saved === null && (await ledger.get('trips', entry.tripId)) !== null;
 }
 
 /** The entries whose questions are open, oldest first. They change in memory at once and outlive the app. */
@@ -77,7 +79,7 @@ export function createWaitingEntries({ repository, settings }: Core) {
     await carryOver().catch(() => undefined);
     const stored = await repository.read(storedEntries);
     if (stored.length === 0) return;
-    show([...stored.filter(({ id }) => !find(id)), ...entries]);
+    show([...stored.filter(({ id }) => !find(id)).map(upgraded), ...entries]);
     await dropFinished();
   }
 

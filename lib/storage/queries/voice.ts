@@ -1,8 +1,9 @@
 import type { CurrencyCode, Day, Id } from '@/types/basics';
 import type { Expense } from '@/types/expense';
 import type { Reader } from '../reader';
+import { EMPTY_TOTAL, sumTotals } from './totals';
 
-// No sentence reaches further back, and a refund is for something recent.
+// A back-dated entry, and a refund, are for something recent.
 const DAYS_BACK = 62;
 const REFUND_SEARCH = 500;
 
@@ -24,3 +25,18 @@ export const expensesToRefund = (ledger: Reader, tripId: Id): Promise<Expense[]>
     `WHERE tripId = ? AND kind = 'expense' ORDER BY day DESC, occurredAt DESC LIMIT ${REFUND_SEARCH}`,
     [tripId],
   );
+
+/** What was paid on some days or in the whole trip, in one category or in all. */
+export async function totalWithin(
+  ledger: Reader,
+  tripId: Id,
+  categoryId: Id | null,
+  days: { from: Day; to: Day } | null,
+) {
+  const source =
+    'expenseTotals WHERE tripId = ? AND categoryId = COALESCE(?, categoryId) AND day BETWEEN COALESCE(?, day) AND COALESCE(?, day)';
+  return (
+    (await sumTotals(ledger, 'tripId', source, [tripId, categoryId, days?.from ?? null, days?.to ?? null]))[tripId] ??
+    EMPTY_TOTAL
+  );
+}

@@ -41,6 +41,15 @@ export function spokenCurrency(word: CurrencyWord, context: ParseContext, fits: 
 export const defaultCurrency = (day: Day, { today, currencyByDay, usedCurrencies, homeCurrency }: ParseContext) =>
   (day === today ? undefined : currencyByDay[day]) ?? usedCurrencies[0] ?? homeCurrency;
 
+/** The trip with `currency` as the one that goes without saying. */
+export const withDefaultCurrency = (context: ParseContext, currency: CurrencyCode): ParseContext => ({
+  ...context,
+  usedCurrencies: unique([currency, ...context.usedCurrencies]),
+  currencyByDay: {},
+  localCurrencies: [currency],
+  moved: false,
+});
+
 /** The currency when none is spoken. `fits` says whether the amount is plausible in one. */
 export function assumedCurrency(day: Day, context: ParseContext, fits: Fits): Reading<CurrencyCode> {
   const { usedCurrencies, localCurrencies, moved } = context;

@@ -1,12 +1,12 @@
 import type Big from 'big.js';
 import { currencyOf } from '@/lib/constants/currencies';
 import { decimalsOf, isTooLarge, roundTo } from '@/lib/domain/money/decimal';
-import type { CurrencyCode, Day, Decimal, Money } from '@/types/basics';
-import type { ParseContext, ParseResult, Reading } from '@/types/parse';
+import type { CurrencyCode, Day, Decimal } from '@/types/basics';
+import type { ExpenseReading, ParseContext, Reading } from '@/types/parse';
+import type { Leftovers } from '../leftovers';
 import { doubtful, isAsked, sure, unique, unknown } from '../reading';
 import { assumedCurrency, defaultCurrency, spokenCurrency } from './currency';
 import { tripCurrencies, type CurrencyWord } from './currencyWords';
-import type { Direction } from './direction';
 import { isWhole } from './numerals';
 import type { Prices } from './prices';
 import type { Quantity } from './quantities';
@@ -17,13 +17,15 @@ import type { Sum } from './sums';
 export interface MoneyFacts {
   found: Prices;
   sum: Sum | null;
-  direction: Direction;
+  leftovers?: Leftovers;
   /** An unexplained word stands where the currency would. */
   hasStrayWord: boolean;
   purchase: Purchase;
   sharers: number;
   day: Day;
 }
+
+export type MoneyReading = Pick<ExpenseReading, 'amount' | 'currency' | 'isUnusualPrice'>;
 
 const MOST_OPTIONS = 4;
 
@@ -55,7 +57,7 @@ function readingsOf(price: Quantity, values: Big[], { options }: Reading<Currenc
 }
 
 function readAmount(facts: MoneyFacts, currency: Reading<CurrencyCode>, context: ParseContext): Reading<Decimal> {
-  const { found, sum, purchase, direction, sharers } = facts;
+  const { found, sum, purchase, leftovers, sharers } = facts;
   const [price] = found.prices;
   if (!price) return unknown();
   const code = currency.value ?? context.homeCurrency;
@@ -76,36 +78,22 @@ function readAmount(facts: MoneyFacts, currency: Reading<CurrencyCode>, context:
     !sum &&
     !price.rivals &&
     readings.every((reading) => reading === value || reading.eq(value));
-  if (isAlone && !isWrongSize && !isMisfit && direction === 'spent') return sure(amount);
+  if (isAlone && !isWrongSize && !isMisfit && !leftovers?.doubts.has('amount')) return sure(amount);
 
   const others = found.prices.slice(1, MOST_OPTIONS).map((other) => valuesIn(other, code, purchase)[0]);
   const total = sum ? [sum(value, others, sharers)] : [];
   const plausible = readings.filter((reading) => !isAbsurd(reading, code, purchase));
   const repairs = isWrongSize ? repairsOf(value, code, purchase) : [];
-  const options = storable([...total, ...plausible, ...repairs, ...readings, ...others], code);
-  return direction === 'in' ? unknown(options) : doubtful(options);
+  const part = leftovers?.divisor ? [value.div(leftovers.divisor)] : [];
+  return doubtful(storable([...total, ...plausible, ...repairs, ...readings, ...part, ...others], code));
 }
 
-/** Each price of a sentence that has several, unless they are the parts of one sum. */
-function separatePrices(facts: MoneyFacts, context: ParseContext): Money[] {
-  if (facts.found.prices.length < 2 || facts.sum || facts.direction !== 'spent') return [];
-  return facts.found.prices.flatMap((price) => {
-    const currency =
-      currencyFor(price, price.currency ?? facts.found.currency, facts, context).value ?? context.homeCurrency;
-    return storable([valuesIn(price, currency, facts.purchase)[0]], currency).map((amount) => ({ amount, currency }));
-  });
-}
-
-export function readMoney(
-  facts: MoneyFacts,
-  context: ParseContext,
-): Pick<ParseResult, 'amount' | 'currency' | 'prices' | 'isUnusualPrice'> {
+export function readMoney(facts: MoneyFacts, context: ParseContext): MoneyReading {
   const currency = currencyFor(facts.found.prices[0], facts.found.currency, facts, context);
   const amount = readAmount(facts, currency, context);
   return {
     currency,
     amount,
-    prices: separatePrices(facts, context),
     isUnusualPrice: isUnusual(Number(amount.value), currency.value ?? context.homeCurrency, facts.purchase),
   };
 }

@@ -42,10 +42,6 @@ const isLabel = (sentence: Sentence, { start, value }: Quantity) =>
   (sentence.directlyAfter(MARKS.codeBefore, start) ||
     (value.lt(1000) && sentence.directlyAfter(MARKS.labelBefore, start)));
 
-/** "350 Main Street". */
-const isAddress = (sentence: Sentence, { start, end }: Quantity) =>
-  sentence.isGlue(start - 1) && sentence.continuesAt(end) && sentence.next(MARKS.addressAfter, end + 1) > 0;
-
 /** "Plus 5", "5 tip", "5 each", the 15 of "15 or 16". */
 function isInASum(sentence: Sentence, { start, end }: Quantity, others: Quantity[]): boolean {
   const opensARange = sentence.at(DOUBTS.range, end) > 0 && others.some((other) => other.start === end + 1);
@@ -57,15 +53,18 @@ function isInASum(sentence: Sentence, { start, end }: Quantity, others: Quantity
 function isParty(sentence: Sentence, { start, value }: Quantity, others: Quantity[]): boolean {
   const isPrice = (other: Quantity) =>
     other.currency || (other.value.gt(value) && !countsSomething(sentence, other.end));
-  return sentence.before(MARKS.partyBefore, start) > 0 && value.lte(LARGEST_PARTY) && others.some(isPrice);
+  const isOwnPurchase = sentence
+    .findAll(SUMS.another)
+    .some((and) => and.end < start && others.some(({ end }) => end <= and.start));
+  return (
+    sentence.before(MARKS.partyBefore, start) > 0 && value.lte(LARGEST_PARTY) && others.some(isPrice) && !isOwnPurchase
+  );
 }
 
 /** Followed by a thing, and placed as a count is. */
 function isCount(sentence: Sentence, number: Quantity, others: Quantity[]): boolean {
   const { start, end, value } = number;
   const carrier = others.find(({ currency }) => currency);
-  // "Tacos, 2 for $5".
-  if (isFew(number) && sentence.next(MARKS.partyBefore, end) && carrier?.start === end + 1) return true;
   if (!sentence.continuesAt(end)) return false;
   const followsAThing = sentence.runsOn(start) && sentence.isContent(start - 1);
   if (countsSomething(sentence, end)) {
@@ -82,11 +81,9 @@ function isCount(sentence: Sentence, number: Quantity, others: Quantity[]): bool
 }
 
 /** "Bus 42 2 euros" and "iPhone 15 case 20 euros", but not "pizza 14 salad 9 euros". */
-function endsAName(sentence: Sentence, { start, end, value, isSpelled }: Quantity, carrier: Quantity): boolean {
+function endsAName(sentence: Sentence, { start, end, isSpelled }: Quantity, carrier: Quantity): boolean {
   if (!sentence.runsOn(start) || !sentence.isContent(start - 1)) return false;
   if (sentence.before(MARKS.numberedThings, start)) return true;
-  // "Hotel two hundred, uh, fifty euros".
-  if (!sentence.runsOn(end) && value.mod(10).eq(0)) return false;
   const [before, after] = [sentence.keyword(start - 1)?.value, sentence.keyword(end)?.value];
   const listsPurchases = before?.range === 'meal' || (before?.strength === 'head' && after?.strength === 'head');
   return (
@@ -104,9 +101,6 @@ function roleAmong(sentence: Sentence, number: Quantity, others: Quantity[]): Nu
   // "Taxi 2 the airport 35 euros".
   if (carrier && sentence.at(WORDLIKE_FIGURES, start) && sentence.next(ARTICLES, end)) return 'name';
   if (carrier && isYear(sentence, start)) return 'name';
-  const isFirst = others.every((other) => other.start > start);
-  if (isFirst && isWhole(value) && sentence.before(MARKS.numberSign, start) && sentence.isContent(start - 2))
-    return 'name';
   if (!isWhole(value) || isInASum(sentence, number, others) || sentence.at(ANY_CORRECTION, end)) return 'price';
   const isFactor =
     sentence.before(SUMS.times, start) > 0 && !others.some((other) => other.end === start - 1 && !other.currency);
@@ -155,9 +149,7 @@ function markedRole(sentence: Sentence, number: Quantity, isOnly: boolean): Numb
   if (sentence.at(SUMS.percent, end)) return 'name';
   if (sentence.next(MARKS.unitAfter, end) && !(isOnly && sentence.isInName(end))) return 'count';
   if (isOnly && isFew(number) && !sentence.isContent(start - 1) && countsSomething(sentence, end)) return 'count';
-  return isTime(sentence, number) ||
-    isPartOfAWord(sentence, number) ||
-    (!isOnly && (isLabel(sentence, number) || isAddress(sentence, number)))
+  return isTime(sentence, number) || isPartOfAWord(sentence, number) || (!isOnly && isLabel(sentence, number))
     ? 'name'
     : null;
 }

@@ -98,10 +98,7 @@ function bondOf(sentence: Sentence, first: Numeral, joined: Numeral): 'one' | 't
   const second = numeralAt(sentence, first.end);
   if (!second || sentence.word(first.end).startsWith('0')) return 'one';
   if (isSpokenFor(sentence, first.start)) return 'two';
-  // "At eight thirty twenty two".
-  if (joined.form === 'pair' && sentence.runsOn(first.start) && smallAt(sentence, first.start - 1)) return 'unclear';
-  const isNumbered = sentence.before(MARKS.numberSign, first.start) > 0 && sentence.keyword(first.start - 2);
-  if (isNumbered || sentence.directlyAfter(MARKS.numberedThings, first.start)) {
+  if (sentence.directlyAfter(MARKS.numberedThings, first.start)) {
     if (first.isSpelled && second.isSpelled) return 'one';
     return first.value.gte(100) && currencyWordAt(sentence, second.end) ? 'two' : 'unclear';
   }

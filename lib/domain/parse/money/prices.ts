@@ -1,10 +1,10 @@
 import type Big from 'big.js';
-import { CORRECTIONS } from '@/lib/constants/vocabulary/grammar';
-import { DOUBTS, MARKS } from '@/lib/constants/vocabulary/numbers';
+import { BUYING_VERBS } from '@/lib/constants/vocabulary/grammar';
+import { DOUBTS, MARKS, ONE } from '@/lib/constants/vocabulary/numbers';
 import type { ParseContext } from '@/types/parse';
 import { standing } from '../text/corrections';
 import type { Sentence } from '../text/sentence';
-import type { CurrencyWord } from './currencyWords';
+import { currencyWordAt, type CurrencyWord } from './currencyWords';
 import { findCurrency } from './looseCurrency';
 import { sortNumbers, type SortedNumbers } from './numberRoles';
 import { isWhole } from './numerals';
@@ -12,6 +12,8 @@ import { findQuantities, homophones, type Quantity } from './quantities';
 
 export interface Prices extends SortedNumbers {
   currency: CurrencyWord | null;
+  /** Money that is no price: "including 5 euros tip". */
+  asides?: Quantity[];
 }
 
 const questioned = (price: Quantity, ...rivals: Big[]): Quantity => ({
@@ -34,17 +36,29 @@ function joinHomophones(quantities: Quantity[]): Quantity[] {
   return joined;
 }
 
-/** "To fifty", "for hundred" and "thirty ate" may each have lost a digit to dictation. */
+/** "To fifty", "for a hundred" and "thirty ate" may each have lost a digit to dictation. */
 function withLostDigit(sentence: Sentence, price: Quantity): Quantity {
   const { start, end, value, currency } = price;
   const last = !currency && sentence.isFree(end) && sentence.runsOn(end) ? sentence.match(homophones(), end) : null;
-  if (last && value.mod(10).eq(0) && !sentence.isFree(last.end) && sentence.role(last.end) !== 'day')
+  if (
+    last &&
+    value.mod(10).eq(0) &&
+    !sentence.isFree(last.end) &&
+    sentence.role(last.end) !== 'day' &&
+    sentence.role(last.end) !== 'people'
+  )
     return questioned(price, value.plus(last.value));
   const digit = sentence.isFree(start - 1) && sentence.runsOn(start) ? sentence.match(homophones(), start - 1) : null;
   if (!digit || currency?.start === start) return price;
-  if (sentence.at(DOUBTS.unfinished, start)) return questioned(price, value.times(digit.value));
-  const isGrammar = sentence.before(DOUBTS.priceLeadIn, start) > 0 || sentence.keyword(start - 1) !== undefined;
-  return !isGrammar && value.gte(10) && value.lt(100) ? questioned(price, value.div(100).plus(digit.value)) : price;
+  // Dictation would have written "450" had it heard a digit before a figure.
+  const isBare = price.isSpelled && !currencyWordAt(sentence, start - 2) && !sentence.mayHave(BUYING_VERBS);
+  if (sentence.at(DOUBTS.unfinished, isBare ? start + sentence.at(ONE, start) : start))
+    return questioned(price, value.times(digit.value));
+  const isGrammar =
+    sentence.before(DOUBTS.priceLeadIn, start) > (isBare ? 1 : 0) || sentence.keyword(start - 1) !== undefined;
+  return !isGrammar && isWhole(value) && value.gte(10) && value.lt(100)
+    ? questioned(price, value.div(100).plus(digit.value))
+    : price;
 }
 
 /** A minus, a vague word or the rest of a number beside a price makes it a question. */
@@ -57,7 +71,9 @@ function withQualifiers(sentence: Sentence, price: Quantity): Quantity {
     (sentence.gap(start) === 'none' && sentence.gap(start - 1) === 'none') ||
     (currency?.certainty === 'everyday' && sentence.next(MARKS.measureAfter, end) > 0);
   const before =
-    sentence.runsOn(start) && !sentence.isInName(start - 1) ? sentence.before(DOUBTS.unsureBefore, start) : 0;
+    sentence.runsOn(start) && !sentence.isInName(start - 1) && sentence.before(DOUBTS.priceLeadIn, start) < 2
+      ? sentence.before(DOUBTS.unsureBefore, start)
+      : 0;
   const after = sentence.isFree(end)
     ? sentence.next(DOUBTS.unsureAfter, end) || sentence.next(DOUBTS.unfinished, end)
     : 0;
@@ -84,20 +100,6 @@ function corrected(old: Quantity, price: Quantity, numbers: Quantity[]): Quantit
   return rival ? questioned(kept, rival) : kept;
 }
 
-/** "20 euros, yes, 20". */
-function repeats(sentence: Sentence, price: Quantity, last: Quantity | undefined): boolean {
-  const isSame =
-    last?.value.eq(price.value) && (!price.currency || price.currency.codes[0] === last.currency?.codes[0]);
-  return isSame === true && sentence.skip(CORRECTIONS.confirmation, last?.end ?? 0) === price.start;
-}
-
-/** "Never mind", or a correction that nothing follows. */
-function isWithdrawn(sentence: Sentence): boolean {
-  if (!sentence.mayHave(CORRECTIONS.plain) && !sentence.mayHave(CORRECTIONS.withdrawal)) return false;
-  const trailsOff = sentence.findAll(CORRECTIONS.plain).some(({ end }) => end === sentence.length);
-  return trailsOff || sentence.findAll(CORRECTIONS.withdrawal).length > 0;
-}
-
 /** Finds the prices that stand after corrections, and claims their words. */
 export function findPrices(sentence: Sentence, context: ParseContext): Prices {
   const quantities = joinHomophones(findQuantities(sentence, context));
@@ -105,9 +107,7 @@ export function findPrices(sentence: Sentence, context: ParseContext): Prices {
   const said = candidates.map((price) => withQualifiers(sentence, withLostDigit(sentence, price)));
   for (const quantity of quantities) if (quantity.currency) sentence.claim(quantity, 'detail');
   for (const price of said) sentence.claim(price, 'price');
-  const prices = standing(sentence, said, (old, price) => corrected(old, price, quantities)).filter(
-    (price, index, all) => !repeats(sentence, price, all[index - 1]),
-  );
+  const prices = standing(sentence, said, (old, price) => corrected(old, price, quantities));
   const currency = findCurrency(sentence, prices, context);
-  return { prices: isWithdrawn(sentence) ? prices.map((price) => questioned(price)) : prices, counts, currency };
+  return { prices, counts, currency, asides: quantities.filter(({ start }) => sentence.role(start) === 'detail') };
 }

@@ -66,7 +66,12 @@ function withSmallChange(sentence: Sentence, price: Quantity): Quantity {
 /** "Five thousand one", where the last word is the currency. Written as 5001, it is a question. */
 function withoutMisheardEnd(sentence: Sentence, numeral: Numeral, context: ParseContext): Quantity | null {
   const { start, end, value } = numeral;
-  if (value.toNumber() % 100 !== 1 || value.lt(100) || !tripCurrencies(context).includes(SOUNDS_LIKE_ONE)) return null;
+  if (
+    value.toNumber() % (numeral.isSpelled ? 10 : 100) !== 1 ||
+    value.lt(100) ||
+    !tripCurrencies(context).includes(SOUNDS_LIKE_ONE)
+  )
+    return null;
   const currency = end > start + 1 ? currencyWordAt(sentence, end - 1) : null;
   return { ...numeral, value: value.minus(1), rivals: currency ? undefined : [value], currency };
 }

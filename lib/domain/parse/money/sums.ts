@@ -23,7 +23,6 @@ const outsideNames = (sentence: Sentence, phrases: Phrases) =>
 
 /** "3 tickets 12 euros each", "3 nights at 40", "2 times 350". */
 function multiplication(sentence: Sentence, price: Quantity, { counts }: Prices): Sum | null {
-  if (sentence.findAll(SUMS.twice).length > 0) return (first) => first.times(2);
   const next = after(sentence, price);
   const countsBefore = counts.filter(({ start, value }) => start < price.start && value.gt(1));
   // "4 beers 5 euros a beer".
@@ -72,21 +71,8 @@ function addition(sentence: Sentence, price: Quantity, { prices }: Prices): Sum 
   return (first, others) => others.reduce((total, other) => total.plus(other), first);
 }
 
-/** "Half of 40 euros": the part is not worked out, only asked for. */
-function share(sentence: Sentence, price: Quantity): Sum | null {
-  const lead = sentence.skipBack(ARTICLES, price.start);
-  return sentence.before(SUMS.divided, lead) || sentence.at(SUMS.dividedAfter, after(sentence, price))
-    ? (first) => first
-    : null;
-}
-
 export function findSum(sentence: Sentence, found: Prices): Sum | null {
   const [price] = found.prices;
   if (!price || !sentence.mayHave(ANY_SUM)) return null;
-  return (
-    multiplication(sentence, price, found) ??
-    percentage(sentence, price) ??
-    addition(sentence, price, found) ??
-    share(sentence, price)
-  );
+  return multiplication(sentence, price, found) ?? percentage(sentence, price) ?? addition(sentence, price, found);
 }

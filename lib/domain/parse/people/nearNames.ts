@@ -12,6 +12,7 @@ export const spellingOf = (text: string): Spelling => ({
   sound: (SPOKEN_NAMES.get(text) ?? text)
     .replace(/ph|v/g, 'f')
     .replace(/ck|ch(?=[rl])|c(?![eihy])|q/g, 'k')
+    .replace(/x/g, 'ks')
     .replace(/ch/g, 'sh')
     .replace(/g(?=[eiy])/g, 'j')
     .replace(/z/g, 's')

@@ -80,6 +80,15 @@ export function tableOf(phrases: Phrases): PhraseTable<true> {
   return table;
 }
 
+/** Gives each phrase the name of its group. */
+export const groupTable = <Group extends string>(groups: Record<Group, Phrases>): (() => PhraseTable<Group>) =>
+  lazy(() =>
+    (Object.keys(groups) as Group[]).reduce(
+      (table, group) => table.add(groups[group], group),
+      new PhraseTable<Group>(),
+    ),
+  );
+
 export const numberTable = (
   phrasesByNumber: Record<number, Phrases>,
   keyOf?: (word: string) => string,

@@ -11,8 +11,8 @@ import { keywordTable, type Keyword } from './keywords';
 import { tableOf, type Match, type PhraseTable } from './phrases';
 import { tokenize, type Span, type Token } from './tokens';
 
-/** The field that a word was read as. A `detail` is a number that is no price and stays in the item. */
-export type Role = 'price' | 'payment' | 'day' | 'people' | 'category' | 'correction' | 'detail';
+/** What a word was read as. A `detail` is a number or a day that stays in the item, and an `aside` is no part of it. */
+export type Role = 'price' | 'payment' | 'day' | 'people' | 'category' | 'correction' | 'detail' | 'aside';
 
 const GLUE: Phrases = [ARTICLES, BUYING_VERBS, CONJUNCTIONS, FILLER, PREPOSITIONS].join(',');
 
@@ -37,8 +37,13 @@ export class Sentence {
   private readonly keywords: (Match<Keyword> | undefined)[] = [];
   private readonly glue: boolean[] = [];
 
-  constructor(transcript: string) {
-    this.tokens = withoutHesitations(tokenize(transcript));
+  /** From another sentence it takes the words, with nothing claimed. */
+  constructor(source: string | Token[] | Sentence) {
+    if (source instanceof Sentence) {
+      ({ tokens: this.tokens, keywords: this.keywords, glue: this.glue } = source);
+      return;
+    }
+    this.tokens = typeof source === 'string' ? withoutHesitations(tokenize(source)) : source;
     for (const keyword of this.scan((index) => this.match(keywordTable(), index))) {
       for (let index = keyword.start; index < keyword.end; index++) this.keywords[index] = keyword;
     }
@@ -142,6 +147,16 @@ export class Sentence {
     for (let index = start; index < end; index++) this.roles[index] = role;
   }
 
+  /** Leaves what another reader has claimed. */
+  claimFree({ start, end }: Span, role: Role): void {
+    for (let index = start; index < end; index++) this.roles[index] ??= role;
+  }
+
+  has(role: Role, { start, end }: Span = { start: 0, end: this.length }): boolean {
+    for (let index = start; index < end; index++) if (this.roles[index] === role) return true;
+    return false;
+  }
+
   role(index: number): Role | undefined {
     return this.roles[index];
   }
@@ -184,6 +199,11 @@ export class Sentence {
 
   isCapitalised(index: number): boolean {
     return /^\p{Lu}/u.test(this.tokens[index]?.text ?? '');
+  }
+
+  /** Its capital is not there to open a sentence: the "Half" of Half Moon Bay. */
+  isProperName(index: number): boolean {
+    return index > 0 && this.runsOn(index) && /^\p{Lu}\p{Ll}/u.test(this.tokens[index]?.text ?? '');
   }
 
   hasContent({ start, end }: Span): boolean {

@@ -19,6 +19,8 @@ export interface Span {
   end: number;
 }
 
+export const isWithin = (index: number, { start, end }: Span): boolean => start <= index && index < end;
+
 const FIGURE = /\d+(?:[.,:'/]\d+)*|\B\.\d+/u;
 const SIGN = /[A-Za-z]{0,2}\p{Sc}|[Ss]\/(?=[. \d]|$)|\/[=-]|[%+&×@#*/½]/u;
 const WORD = /(?:\p{L}\.){2,}|[A-Z] [A-Z] [A-Z]\b|\p{L}[\p{L}\p{M}]*(?:'\p{L}+)*/u;

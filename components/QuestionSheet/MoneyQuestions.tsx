@@ -7,12 +7,12 @@ import { CurrencySheet } from '@/components/Shared/CurrencyField';
 import { Field } from '@/components/Shared/Field';
 import { currencyOf } from '@/lib/constants/currencies';
 import { offeredPrices, withAmount, withAnswers, withPrice } from '@/lib/domain/entry/answers';
-import { readPrices } from '@/lib/domain/entry/expenses';
+import { priceOf } from '@/lib/domain/entry/problems';
 import { formatMoney } from '@/lib/domain/money/format';
 import { SHEET_EXIT_MS, useSheet } from '@/lib/hooks/useSheet';
 import type { Asking } from '@/lib/hooks/voice/useQuestion';
 import type { CurrencyCode } from '@/types/basics';
-import { useStyles } from './style';
+import { styles } from './style';
 
 interface Props extends Asking {
   home: CurrencyCode;
@@ -22,7 +22,7 @@ interface Props extends Asking {
 
 function PriceChips({ entry, revise, home }: Pick<Props, 'entry' | 'revise' | 'home'>) {
   const { prices, keepsAllPrices } = entry.answers;
-  const [chosen] = readPrices(entry.answers).prices;
+  const chosen = priceOf(entry.answers);
   const offered = offeredPrices(entry);
   if (offered.length === 0) return null;
   return (
@@ -48,10 +48,9 @@ function PriceChips({ entry, revise, home }: Pick<Props, 'entry' | 'revise' | 'h
 
 function AmountQuestion({ onPickCurrency, ...props }: Props & { onPickCurrency: () => void }) {
   const { entry, problems, revise, home, onSubmit } = props;
-  const { typedAmount, currency, keepsAllPrices, prices } = entry.answers;
-  const styles = useStyles();
+  const { typedAmount, currency, keepsAllPrices, exchange, handover } = entry.answers;
   const input = useRef<TextInput>(null);
-  const [isMissing] = useState(typedAmount === '' && !entry.heard.isRefund);
+  const [isMissing] = useState(typedAmount === '');
 
   // Android shows no keyboard for a field that takes the focus while its sheet is still arriving.
   useEffect(() => {
@@ -60,19 +59,26 @@ function AmountQuestion({ onPickCurrency, ...props }: Props & { onPickCurrency: 
     return () => clearTimeout(timer);
   }, [isMissing]);
 
+  if (keepsAllPrices) {
+    return (
+      <Field label="Expenses" error={problems.amount}>
+        <PriceChips {...props} />
+      </Field>
+    );
+  }
   return (
     <View style={styles.group}>
       <AmountField
         ref={input}
-        value={keepsAllPrices ? '' : typedAmount}
-        placeholder={keepsAllPrices ? `${prices.length} separate expenses` : '0'}
+        label={exchange ? 'Amount received' : handover && handover.giverIds.length > 1 ? 'Amount each' : 'Amount'}
+        value={typedAmount}
+        placeholder="0"
         currency={currency ?? home}
         error={problems.amount}
         onChangeText={(text) => revise((latest) => withAmount(latest, text))}
         onSubmitEditing={() => onSubmit()}
         trailing={
-          currency &&
-          !keepsAllPrices && (
+          currency && (
             <Button kind="quiet" label={currency} aria-label={`In ${currency}, change`} onPress={onPickCurrency} />
           )
         }
@@ -83,14 +89,14 @@ function AmountQuestion({ onPickCurrency, ...props }: Props & { onPickCurrency: 
 }
 
 export function MoneyQuestions(props: Props) {
-  const { entry, problems, home, onCurrency } = props;
+  const { entry, asked, problems, home, onCurrency } = props;
   const { currency } = entry.answers;
   const picker = useSheet();
   const likely = [...new Set([...entry.heard.currency.options, ...(currency ? [currency] : [])])];
   return (
     <>
-      {entry.asked.includes('amount') && <AmountQuestion {...props} onPickCurrency={picker.open} />}
-      {entry.asked.includes('currency') && (
+      {asked.includes('amount') && <AmountQuestion {...props} onPickCurrency={picker.open} />}
+      {asked.includes('currency') && (
         <Field label="Currency" error={problems.currency}>
           <ChipRow>
             {likely.map((code) => (

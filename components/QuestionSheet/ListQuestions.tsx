@@ -1,13 +1,18 @@
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/Shared/Chip';
-import { Field } from '@/components/Shared/Field';
+import { Field, TextField } from '@/components/Shared/Field';
 import type { IconName } from '@/components/Shared/Icon';
 import { CheckRow } from '@/components/Shared/ListRow';
 import { likeliestFirst, withAnswers } from '@/lib/domain/entry/answers';
 import type { Asking } from '@/lib/hooks/voice/useQuestion';
 import type { Category, PaymentMethod } from '@/types/lists';
 
-export function PaymentQuestion({ entry, problems, revise, methods }: Asking & { methods: PaymentMethod[] }) {
+export function PaymentQuestion({
+  entry,
+  problems,
+  revise,
+  methods,
+}: Asking & { methods: Pick<PaymentMethod, 'id' | 'name'>[] }) {
   const { paymentMethodId, makesPaymentUsual } = entry.answers;
   const chosen = methods.find(({ id }) => id === paymentMethodId);
   return (
@@ -51,5 +56,16 @@ export function CategoryQuestion({ entry, problems, revise, categories }: Asking
         ))}
       </ChipRow>
     </Field>
+  );
+}
+
+export function ItemQuestion({ entry, problems, revise }: Asking) {
+  return (
+    <TextField
+      label="Item"
+      value={entry.answers.item ?? ''}
+      error={problems.item}
+      onChangeText={(text) => revise((latest) => withAnswers(latest, { item: text || null }))}
+    />
   );
 }

@@ -5,36 +5,49 @@ import {
   ORDINALS,
   RELATIVE_DAYS,
   SPANS_AGO,
+  VAGUE_DAYS,
   WEEKDAYS,
 } from '@/lib/constants/vocabulary/days';
 import { ARTICLES, CONJUNCTIONS, CORRECTIONS } from '@/lib/constants/vocabulary/grammar';
 import { MARKS } from '@/lib/constants/vocabulary/numbers';
 import { PEOPLE_WORDS } from '@/lib/constants/vocabulary/people';
-import { addDays, weekdayOf } from '@/lib/domain/days';
+import { addDays, countDays, weekdayOf } from '@/lib/domain/days';
 import type { Day } from '@/types/basics';
-import { currencyWordAt } from './money/currencyWords';
-import { articleAt, numeralAt, numeralOf, smallAt } from './money/numerals';
-import { centsAt } from './money/priceTalk';
-import { findQuantities, homophones } from './money/quantities';
-import type { Roster } from './people/names';
-import { ANY_CORRECTION, standing } from './text/corrections';
-import { listOf, numberTable, type Match } from './text/phrases';
-import type { Sentence } from './text/sentence';
-import type { Span } from './text/tokens';
+import { currencyWordAt } from '../money/currencyWords';
+import { articleAt, isYear, numeralAt, numeralOf, smallAt } from '../money/numerals';
+import { centsAt } from '../money/priceTalk';
+import { findQuantities, homophones } from '../money/quantities';
+import type { Roster } from '../people/names';
+import { ANY_CORRECTION } from '../text/corrections';
+import { listOf, numberTable, type Match } from '../text/phrases';
+import type { Sentence } from '../text/sentence';
+import type { Span } from '../text/tokens';
 
-/** Days ago, or null for a day that is only part of the item. */
-type DayMention = Match<number | null>;
+export interface DayMention extends Span {
+  /** Days ago, or null for a day that is only part of the item. */
+  value: number | null;
+  /** Days until the one that a booking is for. */
+  ahead?: number;
+  /** A `vague` day is only near the right one. A `rival` is the right one unless today is. */
+  doubt?: 'vague' | 'rival';
+}
 
 const BOOKING_REACH = 5;
 const LONGEST_AGO = 366;
-/** An older date more likely describes the item than a forgotten expense. */
-const LONGEST_DATED = 14;
+/** A date that comes round again within this many days may be the one to come. */
+const SOON = { withMonth: 60, withoutMonth: 14 };
+/** Within this many, a date with its month is the one to come. */
+const IMMINENT = 21;
 
 const withoutPossessive = (word: string) => word.replace(/'s$/, '');
 const relativeDays = numberTable(RELATIVE_DAYS, withoutPossessive);
 const weekdays = numberTable(WEEKDAYS, withoutPossessive);
 const DAY_NAMES = [...Object.values(RELATIVE_DAYS), ...Object.values(WEEKDAYS)].flatMap(listOf);
-const ANY_DAY = [
+const vagueDays = numberTable(VAGUE_DAYS);
+export const ANY_DAY = [
+  ...Object.values(VAGUE_DAYS),
+  DAY_WORDS.tomorrow,
+  ORDINALS,
   ...DAY_NAMES,
   ...DAY_NAMES.map((name) => `${name}'s`),
   ...Object.values(SPANS_AGO),
@@ -47,7 +60,7 @@ const spansAgo = numberTable(SPANS_AGO);
 const months = numberTable(MONTHS);
 const ordinals = numberTable(Object.fromEntries(listOf(ORDINALS).map((word, index) => [index + 1, word])));
 
-const isPossessive = (sentence: Sentence, index: number) => sentence.word(index).endsWith("'s");
+export const isPossessive = (sentence: Sentence, index: number) => sentence.word(index).endsWith("'s");
 const endsPhrase = (sentence: Sentence, end: number) => !sentence.continuesAt(end) || smallAt(sentence, end) !== null;
 
 /** "Tickets for the show on Friday" and "booked for 8 pm Friday", but not "tickets for everyone on Friday". */
@@ -100,15 +113,20 @@ function relativeAt(sentence: Sentence, start: number): DayMention | null {
   if (count?.isSpelled && count.value.gt(20) && sentence.gap(start + 1) === 'space') return null;
   const span = count && sentence.match(spansAgo(), count.end);
   const ago = count && span ? Math.round(count.value.toNumber() * span.value) : Infinity;
-  return span && ago <= LONGEST_AGO ? { start, end: span.end, value: ago } : null;
+  if (!span || ago > LONGEST_AGO) return null;
+  return { start, end: span.end, value: ago, doubt: span.value > 7 ? 'vague' : undefined };
 }
 
 /** "Sunday school" and "Black Friday", but not "Sunday taxi". */
-function isPartOfAName(sentence: Sentence, start: number, end: number): boolean {
+function isPartOfAName(roster: Roster, start: number, end: number): boolean {
+  const { sentence } = roster;
   if (sentence.isInName(start) || sentence.directlyAfter(NAMED_DAYS.after, start)) return true;
-  if (sentence.before(DAY_WORDS.on, start) || !sentence.at(NAMED_DAYS.weekdays, start)) return false;
-  const isThing = sentence.isUnknown(end) || sentence.at(NAMED_DAYS.things, end) > 0;
-  return isThing && sentence.runsOn(end) && !smallAt(sentence, end);
+  if (sentence.next(NAMED_DAYS.places, end)) return true;
+  if (sentence.before(DAY_WORDS.on, start)) return false;
+  if (sentence.isProperName(end) && sentence.isUnknown(end) && !currencyWordAt(sentence, end) && !roster.nameAt(end))
+    return true;
+  if (!sentence.at(NAMED_DAYS.weekdays, start)) return false;
+  return sentence.next(NAMED_DAYS.things, end) > 0;
 }
 
 function weekdayAt(roster: Roster, start: number): DayMention | null {
@@ -127,10 +145,23 @@ function weekdayAt(roster: Roster, start: number): DayMention | null {
   if (last) return { start: start - last, end, value: ago || 7 };
   const daysIntoWeek = (weekdayOf(today) + 6) % 7;
   const isAhead = sentence.before(DAY_WORDS.thisWeek, start) > 0 && ago > daysIntoWeek;
-  if (isAhead || isPartOfAName(sentence, start, end) || isBookedFor(roster, start, end))
-    return { start, end, value: null };
+  if (isPartOfAName(roster, start, end)) return { start, end, value: null };
+  if (isAhead || isBookedFor(roster, start, end)) return { start, end, value: null, ahead: (7 - ago) % 7 };
   const weekBefore = sentence.next(DAY_WORDS.weekBefore, end);
-  return { start, end: end + weekBefore, value: weekBefore && ago <= daysIntoWeek ? ago + 7 : ago };
+  const mayBeName =
+    end === start + 1 &&
+    !weekBefore &&
+    !sentence.before(DAY_WORDS.on, start) &&
+    sentence.isUnknown(end) &&
+    !endsPhrase(sentence, end) &&
+    !roster.nameAt(end) &&
+    !isPossessive(sentence, start);
+  return {
+    start,
+    end: end + weekBefore,
+    value: weekBefore && ago <= daysIntoWeek ? ago + 7 : ago,
+    doubt: mayBeName ? 'rival' : undefined,
+  };
 }
 
 /** The "20", "20th" or "twentieth" of a date. */
@@ -146,13 +177,16 @@ function dayOfMonthAt(sentence: Sentence, start: number): Match<number> | null {
   return isMoney || sentence.match(spansAgo(), end) ? null : { start, end, value: number.value.toNumber() };
 }
 
-/** How many days ago a date was, if it is recent. A date with no month may be in any. */
-function daysSince(dayOfMonth: number, month: number | undefined, today: Day): number | null {
-  for (let ago = 0; ago <= LONGEST_DATED; ago++) {
-    const [, itsMonth, itsDay] = addDays(today, -ago).split('-').map(Number);
-    if (itsDay === dayOfMonth && itsMonth === (month ?? itsMonth)) return ago;
+/** How many days back, or with a `step` of 1 ahead, the nearest such date is. With no month it may be in any. */
+function daysTo(month: number | undefined, dayOfMonth: number, today: Day, step: 1 | -1): number {
+  const [year = 0, thisMonth = 0] = today.split('-').map(Number);
+  for (let months = 0; months <= 12; months++) {
+    const date = new Date(Date.UTC(year, thisMonth - 1 + months * step, dayOfMonth));
+    const isSuch = date.getUTCDate() === dayOfMonth && (!month || date.getUTCMonth() + 1 === month);
+    const days = isSuch ? (countDays(today, date.toISOString().slice(0, 10)) - 1) * step : -1;
+    if (days >= 0) return Math.abs(days);
   }
-  return null;
+  return LONGEST_AGO + 1;
 }
 
 /** In "May 25 50 euros" and "May 25, no, 26 euros" the 25 is still a price. */
@@ -176,12 +210,42 @@ function dateAt(roster: Roster, start: number): DayMention | null {
     ? sentence.runsOn(Math.max(day.start, month.start)) &&
       (isIntroduced || isOrdinal || !roster.nameAt(month.start)?.isExact || hasOtherPrice(roster, day))
     : isIntroduced && isOrdinal && endsPhrase(sentence, end);
-  if (!isDate) return null;
+  if (!isDate || sentence.next(NAMED_DAYS.places, end)) return null;
+  const [ago, ahead] = [
+    daysTo(month?.value, day.value, context.today, -1),
+    daysTo(month?.value, day.value, context.today, 1),
+  ];
+  // Any other year is more likely the price.
+  const year = addDays(context.today, -ago).slice(0, 4);
+  if (month && sentence.word(end) === year && hasOtherPrice(roster, day)) return { start, end: end + 1, value: ago };
+  const isImminent = month && ahead > 0 && (ahead <= IMMINENT || isYear(sentence, end));
+  if (isImminent || isBookedFor(roster, start, end)) return { start, end, value: null, ahead };
+  const mayBeAhead = ahead > 0 && ahead <= (month ? SOON.withMonth : SOON.withoutMonth);
+  const namesAThing = !isIntroduced && sentence.runsOn(end) && !endsPhrase(sentence, end) && !sentence.keyword(end);
   return {
     start,
     end,
-    value: isBookedFor(roster, start, end) ? null : daysSince(day.value, month?.value, context.today),
+    value: ago,
+    doubt: ago > LONGEST_AGO ? 'vague' : mayBeAhead || namesAThing ? 'rival' : undefined,
   };
+}
+
+/** "Last week", "the other day", "back in August". */
+function vagueAt(roster: Roster, start: number): DayMention | null {
+  const { sentence, context } = roster;
+  const lead = sentence.at(DAY_WORDS.inMonth, start);
+  const month = lead && !roster.nameAt(start + lead)?.isExact ? sentence.match(months(), start + lead) : null;
+  const vague = month ?? sentence.match(vagueDays(), start);
+  if (!vague || (month && dateAt(roster, month.start))) return null;
+  const { end } = vague;
+  if (isBookedFor(roster, start, end)) return { start, end, value: null };
+  const value = month ? daysTo(month.value, 1, context.today, -1) : vague.value;
+  return { start, end, value, doubt: 'vague' };
+}
+
+function tomorrowAt(sentence: Sentence, start: number): DayMention | null {
+  const length = sentence.at(DAY_WORDS.tomorrow, start);
+  return length ? { start, end: start + length, value: null, ahead: 1 } : null;
 }
 
 /** "A week ago Monday" counts back from that Monday. */
@@ -190,28 +254,9 @@ function fromWeekday(roster: Roster, weeks: DayMention | null): DayMention | nul
   return weeks?.value && weekday?.value ? { ...weeks, end: weekday.end, value: weeks.value + weekday.value } : weeks;
 }
 
-export function readDay(roster: Roster): Day {
-  const { sentence, context } = roster;
-  const { today } = context;
-  if (!sentence.mayHave(ANY_DAY)) return today;
-  const mentions = sentence.scan(
-    (index) => fromWeekday(roster, relativeAt(sentence, index)) ?? weekdayAt(roster, index) ?? dateAt(roster, index),
-  );
-  const days = mentions.flatMap(({ start, end, value }) => {
-    if (value === null || sentence.directlyAfter(DAY_WORDS.otherDay, start)) {
-      if (!sentence.isInName(start)) sentence.claim({ start, end }, 'detail');
-      return [];
-    }
-    const mention = {
-      start: start - sentence.before(DAY_WORDS.leadIn, start),
-      end: end + (sentence.isInName(end) ? 0 : sentence.next(DAY_WORDS.partOfDay, end)),
-      value,
-    };
-    sentence.claim(mention, 'day');
-    return [mention];
-  });
-  // "Paid today for yesterday's lunch" was paid today.
-  const said = standing(sentence, days);
-  const ago = (said.find(({ end }) => !isPossessive(sentence, end - 1)) ?? said[0])?.value ?? 0;
-  return ago === 0 ? today : addDays(today, -ago);
-}
+export const dayAt = (roster: Roster, index: number): DayMention | null =>
+  vagueAt(roster, index) ??
+  fromWeekday(roster, relativeAt(roster.sentence, index)) ??
+  weekdayAt(roster, index) ??
+  dateAt(roster, index) ??
+  tomorrowAt(roster.sentence, index);

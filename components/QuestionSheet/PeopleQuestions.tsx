@@ -1,10 +1,11 @@
 import { Chip, ChipRow } from '@/components/Shared/Chip';
 import { Field } from '@/components/Shared/Field';
 import { likeliestFirst, withAnswers } from '@/lib/domain/entry/answers';
+import { fieldsOf } from '@/lib/domain/parse/askedFields';
 import { isAsked } from '@/lib/domain/parse/reading';
+import { toggled } from '@/lib/domain/sharing/split';
 import { useHasFund } from '@/lib/hooks/queries/trips';
 import type { Asking } from '@/lib/hooks/voice/useQuestion';
-import type { Id } from '@/types/basics';
 import { FUND, type Person } from '@/types/people';
 import type { Trip } from '@/types/trip';
 
@@ -12,8 +13,6 @@ interface Props extends Asking {
   trip: Trip;
   people: Person[];
 }
-
-const toggled = (ids: Id[], id: Id) => (ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id]);
 
 function SharersQuestion({ entry, revise, people }: Props) {
   const sharedBy = entry.answers.sharedBy ?? [];
@@ -63,11 +62,13 @@ function PayerQuestion({ entry, revise, trip, people }: Props) {
 }
 
 export function PeopleQuestions(props: Props) {
-  const { sharedBy, payer } = props.entry.heard;
+  const { entry } = props;
+  const isOpen = (field: 'sharedBy' | 'payer') =>
+    fieldsOf(entry.heard).includes(field) && [entry.heard, ...entry.heard.several].some((each) => isAsked(each[field]));
   return (
     <>
-      {isAsked(sharedBy) && <SharersQuestion {...props} />}
-      {isAsked(payer) && <PayerQuestion {...props} />}
+      {isOpen('sharedBy') && <SharersQuestion {...props} />}
+      {isOpen('payer') && <PayerQuestion {...props} />}
     </>
   );
 }
