@@ -1,3 +1,4 @@
+import { HandoversExportRow } from '@/components/HandoversScreen/HandoversExport';
 import { Section } from '@/components/Shared/Card';
 import { Chip, ChipRow } from '@/components/Shared/Chip';
 import { ListRow } from '@/components/Shared/ListRow';
@@ -34,6 +35,7 @@ export function SettingsScreen({ tripId }: { tripId?: Id }) {
             onPress={() => exporting.run(tripId)}
           />
         )}
+        {tripId && <HandoversExportRow tripId={tripId} />}
         <ListRow title="Export all trips" icon="albums-outline" disabled={exporting.isBusy} onPress={exporting.run} />
       </Section>
       <Section title="Lists">
