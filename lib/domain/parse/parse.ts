@@ -28,6 +28,14 @@ export function parse(transcript: string, context: ParseContext, intent?: Intent
   return result;
 }
 
-/** Builds the vocabulary's tables ahead of the first real sentence, which would otherwise wait for them. */
-export const warmUp = (context: ParseContext): void =>
-  void parse('we had two coffees for everyone yesterday, it was twelve euros and fifty cents by card', context);
+/** Between them, these build the tables and patterns that the first real sentence would otherwise wait for. */
+export const WARM_UP = [
+  'lunch',
+  'two coffees for everyone yesterday, twelve euros and fifty cents by card',
+  'what was that',
+  'delete that',
+  'make that 16',
+  'we got a taxi for 12',
+  'that was for the hotel 30 card',
+  'Ana paid me back 20',
+];

@@ -1,7 +1,7 @@
 import { countryOfZone, localCurrenciesOf } from '@/lib/domain/localCurrency';
 import { categoryOfItem } from '@/lib/domain/parse/categoryOfItem';
 import { withDefaultCurrency } from '@/lib/domain/parse/money/currency';
-import { parse, warmUp } from '@/lib/domain/parse/parse';
+import { parse, WARM_UP } from '@/lib/domain/parse/parse';
 import { mayGrow, parseSpeech } from '@/lib/domain/parse/speech';
 import { speechHints } from '@/lib/domain/parse/speechHints';
 import type { Whereabouts } from './context';
@@ -18,7 +18,7 @@ export const language = {
   parse,
   parseSpeech,
   speechHints,
-  warmUp,
+  WARM_UP,
   whereaboutsIn,
   withDefaultCurrency,
 };

@@ -1,10 +1,11 @@
 import { timeOf } from '@/lib/domain/days';
 import type { Core } from '@/lib/services/core';
+import { pace } from '@/lib/services/sync/pace';
 import { learnedCategories } from '@/lib/storage/queries/lessons';
 import { WAITING_ENTRIES } from '@/lib/storage/queries/waitingEntries';
 import type { CurrencyCode, Id, Moment } from '@/types/basics';
 import type { Entry } from '@/types/entry';
-import type { Intent } from '@/types/parse';
+import type { Intent, ParseContext } from '@/types/parse';
 import { readContext } from './context';
 
 // The vocabulary is large, and the trip picker has no need of it.
@@ -13,6 +14,7 @@ export const loadLanguage = async () => (await import('./language')).language;
 /** What the parser is told about a trip, and reading a sentence again once the user has said more. */
 export function createUnderstanding({ repository, clock }: Core) {
   let latest: { key: string; context: ReturnType<typeof readAt> } | null = null;
+  let warming: Promise<void> | undefined;
 
   const whereabouts = async () => (await loadLanguage()).whereaboutsIn(clock.timeZone());
 
@@ -44,11 +46,20 @@ export function createUnderstanding({ repository, clock }: Core) {
       : language.parse(heard.transcript, context, intent);
   }
 
+  /** A sentence at a time, so that the screen stays free. */
+  async function warmUp(context: ParseContext) {
+    const { parse, WARM_UP } = await loadLanguage();
+    for (const sentence of WARM_UP) {
+      await pace();
+      parse(sentence, context);
+    }
+  }
+
   repository.subscribe(({ tables }) => {
     if (tables.size > 1 || !tables.has(WAITING_ENTRIES)) latest = null;
   });
 
-  return { whereabouts, contextAt, reread };
+  return { whereabouts, contextAt, reread, warmUp: (context: ParseContext) => (warming ??= warmUp(context)) };
 }
 
 export type Understanding = ReturnType<typeof createUnderstanding>;

@@ -184,7 +184,7 @@ export function createVoiceService(core: Core, services: VoiceParts) {
     /** Words for the recogniser to favour. Asking also readies the parser for the first sentence. */
     async hints(tripId: Id): Promise<SpeechHints> {
       const [language, context] = await Promise.all([loadLanguage(), contextAt(tripId)]);
-      language.warmUp(context);
+      void understanding.warmUp(context);
       return language.speechHints(context);
     },
 
