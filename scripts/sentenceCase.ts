@@ -2,6 +2,7 @@ import { getAllCountries } from 'countries-and-timezones';
 import { SEEDED_CATEGORIES, SEEDED_PAYMENT_METHODS } from '@/lib/constants/seeds';
 import { localCurrenciesOf } from '@/lib/domain/localCurrency';
 import { parse } from '@/lib/domain/parse/parse';
+import { isAsked } from '@/lib/domain/parse/reading';
 import type { CurrencyCode, Day, Id } from '@/types/basics';
 import type { ParseContext, ParseResult } from '@/types/parse';
 
@@ -51,6 +52,8 @@ export function contextOf({
     mePersonId: me ?? null,
     tripStart: today,
     hasFund: fund,
+    fundName: '',
+    settlesBy: 'shares',
     iPaidMeans: null,
   };
 }
@@ -61,6 +64,9 @@ export const answerTo = (say: string, trip: CaseTrip) => answerOf(parse(say, con
 
 export function answerOf(result: ParseResult) {
   const { exchange, handover } = result;
+  // Log it anyway would ask it.
+  const isAmountOpen =
+    result.amount.value !== null && isAsked(result.amount) && ['none', 'question'].includes(result.intent.value);
   const category = nameIn(SEEDED_CATEGORIES, result.category.value);
   return {
     item: result.item ?? (result.ask.includes('category') ? null : category),
@@ -75,7 +81,7 @@ export function answerOf(result: ParseResult) {
     ...(exchange?.gave && { gave: exchange.gave }),
     ...(exchange?.fee && { fee: exchange.fee }),
     ...(handover && { from: handover.from.value ?? [], to: handover.to.value }),
-    ask: result.ask,
+    ask: isAmountOpen ? [...new Set([...result.ask, 'amount'])] : result.ask,
     ...(result.problem && { problem: result.problem }),
   };
 }

@@ -26,6 +26,8 @@ export interface ParseContext {
   mePersonId: Id | null;
   tripStart: Day;
   hasFund: boolean;
+  fundName: string;
+  settlesBy: Trip['settlesBy'];
   iPaidMeans: Trip['iPaidMeans'];
 }
 
@@ -68,6 +70,8 @@ export interface ExpenseReading {
   parts: Shares | null;
   /** A person or `FUND`. Null with full confidence when the sentence names no payer. */
   payer: Reading<Id>;
+  /** On a trip that settles by dues: borne by its sharers, not by the fund. */
+  isPersonal: boolean;
   /** The fields that the sentence gives, as against those that the trip does. */
   spoken: SpokenField[];
   /** The amount is possible for the item, but far from what it mostly costs. */

@@ -64,6 +64,9 @@ export const PEOPLE_WORDS = {
     personal money, paid myself, paid it myself, paid personally`,
   fund: `fund, funds, team fund, team funds, group fund, trip fund, mission fund, common fund, shared fund, kitty, team kitty,
     group kitty, team money, group money, common pot, team pot, the pot, team budget, team account`,
+  fundNoun: 'fund, funds, kitty, pot, purse, account, money',
+  personal:
+    "personal, personal expense, that's personal, it's personal, as personal, mark it personal, mark it as personal",
   /** Asked about, on a trip that has a fund. */
   misheardFund:
     'from the fun, from the fond, from the find, from fun, out of the fun, by the fun, team fun, the team fun',

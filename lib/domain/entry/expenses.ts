@@ -59,6 +59,7 @@ export function expensesOf(
       country: countryOn(day, entry.moment, entry.country),
       ...usual,
       kind,
+      ...(heard.isPersonal && { isPersonal: true }),
       ...momentOf(entry.moment, day, heard.time),
       spread: spreadOf(heard, day, trip),
       item: refunded?.item ?? answers.item ?? categories.find(({ id }) => id === answers.categoryId)?.name ?? '',

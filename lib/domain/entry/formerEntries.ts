@@ -17,7 +17,15 @@ export function upgraded(entry: FormerEntry): Entry {
   if (isRefund === undefined) return entry;
   const { meaning, ...answers } = entry.answers;
   const intent = meaning?.kind ?? (isRefund ? 'refund' : 'expense');
-  const reading = { ...former, isItemUnclear: false, date: sure(former.day), time: null, spread: null, parts: null };
+  const reading = {
+    ...former,
+    isItemUnclear: false,
+    date: sure(former.day),
+    time: null,
+    spread: null,
+    parts: null,
+    isPersonal: false,
+  };
   const heard: ParseResult = {
     ...reading,
     spoken: former.ask.includes('payment') ? [] : ['payment'],

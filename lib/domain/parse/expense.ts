@@ -14,7 +14,7 @@ import { readPayment } from './payment';
 import { findPayments } from './paymentWords';
 import { Roster } from './people/names';
 import { readPayer } from './people/payer';
-import { readSharers } from './people/sharers';
+import { readPersonal, readSharers } from './people/sharers';
 import { withStrayName } from './people/strayName';
 import { doubted, isAsked } from './reading';
 import type { Sentence } from './text/sentence';
@@ -33,7 +33,9 @@ export function readExpense(sentence: Sentence, context: ParseContext): ExpenseS
   const { day, date } = when;
   const namedSharers = readSharers(roster, day);
   const { payer, asksWhatIPaidMeans } = readPayer(roster);
-  const sharedBy = withStrayName(roster, namedSharers);
+  const isPersonal = readPersonal(roster);
+  // A personal expense has to be somebody's.
+  const sharedBy = isPersonal && !namedSharers.value ? doubted(namedSharers) : withStrayName(roster, namedSharers);
   const found = findPrices(sentence, context);
   const [price] = found.prices;
   const payment = readPayment(sentence, paymentMentions, price, context);
@@ -83,6 +85,7 @@ export function readExpense(sentence: Sentence, context: ParseContext): ExpenseS
     sharedBy: doubts.has('people') ? doubted(sharedBy) : sharedBy,
     parts: null,
     payer: doubts.has('people') ? doubted(payer) : payer,
+    isPersonal,
     spoken,
     isUnusualPrice,
     asksWhatIPaidMeans,

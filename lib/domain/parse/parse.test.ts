@@ -244,6 +244,20 @@ describe('people', () => {
     },
   );
 
+  test('the fund goes by its own name too, and by dues an expense can be personal', () => {
+    const say = (words, fundName = 'Guatemala Fund') =>
+      read(words, { ...TEAM, fund: true }, { fundName, settlesBy: 'dues' });
+    expect(say('hat for Ben 20 cash from the Guatemala fund, personal')).toMatchObject({
+      item: 'Hat',
+      payer: { value: 'fund' },
+      isPersonal: true,
+      ask: [],
+    });
+    expect(say('hat 20 cash personal').ask).toEqual(['people']);
+    expect(say('personal pizza 9 cash').isPersonal).toBe(false);
+    expect(say('taxi from Grace Church 20 cash', 'Grace Church').payer.value).toBeNull();
+  });
+
   test('a name that fits two people offers both', () => {
     expect(read('lunch with David 20 cash', TEAM).sharedBy.options).toEqual([
       ['Ana', 'David Kim'],

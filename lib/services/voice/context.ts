@@ -43,6 +43,8 @@ export async function readContext(ledger: Reader, tripId: Id, now: Moment, here:
     mePersonId: existing(trip.mePersonId, people),
     tripStart: trip.startDate,
     hasFund,
+    fundName: trip.fundName,
+    settlesBy: trip.settlesBy,
     iPaidMeans: trip.iPaidMeans,
   };
 }

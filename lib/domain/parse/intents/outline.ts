@@ -1,7 +1,6 @@
 import { ARTICLES } from '@/lib/constants/vocabulary/grammar';
 import { HANDOVER } from '@/lib/constants/vocabulary/intents/handover';
 import { HEDGE, PART_OF, type Pattern } from '@/lib/constants/vocabulary/intents/patterns';
-import { PEOPLE_WORDS } from '@/lib/constants/vocabulary/people';
 import { everyoneOn } from '@/lib/domain/presence';
 import type { Id } from '@/types/basics';
 import type { ParseContext } from '@/types/parse';
@@ -34,7 +33,7 @@ const wordsIn = (text: string) => text.split(' ').filter(Boolean).length;
 function partyAt(roster: Roster, start: number, everyone: Id[]): Slot | null {
   const { sentence } = roster;
   const noun = sentence.skip(ARTICLES, start);
-  const fund = sentence.isInName(noun) ? 0 : sentence.at(PEOPLE_WORDS.fund, noun);
+  const fund = roster.fundAt(noun);
   if (fund) return { start, end: noun + fund, word: 'FUND', ids: [FUND] };
   const team = teamAt(roster, start, everyone, false);
   if (team) return { start, end: team.end, word: 'EVERYONE', ids: team.options[0], isUnsure: !team.isSure };

@@ -59,6 +59,14 @@ export class Roster {
     return this.personAt(start, POSSESSIVE);
   }
 
+  /** The number of tokens that name the fund. Its own name counts only if it could name nothing else. */
+  fundAt(start: number): number {
+    const { sentence, context } = this;
+    if (sentence.isInName(start)) return 0;
+    const own = context.fundName ? sentence.at(context.fundName, start) : 0;
+    return own && sentence.before(WORDS.fundNoun, start + own) ? own : sentence.at(WORDS.fund, start);
+  }
+
   /** A word that may be the name of someone who is not on the trip. */
   strangerAt(start: number): Name | null {
     const isStranger = this.sentence.isUnknown(start) && !this.isMoneyAt(start) && !this.sentence.at(NO_NAMES, start);

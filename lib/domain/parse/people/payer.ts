@@ -17,13 +17,14 @@ interface Payer extends Span {
 }
 
 /** "From the fund", "the kitty paid", but not "20 euros into the fund". */
-function fundAt({ sentence, context }: Roster, start: number): Payer | null {
+function fundAt(roster: Roster, start: number): Payer | null {
+  const { sentence, context } = roster;
   const misheard = context.hasFund ? start + sentence.at(WORDS.misheardFund, start) : start;
   if (misheard > start && !sentence.keyword(misheard)) return { start, end: misheard, ids: [FUND], isUnsure: true };
   const lead = sentence.at(WORDS.paidBy, start) || sentence.at(WORDS.fundLeadIn, start);
   const noun = sentence.skip(ARTICLES, start + lead);
-  const end = noun + sentence.at(WORDS.fund, noun);
-  if (end === noun || sentence.isInName(noun)) return null;
+  const end = noun + roster.fundAt(noun);
+  if (end === noun) return null;
   const isAside = start > 0 && (!sentence.isContent(start - 1) || !sentence.runsOn(start) || end > noun + 1);
   const isReceiver = sentence.before(WORDS.intoFund, sentence.skipBack(ARTICLES, start)) > 0;
   const isPayer = lead > 0 || sentence.next(WORDS.paid, end) > 0 || (isAside && !isReceiver);

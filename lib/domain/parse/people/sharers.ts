@@ -131,3 +131,11 @@ export function readSharers(roster: Roster, day: Day): Reading<Id[]> {
   if (options.length === 1 && isSettled) return sure(options[0] ?? null);
   return options.length > 0 ? doubtful(options) : unknown(everyone.length > 0 ? [everyone] : []);
 }
+
+/** "Souvenir for Ben 20, personal", but not "personal pizza". */
+export function readPersonal({ sentence, context }: Roster): boolean {
+  const said = context.settlesBy === 'dues' ? sentence.findAll(WORDS.personal) : [];
+  const marks = said.filter(({ start, end }) => !sentence.continuesAt(end) && !sentence.before(WORDS.except, start));
+  for (const mark of marks) sentence.claim(mark, 'people');
+  return marks.length > 0;
+}
