@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { formatMoney, formatNumber, toTyped } from './format';
-import { readAmount } from './readAmount';
+import { readAmount, restingAmount } from './readAmount';
 
 test.each([
   ['12.50', '12.5'],
@@ -25,6 +25,11 @@ test.each([
   ['۱۲،۵', '12.5'],
   ['€๑,๒๓๔.๕๖', '1234.56'],
   ['१,२३,४५६', '123456'],
+  ['30.5+10.75', '41.25'],
+  [' 30,5 + 10,75 ', '41.25'],
+  ['0.1+0.2+0', '0.3'],
+  ['€1.234,50＋５', '1239.5'],
+  ['+5', '5'],
   ['.5', '0.5'],
   ['7.', '7'],
   ['999999999999.99', '999999999999.99'],
@@ -56,6 +61,15 @@ test.each([
   ['$١٢', 'EUR', 'This amount is in EUR'],
   ['1000000000000', 'EUR', 'too large'],
   ['9'.repeat(100_000), 'EUR', 'too large'],
+  ['30+', 'EUR', 'Finish the sum'],
+  ['30++1', 'EUR', 'Finish the sum'],
+  ['30+-5', 'EUR', 'negative'],
+  ['12-50', 'EUR', 'Enter a number'],
+  ['0+0', 'EUR', 'more than zero'],
+  ['10.5+10.5', 'JPY', 'no decimals'],
+  ['5+$3', 'EUR', 'This amount is in EUR'],
+  ['999999999999+1', 'EUR', 'too large'],
+  ['1+'.repeat(50_000), 'EUR', '50 figures at most'],
   ['$12', 'EUR', 'This amount is in EUR'],
   ['12 usd', 'EUR', 'This amount is in EUR'],
 ])('refusal %# names its cause', (typed, currency, cause) => {
@@ -76,6 +90,19 @@ test.each(['COP', 'IDR', 'HUF', 'PKR'])('%s may have the cents of a bill, and st
     expect(['1234.56', '1234,56', '1.234,56', '1,234.56'].map(read)).toEqual(Array(4).fill('1234.56'));
     expect(['50.000', '50,000'].map(read)).toEqual(['50000', '50000']);
   }
+});
+
+test.each([
+  ['1500000', 'VND', '1,500,000'],
+  ['50.000+25.000', 'VND', '75,000'],
+  ['1234,5', 'EUR', '1,234.50'],
+  ['30.5+10.75', 'EUR', '41.25'],
+  ['0.5+0.625', 'KWD', '1.125'],
+  ['12,5', 'EUR', '12,5'],
+  ['1500+', 'EUR', '1500+'],
+])('%s %s rests as %s, which reads the same', (typed, currency, resting) => {
+  expect(restingAmount(typed, currency)).toBe(resting);
+  expect(readAmount(resting, currency)).toEqual(readAmount(typed, currency));
 });
 
 test('what the app writes reads back exactly', () => {

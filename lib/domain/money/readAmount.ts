@@ -2,8 +2,8 @@ import Big from 'big.js';
 import { currencyOf } from '@/lib/constants/currencies';
 import { LIMITS } from '@/lib/constants/limits';
 import type { CurrencyCode, Decimal } from '@/types/basics';
-import { decimalsOf, isTooLarge } from './decimal';
-import { deviceDecimalMark, type DecimalMark } from './format';
+import { decimalsOf, isTooLarge, sumOf } from './decimal';
+import { deviceDecimalMark, figureIn, formatNumber, type DecimalMark } from './format';
 import { plainDigits } from './plainDigits';
 
 export type AmountReading = { amount: Decimal; problem?: undefined } | { amount?: undefined; problem: string };
@@ -14,6 +14,7 @@ interface ReadOptions {
 }
 
 const LONGEST_INPUT = 60;
+const MOST_TERMS = 50;
 const NOT_A_NUMBER = 'Enter a number, such as 12.50.';
 const TOO_LARGE = `That is too large: ${LIMITS.wholeDigits} digits at most.`;
 
@@ -69,8 +70,7 @@ export function decimalsProblem(amount: Decimal, currency: CurrencyCode): string
   return mostDigits === 0 ? `${currency} has no decimals.` : `${currency} has ${mostDigits} decimals at most.`;
 }
 
-/** The one reader for typed money. It may carry its own currency's sign or code, but not another's. */
-export function readAmount(typed: string, currency: CurrencyCode, options: ReadOptions = {}): AmountReading {
+function readTerm(typed: string, currency: CurrencyCode, options: ReadOptions): AmountReading {
   const { symbol, localSymbol, digits } = currencyOf(currency);
   const figure = [currency, symbol, localSymbol].reduce<string>(
     (text, sign) => (sign ? text.replace(sign.normalize('NFKC').toUpperCase(), '') : text),
@@ -86,4 +86,28 @@ export function readAmount(typed: string, currency: CurrencyCode, options: ReadO
   if (reading.amount === undefined) return reading;
   const problem = decimalsProblem(reading.amount, currency);
   return problem ? { problem } : reading;
+}
+
+const termsOf = (typed: string) => plainDigits(typed).trim().replace(/^\+/, '').split('+');
+
+/** The one reader for typed money: a figure, or a sum of them. It may carry its own currency's sign, not another's. */
+export function readAmount(typed: string, currency: CurrencyCode, options: ReadOptions = {}): AmountReading {
+  const terms = termsOf(typed);
+  if (terms.length === 1) return readTerm(typed, currency, options);
+  if (terms.length > MOST_TERMS) return { problem: `Add up ${MOST_TERMS} figures at most.` };
+  if (terms.some((term) => term.trim() === '')) return { problem: 'Finish the sum, or take away the spare “+”.' };
+  const amounts: Decimal[] = [];
+  for (const term of terms) {
+    const reading = readTerm(term, currency, { ...options, allowZero: true });
+    if (reading.amount === undefined) return reading;
+    amounts.push(reading.amount);
+  }
+  return readNumber(sumOf(amounts), { ...options, mark: '.' });
+}
+
+/** What a field shows while it is not being edited: a sum's result, and grouped digits. Anything else is as typed. */
+export function restingAmount(typed: string, currency: CurrencyCode): string {
+  const { amount } = readAmount(typed, currency, { allowZero: true });
+  if (amount === undefined || (termsOf(typed).length === 1 && new Big(amount).lt(1000))) return typed;
+  return amount.includes('.') ? figureIn(currency, amount) : formatNumber(amount);
 }
