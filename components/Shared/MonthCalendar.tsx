@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import { BAR_TEXT_SCALE, RADIUS, SIZE } from '@/lib/constants/theme';
@@ -15,6 +15,10 @@ interface Props {
   end?: Day | null;
   /** The month to open on when nothing is chosen. */
   near?: Day;
+  /** Days before it cannot be picked. */
+  earliest?: Day;
+  /** What is on a day. One with anything gets a dot. */
+  eventsOn?: (day: Day) => string[];
   onPick: (day: Day) => void;
 }
 
@@ -23,10 +27,11 @@ const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const NoHeader = () => null;
 
 // The library's own header and days lack names for a screen reader and are too small for a thumb.
-export function MonthCalendar({ start, end, near, onPick }: Props) {
+export function MonthCalendar({ start, end, near, earliest, eventsOn, onPick }: Props) {
   const styles = useStyles();
   const { surface } = useTheme();
   const today = useToday();
+  const id = useId();
   const [month, setMonth] = useState(start ?? near ?? today);
   const turn = (months: number) => setMonth(addMonths(month, months));
 
@@ -35,9 +40,13 @@ export function MonthCalendar({ start, end, near, onPick }: Props) {
     const day = date.dateString;
     const isEdge = day === start || day === end;
     const isInside = !!start && !!end && start < day && day < end;
+    const events = eventsOn?.(day).join(', ') || undefined;
     return (
       <Tappable
         aria-label={formatDay(day)}
+        accessibilityHint={events}
+        aria-describedby={events && `${id}${day}`}
+        disabled={!!earliest && day < earliest}
         isSelected={isEdge || isInside}
         onPress={() => onPick(day)}
         style={[styles.day, day === today && styles.today, isInside && styles.inside, isEdge && styles.edge]}
@@ -45,6 +54,9 @@ export function MonthCalendar({ start, end, near, onPick }: Props) {
         <AppText tone={isEdge ? 'onAccent' : 'text'} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {date.day}
         </AppText>
+        {events && (
+          <View id={`${id}${day}`} role="img" aria-label={events} style={[styles.dot, isEdge && styles.dotOnEdge]} />
+        )}
       </Tappable>
     );
   }
@@ -95,6 +107,15 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.pill,
   },
   today: { borderWidth: 1, borderColor: colors.accent },
+  dot: {
+    position: 'absolute',
+    bottom: 5,
+    width: 5,
+    height: 5,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.accentText,
+  },
+  dotOnEdge: { backgroundColor: colors.onAccent },
   inside: { backgroundColor: colors.accentEdge },
   edge: { backgroundColor: colors.accentFill },
 }));

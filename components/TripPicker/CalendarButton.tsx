@@ -8,13 +8,19 @@ import { MonthCalendar } from '@/components/Shared/MonthCalendar';
 import { Sheet } from '@/components/Shared/Sheet';
 import { Tappable } from '@/components/Shared/Tappable';
 import { formatDayRange } from '@/lib/domain/days';
-import type { DayRange } from '@/lib/domain/trips';
+import { overlaps, type DayRange } from '@/lib/domain/trips';
+import { useTrips } from '@/lib/hooks/queries/trips';
 import { useSheet } from '@/lib/hooks/useSheet';
+import { useToday } from '@/lib/hooks/useToday';
 import type { Day } from '@/types/basics';
 import { useStyles } from './style';
 
 function RangePicker({ range, onPicked }: { range: DayRange | null; onPicked: (range: DayRange) => void }) {
   const [first, setFirst] = useState<Day | null>(null);
+  const trips = useTrips() ?? [];
+  const today = useToday();
+  const tripsOn = (day: Day) =>
+    trips.filter((trip) => overlaps(trip, { start: day, end: day }, today)).map(({ name }) => name);
   function pick(day: Day) {
     if (first === null) setFirst(day);
     else onPicked(first <= day ? { start: first, end: day } : { start: day, end: first });
@@ -24,7 +30,12 @@ function RangePicker({ range, onPicked }: { range: DayRange | null; onPicked: (r
       <AppText tone="secondary" aria-live="polite">
         {first === null ? 'Tap the first day.' : 'Now tap the last day.'}
       </AppText>
-      <MonthCalendar start={first ?? range?.start ?? null} end={first ? null : range?.end} onPick={pick} />
+      <MonthCalendar
+        start={first ?? range?.start ?? null}
+        end={first ? null : range?.end}
+        eventsOn={tripsOn}
+        onPick={pick}
+      />
     </>
   );
 }
