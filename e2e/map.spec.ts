@@ -124,6 +124,7 @@ test('pins at one spot can each be reached, however many', async ({ page, contex
   await createTrip(page);
   for (const number of [1, 2, 3]) await addExpense(page, { item: `Coffee ${number}`, amount: '1' });
   await openTab(page, 'Map');
+  await expect(page.getByTestId('map').getByText('€1.00')).toHaveCount(3);
   for (const number of [1, 2, 3]) {
     await button(page, `Pin ${number}: Coffee ${number}`).click();
     await expect(field(page, 'Item')).toHaveValue(`Coffee ${number}`);
@@ -132,6 +133,7 @@ test('pins at one spot can each be reached, however many', async ({ page, contex
   await openTab(page, 'Expenses');
   for (const number of [4, 5, 6, 7, 8]) await addExpense(page, { item: `Coffee ${number}`, amount: '1' });
   await openTab(page, 'Map');
+  await expect(page.getByTestId('map').getByText('8 expenses')).toBeVisible();
   await button(page, 'Pin 1: Coffee 1, and 7 more here').click();
   await expectAccessible(page);
   await button(page, /^Pin 8: Coffee 8/).click();

@@ -3,9 +3,11 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@/components/Shared/AppText';
 import { Icon } from '@/components/Shared/Icon';
 import { Tappable } from '@/components/Shared/Tappable';
-import { hasRoomForCaption, PIN_SIZE, pinName, pinsInView } from '@/lib/domain/map/pins';
+import { placeCaptions, uncaptionedCount } from '@/lib/domain/map/captions';
+import { PIN_SIZE, pinName, pinsInView } from '@/lib/domain/map/pins';
 import { fromScreen, fromWorld, scaleBar, toScreen, toWorld, type Point } from '@/lib/domain/map/viewport';
 import { useMapGestures } from '@/lib/hooks/places/useMapGestures';
+import { CaptionFace } from './CaptionFace';
 import { Ground } from './Ground';
 import { PinFace } from './PinFace';
 import { useStyles } from './style';
@@ -25,21 +27,24 @@ export function DrawnMap({ layout, size, view, move, onOpenPin, chosen, onChoose
   const { gesture, mouse, isDragging } = useMapGestures(size, move, onChoose && choose);
   const bar = scaleBar(view, Math.min(SCALE_BAR_WIDTH, size.width / 3.3));
   const shown = onOpenPin ? pinsInView(layout.pins, view, size, PIN_SIZE / 4) : [];
-  const spots = shown.map(({ at }) => at);
+  const captions = placeCaptions(shown, size);
 
   return (
     <GestureDetector gesture={gesture}>
       <View style={StyleSheet.absoluteFill} collapsable={false} {...mouse}>
         <Ground layout={layout} size={size} view={view} gridStep={bar.width} showsRoute={!!onOpenPin} />
-        {shown
-          .filter(({ pin, at }) => pin.stops.length === 1 && hasRoomForCaption(at, spots))
-          .map(({ pin, at }) => (
-            <View key={pin.stops[0].id} style={[styles.captionPlace, placed(at)]} aria-hidden>
-              <AppText variant="badge" numberOfLines={1} allowFontScaling={false} style={styles.caption}>
-                {pin.stops[0].item}
-              </AppText>
-            </View>
-          ))}
+        {captions.map((caption) => (
+          <View
+            key={caption.pin.stops[0].id}
+            style={[
+              styles.captionPlace,
+              placed({ x: caption.x - caption.width / 2, y: caption.y - caption.height / 2 }),
+            ]}
+            aria-hidden
+          >
+            <CaptionFace caption={caption} />
+          </View>
+        ))}
         {shown.map(({ pin, at }) => (
           <Tappable
             key={pin.stops[0].id}
@@ -47,7 +52,7 @@ export function DrawnMap({ layout, size, view, move, onOpenPin, chosen, onChoose
             onPress={() => isDragging || onOpenPin?.(pin)}
             style={[styles.pinPlace, placed(at)]}
           >
-            <PinFace number={pin.stops[0].number} others={pin.stops.length - 1} />
+            <PinFace number={pin.stops[0].number} count={uncaptionedCount(pin, captions)} />
           </Tappable>
         ))}
         {chosen && (

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { useStyles } from './style';
 
-/** A stop's number, with a count of the others that share its pin. It fills a box of `PIN_SIZE`. */
-export function PinFace({ number, others = 0 }: { number: number; others?: number }) {
+/** A stop's number, with how many share its pin if given. It fills a box of `PIN_SIZE`. */
+export function PinFace({ number, count }: { number: number; count?: number | null }) {
   const styles = useStyles();
   return (
     <View style={styles.pinBox}>
@@ -12,10 +12,10 @@ export function PinFace({ number, others = 0 }: { number: number; others?: numbe
           {number}
         </AppText>
       </View>
-      {others > 0 && (
-        <View style={styles.others}>
-          <AppText variant="badge" allowFontScaling={false} style={styles.othersText}>
-            +{others}
+      {!!count && (
+        <View style={styles.count}>
+          <AppText variant="badge" allowFontScaling={false} style={styles.countText}>
+            {count < 1000 ? `${count} here` : 'many'}
           </AppText>
         </View>
       )}

@@ -2,7 +2,7 @@ import { List } from '@/components/Shared/List';
 import { ListRow } from '@/components/Shared/ListRow';
 import { Sheet } from '@/components/Shared/Sheet';
 import { formatDay, timeOf } from '@/lib/domain/days';
-import { stopName, type Stop } from '@/lib/domain/map/stops';
+import { stopAmount, stopName, type Stop } from '@/lib/domain/map/stops';
 import { countOf } from '@/lib/domain/text';
 import type { SheetControl } from '@/lib/hooks/useSheet';
 import { PinFace } from './PinFace';
@@ -19,10 +19,11 @@ export function StopsSheet({ control, onOpen }: { control: SheetControl<Stop[]>;
           const detail = [`${formatDay(stop.day)}, ${timeOf(stop)}`, stop.placeName].filter(Boolean).join(' · ');
           return (
             <ListRow
-              aria-label={`${stopName(stop)}, ${detail}`}
+              aria-label={`${stopName(stop)}, ${stopAmount(stop)}, ${detail}`}
               leading={<PinFace number={stop.number} />}
               title={stop.item}
               detail={detail}
+              value={stopAmount(stop)}
               onPress={() => control.close(() => onOpen(stop))}
             />
           );

@@ -1,10 +1,12 @@
 import { useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
+import { placeCaptions, uncaptionedCount } from '@/lib/domain/map/captions';
 import { pinName, pinsInView } from '@/lib/domain/map/pins';
-import { fromRegion, fromWorld, toRegion, type Point, type Viewport } from '@/lib/domain/map/viewport';
+import { fromRegion, fromScreen, fromWorld, toRegion, type Point, type Viewport } from '@/lib/domain/map/viewport';
 import { useTheme } from '@/lib/hooks/useTheme';
 import type { Coordinates } from '@/types/basics';
+import { CaptionFace } from './CaptionFace';
 import { PinFace } from './PinFace';
 import type { SurfaceProps } from './surfaceProps';
 
@@ -20,7 +22,8 @@ export function SystemMap({ layout, size, view, move, onOpenPin, chosen, onChoos
   const colors = useTheme();
   const map = useRef<MapView>(null);
   const shown = useRef<Viewport>(view);
-  const pins = onOpenPin ? pinsInView(layout.pins, view, size, READY_MARGIN).map(({ pin }) => pin) : [];
+  const pins = onOpenPin ? pinsInView(layout.pins, view, size, READY_MARGIN) : [];
+  const captions = placeCaptions(pins, size);
 
   useEffect(() => {
     if (view === shown.current) return;
@@ -58,7 +61,7 @@ export function SystemMap({ layout, size, view, move, onOpenPin, chosen, onChoos
         />
       )}
       {pins.map(
-        ({ movedFrom, ...pin }) =>
+        ({ pin: { movedFrom, ...pin } }) =>
           movedFrom && (
             <Polyline
               key={`tether-${pin.stops[0].id}`}
@@ -68,7 +71,21 @@ export function SystemMap({ layout, size, view, move, onOpenPin, chosen, onChoos
             />
           ),
       )}
-      {pins.map((pin) => (
+      {/* Markers of their own, since Android cuts off whatever reaches outside a marker's box. */}
+      {captions.map((caption) => (
+        <Marker
+          key={`caption-${caption.pin.stops[0].id}`}
+          testID="system-caption"
+          coordinate={onGlobe(fromScreen(caption, view, size))}
+          anchor={CENTRE}
+          accessibilityElementsHidden
+          importantForAccessibility="no-hide-descendants"
+          onPress={() => onOpenPin?.(caption.pin)}
+        >
+          <CaptionFace caption={caption} />
+        </Marker>
+      ))}
+      {pins.map(({ pin }) => (
         <Marker
           key={pin.stops[0].id}
           coordinate={onGlobe(pin)}
@@ -78,7 +95,7 @@ export function SystemMap({ layout, size, view, move, onOpenPin, chosen, onChoos
           accessibilityLabel={pinName(pin)}
           onPress={() => onOpenPin?.(pin)}
         >
-          <PinFace number={pin.stops[0].number} others={pin.stops.length - 1} />
+          <PinFace number={pin.stops[0].number} count={uncaptionedCount(pin, captions)} />
         </Marker>
       ))}
       {chosen && <Marker coordinate={toLatLng(chosen)} pinColor={colors.accent} />}

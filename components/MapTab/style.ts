@@ -1,5 +1,5 @@
 import { RADIUS, SIZE } from '@/lib/constants/theme';
-import { CAPTION_WIDTH, PIN_SIZE } from '@/lib/domain/map/pins';
+import { PIN_SIZE } from '@/lib/domain/map/pins';
 import { themedStyles } from '@/lib/hooks/useTheme';
 
 export const useStyles = themedStyles((colors) => ({
@@ -29,30 +29,24 @@ export const useStyles = themedStyles((colors) => ({
     borderColor: colors.onAccent,
     backgroundColor: colors.accentFill,
   },
-  others: {
+  count: {
     position: 'absolute',
     bottom: 0,
-    paddingHorizontal: 3,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     borderColor: colors.accent,
     backgroundColor: colors.surface,
   },
-  othersText: { fontSize: 10, lineHeight: 12 },
-  captionPlace: {
-    position: 'absolute',
-    width: CAPTION_WIDTH,
-    marginLeft: -CAPTION_WIDTH / 2,
-    marginTop: PIN_SIZE / 2 - 2,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
+  countText: { fontSize: 9, lineHeight: 12 },
+  captionPlace: { position: 'absolute', pointerEvents: 'none' },
+  captionLine: { lineHeight: 14, textAlign: 'center' },
   caption: {
-    maxWidth: CAPTION_WIDTH,
+    maxWidth: '100%',
     paddingHorizontal: 8,
     paddingVertical: 2,
     overflow: 'hidden',
-    borderRadius: RADIUS.tile,
+    borderRadius: 10,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.surface,

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import * as location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -53,6 +53,8 @@ test("iOS has the system's map and Android without a key the drawn one, and on e
   expect(location.getCurrentPositionAsync).toHaveBeenCalledWith(
     expect.objectContaining({ mayShowUserSettingsDialog: false }),
   );
+  const captions = within(screen.getByTestId('map')).getAllByText(/Suva|Apia|€/, { includeHiddenElements: true });
+  expect(captions.map(({ props }) => props.children)).toEqual(['Suva', '€10.00', 'Apia', '€10.00']);
   fireEvent.press(screen.getByRole('button', { name: 'Pin 1: Suva' }));
   expect(await screen.findByLabelText('Item')).toHaveDisplayValue('Suva');
 });

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { placeCaptions } from './captions';
 import { readCoordinates } from './coordinates';
 import { legsPath } from './drawing';
 import { layOutPins, PIN_SIZE, pinsInView } from './pins';
@@ -11,7 +12,9 @@ const TOKYO = { lat: 35.68, lng: 139.69 };
 const FIJI = { lat: -18.1, lng: 178.4 };
 const SAMOA = { lat: -13.8, lng: -171.8 };
 
-const stopsAt = (places) => places.map((place, index) => ({ ...place, id: `e${index}`, number: index + 1 }));
+const COFFEE = { item: 'Coffee', amount: '2.5', currency: 'EUR', homeCurrency: 'EUR' };
+
+const stopsAt = (places) => places.map((place, index) => ({ ...place, ...COFFEE, id: `e${index}`, number: index + 1 }));
 const numbersOf = (pins) => pins.map(({ stops }) => stops.map(({ number }) => number));
 const layOut = (places) => layOutPins(stopsAt(places), fitView(places, SIZE).scale);
 
@@ -51,6 +54,32 @@ test('in the fitted view every stop is on exactly one pin, and no pin covers ano
 test('a few stops at one spot each get a pin, and many share one', () => {
   expect(numbersOf(layOut([LISBON, LISBON, LISBON]).route)).toEqual([[1], [2], [3]]);
   expect(layOut(Array(2000).fill(LISBON)).pins.map(({ stops }) => stops.length)).toEqual([2000]);
+});
+
+test('each pin gets its item and amount on a free side, and a shared one its count', () => {
+  const wordsAt = (places) =>
+    placeCaptions(pinsInView(layOut(places).pins, fitView(places, SIZE), SIZE, 0), SIZE).map(({ title, amount }) => [
+      title,
+      amount,
+    ]);
+  expect(wordsAt([LISBON, LISBON, LISBON])).toEqual(Array(3).fill(['Coffee', '€2.50']));
+  expect(wordsAt([...Array(8).fill(LISBON), TOKYO])).toEqual([
+    ['8 expenses', null],
+    ['Coffee', '€2.50'],
+  ]);
+});
+
+test('no caption covers a pin or another caption', () => {
+  fc.assert(
+    fc.property(scatter, (places) => {
+      const shown = pinsInView(layOut(places).pins, fitView(places, SIZE), SIZE, 0);
+      const captions = placeCaptions(shown, SIZE);
+      const boxes = [...captions, ...shown.map(({ at }) => ({ ...at, width: 32, height: 32 }))];
+      const depth = (a, b) =>
+        Math.min((a.width + b.width) / 2 - Math.abs(a.x - b.x), (a.height + b.height) / 2 - Math.abs(a.y - b.y));
+      expect(captions.filter((a) => boxes.some((b) => a !== b && depth(a, b) > 1))).toEqual([]);
+    }),
+  );
 });
 
 test('a long route seen from afar keeps each pin in its city, and fans out close up', () => {

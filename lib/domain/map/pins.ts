@@ -101,14 +101,3 @@ export const pinsInView = (pins: Pin[], view: Viewport, size: Size, margin: numb
 
 export const pinName = ({ stops: [first, ...others] }: Pin): string =>
   others.length === 0 ? stopName(first) : `${stopName(first)}, and ${others.length.toLocaleString()} more here`;
-
-export const CAPTION_WIDTH = 104;
-
-/** Whether words can stand under a pin without touching another pin or its words. In pixels. */
-export const hasRoomForCaption = (at: Point, all: Point[]): boolean =>
-  all.every((other) => {
-    const [across, down] = [Math.abs(other.x - at.x), other.y - at.y];
-    const isBeside = Math.abs(down) < PIN_SIZE / 2 && across < CAPTION_WIDTH;
-    const isBeneath = down > 0 && down < PIN_SIZE * 1.4 && across < (CAPTION_WIDTH + PIN_SIZE) / 2;
-    return other === at || !(isBeside || isBeneath);
-  });

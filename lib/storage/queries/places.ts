@@ -2,6 +2,7 @@ import type { Stop } from '@/lib/domain/map/stops';
 import type { Id } from '@/types/basics';
 import type { Expense } from '@/types/expense';
 import type { Reader } from '../reader';
+import { decodeRow, type Row } from '../records';
 import { refundCount } from './refunds';
 import { tripTotal } from './totals';
 
@@ -11,7 +12,7 @@ export interface TripRoute {
   unlocatedCount: number;
 }
 
-const STOP_FIELDS = ['id', 'item', 'placeName', 'lat', 'lng', 'occurredAt', 'utcOffset', 'day'];
+const STOP_FIELDS = 'id item placeName lat lng occurredAt utcOffset day amount currency homeCurrency'.split(' ');
 
 /** Refunds are no part of it: many arrive at home, long after. */
 export async function tripRoute(ledger: Reader, tripId: Id): Promise<TripRoute> {
@@ -22,9 +23,9 @@ export async function tripRoute(ledger: Reader, tripId: Id): Promise<TripRoute> 
      FROM expenses WHERE tripId = ? AND lat IS NOT NULL AND lng IS NOT NULL AND kind = 'expense'`,
     [tripId],
   );
-  const rows = JSON.parse(located?.json ?? '[]') as Omit<Stop, 'number'>[];
+  const rows = JSON.parse(located?.json ?? '[]') as Row[];
   return {
-    stops: rows.map((row, index) => ({ ...row, number: index + 1 })),
+    stops: rows.map((row, index) => ({ ...decodeRow<Omit<Stop, 'number'>>('expenses', row), number: index + 1 })),
     unlocatedCount: (await tripTotal(ledger, tripId)).count - (await refundCount(ledger, tripId)) - rows.length,
   };
 }
