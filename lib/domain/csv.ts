@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import type { Id } from '@/types/basics';
 import type { ListedExpense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
-import { countryOf } from './country';
+import { countryOf, type CountriesNear, type Whereabouts } from './country';
 import { timeOf } from './days';
 import { shownAmount } from './money/decimal';
 import { asCounted } from './refunds';
@@ -36,10 +36,11 @@ export const CSV_EXPENSE_FIELDS = [
   'kind',
   'payerId',
   'placeName',
-  'country',
 ] as const;
 
-export type CsvExpense = Pick<ListedExpense, (typeof CSV_EXPENSE_FIELDS)[number] | 'photoCount'>;
+export type CsvExpense = Pick<ListedExpense, (typeof CSV_EXPENSE_FIELDS)[number] | 'photoCount'> & {
+  whereabouts: Whereabouts;
+};
 
 type Named = { id: Id; name: string };
 
@@ -49,6 +50,7 @@ export interface CsvContext {
   categories: Named[];
   paymentMethods: Named[];
   people: Named[];
+  countriesNear?: CountriesNear;
 }
 
 const nameIn = (list: Named[], wanted: Id) => list.find(({ id }) => id === wanted)?.name;
@@ -82,7 +84,7 @@ const ENTRY_COLUMNS: Columns = {
   kind: ({ kind }) => kind,
   payer: ({ payerId }, { people, trip }) => payerId && partyName(payerId, people, trip),
   place: ({ placeName }) => placeName,
-  country: (expense) => countryOf(expense),
+  country: ({ whereabouts }, { countriesNear }) => countryOf(whereabouts, countriesNear),
 };
 
 /** What a spreadsheet needs besides to work out each balance. */

@@ -1,7 +1,9 @@
+import { needsBorders } from '@/lib/domain/country';
 import { CSV_HEADER, csvLines } from '@/lib/domain/csv';
 import { fileNameFrom } from '@/lib/domain/fileNames';
 import { handoversCsv } from '@/lib/domain/handoversCsv';
 import { bookFrame } from '@/lib/storage/queries/book';
+import { loadCountriesNear } from '@/lib/domain/map/atlas';
 import { csvPage, expenseIdsInOrder, tripsInOrder } from '@/lib/storage/queries/csv';
 import { tripSettlement } from '@/lib/storage/queries/settlement';
 import { requireTrip } from '@/lib/storage/queries/trips';
@@ -26,8 +28,13 @@ export const createCsvService = ({ repository, clock }: Core, { share }: { share
     for (const trip of only ? [only] : await repository.read(tripsInOrder)) {
       const ids = await repository.read((ledger) => expenseIdsInOrder(ledger, trip.id));
       for (let start = 0; start < ids.length; start += PAGE_SIZE) {
-        const page = await repository.read((ledger) => csvPage(ledger, trip, ids.slice(start, start + PAGE_SIZE)));
-        parts.push(csvLines(...page));
+        const [expenses, context] = await repository.read((ledger) =>
+          csvPage(ledger, trip, ids.slice(start, start + PAGE_SIZE)),
+        );
+        const isPlaced = expenses.some(({ whereabouts }) => needsBorders(whereabouts));
+        // A browser may have gone offline before it kept the borders, and the export matters more than one column.
+        const countriesNear = isPlaced ? await loadCountriesNear().catch(() => undefined) : undefined;
+        parts.push(csvLines(expenses, { ...context, countriesNear }));
       }
     }
     await share.shareFile(csvFile(only?.name ?? `All trips ${clock.now().day}`, parts.join('')));

@@ -1,25 +1,12 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { feature } from 'topojson-client';
+import { loadCountries } from '@/lib/domain/map/atlas';
 import { toOutlines, type Outline } from '@/lib/domain/map/drawing';
 import { metresPerPixel, type Viewport } from '@/lib/domain/map/viewport';
-
-type Topology = Parameters<typeof feature>[0];
-type Atlas = Topology & { objects: { countries: Topology['objects'][string] } };
-
-const ATLASES = {
-  coarse: () => import('world-atlas/countries-110m.json'),
-  fine: () => import('world-atlas/countries-50m.json'),
-};
 
 const FINE_FROM_SCALE = 5000;
 
 // The fine atlas is off by a kilometre or two, which closer in would put a harbour town's pins in the sea.
 const LEAST_METRES_PER_PIXEL = 150;
-
-async function loadOutlines(detail: keyof typeof ATLASES) {
-  const atlas = (await ATLASES[detail]()).default as unknown as Atlas;
-  return toOutlines(feature(atlas, atlas.objects.countries));
-}
 
 /** Countries' outlines in the detail that suits the view. Null at city scale, and until they have loaded. */
 export function useCoastlines(view: Viewport): Outline[] | null {
@@ -27,7 +14,7 @@ export function useCoastlines(view: Viewport): Outline[] | null {
   const enabled = detail === 'coarse' || metresPerPixel(view) >= LEAST_METRES_PER_PIXEL;
   const { data } = useQuery({
     queryKey: ['coastlines', detail],
-    queryFn: () => loadOutlines(detail),
+    queryFn: () => loadCountries(detail).then(toOutlines),
     enabled,
     placeholderData: keepPreviousData,
     structuralSharing: false,

@@ -4,6 +4,7 @@ import type { Trip } from '@/types/trip';
 import { IN_LIST, type Reader } from '../reader';
 import { decodeRow, type Row } from '../records';
 import { cashMethodIds } from './cash';
+import { readWhereabouts, WHEREABOUTS } from './whereabouts';
 
 /** Oldest first. Pages are cut from this list, so an expense edited during the export is neither lost nor doubled. */
 export async function expenseIdsInOrder(ledger: Reader, tripId: Id): Promise<Id[]> {
@@ -17,7 +18,8 @@ export async function expenseIdsInOrder(ledger: Reader, tripId: Id): Promise<Id[
 /** The names are read in the same turn as the rows that refer to them. */
 export async function csvPage(ledger: Reader, trip: Trip, ids: Id[]): Promise<[CsvExpense[], CsvContext]> {
   const rows = await ledger.select<Row>(
-    `SELECT ${CSV_EXPENSE_FIELDS.join(', ')}, (SELECT COUNT(*) FROM photos WHERE expenseId = expenses.id) AS photoCount
+    `SELECT ${CSV_EXPENSE_FIELDS.join(', ')}, (SELECT COUNT(*) FROM photos WHERE expenseId = expenses.id) AS photoCount,
+       ${WHEREABOUTS} AS whereabouts
      FROM expenses WHERE id ${IN_LIST} ORDER BY day, occurredAt, id`,
     [JSON.stringify(ids)],
   );
@@ -28,7 +30,11 @@ export async function csvPage(ledger: Reader, trip: Trip, ids: Id[]): Promise<[C
     cashMethodIds: await cashMethodIds(ledger),
     people: await ledger.list('people', trip.id),
   };
-  return [rows.map((row) => decodeRow<CsvExpense>('expenses', row)), context];
+  const expenses = rows.map((row) => ({
+    ...decodeRow<CsvExpense>('expenses', row),
+    whereabouts: readWhereabouts(String(row.whereabouts)),
+  }));
+  return [expenses, context];
 }
 
 /** Oldest first. */
