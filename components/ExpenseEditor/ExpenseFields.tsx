@@ -20,7 +20,9 @@ import type { ExpenseForm } from '@/lib/hooks/useExpenseForm';
 import type { Expense } from '@/types/expense';
 import type { GivenRate } from '@/types/rates';
 import type { Trip } from '@/types/trip';
+import { CountryRow } from './CountryRow';
 import { ExpenseOfRefund, RefundOffer, RefundsOfExpense } from './RefundLinks';
+import { SpreadFields } from './SpreadFields';
 import { styles } from './style';
 
 interface Props {
@@ -141,6 +143,20 @@ export function ExpenseFields({ trip, expense, refunded, form }: Props) {
       />
       {kind === 'expense' && <PlaceField trip={trip} value={values.place} onChange={(place) => set({ place })} />}
       <Notice tone="bad" message={errors.place} />
+      <View>
+        <CountryRow
+          own={{ ...values.place, currency, country: values.country }}
+          refundOf={refunded?.id ?? expense?.refundOf ?? null}
+          onChange={(country) => set({ country })}
+        />
+        <SpreadFields
+          trip={trip}
+          entry={{ amount, currency, day: moment.day }}
+          value={values.spread}
+          error={errors.spread}
+          onChange={(spread) => set({ spread })}
+        />
+      </View>
       <TextField
         label="Note"
         placeholder="Optional"

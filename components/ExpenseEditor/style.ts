@@ -6,5 +6,6 @@ export const styles = StyleSheet.create({
   amount: { flexGrow: 3, flexBasis: 140 },
   // Its own padding would set its icon in from the form's edge.
   refund: { alignSelf: 'flex-start', marginLeft: -12 },
+  spread: { gap: 8, paddingTop: 12 },
   currency: { flexGrow: 1, minWidth: 84 },
 });

@@ -1,4 +1,6 @@
 import { HomeCurrencyChange } from '@/components/Rates/HomeCurrencyChange';
+import { AmountField } from '@/components/Shared/AmountField';
+import { AppText } from '@/components/Shared/AppText';
 import { Button } from '@/components/Shared/Button';
 import { CurrencyField } from '@/components/Shared/CurrencyField';
 import { DayField } from '@/components/Shared/DayField';
@@ -21,7 +23,10 @@ export function TripForm(props: Props) {
 
 function OpenTripForm({ control, subject, onSaved }: Props & { subject: TripFormSubject }) {
   const finish = () => control.close(onSaved);
-  const { trip, draft, save, homeChange, cancelHomeChange } = useTripForm(subject, finish);
+  const { trip, draft, save, budgetCurrency, homeChange, finishHomeChange, cancelHomeChange } = useTripForm(
+    subject,
+    finish,
+  );
   const { values, errors, set } = draft;
   const footer = (
     <>
@@ -37,7 +42,7 @@ function OpenTripForm({ control, subject, onSaved }: Props & { subject: TripForm
       footer={!homeChange && footer}
     >
       {trip && homeChange ? (
-        <HomeCurrencyChange trip={trip} input={homeChange} onChanged={finish} onCancel={cancelHomeChange} />
+        <HomeCurrencyChange trip={trip} input={homeChange} onChanged={finishHomeChange} onCancel={cancelHomeChange} />
       ) : (
         <>
           <TextField
@@ -68,6 +73,16 @@ function OpenTripForm({ control, subject, onSaved }: Props & { subject: TripForm
             value={values.homeCurrency}
             likely={COMMON_HOME_CURRENCIES}
             onChange={(homeCurrency) => set({ homeCurrency })}
+          />
+          <AmountField
+            label="Total budget"
+            placeholder="Optional"
+            hint={values.budget && !values.endDate ? 'With an end date, it gives a daily allowance.' : null}
+            trailing={values.budget !== '' && <AppText tone="secondary">{budgetCurrency}</AppText>}
+            value={values.budget}
+            currency={budgetCurrency}
+            error={errors.budget}
+            onChangeText={(budget) => set({ budget })}
           />
         </>
       )}

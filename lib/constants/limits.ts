@@ -7,6 +7,7 @@ export const LIMITS = {
   note: 2000,
   transcript: 1000,
   wholeDigits: 12,
+  spreadDays: 366,
   photosPerExpense: 5,
   peoplePerTrip: 100,
 } as const;

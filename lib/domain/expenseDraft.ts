@@ -3,8 +3,10 @@ import type { CurrencyCode, Id, Moment } from '@/types/basics';
 import type { Expense, ExpenseChanges, ExpenseInput, ExpenseKind, Place } from '@/types/expense';
 import type { Sharing } from '@/types/people';
 import type { GivenRate } from '@/types/rates';
+import { readSpread, spreadDraftField, spreadDraftOf, type SpreadDraft } from './daily/spreadDraft';
 import {
   coordinateFields,
+  countryField,
   currencyField,
   idField,
   itemField,
@@ -28,7 +30,9 @@ export interface ExpenseDraft {
   categoryId: Id;
   paymentMethodId: Id;
   moment: Moment;
+  spread: SpreadDraft | null;
   place: Place;
+  country: string | null;
   sharing: Sharing;
   note: string;
 }
@@ -36,8 +40,9 @@ export interface ExpenseDraft {
 export const NO_PLACE: Place = { lat: null, lng: null, placeName: null };
 
 export function draftOf(expense: Expense): ExpenseDraft {
-  const { kind, item, amount, currency, categoryId, paymentMethodId, note } = expense;
-  const { occurredAt, utcOffset, day, lat, lng, placeName, payerId, shares, splitMode } = expense;
+  const { kind, item, amount, currency, categoryId, paymentMethodId, note, spread, country } = expense;
+  const { occurredAt, utcOffset, day, lat, lng, placeName, payerId, shares, splitMode, isPersonal } = expense;
+  const sharing = { payerId, shares, splitMode, isPersonal };
   return {
     kind,
     item,
@@ -47,16 +52,28 @@ export function draftOf(expense: Expense): ExpenseDraft {
     categoryId,
     paymentMethodId,
     moment: { occurredAt, utcOffset, day },
+    spread: spread && spreadDraftOf(spread),
     place: { lat, lng, placeName },
-    sharing: { payerId, shares, splitMode },
+    country,
+    sharing,
     note,
   };
 }
 
 export function refundDraftOf(expense: Expense, moment: Moment): ExpenseDraft {
-  const { kind, payerId, shares, splitMode } = refundOf(expense);
-  const sharing = { payerId, shares, splitMode };
-  return { ...draftOf(expense), kind, sharing, moment, amount: '', ownRate: null, place: NO_PLACE, note: '' };
+  const { kind, payerId, shares, splitMode, isPersonal } = refundOf(expense);
+  const sharing = { payerId, shares, splitMode, isPersonal };
+  return {
+    ...draftOf(expense),
+    kind,
+    sharing,
+    moment,
+    amount: '',
+    ownRate: null,
+    spread: null,
+    place: NO_PLACE,
+    note: '',
+  };
 }
 
 export const draftSchema = ({ currency }: ExpenseDraft, home: CurrencyCode) =>
@@ -71,6 +88,8 @@ export const draftSchema = ({ currency }: ExpenseDraft, home: CurrencyCode) =>
       paymentMethodId: idField,
       moment: z.custom<Moment>(),
       place: z.object({ ...coordinateFields, placeName: z.nullable(placeNameField) }),
+      spread: spreadDraftField,
+      country: z.nullable(countryField),
       sharing: z.custom<Sharing>(),
       note: noteField,
     })
@@ -82,8 +101,9 @@ export const draftSchema = ({ currency }: ExpenseDraft, home: CurrencyCode) =>
       if (message) issues.push({ code: 'custom', path: ['sharing'], message, input: sharing });
     });
 
-export const inputOf = ({ moment, place, sharing, ownRate, ...fields }: ExpenseDraft): ExpenseInput => ({
+export const inputOf = ({ moment, place, sharing, ownRate, spread, ...fields }: ExpenseDraft): ExpenseInput => ({
   ...fields,
+  spread: spread && readSpread(spread),
   ...moment,
   ...place,
   ...sharing,
@@ -94,5 +114,6 @@ export function changesOf(draft: ExpenseDraft, changed: (keyof ExpenseDraft)[]):
   const money = ['amount', 'currency', 'ownRate'] as const;
   const fields = money.some((field) => changed.includes(field)) ? [...changed, ...money] : changed;
   const isGroup = (field: keyof ExpenseDraft) => field === 'moment' || field === 'place' || field === 'sharing';
-  return Object.assign({}, ...fields.map((field) => (isGroup(field) ? draft[field] : { [field]: draft[field] })));
+  const values = { ...draft, spread: inputOf(draft).spread };
+  return Object.assign({}, ...fields.map((field) => (isGroup(field) ? values[field] : { [field]: values[field] })));
 }

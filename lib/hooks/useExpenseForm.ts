@@ -36,7 +36,7 @@ export function useExpenseForm(trip: Trip, expense: Expense | undefined, refunde
   const people = usePeople(trip.id) ?? [];
   const recent = useRecentChoices(trip.id).data;
   const [entry] = useState(() => ({ id: newId(), moment: clock.now() }));
-  const { data: guesses } = useQuery({
+  const { data: guesses, isLoading: isGuessing } = useQuery({
     queryKey: ['guesses', entry.id],
     queryFn: () => voice.guesses(trip.id),
     enabled: !expense,
@@ -56,7 +56,9 @@ export function useExpenseForm(trip: Trip, expense: Expense | undefined, refunde
       methods[0]?.id ??
       '',
     moment: entry.moment,
+    spread: null,
     place: NO_PLACE,
+    country: countryOn(moment.day, entry.moment, guesses?.country ?? null),
     sharing: defaultSharing(trip, people, moment.day),
     note: '',
   });
@@ -81,8 +83,7 @@ export function useExpenseForm(trip: Trip, expense: Expense | undefined, refunde
     if (!valid) return null;
     const ownRate = rateInForce(valid.ownRate, valid, trip.homeCurrency);
     const values = { ...valid, ownRate, sharing: sharing.value };
-    const traits = refunded ? refundOf(refunded) : { country: countryOn(day, entry.moment, guesses?.country ?? null) };
-    return { values, ownRate, input: { ...traits, ...expense, ...inputOf(values) } };
+    return { values, ownRate, input: { ...(refunded && refundOf(refunded)), ...expense, ...inputOf(values) } };
   }
 
   async function store() {
@@ -116,7 +117,7 @@ export function useExpenseForm(trip: Trip, expense: Expense | undefined, refunde
     guard,
     categories,
     methods,
-    isReady: !!recent && methods.length > 0,
+    isReady: !!recent && methods.length > 0 && !isGuessing,
     likelyCurrencies: [...(recent?.usedCurrencies ?? []), trip.homeCurrency],
     amount: readAmount(draft.values.amount, draft.values.currency).amount ?? null,
   };

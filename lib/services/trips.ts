@@ -1,5 +1,7 @@
-import type { Id, Instant } from '@/types/basics';
+import type { Writer } from '@/lib/storage/writer';
+import type { Decimal, Id, Instant } from '@/types/basics';
 import type { Trip } from '@/types/trip';
+import { putBudget } from './budgets';
 import type { Core } from './core';
 
 export type TripInput = Pick<Trip, 'name' | 'startDate' | 'endDate' | 'homeCurrency'>;
@@ -26,15 +28,27 @@ export const newTrip = (id: Id, input: TripInput, now: Instant): Trip => ({
   ...input,
 });
 
-export const createTripService = ({ repository, newId }: Core) => ({
-  add: (input: TripInput): Promise<Trip> =>
-    repository.write(async (ledger) => {
-      const trip = newTrip(newId(), input, ledger.now);
-      await ledger.put('trips', [trip]);
-      return trip;
-    }),
+export function createTripService({ repository, clock, newId }: Core) {
+  async function setTotalBudget(ledger: Writer, tripId: Id, amount: Decimal | null | undefined) {
+    if (amount !== undefined) await putBudget(ledger, { tripId, categoryId: null, amount, day: clock.now().day });
+  }
 
-  edit: (id: Id, changes: TripChanges) => repository.write((ledger) => ledger.update('trips', [{ ...changes, id }])),
+  return {
+    add: (input: TripInput, totalBudget?: Decimal | null): Promise<Trip> =>
+      repository.write(async (ledger) => {
+        const trip = newTrip(newId(), input, ledger.now);
+        await ledger.put('trips', [trip]);
+        await setTotalBudget(ledger, trip.id, totalBudget);
+        return trip;
+      }),
 
-  remove: (id: Id) => repository.write((ledger) => ledger.remove('trips', [id])),
-});
+    /** A null `totalBudget` takes it away. */
+    edit: (id: Id, changes: TripChanges, totalBudget?: Decimal | null) =>
+      repository.write(async (ledger) => {
+        await ledger.update('trips', [{ ...changes, id }]);
+        await setTotalBudget(ledger, id, totalBudget);
+      }),
+
+    remove: (id: Id) => repository.write((ledger) => ledger.remove('trips', [id])),
+  };
+}
