@@ -1,12 +1,6 @@
 import type { Day, Decimal, Money } from './basics';
 import type { Spread, Total } from './expense';
 
-/** Days from one to another, both included. Null leaves that end open. */
-export interface Period {
-  from: Day | null;
-  to: Day | null;
-}
-
 /** A trip's entries as the daily figures see them. Each is in exactly one of the two. */
 export interface DailySpending {
   /** Those that are not spread, by the day they were paid. */

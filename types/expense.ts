@@ -16,6 +16,12 @@ export interface Spread {
   to: Day;
 }
 
+/** Days from one to another, both included. Null leaves that end open. */
+export interface Period {
+  from: Day | null;
+  to: Day | null;
+}
+
 /** What most expenses leave as `PLAIN_EXPENSE` has it. */
 export interface ExpenseTraits {
   /** A refund's amount is above zero too, and counts negative. The kind never changes. */
@@ -55,7 +61,13 @@ export interface ListedExpense extends Expense {
 }
 
 export type ExpenseFilter =
-  { by: 'all' | 'noPhoto' | 'rateMissing' | 'unassigned' | 'noPayer' } | { by: 'category'; categoryId: Id };
+  | { by: 'all' | 'noPhoto' | 'rateMissing' | 'unassigned' | 'noPayer' }
+  | { by: 'category'; categoryId: Id }
+  | { by: 'method'; paymentMethodId: Id }
+  /** Those that have a part in the period. */
+  | ({ by: 'days' } & Period)
+  /** SQL cannot tell a country from a position, so `whereabouts` has the keys of the groups that lie in it. */
+  | { by: 'country'; country: string | null; whereabouts: string[] };
 
 export interface Photo {
   id: Id;

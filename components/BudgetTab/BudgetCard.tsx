@@ -1,15 +1,25 @@
 import { View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { Badge } from '@/components/Shared/Badge';
-import { TappableCard } from '@/components/Shared/Card';
-import { IconTile } from '@/components/Shared/Icon';
+import { Card } from '@/components/Shared/Card';
+import { Icon, IconTile } from '@/components/Shared/Icon';
+import { Tappable } from '@/components/Shared/Tappable';
 import type { BudgetLine } from '@/lib/domain/budget';
 import { formatMoney, formatUnconverted } from '@/lib/domain/money/format';
+import { countOf } from '@/lib/domain/text';
 import { useTheme } from '@/lib/hooks/useTheme';
 import type { CurrencyCode } from '@/types/basics';
+import { Meter } from './Meter';
 import { useStyles } from './style';
 
-export function BudgetCard({ line, home, onPress }: { line: BudgetLine; home: CurrencyCode; onPress: () => void }) {
+interface Props {
+  line: BudgetLine;
+  home: CurrencyCode;
+  onEdit: () => void;
+  onList: () => void;
+}
+
+export function BudgetCard({ line, home, onEdit, onList }: Props) {
   const styles = useStyles();
   const { bad } = useTheme();
   const { category, spent, total, typed, standing } = line;
@@ -18,51 +28,62 @@ export function BudgetCard({ line, home, onPress }: { line: BudgetLine; home: Cu
   const budget = standing
     ? formatMoney(standing.budget, home)
     : typed && formatMoney(typed.amount, typed.currency, home);
+  const count = total && countOf(total.count, 'expense');
   return (
-    <TappableCard
-      onPress={onPress}
-      accessibilityHint="Edits the budget"
-      style={[styles.card, standing?.isOver && styles.overCard]}
-    >
-      <View style={styles.top}>
-        <IconTile {...category} />
-        <View style={styles.columns}>
-          <View style={styles.words}>
-            <AppText variant="name" tone={tone}>
-              {category.name}
-            </AppText>
-            <AppText variant="caption">{`${formatMoney(spent, home)} ${budget ? `of ${budget}` : 'spent'}`}</AppText>
-          </View>
-          {standing ? (
-            <View style={styles.remaining}>
-              <AppText variant="amount" tone={tone}>
-                {formatMoney(standing.remaining, home)}
+    <Card style={[styles.card, standing?.isOver && styles.overCard]}>
+      <Tappable
+        onPress={onEdit}
+        accessibilityHint="Edits the budget"
+        style={[styles.figures, (standing ?? total) && styles.aboveFoot]}
+      >
+        <View style={styles.top}>
+          <IconTile {...category} />
+          <View style={styles.columns}>
+            <View style={styles.words}>
+              <AppText variant="name" tone={tone}>
+                {category.name}
               </AppText>
-              <AppText variant="caption" tone={tone}>
-                {standing.isOver ? 'Over budget' : 'remaining'}
-              </AppText>
+              <AppText variant="caption">{`${formatMoney(spent, home)} ${budget ? `of ${budget}` : 'spent'}`}</AppText>
             </View>
-          ) : typed ? (
-            <Badge label="Rate missing" tone="warning" />
-          ) : (
-            <AppText variant="control" tone="accentText">
-              Set budget
-            </AppText>
+            {standing ? (
+              <View style={styles.remaining}>
+                <AppText variant="amount" tone={tone}>
+                  {formatMoney(standing.remaining, home)}
+                </AppText>
+                <AppText variant="caption" tone={tone}>
+                  {standing.isOver ? 'Over budget' : 'remaining'}
+                </AppText>
+              </View>
+            ) : typed ? (
+              <Badge label="Rate missing" tone="warning" />
+            ) : (
+              <AppText variant="control" tone="accentText">
+                Set budget
+              </AppText>
+            )}
+          </View>
+        </View>
+        {unconverted && (
+          <AppText variant="caption" tone="warning">
+            {unconverted}
+          </AppText>
+        )}
+      </Tappable>
+      {(standing ?? total) && (
+        <View style={styles.foot}>
+          <View style={styles.fills}>
+            {standing && <Meter fraction={standing.used} color={tone ? bad : category.color} />}
+          </View>
+          {count && (
+            <Tappable aria-label={`${count} in ${category.name}`} onPress={onList} style={styles.link}>
+              <AppText variant="caption" style={styles.shrinks}>
+                {count}
+              </AppText>
+              <Icon name="chevron-forward" size={14} tone="secondary" />
+            </Tappable>
           )}
         </View>
-      </View>
-      {standing && (
-        <View style={styles.track}>
-          <View
-            style={[styles.bar, { width: `${100 * standing.used}%`, backgroundColor: tone ? bad : category.color }]}
-          />
-        </View>
       )}
-      {unconverted && (
-        <AppText variant="caption" tone="warning">
-          {unconverted}
-        </AppText>
-      )}
-    </TappableCard>
+    </Card>
   );
 }

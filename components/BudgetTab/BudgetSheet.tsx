@@ -1,14 +1,18 @@
 import { AmountField } from '@/components/Shared/AmountField';
 import { Button, ButtonRow } from '@/components/Shared/Button';
 import { FormSheet } from '@/components/Shared/FormSheet';
-import type { BudgetLine } from '@/lib/domain/budget';
+import type { Budgeted } from '@/lib/domain/budget';
 import { formatAmounts } from '@/lib/domain/money/format';
 import { useBudgetForm } from '@/lib/hooks/useBudgets';
 import type { AnySheetControl } from '@/lib/hooks/useSheet';
+import type { Category } from '@/types/lists';
 import type { Trip } from '@/types/trip';
 
-export function BudgetSheet({ control, trip, line }: { control: AnySheetControl; trip: Trip; line: BudgetLine }) {
-  const { draft, save, clear } = useBudgetForm(trip, line, () => control.close());
+/** Without a category it is the whole trip. */
+export type BudgetSubject = Budgeted & { category?: Category };
+
+export function BudgetSheet({ control, trip, line }: { control: AnySheetControl; trip: Trip; line: BudgetSubject }) {
+  const { draft, save, clear } = useBudgetForm(trip, line.category?.id ?? null, line, () => control.close());
   const { typed } = line;
   const home = trip.homeCurrency;
   const origin = typed && typed.currency !== home ? ` It was set as ${formatAmounts([typed], home)}.` : '';
@@ -19,7 +23,12 @@ export function BudgetSheet({ control, trip, line }: { control: AnySheetControl;
     </ButtonRow>
   );
   return (
-    <FormSheet control={control} title={`${line.category.name} budget`} isDirty={draft.isDirty} footer={footer}>
+    <FormSheet
+      control={control}
+      title={`${line.category?.name ?? 'Total'} budget`}
+      isDirty={draft.isDirty}
+      footer={footer}
+    >
       <AmountField
         autoFocus
         selectTextOnFocus

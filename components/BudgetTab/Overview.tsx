@@ -1,46 +1,46 @@
-import { lazy, Suspense } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
+import { Button } from '@/components/Shared/Button';
 import { fontSizeToFit, Stat } from '@/components/Shared/Headline';
-import type { BudgetLine, Standing } from '@/lib/domain/budget';
+import { formatFraction, ranked } from '@/lib/domain/breakdown';
+import type { Budgeted, BudgetLine, Standing } from '@/lib/domain/budget';
 import { formatMoney } from '@/lib/domain/money/format';
 import { countOf } from '@/lib/domain/text';
 import { useTheme } from '@/lib/hooks/useTheme';
 import type { CurrencyCode } from '@/types/basics';
-import type { Total } from '@/types/expense';
+import { Donut, Drawing } from './LazyCharts';
+import { Legend } from './Legend';
 import { DONUT, useStyles } from './style';
-
-const Donut = lazy(() => import('./Donut'));
 
 interface Props {
   lines: BudgetLine[];
+  whole: Budgeted;
   overall: Standing | null;
-  total: Total;
   home: CurrencyCode;
+  onEditTotal: () => void;
 }
 
-/** Spending by category in a ring, whose unfilled part is what the budgets have left. */
-export function Overview({ lines, overall, total, home }: Props) {
+/** Spending by category in a ring, whose unfilled part is what the budget has left. */
+export function Overview({ lines, whole, overall, home, onEditTotal }: Props) {
   const styles = useStyles();
   const { hairline } = useTheme();
-  const spent = formatMoney(total.converted, home);
-  const unrated = lines.filter(({ typed, standing }) => typed && !standing).length;
-  const slices = [
-    ...lines.map((line) => ({ value: Number(line.spent), color: line.category.color })),
-    { value: Number(overall?.remaining ?? 0), color: hairline },
-  ].filter(({ value }) => value > 0);
+  const spent = formatMoney(whole.spent, home);
+  const standing = whole.typed ? whole.standing : overall;
+  const unrated = [whole, ...lines].filter((each) => each.typed && !each.standing).length;
+  const slices = ranked(lines, (line) => line.spent)
+    .filter(({ fraction }) => fraction > 0)
+    .map(({ category: { name, color }, ...line }) => ({
+      color,
+      value: Number(line.spent),
+      label: `${name} ${formatFraction(line.fraction)}`,
+    }));
+  const unspent = Number(standing?.remaining ?? 0);
   return (
     <View style={styles.overview}>
       <View accessible style={styles.donut}>
-        <View style={styles.ring} aria-hidden>
-          {/* The cards below hold the same figures, should the chart fail to load. */}
-          <ErrorBoundary fallback={null}>
-            <Suspense>
-              <Donut slices={slices} />
-            </Suspense>
-          </ErrorBoundary>
-        </View>
+        <Drawing>
+          <Donut slices={unspent > 0 ? [...slices, { value: unspent, color: hairline }] : slices} />
+        </Drawing>
         <AppText variant="label" maxFontSizeMultiplier={1}>
           Spent
         </AppText>
@@ -52,22 +52,33 @@ export function Overview({ lines, overall, total, home }: Props) {
           {spent}
         </AppText>
       </View>
-      {overall && (
+      {slices.length > 0 && <Legend entries={slices} />}
+      {standing && (
         <View style={styles.stats}>
-          <Stat label="All budgets" value={formatMoney(overall.budget, home)} />
           <Stat
-            label="Left in them"
-            value={formatMoney(overall.remaining, home)}
-            tone={overall.isOver ? 'bad' : 'good'}
+            label={whole.typed ? 'Total budget' : 'All budgets'}
+            value={formatMoney(standing.budget, home)}
+            onPress={whole.typed ? onEditTotal : undefined}
+          />
+          <Stat
+            label={whole.typed ? 'Left in it' : 'Left in them'}
+            value={formatMoney(standing.remaining, home)}
+            tone={standing.isOver ? 'bad' : 'good'}
           />
         </View>
       )}
-      {(unrated > 0 || !overall) && (
+      {unrated > 0 && (
         <AppText tone="secondary" isCentered>
-          {unrated > 0
-            ? `Waiting for a rate into ${home}: ${countOf(unrated, 'budget')}.`
-            : 'Tap a category to give it a budget.'}
+          {`Waiting for a rate into ${home}: ${countOf(unrated, 'budget')}.`}
         </AppText>
+      )}
+      {!whole.standing && (
+        <Button
+          kind="quiet"
+          label={whole.typed ? 'Edit the total budget' : 'Set a total budget'}
+          onPress={onEditTotal}
+          style={styles.offer}
+        />
       )}
     </View>
   );

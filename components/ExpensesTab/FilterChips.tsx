@@ -1,41 +1,88 @@
+import { useState } from 'react';
+import { AppText } from '@/components/Shared/AppText';
 import { Chip, ChipRow } from '@/components/Shared/Chip';
 import { SIZE } from '@/lib/constants/theme';
-import { useCategories } from '@/lib/hooks/queries/lists';
-import type { ExpenseFilter } from '@/types/expense';
+import { countryName } from '@/lib/domain/country';
+import { formatDayRange } from '@/lib/domain/days';
+import { formatWholeTotal } from '@/lib/domain/money/format';
+import { useSpreadPart } from '@/lib/hooks/queries/days';
+import { useCategories, usePaymentMethods } from '@/lib/hooks/queries/lists';
+import type { ExpenseFilter, Period } from '@/types/expense';
+import type { Trip } from '@/types/trip';
 
 interface Props {
+  trip: Trip;
   filter: ExpenseFilter;
   hasPeople: boolean;
   onFilter: (filter: ExpenseFilter) => void;
 }
 
-type Choice = [label: string, filter: ExpenseFilter];
+const LABELS = {
+  all: 'All',
+  noPhoto: 'No photo',
+  rateMissing: 'Rate missing',
+  unassigned: 'Unassigned',
+  noPayer: 'No payer',
+};
 
-const FOR_EVERYONE: Choice[] = [
-  ['All', { by: 'all' }],
-  ['No photo', { by: 'noPhoto' }],
-  ['Rate missing', { by: 'rateMissing' }],
-];
-
-const FOR_TEAMS: Choice[] = [
-  ['Unassigned', { by: 'unassigned' }],
-  ['No payer', { by: 'noPayer' }],
-];
+const ALL: ExpenseFilter = { by: 'all' };
+const FOR_EVERYONE: ExpenseFilter[] = [{ by: 'noPhoto' }, { by: 'rateMissing' }];
+const FOR_TEAMS: ExpenseFilter[] = [{ by: 'unassigned' }, { by: 'noPayer' }];
 
 const keyOf = (filter: ExpenseFilter) => (filter.by === 'category' ? filter.categoryId : filter.by);
 
-export function FilterChips({ filter, hasPeople, onFilter }: Props) {
-  const categories = (useCategories() ?? []).map(({ id, name }): Choice => [name, { by: 'category', categoryId: id }]);
+const periodName = ({ from, to }: Period) =>
+  from === null ? 'Prepaid' : to === null ? 'After the trip' : formatDayRange(from, to);
+
+/** The rows show whole amounts, which would not add up to the figure that led here. */
+function SpreadPart({ trip, period }: { trip: Trip; period: Period }) {
+  const part = useSpreadPart(trip, period);
+  if (!part) return null;
+  const figure = formatWholeTotal(part, trip.homeCurrency);
+  return <AppText variant="caption">{`${figure} counts here. The rest is spread over other days.`}</AppText>;
+}
+
+export function FilterChips({ trip, filter, hasPeople, onFilter }: Props) {
+  const categories = useCategories() ?? [];
+  const methods = usePaymentMethods() ?? [];
+  const selected = keyOf(filter);
+  // A filter set from another screen moves up beside All, where it can be seen.
+  const [order, setOrder] = useState({ selected, tapped: selected, first: selected, moves: 0 });
+  if (order.selected !== selected) {
+    const moved = selected !== order.tapped && { tapped: selected, first: selected, moves: order.moves + 1 };
+    setOrder({ ...order, selected, ...moved });
+  }
+
+  function labelOf(choice: ExpenseFilter): string {
+    if (choice.by === 'category') return categories.find(({ id }) => id === choice.categoryId)?.name ?? 'Category';
+    if (choice.by === 'method') return methods.find(({ id }) => id === choice.paymentMethodId)?.name ?? 'Payment';
+    if (choice.by === 'country') return choice.country ? countryName(choice.country) : 'Unknown country';
+    return choice.by === 'days' ? periodName(choice) : LABELS[choice.by];
+  }
+
+  const usual = [
+    ...FOR_EVERYONE,
+    ...(hasPeople ? FOR_TEAMS : []),
+    ...categories.map(({ id }): ExpenseFilter => ({ by: 'category', categoryId: id })),
+  ];
+  const first = [filter, ...usual].find((choice) => keyOf(choice) === order.first) ?? ALL;
+  const choices = new Map([ALL, first, ...usual].map((choice) => [keyOf(choice), choice]));
   return (
-    <ChipRow scrolls inset={SIZE.gutter}>
-      {[...FOR_EVERYONE, ...(hasPeople ? FOR_TEAMS : []), ...categories].map(([label, choice]) => (
-        <Chip
-          key={keyOf(choice)}
-          label={label}
-          isSelected={keyOf(choice) === keyOf(filter)}
-          onPress={() => onFilter(choice)}
-        />
-      ))}
-    </ChipRow>
+    <>
+      <ChipRow key={order.moves} scrolls inset={SIZE.gutter}>
+        {[...choices].map(([key, choice]) => (
+          <Chip
+            key={key}
+            label={labelOf(choice)}
+            isSelected={key === selected}
+            onPress={() => {
+              setOrder({ ...order, tapped: key });
+              onFilter(choice);
+            }}
+          />
+        ))}
+      </ChipRow>
+      {filter.by === 'days' && <SpreadPart trip={trip} period={filter} />}
+    </>
   );
 }

@@ -39,7 +39,7 @@ export function LedgerTop({ trip, selection, ...chips }: Props) {
         <CashTile trip={trip} isAlone={!tile} />
       </View>
       <UnconvertedNote trip={trip} total={total} />
-      {(total.count > 0 || chips.filter.by !== 'all') && <FilterChips {...chips} />}
+      {(total.count > 0 || chips.filter.by !== 'all') && <FilterChips trip={trip} {...chips} />}
       {filtered && (
         <View style={styles.listTools}>
           <AppText variant="caption" style={styles.listSummary}>

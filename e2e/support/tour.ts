@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { fillWithdrawal, openCash } from './cash';
+import { logTwoDays, startTenDays } from './days';
 import { addTrip, button, expenseRow, field, openTab, openTrip } from './ledger';
 import { chooseDues, openFund, openHandovers, openPlan, personRow } from './people';
 import { addPhotos, openPlace, thumbnails } from './photos';
@@ -155,6 +156,25 @@ export const TOURS: Record<string, (page: Page, stop: Stop) => Promise<void>> = 
     await openTab(page, 'Expenses');
     await expenseRow(page, 'Team dinner').click();
     await visit('personal expense', () => page.getByRole('checkbox', { name: 'Personal expense' }).click());
+  },
+
+  async days(page, stop) {
+    const { press, visit } = guide(page, stop);
+    await startTenDays(page);
+    await visit('offer of an end date', () => openTab(page, 'Budget'));
+    await visit('last day', 'Set an end date', '10 Jun 2026');
+    await visit('total budget', /^Total budget/, 'Close');
+    await openTab(page, 'Expenses');
+    await logTwoDays(page);
+    await expenseRow(page, 'Hotel').click();
+    await visit('a sum being typed', () => field(page, 'Amount').fill('1200+300'));
+    await visit('spreading', () => field(page, 'Nights or days').scrollIntoViewIfNeeded());
+    await visit('countries', /^Country,/, 'Afghanistan', 'Save');
+    await openTab(page, 'Budget');
+    await visit('a bar a day', () => button(page, /^Afghanistan/).scrollIntoViewIfNeeded());
+    await visit('days as a list', 'Show the days as a list');
+    await visit('one day’s expenses', /^Today/);
+    await visit('the days of trips', () => press('Back', /^Calendar/));
   },
 
   async 'a team'(page, stop) {

@@ -22,20 +22,38 @@ export interface Standing {
   used: number;
 }
 
-export interface BudgetLine {
-  category: Category;
+/** Spending beside its budget. */
+export interface Budgeted {
   spent: Decimal;
   total: Total | undefined;
   /** The budget as it was typed. */
   typed: Money | null;
-  /** Null without a budget or its rate, and then the category cannot be over it. */
+  /** Null without a budget or its rate, and then nothing can be over it. */
   standing: Standing | null;
+}
+
+export interface BudgetLine extends Budgeted {
+  category: Category;
 }
 
 function standingOf(budget: Decimal, spent: Decimal): Standing {
   const remaining = new Big(budget).minus(spent);
   const used = new Big(spent).lte(0) ? 0 : remaining.gt(0) ? new Big(spent).div(budget).toNumber() : 1;
   return { budget, remaining: remaining.toFixed(), isOver: remaining.lt(0), used };
+}
+
+/** A null category is the whole trip. */
+export function budgeted(
+  budgets: Budget[],
+  categoryId: Id | null,
+  total: Total | undefined,
+  home: CurrencyCode,
+): Budgeted {
+  const spent = total?.converted ?? '0';
+  const stored = budgets.find((each) => each.categoryId === categoryId);
+  const typed = stored?.amount ? { amount: stored.amount, currency: stored.currency } : null;
+  const budget = stored ? budgetAtHome(stored, home) : null;
+  return { spent, total, typed, standing: budget === null ? null : standingOf(budget, spent) };
 }
 
 /** Over budget first, by overrun. Then those with a budget, then the rest, each in the user's order. */
@@ -45,14 +63,10 @@ export function budgetLines(
   totals: Record<Id, Total>,
   home: CurrencyCode,
 ): BudgetLine[] {
-  const lines = categories.map((category): BudgetLine => {
-    const total = totals[category.id];
-    const spent = total?.converted ?? '0';
-    const stored = budgets.find(({ categoryId }) => categoryId === category.id);
-    const typed = stored?.amount ? { amount: stored.amount, currency: stored.currency } : null;
-    const budget = stored ? budgetAtHome(stored, home) : null;
-    return { category, spent, total, typed, standing: budget === null ? null : standingOf(budget, spent) };
-  });
+  const lines = categories.map((category) => ({
+    category,
+    ...budgeted(budgets, category.id, totals[category.id], home),
+  }));
   const remaining = ({ standing }: BudgetLine) => new Big(standing?.remaining ?? 0);
   return [
     ...lines.filter(({ standing }) => standing?.isOver).sort((a, b) => remaining(a).cmp(remaining(b))),

@@ -2,8 +2,8 @@ import Big from 'big.js';
 import { addDays, countDays } from '@/lib/domain/days';
 import { inRealUnits } from '@/lib/domain/money/decimal';
 import type { Day, Decimal } from '@/types/basics';
-import type { Allowance, DailySpending, DayFigures, Period } from '@/types/days';
-import type { Total } from '@/types/expense';
+import type { Allowance, DailySpending, DayFigures } from '@/types/days';
+import type { Period, Total } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 import { daysAfter, daysBefore, spentIn } from './parts';
 

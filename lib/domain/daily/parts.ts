@@ -2,8 +2,8 @@ import { addDays, countDays } from '@/lib/domain/days';
 import { addTotals } from '@/lib/domain/money/totals';
 import { addUp, fromFine, lesserOf, toFine, unitOf } from '@/lib/domain/settlement/units';
 import type { CurrencyCode, Day, Decimal, Money } from '@/types/basics';
-import type { DailySpending, Period } from '@/types/days';
-import type { Spread, Total } from '@/types/expense';
+import type { DailySpending } from '@/types/days';
+import type { Period, Spread, Total } from '@/types/expense';
 
 export const daysBefore = (day: Day): Period => ({ from: null, to: addDays(day, -1) });
 
@@ -11,6 +11,10 @@ export const daysAfter = (day: Day): Period => ({ from: addDays(day, 1), to: nul
 
 const touches = ({ from, to }: Period, first: Day, last: Day) =>
   (from === null || from <= last) && (to === null || first <= to);
+
+/** Whether a period holds some of a spread's days, but not all. */
+export const cuts = (period: Period, { from, to }: Spread): boolean =>
+  touches(period, from, to) && !(touches(period, from, from) && touches(period, to, to));
 
 /** What falls in these periods of an amount spread evenly in real units. The first days take the odd cents. */
 export function partOf({ amount, currency }: Money, spread: Spread, periods: Period[]): Decimal {

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, replaceEqualDeep, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { spentOn } from '@/lib/storage/queries/days';
 import {
   expensePage,
   filteredTotal,
@@ -8,7 +9,7 @@ import {
   type ExpensePage,
 } from '@/lib/storage/queries/expenses';
 import { refundedExpense } from '@/lib/storage/queries/refunds';
-import { totalsByDay, tripTotal, EMPTY_TOTAL } from '@/lib/storage/queries/totals';
+import { tripTotal } from '@/lib/storage/queries/totals';
 import type { Day, Id } from '@/types/basics';
 import type { ExpenseFilter } from '@/types/expense';
 import { useLedgerQuery } from '../useLedgerQuery';
@@ -69,7 +70,7 @@ export const useDayTotal = (tripId: Id, day: Day) =>
   useLedgerQuery({
     key: ['dayTotal', tripId, day],
     reads: ['expenses'],
-    read: async (ledger) => (await totalsByDay(ledger, tripId, day, day))[day] ?? EMPTY_TOTAL,
+    read: (ledger) => spentOn(ledger, tripId, day),
   }).data;
 
 export const useFilteredTotal = (tripId: Id, filter: ExpenseFilter) =>

@@ -6,7 +6,7 @@ import { decimalsOf } from '@/lib/domain/money/decimal';
 import { addTotals } from '@/lib/domain/money/totals';
 import { createBudgetService } from '@/lib/services/budgets';
 import { createTestCore, expenseInput, tripInput } from '@/test/support/core';
-import { leftToday, tripDays } from './days';
+import { leftToday, spentOn, tripDays } from './days';
 import { cacheTable } from './ratesCache';
 import { tripTotal } from './totals';
 
@@ -120,6 +120,19 @@ test('what falls outside the trip comes off the budget first, so the last day en
   expect([(await leftOn(1)).allowance, (await leftOn(10)).left]).toEqual(['170', '1500']);
 });
 
+test('the first days of a spread take the odd cents, or the odd yen', async () => {
+  for (const [homeCurrency, parts] of [
+    ['EUR', ['33.34', '33.33', '33.33', '0']],
+    ['JPY', ['34', '33', '33', '0']],
+  ]) {
+    const { core, trip, spend } = await tenDays({ homeCurrency, budget: null });
+    await spend(4, '100', over(1, 3));
+    const on = async (number) =>
+      (await core.repository.read((ledger) => spentOn(ledger, trip.id, day(number)))).converted;
+    expect(await Promise.all([1, 2, 3, 4].map(on))).toEqual(parts);
+  }
+});
+
 test('the forecast is never less than what is already paid', async () => {
   const { paceOn, spend } = await tenDays();
   await spend(-9, '1500', over(3, 10));
@@ -146,7 +159,7 @@ test('what is left is also given in the money being spent, until that is left be
   expect(await leftOn(1)).toMatchObject({ left: '50', local: { currency: 'JPY', amount: '8333' } });
 
   await spend(2, '9000', { currency: 'KRW' });
-  expect((await leftOn(2)).local).toBeNull();
+  expect((await leftOn(2)).local).toEqual({ currency: 'JPY', amount: '15927' });
   const quotes = { EUR: { rate: '1', date: day(1) }, KRW: { rate: '1000', date: day(1) } };
   await core.repository.write((ledger) => cacheTable(ledger, day(1), quotes, true));
   expect(await leftOn(2)).toMatchObject({ left: '95.56', local: { currency: 'KRW', amount: '95560' } });

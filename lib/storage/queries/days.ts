@@ -1,16 +1,17 @@
 import Big from 'big.js';
 import { tripBudget } from '@/lib/domain/budget';
 import { todaysAllowance, type TripDays } from '@/lib/domain/daily/allowance';
+import { spentIn } from '@/lib/domain/daily/parts';
 import { inRealUnits } from '@/lib/domain/money/decimal';
 import { dayRate } from '@/lib/domain/rates/dayRate';
 import type { Day, Decimal, Id, Money } from '@/types/basics';
 import type { DailySpending, LeftToday } from '@/types/days';
-import type { Expense, Spread } from '@/types/expense';
+import type { Expense, Spread, Total } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 import { totalledAmountOf } from '../migrations/second/shownAmounts';
 import type { Reader } from '../reader';
 import { nearestTable } from './ratesCache';
-import { sumTotals } from './totals';
+import { EMPTY_TOTAL, sumTotals } from './totals';
 
 type DatedTrip = Pick<Trip, 'id' | 'startDate' | 'endDate' | 'homeCurrency'>;
 
@@ -31,6 +32,12 @@ export async function dailySpending(ledger: Reader, tripId: Id): Promise<DailySp
   };
 }
 
+/** A day's part: what was paid on it and not spread, and its share of what is spread over it. */
+export async function spentOn(ledger: Reader, tripId: Id, day: Day): Promise<Total> {
+  const trip = await ledger.get('trips', tripId);
+  return trip ? spentIn(await dailySpending(ledger, tripId), [{ from: day, to: day }], trip.homeCurrency) : EMPTY_TOTAL;
+}
+
 const budgetOf = async (ledger: Reader, { id, homeCurrency }: DatedTrip) =>
   tripBudget(await ledger.list('categories'), await ledger.list('budgets', id), homeCurrency);
 
@@ -46,7 +53,7 @@ export const tripDays = async (ledger: Reader, trip: DatedTrip): Promise<TripDay
  */
 async function inLocalMoney(ledger: Reader, trip: DatedTrip, today: Day, amount: Decimal): Promise<Money | null> {
   const home = trip.homeCurrency;
-  const [latest] = await ledger.select<Pick<Expense, 'currency' | 'rate'>>(
+  const latest = await ledger.select<Pick<Expense, 'currency' | 'rate'>>(
     `SELECT used.currency, rate
      FROM (SELECT currency, MAX(day) AS day FROM expenseTotals WHERE tripId = ? AND currency != ? AND day IN (
        SELECT DISTINCT day FROM expenseTotals WHERE tripId = ? AND day BETWEEN ? AND ? ORDER BY day DESC LIMIT 2)
@@ -54,14 +61,14 @@ async function inLocalMoney(ledger: Reader, trip: DatedTrip, today: Day, amount:
      JOIN expenses AS entry ON entry.rowid = (
        SELECT rowid FROM expenses INDEXED BY expensesByCurrency
        WHERE tripId = ? AND currency = used.currency AND day = used.day ORDER BY occurredAt DESC LIMIT 1)
-     ORDER BY occurredAt DESC, entry.rowid DESC LIMIT 1`,
+     ORDER BY occurredAt DESC, entry.rowid DESC`,
     [trip.id, home, trip.id, trip.startDate, today, trip.id],
   );
-  if (!latest) return null;
-  const { currency } = latest;
-  const rate =
-    latest.rate ?? dayRate((await nearestTable(ledger, today, [currency, home]))?.quotes, currency, home)?.rate;
-  return rate ? { currency, amount: inRealUnits(new Big(amount).div(rate), currency) } : null;
+  for (const { currency, rate: own } of latest) {
+    const rate = own ?? dayRate((await nearestTable(ledger, today, [currency, home]))?.quotes, currency, home)?.rate;
+    if (rate) return { currency, amount: inRealUnits(new Big(amount).div(rate), currency) };
+  }
+  return null;
 }
 
 /** Null unless the trip has a budget and an end date, and today is one of its days. */

@@ -1,9 +1,10 @@
 import type { CurrencyCode, Day, Id, Instant } from '@/types/basics';
 import type { Expense, ExpenseFilter, ListedExpense, Total } from '@/types/expense';
 import { totalledAmountOf } from '../migrations/second/shownAmounts';
-import type { Reader } from '../reader';
+import { IN_LIST, type Reader } from '../reader';
 import { decodeRow, fieldsOf, type Row } from '../records';
 import { EMPTY_TOTAL, sumTotals, totalsByDay } from './totals';
+import { WHEREABOUTS } from './whereabouts';
 
 export type ExpenseCursor = Pick<Expense, 'day' | 'occurredAt' | 'id'>;
 
@@ -21,18 +22,29 @@ const CONDITIONS: Record<ExpenseFilter['by'], string> = {
   unassigned: "shares = '{}'",
   noPayer: 'payerId IS NULL',
   category: 'categoryId = ?',
+  method: 'paymentMethodId = ?',
+  days: "COALESCE(spread ->> 'to', day) >= ? AND COALESCE(spread ->> 'from', day) <= ?",
+  country: `${WHEREABOUTS} ${IN_LIST}`,
 };
 
 export const LISTED_COLUMNS = `${fieldsOf('expenses').join(', ')},
   (SELECT COUNT(*) FROM photos WHERE expenseId = expenses.id) AS photoCount`;
 
+function paramsOf(filter: ExpenseFilter): string[] {
+  if (filter.by === 'category') return [filter.categoryId];
+  if (filter.by === 'method') return [filter.paymentMethodId];
+  if (filter.by === 'days') return [filter.from ?? '0000-01-01', filter.to ?? '9999-12-31'];
+  return filter.by === 'country' ? [JSON.stringify(filter.whereabouts)] : [];
+}
+
 const matching = (tripId: Id, filter: ExpenseFilter) => ({
   where: `tripId = ? AND ${CONDITIONS[filter.by]}`,
-  params: filter.by === 'category' ? [tripId, filter.categoryId] : [tripId],
+  params: [tripId, ...paramsOf(filter)],
 });
 
-export const asTotalRows = (where: string) =>
-  `(SELECT tripId, day, currency, convertedAmount IS NOT NULL AS isConverted, 1 AS count,
+/** Expenses in the shape of the running sums, for `sumTotals`. */
+export const asTotalRows = (where: string, keys = 'tripId, day') =>
+  `(SELECT ${keys}, currency, convertedAmount IS NOT NULL AS isConverted, 1 AS count,
     ${totalledAmountOf('expenses')} AS amount FROM expenses WHERE ${where})`;
 
 /** A page of the list, newest first. */
