@@ -45,7 +45,8 @@ export type Intent = 'expense' | 'refund' | 'exchange' | 'handover' | 'change' |
 /** `amount` covers an exchange's other sums, `people` every party, and `category` the item's name. */
 export type AskedField = 'intent' | 'amount' | 'currency' | 'payment' | 'category' | 'people' | 'date';
 
-export type SpokenField = 'item' | 'amount' | 'currency' | 'payment' | 'category' | 'sharedBy' | 'payer' | 'date';
+export type SpokenField =
+  'item' | 'amount' | 'currency' | 'payment' | 'category' | 'sharedBy' | 'payer' | 'date' | 'spread';
 
 export interface ExpenseReading {
   /** Null when no words are left: the item is then the category's name. */
@@ -98,6 +99,10 @@ export interface Reference {
   words: string[];
   amount: Decimal | null;
   day: Day | null;
+  /** The people whose entry it is. */
+  personIds: Id[];
+  /** It says something more that is not matched, such as "the one before" or "the card one". */
+  isVague: boolean;
   /** "The last taxi". */
   isLatest: boolean;
   /** A bare "undo", which takes back a change if that was the last thing done. */
@@ -106,8 +111,10 @@ export interface Reference {
 
 /** The new values are the result's `spoken` fields. */
 export interface ChangeReading {
-  /** Whether the sharers named replace the entry's, join them or leave them. */
-  sharers: 'replace' | 'join' | 'leave';
+  /** Given when the sharers named join the entry's own, of whom these leave. Otherwise they replace them. */
+  leaving?: Id[];
+  /** "The bus was actually 200" could as well be another bus. */
+  mayBeNew?: boolean;
   /** Whether the amount is the new one, or a step from the old one. */
   step: 'to' | 'up' | 'down';
   /** Given when a budget is changed: its category, `WHOLE_TRIP`, or null if it names none that there is. */
@@ -132,7 +139,9 @@ export interface ParseResult extends ExpenseReading {
   /** The doubtful fields. Empty means carry it out at once. */
   ask: AskedField[];
   /** Each expense of a sentence that has several. */
-  several: ExpenseReading[];
+  several: (ExpenseReading & { transcript: string })[];
+  /** A purchase that follows something else, and is a sentence of its own. */
+  next?: string;
   exchange?: ExchangeReading;
   handover?: HandoverReading;
   reference?: Reference;

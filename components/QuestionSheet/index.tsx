@@ -47,7 +47,7 @@ function OpenQuestion({
   const { entry, problems, hasTried, warning, revise, choose, save, discard } = useQuestion(
     question.entryId,
     names,
-    () => control.close(),
+    (nextId) => control.close(nextId ? () => control.open({ entryId: nextId, problem: null }) : undefined),
   );
   if (!entry) return null;
   const { trip, people, categories, paymentMethods } = names;

@@ -46,7 +46,7 @@ export const ADVERBS: Phrases = `just, also, actually, already, only, then, all,
 export const LEFTOVER_SIGNS = {
   amount: `half, third, thirds, quarter, double, twice, triple, extra, more, less, rest, part, partly, remainder, balance, same,
     again, another, without, before, excluding, charge, charges, tip, tips, tax, taxes, fee, fees, surcharge, discount, discounted, voucher, coupon, off, deposit, change, each, per,
-    free, percent, %, owe, owed, later, so far, for now, upfront, up front, on top, divided, give or take, difference, wrong, pending`,
+    free, percent, %, owe, owed, later, so far, for now, upfront, up front, on top, divided, give or take, difference, wrong, pending, statement, budget`,
   date: `ago, last week, last month, weekend, earlier, previous`,
   people: `somebody, someone, else, others, the other, him, them, his, hers, theirs, mine, he, she, share, split, splitting, guys,
     girls, boys, men, women, ladies, leaders, of us, whoever, those who, the ones`,

@@ -94,7 +94,7 @@ export const MARKS = {
     gallon, gallons, km, kilometers, kilometres, mile, miles, meter, meters, metre, metres, foot, feet, inch, cm, mm,
     gb, gig, gigs, gigabyte, gigabytes, mb, cc, watt, volt, percent, per cent, %, st, nd, rd, th, more, extra, large, small`,
   timeAfter: `am, pm, o'clock, oclock, in the morning, in the evening, in the afternoon, at night`,
-  timeBefore: 'at, at about, at around, until, till, by, before, after, since, past, quarter to',
+  timeBefore: 'at, at about, at around, until, till, before, after, since, past, quarter to',
   labelBefore: `line, route, gate, platform, terminal, track, zone, size, floor, level, exit, highway, pier, day,
     district, sector, ward, chapter, grade, table, seat, pump, spf, factor, aged, age, party of, group of, team of, family of, pack of, box of,
     set of, table for, class of`,
@@ -139,7 +139,8 @@ export const SUMS = {
 export const DOUBTS = {
   unsureBefore: `minus, negative, couple, couple of, few, several, between, under, over, almost, nearly, less than, more than,
     at least, point`,
-  unsureAfter: 'something, odd, and something, and change, and a bit, or something',
+  unsureAfter:
+    'something, odd, and something, and change, and a bit, or something, cheaper, dearer, short, too much, too many',
   /** Part of a number that was not heard whole. */
   unfinished: 'hundred, thousand, million, point',
   /** Here "to" and "for" are no misheard digits. */

@@ -46,7 +46,8 @@ export function newEntry(said: Omit<Entry, 'asked' | 'answers'>, home: CurrencyC
     currency,
     prices: several.map((each) => ({ amount: each.amount.value ?? '0', currency: each.currency.value ?? home })),
     // Saving only the first of two things would lose the other.
-    keepsAllPrices: new Set(several.map(({ item, payer }) => [item, payer.value].join())).size > 1,
+    keepsAllPrices:
+      several.length > 1 && several.every(({ spoken }) => spoken.includes('item') || spoken.includes('payer')),
     makesPaymentUsual: false,
     exchange: exchange && {
       ...exchange,
@@ -79,14 +80,17 @@ export function answersOfEach({ heard, answers }: Entry): { heard: ExpenseReadin
   });
 }
 
+/** One of several whose own money is in doubt. It gets a sheet to itself once the others are saved. */
+export const isAskedNext = ({ amount, currency }: ExpenseReading): boolean => isAsked(amount) || isAsked(currency);
+
 /** The questions that the sheet shows now. */
 export function openQuestions({ heard, answers, asked }: Entry): Question[] {
   // Most fall away once a refund has its expense.
   if (asked.includes('target') && answers.targetId === undefined)
     return asked.filter((each) => FIRST_QUESTIONS.includes(each));
   if (!answers.keepsAllPrices) return asked;
-  const ofEach = heard.several.flatMap((each) => askedFields({ ...heard, ...each }));
-  return [...new Set([...asked.filter((each) => FIRST_QUESTIONS.includes(each)), ...ofEach])];
+  const ofEach = heard.several.flatMap((each) => (isAskedNext(each) ? [] : askedFields({ ...heard, ...each })));
+  return [...new Set([...asked.filter((each) => each === 'intent' || each === 'amount'), ...ofEach])];
 }
 
 export const withAmount = (entry: Entry, typedAmount: string): Entry =>

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { formatDayFrom, moveToDay } from '@/lib/domain/days';
+import { addDays, countDays, formatDayFrom, moveToDay } from '@/lib/domain/days';
 import { Refusal } from '@/lib/domain/errors';
 import { formatMoney } from '@/lib/domain/money/format';
 import { describeGiven, fateOf, givenRateOf } from '@/lib/domain/rates/givenRate';
@@ -14,7 +14,7 @@ import type { Expense, ExpenseChanges } from '@/types/expense';
 import { FUND, type Sharing } from '@/types/people';
 import type { Surroundings } from './expenses';
 import { priceOf } from './problems';
-import { nameIn, type Names } from './summary';
+import { describeSpread, nameIn, type Names } from './summary';
 
 /** The amount as a change leaves it. A step must be in the old amount's own currency. */
 export function changedMoney({ heard, answers }: Entry, old: Money): Money {
@@ -45,19 +45,21 @@ function changedSharing(
     const kept = { payerId, splitMode, shares: isTeams ? equalShares(everyoneIds(trip, people, day)) : shares };
     return followDay(kept, trip, people, expense.day, day);
   }
-  if (heard.change?.sharers === 'replace') {
+  const leaving = heard.change?.leaving;
+  if (!leaving) {
     // "Everyone" is everyone on the expense's day, and not on the day of saying so.
     return followDay({ payerId, shares: equalShares(named), splitMode: 'equal' }, trip, people, heard.day, day);
   }
-  const others = before.filter((id) => !named.includes(id));
-  return { payerId, ...withSharers(expense, heard.change?.sharers === 'join' ? [...others, ...named] : others) };
+  const others = before.filter((id) => !named.includes(id) && !leaving.includes(id));
+  return { payerId, ...withSharers(expense, [...others, ...named]) };
 }
 
 /** What a sentence changes in an expense. It refuses where only the expense's form can ask what else must change. */
 export function changesOf(entry: Entry, expense: Expense, surroundings: Surroundings): ExpenseChanges {
-  const { spoken } = entry.heard;
+  const { spoken, spread } = entry.heard;
   const { item, categoryId, paymentMethodId } = entry.answers;
   const day = (spoken.includes('date') && entry.answers.day) || expense.day;
+  const from = expense.spread?.from ?? day;
   const money = changedMoney(entry, expense);
   const sharing = changedSharing(entry, expense, day, surroundings);
   const given = givenRateOf(expense);
@@ -70,6 +72,8 @@ export function changesOf(entry: Entry, expense: Expense, surroundings: Surround
     ...money,
     ...sharing,
     ...(day !== expense.day && moveToDay(expense, day)),
+    ...(spoken.includes('spread') &&
+      spread && { spread: { from, to: addDays(from, countDays(spread.from, spread.to) - 1) } }),
     ...(spoken.includes('item') && item && { item }),
     ...(spoken.includes('category') && categoryId && { categoryId }),
     ...(spoken.includes('payment') && paymentMethodId && { paymentMethodId }),
@@ -83,6 +87,7 @@ function facetsOf(expense: Expense, { trip, people, categories, paymentMethods, 
     nameIn(categories, expense.categoryId),
     nameIn(paymentMethods, expense.paymentMethodId),
     formatDayFrom(expense.day, today),
+    describeSpread(expense.spread),
     expense.payerId ? `${partyName(expense.payerId, people)} paid` : 'No payer',
     sharersInFull(expense.shares, people) + (expense.splitMode === 'equal' ? '' : ', unevenly'),
   ];

@@ -30,7 +30,9 @@ export function namedBy<Item>(said: string, items: Item[], nameOf: (item: Item) 
   const touched = items.filter((item) => wordsOf(nameOf(item)).all.some((word) => spoken.all.includes(word)));
   const named = touched.filter((item) => {
     const { all, main } = wordsOf(nameOf(item));
-    return isPartOf(spoken.all, all) ? spoken.main.some((word) => main.includes(word)) : isPartOf(all, spoken.all);
+    return isPartOf(spoken.all, all)
+      ? spoken.main.some((word) => main.includes(word))
+      : isPartOf(all, spoken.all) && isPartOf(spoken.main.slice(-1), all);
   });
   return { matches: named.length > 0 ? named : touched, isExact: named.length > 0 };
 }

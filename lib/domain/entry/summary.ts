@@ -1,5 +1,5 @@
 import { purseName } from '@/lib/domain/cash/wording';
-import { formatDayFrom } from '@/lib/domain/days';
+import { countDays, formatDayFrom } from '@/lib/domain/days';
 import { formatAmounts } from '@/lib/domain/money/format';
 import { signed } from '@/lib/domain/refunds';
 import { payerVerb } from '@/lib/domain/sharing/describe';
@@ -10,6 +10,7 @@ import type { Expense, ExpenseKind } from '@/types/expense';
 import type { Category, PaymentMethod } from '@/types/lists';
 import type { SpokenField } from '@/types/parse';
 import { FUND } from '@/types/people';
+import { isAskedNext } from './answers';
 import { exchangeOf } from './exchanges';
 import { expensesOf, type Surroundings } from './expenses';
 import { handoversOf } from './handovers';
@@ -51,6 +52,9 @@ export function describeDetails(
   ]);
 }
 
+export const describeSpread = (spread: Expense['spread']): string =>
+  spread ? `Over ${countDays(spread.from, spread.to)} days` : 'One day';
+
 export interface SummaryLine extends Pick<Category, 'icon'>, Partial<Pick<Category, 'color'>> {
   name: string;
   sum: string;
@@ -61,8 +65,9 @@ export interface SummaryLine extends Pick<Category, 'icon'>, Partial<Pick<Catego
 function changeLine({ heard, answers }: Entry, sum: string, names: Names, target?: string): SummaryLine {
   const { spoken, change } = heard;
   const said = <Value>(field: SpokenField, value: Value) => (spoken.includes(field) ? value : null);
-  const { sharers = 'replace', step = 'to' } = change ?? {};
-  const named = joinWithAnd((answers.sharedBy ?? []).flatMap((id) => nameIn(names.people, id) ?? []));
+  const { leaving, step = 'to' } = change ?? {};
+  const listed = (lead: string, ids: Id[] | null = []) =>
+    !!ids?.length && `${lead} ${joinWithAnd(ids.flatMap((id) => nameIn(names.people, id) ?? []))}`;
   const details = describeDetails(
     {
       kind: 'expense',
@@ -70,7 +75,7 @@ function changeLine({ heard, answers }: Entry, sum: string, names: Names, target
       paymentMethodId: said('payment', answers.paymentMethodId),
       day: null,
       payerId: said('payer', answers.payerId),
-      sharedBy: sharers === 'replace' ? said('sharedBy', answers.sharedBy) : null,
+      sharedBy: leaving ? null : said('sharedBy', answers.sharedBy),
     },
     names,
   );
@@ -82,7 +87,8 @@ function changeLine({ heard, answers }: Entry, sum: string, names: Names, target
       said('item', answers.item),
       details,
       said('date', answers.day && formatDayFrom(answers.day, names.today)),
-      sharers !== 'replace' && `${sharers === 'join' ? 'With' : 'Without'} ${named}`,
+      said('spread', heard.spread && describeSpread(heard.spread)),
+      leaving && said('sharedBy', joinDetails([listed('With', answers.sharedBy), listed('Without', leaving)])),
     ]),
   };
 }
@@ -118,14 +124,23 @@ export function summaryOf(entry: Entry, names: Names, target?: Expense): Summary
       },
     ];
   }
-  return expensesOf(entry, names, target).map(({ kind = 'expense', item, amount, currency, shares, ...input }) => {
-    const { icon = 'help-outline', color } = categories.find(({ id }) => id === input.categoryId) ?? {};
-    return {
-      icon,
-      color,
-      name: item || (kind === 'refund' ? 'Refund' : 'Expense'),
-      sum: amount && formatAmounts([{ amount: signed({ kind }, amount), currency }], home),
-      details: describeDetails({ ...input, kind, day: answers.day && input.day, sharedBy: Object.keys(shares) }, names),
-    };
-  });
+  return expensesOf(entry, names, target).map(
+    ({ kind = 'expense', item, amount, currency, shares, ...input }, index) => {
+      const own = answers.keepsAllPrices && heard.several[index];
+      const { icon = 'help-outline', color } = categories.find(({ id }) => id === input.categoryId) ?? {};
+      return {
+        icon,
+        color,
+        name: item || (kind === 'refund' ? 'Refund' : 'Expense'),
+        sum:
+          own && isAskedNext(own)
+            ? 'Asked next'
+            : amount && formatAmounts([{ amount: signed({ kind }, amount), currency }], home),
+        details: describeDetails(
+          { ...input, kind, day: answers.day && input.day, sharedBy: Object.keys(shares) },
+          names,
+        ),
+      };
+    },
+  );
 }

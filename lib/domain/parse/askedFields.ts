@@ -20,15 +20,17 @@ export function fieldsOf({ intent, spoken }: ParseResult): SpokenField[] {
   }
 }
 
-export const questionOf = (field: SpokenField): AskedField =>
-  field === 'item' ? 'category' : field === 'sharedBy' || field === 'payer' ? 'people' : field;
+const QUESTIONS: Record<SpokenField, AskedField> = {
+  ...{ amount: 'amount', currency: 'currency', payment: 'payment', category: 'category', date: 'date' },
+  ...{ item: 'category', sharedBy: 'people', payer: 'people', spread: 'date' },
+} as const;
 
 export function askedFields(result: ParseResult): AskedField[] {
   const { intent, handover, isItemUnclear } = result;
   const ask: AskedField[] = isAsked(intent) ? ['intent'] : [];
   for (const field of fieldsOf(result)) {
-    const isDoubtful = field === 'item' ? isItemUnclear : isAsked(result[field]);
-    if (isDoubtful && !ask.includes(questionOf(field))) ask.push(questionOf(field));
+    const isDoubtful = field === 'item' ? isItemUnclear : field !== 'spread' && isAsked(result[field]);
+    if (isDoubtful && !ask.includes(QUESTIONS[field])) ask.push(QUESTIONS[field]);
   }
   if (handover && (isAsked(handover.from) || isAsked(handover.to))) ask.push('people');
   return ask;

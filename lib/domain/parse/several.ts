@@ -3,13 +3,16 @@ import { ALTERNATIVES } from '@/lib/constants/vocabulary/clauses';
 import { CONJUNCTIONS } from '@/lib/constants/vocabulary/grammar';
 import { PEOPLE_WORDS } from '@/lib/constants/vocabulary/people';
 import { sumOf } from '@/lib/domain/money/decimal';
+import type { CurrencyCode } from '@/types/basics';
 import type { ExpenseReading, ParseContext, ParseResult } from '@/types/parse';
 import { readExpense, type ExpenseSentence } from './expense';
-import { withDefaultCurrency } from './money/currency';
+import { defaultCurrency, withDefaultCurrency } from './money/currency';
 import { Roster } from './people/names';
 import { doubted, isAsked, sure } from './reading';
 import { Sentence } from './text/sentence';
 import type { Span } from './text/tokens';
+
+type Clause = ParseResult['several'][number];
 
 const MOST_EXPENSES = 12;
 
@@ -43,11 +46,12 @@ function clausesAround(roster: Roster, prices: Span[]): Sentence[] {
 }
 
 /** What a clause leaves unsaid is what the sentence says once: "pizza 14 and salad 9 euros, card". */
-function completed(own: ExpenseReading, all: ExpenseReading[]): ExpenseReading {
+function completed(own: Clause, all: Clause[], usual: CurrencyCode): Clause {
   const from = (field: ExpenseReading['spoken'][number]) =>
     [own, ...all].find(({ spoken }) => spoken.includes(field)) ?? own;
   const { item, isItemUnclear, category } = from('item');
   const { day, date } = from('date');
+  const { currency } = from('currency');
   const { payer, asksWhatIPaidMeans } = from('payer');
   const { sharedBy } = from('sharedBy');
   // "Taxi 12 and a museum ticket 8 for Ana" may or may not mean her for both.
@@ -55,7 +59,8 @@ function completed(own: ExpenseReading, all: ExpenseReading[]): ExpenseReading {
   return {
     ...own,
     ...people,
-    currency: from('currency').currency,
+    // "Visa 30 dollars and taxi 300", where the taxi took baht.
+    currency: currency === own.currency || currency.value === usual ? currency : doubted(currency, usual),
     payment: from('payment').payment,
     item,
     isItemUnclear,
@@ -86,14 +91,15 @@ export function readSeveral(
   const clauses = clausesAround(new Roster(sentence, context), prices);
   // "Eight fifty" depends on the currency, which another clause may give.
   const said = whole.spoken.includes('currency') && whole.currency.value;
-  const readings = clauses.map(
-    (clause) => readExpense(clause, said ? withDefaultCurrency(context, said) : context).reading,
-  );
-  const [first = whole, ...rest] = readings.map((own) => completed(own, readings));
+  const readings = clauses.map((clause) => ({
+    ...readExpense(clause, said ? withDefaultCurrency(context, said) : context).reading,
+    transcript: clause.textOf({ start: clause.at(CONJUNCTIONS, 0), end: clause.length }),
+  }));
+  const [first, ...rest] = readings.map((own) => completed(own, readings, defaultCurrency(whole.day, context)));
   const isOneExpense =
     clauses.slice(1).some((clause) => clause.at(ALTERNATIVES, 0)) ||
     readings.some(({ amount, isItemUnclear }) => amount.value === null || isItemUnclear);
-  if (isOneExpense) return null;
+  if (!first || isOneExpense) return null;
   const isTotal = addsUp(first, rest) && readings.slice(1).every(({ category }) => isAsked(category));
   if (!isTotal) return { ...first, amount: doubted(first.amount, ...whole.amount.options), several: [first, ...rest] };
 

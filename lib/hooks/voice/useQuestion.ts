@@ -24,7 +24,7 @@ export interface Asking {
 }
 
 /** One waiting entry's questions. Each answer is stored as it is given, so closing the sheet loses nothing. */
-export function useQuestion(entryId: Id, choices: Choices, onDone: () => void) {
+export function useQuestion(entryId: Id, choices: Choices, onDone: (nextId?: Id) => void) {
   const { voice } = useServices();
   const waiting = useSyncExternalStore(voice.waiting.subscribe, () => voice.waiting.find(entryId));
   const [hasTried, setHasTried] = useState(false);
@@ -64,7 +64,7 @@ export function useQuestion(entryId: Id, choices: Choices, onDone: () => void) {
       const found = await voice.excess(entryId);
       if (found && found !== warning) return setExcess({ message: found, terms });
       await voice.save(entryId);
-      onDone();
+      onDone(voice.waiting.all().find(({ id }) => id.startsWith(`${entryId}.`))?.id);
     },
     { failure: 'Not saved.', isInline: true },
   );

@@ -31,6 +31,8 @@ async function changeExpense(
   const changes = changesOf(entry, before, context);
   const after = { ...before, ...changes };
   const detail = describeChange(before, after, context);
+  const excess = await expenses.excessIfSaved(entry.tripId, before.id, after);
+  if (excess) throw new Refusal(`That would refund more than was paid. ${excess}`);
   if (detail) await expenses.edit(before.id, changes);
   // With the rate that it had. Its position may have arrived since.
   const { lat, lng, placeName, ...former } = before;
@@ -133,7 +135,9 @@ function changeBudget(
 }
 
 async function changeRecorded(parts: Parts, entry: Entry, id: Id, context: TripContext): Promise<Changed> {
-  const old = await parts.repository.read((ledger) => recordedById(ledger, entry.tripId, id));
+  const old = await parts.repository.read((ledger) =>
+    recordedById(ledger, entry.tripId, id, entry.heard.reference?.personIds),
+  );
   if (!old) throw new Refusal('That entry has been deleted. Choose again.');
   if ('expense' in old) return changeExpense(parts, entry, old.expense, context);
   if (!entry.heard.spoken.every((field) => OF_MOVED_MONEY.includes(field))) {

@@ -24,6 +24,21 @@ describe('an expense', () => {
     ]);
   });
 
+  test('whose own currency is in doubt is asked after the other is saved', async () => {
+    const { say, answer, voice, prices } = await after(['lunch 100 baht cash']);
+    await answer(await say('visa 30 dollars cash and taxi 300 cash'));
+    expect(await prices()).toEqual(['100 THB', '30 USD']);
+    expect(voice.waiting.all()).toMatchObject([{ asked: ['currency'], heard: { transcript: 'taxi 300 cash' } }]);
+  });
+
+  test('after a withdrawal in the same breath is not lost', async () => {
+    const { say, list } = await setUpVoice();
+    expect(await say('took out 100 euros and bought lunch for 9 cash')).toMatchObject({
+      answers: { item: 'Lunch', typedAmount: '9' },
+    });
+    expect(await list('exchanges')).toMatchObject([{ gotAmount: '100', gaveAmount: '100' }]);
+  });
+
   test('paid by two is their two parts, and never the total as well', async () => {
     const { say, answer, list } = await setUpVoice(TEAM);
     await answer(await say('dinner 70 card, Ana paid 5 and Ben paid 65'));
@@ -110,6 +125,11 @@ describe('a change', () => {
     ['actually that was cash', 'Card → Cash', { paymentMethodId: 'cash' }],
     ['that was yesterday', 'Today → Yesterday', { day: '2026-06-09' }],
     ['that was for everyone', 'Ana → Everyone', { shares: { Sam: '1', Ana: '1', Ben: '1' } }],
+    ['that was for Ben too', 'Ana → Ana, Ben', { shares: { Ana: '1', Ben: '1' } }],
+    ['that was for Ben instead of Ana', 'Ana → Ben', { shares: { Ben: '1' } }],
+    ['take Ana off that', 'Ana → Unassigned', { splitMode: 'equal' }],
+    ['reduce the lunch by 5', '€15.00 → €10.00', { amount: '10' }],
+    ['spread the lunch over four nights', 'One day → Over 4 days', { item: 'Lunch', spread: { to: '2026-06-13' } }],
     ['add Ben to that', 'Ana → Ana, Ben', { shares: { Ana: '1', Ben: '1' } }],
   ])('“%s” shows %s, and is undone whole', async (sentence, title, fields) => {
     const { tell, list } = await after(['taxi 9 euros cash', 'lunch for Ana 15 euros card'], TEAM);
@@ -145,6 +165,45 @@ describe('a change', () => {
     const before = await prices();
     await tell('make that 250');
     expect([await list(kind), await prices()]).toMatchObject([[fields], before]);
+  });
+
+  test.each(['change Ben’s payment to 10', 'change the card one to 10', 'change the one before that to 10'])(
+    '“%s” asks which',
+    async (sentence) => {
+      const { say } = await after(['Ben paid me back 5', 'lunch 15 euros card', 'dinner 30 euros cash'], TEAM);
+      expect((await say(sentence)).asked).toEqual(['target']);
+    },
+  );
+
+  test('finds its entry by the old amount, and one giver among several by name', async () => {
+    const said = [
+      'everyone put 600 in the fund',
+      'coffee 5 euros cash',
+      'museum 12 euros card',
+      'that was 6 not 5',
+      'change Ben’s dues to 300',
+    ];
+    const { prices, list } = await after(said, TEAM);
+    expect([await prices(), (await list('handovers')).map(({ amount }) => amount)]).toEqual([
+      ['12 EUR', '6 EUR'],
+      ['600', '600', '300'],
+    ]);
+  });
+
+  test('of “that” is of whatever was last spoken of', async () => {
+    const { say, prices } = await after([
+      'ramen 9 euros cash',
+      'museum 15 euros card',
+      'change the ramen to 10',
+      'no make that 11',
+    ]);
+    const taxi = await say('taxi 20 euros');
+    expect([await say('make that 22'), await prices()]).toEqual([taxi, ['11 EUR', '15 EUR']]);
+  });
+
+  test('cannot make a refund more than was paid', async () => {
+    const { tell } = await after(['hotel 200 euros card', 'hotel refund 50 euros']);
+    expect((await tell('make that 500')).detail).toContain('more than was paid');
   });
 
   test('leaves an amount that the card’s charge or exact parts depend on to the form', async () => {

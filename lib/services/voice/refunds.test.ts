@@ -47,10 +47,13 @@ test('one that several expenses fit is saved only once the user has said which',
   expect(await save()).toMatchObject({ kind: 'refund', refundOf: hotel.id, amount: '20' });
 });
 
-test('a shared word alone ties it to nothing', async () => {
-  const { entry } = await afterHotel('refund 20 euros for the taxi to the hotel');
-  expect(entry.asked).toContain('target');
-});
+test.each(['refund 20 euros for the taxi to the hotel', 'lunch box refunded 20 euros'])(
+  'a shared word does not tie “%s” to anything',
+  async (sentence) => {
+    const { entry } = await afterHotel(sentence);
+    expect(entry.asked).toContain('target');
+  },
+);
 
 test('another currency than the expense’s is put to the user, and a spoken payment is kept', async () => {
   const { entry, save } = await afterHotel('hotel refund 20 pounds cash');

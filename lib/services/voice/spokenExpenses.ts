@@ -1,6 +1,6 @@
 import { answersForHere } from '@/lib/domain/entry/defaultCurrency';
 import { expenseIdOf, expensesOf, habitsOf } from '@/lib/domain/entry/expenses';
-import { openQuestions } from '@/lib/domain/entry/answers';
+import { isAskedNext, openQuestions } from '@/lib/domain/entry/answers';
 import { Refusal } from '@/lib/domain/errors';
 import type { Id } from '@/types/basics';
 import type { Entry } from '@/types/entry';
@@ -39,6 +39,8 @@ export function createSpokenExpenses({ repository, expenses }: Parts, { whereabo
       const here = await whereabouts();
       const habits = habitsOf(entry, context.trip);
       for (const [index, input] of (await inputsOf(entry, context)).entries()) {
+        const own = answers.keepsAllPrices && heard.several[index];
+        if (own && isAskedNext(own)) continue;
         const added = { id: entry.id, tripId, currency: input.currency };
         await expenses.add(tripId, input, {
           id: expenseIdOf(entry, index),

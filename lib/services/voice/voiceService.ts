@@ -1,132 +1,26 @@
-import {
-  alsoAsking,
-  newEntry,
-  withAmount,
-  withAnswers,
-  withCurrency,
-  withoutDeleted,
-} from '@/lib/domain/entry/answers';
-import { priceOf, problemsOf } from '@/lib/domain/entry/problems';
-import { describeRecorded, screenOf } from '@/lib/domain/entry/recorded';
-import { messageOf, Refusal } from '@/lib/domain/errors';
+import { alsoAsking, newEntry, withAmount, withCurrency } from '@/lib/domain/entry/answers';
+import { Refusal } from '@/lib/domain/errors';
 import type { Core } from '@/lib/services/core';
 import type { CurrencyCode, Id } from '@/types/basics';
-import type { Entry, Logged, Recorded, Reply } from '@/types/entry';
+import type { Entry, Logged, Recorded } from '@/types/entry';
 import type { Intent } from '@/types/parse';
 import type { SpeechHints, Utterance } from '@/types/speech';
-import { saveChange } from './changes';
 import type { TripContext } from './context';
-import { saveExchange, saveHandover } from './movements';
+import { createConversation } from './conversation';
 import type { VoiceParts } from './parts';
-import { answerQuestion } from './questions';
-import { createReplies } from './replies';
-import { createSpokenExpenses } from './spokenExpenses';
-import { findTargets, withRefunded, withTarget } from './targets';
 import { createUnderstanding, loadLanguage } from './understanding';
 import { createWaitingEntries } from './waitingEntries';
 
 const TYPED = { transcripts: undefined, ending: 'whole' } as const;
 
 export function createVoiceService(core: Core, services: VoiceParts) {
-  const { repository, clock, newId } = core;
-  const parts = { ...core, ...services };
+  const { clock, newId } = core;
   const understanding = createUnderstanding(core);
   const { contextAt, reread } = understanding;
   const waiting = createWaitingEntries(core);
-  const spoken = createSpokenExpenses(parts, understanding);
-  const replies = createReplies(parts);
+  const conversation = createConversation({ ...core, ...services }, understanding, waiting);
+  const { carryOut, store, keep, readAs, aimed, changing, spoken } = conversation;
   let revising: Promise<unknown> = Promise.resolve();
-
-  async function store(entry: Entry, context: TripContext) {
-    const [problem] = Object.values(problemsOf(entry));
-    if (problem || withoutDeleted(entry, context) !== entry)
-      throw new Refusal(problem ?? 'Something that it names has been deleted.');
-    const { exchange, handover } = entry.answers;
-    const price = priceOf(entry.answers);
-    if (entry.heard.change) replies.give(entry, await saveChange(parts, entry, context));
-    else if (exchange && price) replies.give(entry, await saveExchange(parts, entry, price, context));
-    else if (handover && price) replies.give(entry, await saveHandover(parts, entry, price, context));
-    else await spoken.save(entry, context);
-  }
-
-  async function keep(entry: Entry, problem: string | null): Promise<Logged> {
-    const unkept = await waiting.add(entry).then(
-      () => null,
-      () => 'This device’s storage is failing, so answer before you close the app.',
-    );
-    return { entryId: entry.id, problem: problem ?? unkept };
-  }
-
-  const readAs = async (entry: Entry, intent: Intent, currency?: CurrencyCode) =>
-    newEntry(
-      { ...entry, heard: await reread(entry, intent, currency) },
-      (await contextAt(entry.tripId, entry.moment)).homeCurrency,
-    );
-
-  /** "Make that eight fifty" is read in the currency of the entry that it changes. */
-  async function changing(entry: Entry, { id, currency }: Recorded): Promise<Entry> {
-    const read = await readAs(entry, 'change', currency);
-    const stillAsked = entry.asked.filter((question) => question === 'intent' || question === 'target');
-    return alsoAsking(
-      withAnswers({ ...read, heard: { ...read.heard, intent: entry.heard.intent } }, { targetId: id }),
-      stillAsked,
-    );
-  }
-
-  /** With what it is for, where the ledger says. */
-  async function aimed(entry: Entry): Promise<Entry> {
-    const { intent, change, reference } = entry.heard;
-    if (intent.value === 'refund') return repository.read((ledger) => withRefunded(ledger, entry));
-    if (!change) return entry;
-    const { target } = await repository.read((ledger) => findTargets(ledger, entry));
-    return target ? changing(entry, target) : withTarget(entry, reference ? null : change.budgetOf);
-  }
-
-  /** Writes nothing. A sentence with a sum in it can still be taken for an expense. */
-  function reply(entry: Entry, given: Reply): null {
-    const logAnyway = async () => carryOut(await readAs(entry, 'expense'), await contextAt(entry.tripId));
-    const mayBeExpense = entry.heard.intent.value === 'none' || entry.heard.amount.value !== null;
-    replies.give(entry, { ...given, logAnyway: mayBeExpense ? logAnyway : undefined });
-    return null;
-  }
-
-  async function carryOut(said: Entry, context: TripContext): Promise<Logged> {
-    const { heard } = said;
-    const quoted = `“${heard.transcript}”`;
-    if (heard.intent.value === 'none') return reply(said, { kind: 'nothing', title: 'Nothing saved', detail: quoted });
-    if (heard.query) return reply(said, await answerQuestion(parts, heard, context));
-    if (heard.reference?.isUndo && (await replies.undoChange(said))) return null;
-    const { matches = [], target = undefined } = heard.reference
-      ? await repository.read((ledger) => findTargets(ledger, said))
-      : {};
-    const [first] = matches;
-    if (heard.reference && !first) return reply(said, { kind: 'nothing', title: 'No such entry', detail: quoted });
-    if (heard.intent.value === 'delete') return { toDelete: target ? [target] : matches };
-    if (first && heard.spoken.length === 0) {
-      const title = describeRecorded(first, context.people, context.trip);
-      return reply(said, {
-        kind: 'answer',
-        title,
-        detail: 'Say what it should be, or open it.',
-        opens: screenOf(first),
-      });
-    }
-    const entry = await aimed(said);
-    if (entry.asked.length > 0) return keep(entry, null);
-    if (await spoken.excess(entry, context)) return keep(alsoAsking(entry, ['amount']), null);
-    try {
-      await store(entry, context);
-      return null;
-    } catch (error) {
-      if (!heard.change || !(error instanceof Refusal)) return keep(entry, `Not saved. ${messageOf(error)}`);
-      return reply(said, {
-        kind: 'nothing',
-        title: 'Nothing changed',
-        detail: error.message,
-        opens: target ? screenOf(target) : { screen: 'Budget' },
-      });
-    }
-  }
 
   /** Carries out a sentence that leaves no doubt, and keeps any other until its questions are answered. */
   async function log(tripId: Id, said: string | Utterance, moment = clock.now()): Promise<Logged> {
@@ -136,10 +30,12 @@ export function createVoiceService(core: Core, services: VoiceParts) {
     const heard = typeof said === 'string' ? parse(said, context) : parseSpeech(said.transcripts, context);
     if (heard.problem) throw new Refusal(heard.problem);
     const isCutOff = ending === 'cutOff' || (ending === 'unsettled' && mayGrow(heard, context));
-    return carryOut(
-      newEntry({ id: newId(), tripId, moment, country, heard, transcripts, isCutOff }, context.homeCurrency),
-      context,
-    );
+    const entryOf = (words: Pick<Entry, 'heard' | 'transcripts'>) =>
+      newEntry({ id: newId(), tripId, moment, country, isCutOff, ...words }, context.homeCurrency);
+    const next = heard.next
+      ? await keep(alsoAsking(entryOf({ heard: parse(heard.next, context, 'expense') }), ['amount']))
+      : null;
+    return (await carryOut(entryOf({ heard, transcripts }), context)) ?? next;
   }
 
   /** Answers that read the sentence again take turns, and a save waits for them. */
@@ -161,7 +57,7 @@ export function createVoiceService(core: Core, services: VoiceParts) {
   return {
     log,
     waiting,
-    onReply: replies.subscribe,
+    onReply: conversation.onReply,
     undo: spoken.undo,
 
     /** Puts a sentence from a backup among the waiting ones. False when it is there already. */

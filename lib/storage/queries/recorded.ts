@@ -16,10 +16,11 @@ function ofExpense(expense: Expense): Recorded {
   return { id, day, createdAt, amount, currency, expense };
 }
 
-/** Exchanges, and money handed over, with what several people put in at once as one. */
-async function movements(ledger: Reader, tripId: Id): Promise<Recorded[]> {
+/** Exchanges, and money handed over, with what several people put in at once as one. `personIds` narrows that to theirs. */
+async function movements(ledger: Reader, tripId: Id, personIds: Id[]): Promise<Recorded[]> {
   const together = new Map<string, [Handover, ...Handover[]]>();
   for (const handover of await ledger.list('handovers', tripId)) {
+    if (!personIds.every((id) => id === handover.fromId || id === handover.toId)) continue;
     const key = [handover.createdAt, handover.toId, handover.amount, handover.currency, handover.day].join();
     if (!together.get(key)?.push(handover)) together.set(key, [handover]);
   }
@@ -63,8 +64,8 @@ async function expensesLike(
 
 /** What a sentence may be pointing at, the latest made first. They are `isExact` if they fit all that it says. */
 export async function findRecorded(ledger: Reader, tripId: Id, reference: Reference) {
-  const { words, day, amount } = reference;
-  const moved = (await movements(ledger, tripId)).filter(
+  const { words, day, amount, personIds } = reference;
+  const moved = (await movements(ledger, tripId, personIds)).filter(
     (each) => each.day === (day ?? each.day) && each.amount === (amount ?? each.amount),
   );
   const latest = (found: Recorded[], isExact: boolean) => ({
@@ -92,7 +93,12 @@ export async function findRecorded(ledger: Reader, tripId: Id, reference: Refere
   );
 }
 
-export async function recordedById(ledger: Reader, tripId: Id, id: Id): Promise<Recorded | undefined> {
+export async function recordedById(
+  ledger: Reader,
+  tripId: Id,
+  id: Id,
+  personIds: Id[] = [],
+): Promise<Recorded | undefined> {
   const expense = await ledger.get('expenses', id);
-  return expense ? ofExpense(expense) : (await movements(ledger, tripId)).find((each) => each.id === id);
+  return expense ? ofExpense(expense) : (await movements(ledger, tripId, personIds)).find((each) => each.id === id);
 }

@@ -27,7 +27,8 @@ export const HANDOVER = {
     (received, got) SUM ${upTo(2)}from ${upTo(2)}(${DONOR})$, raised SUM, (received, got) ${upTo(3)}(donation, grant, sponsorship), received ${upTo(3)}gift, (donation, gift, grant) ${upTo(3)}came in,
     ${START}${upTo(4)}(${DONOR}, someone, somebody) (back home , just , has , have , also , kindly )*(donated, gave, sent, wired, contributed, raised, gifted, granted, brought in, supported, blessed, sponsored) (us , with , through , over , the team , another , a , an extra )*SUM`,
   /** Whether it was given or got is open. */
-  mayBeGift: `(donation, grant, sponsorship) ${upTo(3)}from (?!FUND, my own, my pocket, NAME, EVERYONE, us, the team)`,
+  mayBeGift: `(donation, grant, sponsorship) ${upTo(3)}from (?!FUND, my own, my pocket, NAME, EVERYONE, us, the team),
+    ^(?!(i, we, just, and, also, DAY, NAME, EVERYONE, FUND, the team))[^ ]+ ${upTo(3)}(?<!(i, we, just) )donated (another )?SUM( cash)?$`,
   team: "we, we've, us, (the, our) (team, group, trip, mission)",
   me: "i, me, myself, i've",
   /** After a possessive, these make its owner the giver: "Paul's dues", "Ben's paid me". */
@@ -41,6 +42,7 @@ export const HANDOVER = {
   /** May stand between a verb and what it governs. */
   between:
     'back, over, up, another, an, a, the, her, his, their, my, our, extra, about, also, just, each, all, both, cash, leftover, remaining, last, more, first, second, final, trip, team, of, in, money, share, other, float, advance, loan, myself, him, them, up, finally',
+  ownMoney: 'my own, own money, my pocket, personally',
   each: 'each, apiece, a head, per person, EVERYONE, both, all',
   everyone: 'we (all, each), each of us, every one of us, each person, each member',
   purpose: 'for, towards?, to cover',

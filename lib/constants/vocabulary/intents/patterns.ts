@@ -52,3 +52,6 @@ export const IN_ANY_PURCHASE = `cash, card, credit, debit, visa, amex, mastercar
 
 /** Before any thing is named, these may lead to whom money went. */
 export const TO_OR_FROM = 'to, into, in, from, out of, off';
+
+/** After money that bought nothing, this opens a purchase. */
+export const THEN_BOUGHT: Pattern = `(and, then) (then )?(i , we )?(bought, spent, paid, had, grabbed, took a, got a) ${upTo(6)}SUM`;

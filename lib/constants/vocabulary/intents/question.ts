@@ -17,6 +17,9 @@ export const QUESTION = {
   conversion: `${START}SUM (in, into, to) [^ ]+( [^ ]+)?( please)?$`,
   dues: 'dues, paid (in, into), put (in, into), contributed, chipped in',
   balance: `owe, owes, owed, owing, settle, settled, square, even, (my, NAME's) (balance, share), balances, (NAME's, NAME), (get, gets, getting) back`,
+  /** Between two people, only the plan can say. */
+  betweenTwo: '(i, NAME) (still )?owes? (to )?(NAME, me)',
+  own: 'i, me, my',
   anyone: "who, whom, who's, anyone, anybody, EVERYONE, balances, we",
   fund: 'FUND',
   cash: `(cash, wallet, pocket, on me, on hand)`,
@@ -25,7 +28,8 @@ export const QUESTION = {
   spent: `spent, spend, spending, total, totals, damage, cost, costs, gone, blown, dropped, come to, (are we, am i) at, ${START}how much`,
   search: `find, search, look (up, for), (pull, bring) up, show, list, when, where, where's, (did, have) ${WE} (already , ever )?(log, logged, add, added, enter, entered, record, recorded, put in, pay, paid), (much, what) (was, were, did)`,
   /** Figures that no card gives. */
-  beyond: 'average, biggest, largest, most, least, cheapest, dearest, per, each, weather, time, rate, why',
+  beyond: `average, averaging, biggest, largest, most, least, cheapest, dearest, per, each, weather, time, rate, why, without, except, excluding, apart, besides, not,
+    before, since, after, until, between, than, compared, withdraw, withdrew, withdrawn, month, weekend, tomorrow`,
   spending: 'spent, spend, spending, paid, pay',
   worth: `(much is, much are, what's, whats, what is, convert) SUM, SUM (is, equals, worth)`,
   today: 'today, tonight',

@@ -13,8 +13,9 @@ export const budget: IntentReader = {
   read(outline) {
     const { sentence, context, sums } = outline;
     const named = namedCategory(sentence, context)?.value ?? (outline.says(BUDGET.whole) ? WHOLE_TRIP : null);
+    const atHome = withDefaultCurrency(context, context.homeCurrency);
     return {
-      ...outline.moneyAt(sums[sums.length - 1], withDefaultCurrency(context, context.homeCurrency)),
+      ...(outline.says(BUDGET.fromTo) ? outline.moneyAt(sums[1], atHome) : outline.money(sums[0], atHome)),
       spoken: ['amount', 'currency'],
       change: {
         sharers: 'replace',

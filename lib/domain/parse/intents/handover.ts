@@ -1,30 +1,13 @@
 import { HANDOVER } from '@/lib/constants/vocabulary/intents/handover';
-import { UNREAL, type Pattern } from '@/lib/constants/vocabulary/intents/patterns';
+import { UNREAL } from '@/lib/constants/vocabulary/intents/patterns';
 import type { Id } from '@/types/basics';
-import { FUND, OUTSIDE } from '@/types/people';
+import type { Reading } from '@/types/parse';
+import { FUND } from '@/types/people';
 import { doubted, doubtful, sure, unknown } from '../reading';
-import type { Span } from '../text/tokens';
-import type { IntentReader } from './intent';
-import { matches } from './expressions';
+import { isMember, readEnds, type Ends } from './handoverEnds';
+import type { Evidence, IntentReader } from './intent';
 import type { Outline } from './outline';
 
-/** Who stands at some places of the outline. A stranger is a pronoun, or a name that is not the trip's. */
-interface Party extends Span {
-  kind: 'people' | 'fund' | 'me' | 'team' | 'stranger' | 'outside';
-  ids: Id[];
-  isUnsure?: boolean;
-}
-
-interface Ends {
-  from?: Party;
-  to?: Party;
-  /** A thing was given, and not money: "gave Ana a cake, 20 euros". */
-  isPurchase: boolean;
-  /** Between the verb, the sum and the receiver stands a word that nothing explains. */
-  hasLeftover: boolean;
-}
-
-const NO_NAMES = [HANDOVER.giving, HANDOVER.taking, HANDOVER.toFund, HANDOVER.gift, HANDOVER.donor].join(', ');
 const ANY_PARTY = [
   "NAME, NAME's, FUND, EVERYONE, me, us, team",
   HANDOVER.lending,
@@ -34,146 +17,6 @@ const ANY_PARTY = [
   HANDOVER.gift,
   HANDOVER.donor,
 ].join(', ');
-const NOWHERE = { start: 0, end: 0 };
-const THE_FUND: Party = { ...NOWHERE, kind: 'fund', ids: [FUND] };
-
-const meOf = ({ context: { mePersonId } }: Outline, span = NOWHERE): Party => ({
-  ...span,
-  kind: 'me',
-  ids: mePersonId ? [mePersonId] : [],
-});
-
-function oneAt(outline: Outline, start: number): Party | null {
-  const { sentence, slots, everyone } = outline;
-  const slot = slots[start];
-  if (!slot) return null;
-  const span = { start, end: start + 1 };
-  const opens = (pattern: Pattern) => outline.find(`^(${pattern})`, start);
-  const isPossessive = slot.word.endsWith("'s") && !opens(`NAME's ${HANDOVER.possessed}`);
-  if (slot.ids)
-    return isPossessive
-      ? null
-      : { ...span, kind: slot.word === 'FUND' ? 'fund' : 'people', ids: slot.ids, isUnsure: slot.isUnsure };
-  const all = opens(HANDOVER.everyone);
-  if (all) return { ...all, kind: 'people', ids: everyone };
-  if (outline.is(start, HANDOVER.me)) return meOf(outline, span);
-  const team = opens(HANDOVER.team);
-  if (team) return { ...team, kind: 'team', ids: [] };
-  const isName =
-    sentence.isUnknown(slot.start) &&
-    sentence.isCapitalised(slot.start) &&
-    !outline.is(start - 1, 'the, a') &&
-    !(outline.is(start + 1, 'NAME') && sentence.runsOn(slot.end)) &&
-    !outline.is(start, NO_NAMES);
-  return isName || opens(HANDOVER.unnamed) ? { ...span, kind: 'stranger', ids: [] } : null;
-}
-
-/** "Ana, Ben and I". */
-function partyAt(outline: Outline, start: number): Party | null {
-  let party = oneAt(outline, start);
-  while (party && party.kind !== 'fund') {
-    const isJoined = outline.is(party.end, 'and, &');
-    const next = oneAt(outline, party.end + (isJoined ? 1 : 0));
-    if (!next || next.kind === 'fund' || (!isJoined && (next.kind !== 'people' || party.kind === 'me'))) break;
-    const isUnsure = party.isUnsure || next.isUnsure || party.ids.length === 0 || next.ids.length === 0;
-    party = { start, end: next.end, kind: 'people', ids: [...party.ids, ...next.ids], isUnsure };
-  }
-  return party;
-}
-
-function partiesOf(outline: Outline): Party[] {
-  const parties: Party[] = [];
-  for (let place = 0; place < outline.slots.length;) {
-    const party = partyAt(outline, place);
-    if (party) parties.push(party);
-    place = party?.end ?? place + 1;
-  }
-  return parties;
-}
-
-const isMember = (party?: Party) => party !== undefined && ['people', 'fund', 'me'].includes(party.kind);
-
-/** The giver and the receiver, by the verb's direction and each party's preposition. */
-function findEnds(outline: Outline): Ends {
-  const [sum = outline.slots.length] = outline.sums;
-  const [giving, taking] = [outline.find(HANDOVER.giving), outline.find(HANDOVER.taking)];
-  const isTaken = taking !== null && taking.start <= (giving?.start ?? Infinity);
-  const verb = isTaken ? taking : giving;
-  const parties = partiesOf(outline).filter(({ start }) => start !== verb?.start);
-  const ledBy = (pattern: Pattern) => {
-    const led = parties.filter(({ start }) => matches(outline.textOf(0, start), `(${pattern})$`));
-    return led.find(isMember) ?? led[0];
-  };
-  const isBridged = (start: number, end: number) =>
-    start <= end && matches(`${outline.textOf(start, end)} `.trimStart(), `^((${HANDOVER.between}) )*$`);
-  const [source, goal] = [ledBy(HANDOVER.from), ledBy(HANDOVER.to)];
-  const before = parties.filter((party) => party.end <= (verb?.start ?? sum) && party !== source && party !== goal);
-  const subject = before.filter(isMember).pop() ?? before.pop();
-  const object =
-    verb &&
-    parties.find(
-      (party) =>
-        party !== source && (isBridged(verb.end, party.start) || (party.start === sum + 1 && party.kind === 'fund')),
-    );
-  const hasOtherSubject =
-    verb !== null &&
-    !subject &&
-    (object?.kind === 'me' || outline.sentence.hasContent(outline.tokensOf({ start: 0, end: verb.start })));
-  const actor = subject ?? (hasOtherSubject || !verb ? undefined : meOf(outline));
-  // "Put in 18 for the tram" asks for an entry.
-  const isPaidIn =
-    outline.says(HANDOVER.paidIn) && !outline.hasThing() && (outline.context.hasFund || subject?.kind === 'people');
-  const implied = isPaidIn || outline.says(HANDOVER.toFund) ? THE_FUND : undefined;
-  const receiver = object ?? goal;
-  const bought = {
-    start: verb && verb.start < sum ? verb.end : 0,
-    end: Math.min(sum, outline.find(HANDOVER.purpose, receiver?.end ?? sum)?.start ?? sum),
-  };
-  const hasLeftover =
-    outline.sums.length > 0 &&
-    outline.slots
-      .slice(verb?.end ?? 0, !object && goal?.kind === 'people' ? Math.max(goal.start, bought.end) : bought.end)
-      .some(
-        ({ start, word }) =>
-          outline.sentence.isContent(start) &&
-          !outline.sentence.isCapitalised(start) &&
-          !matches(word, `${NO_NAMES}, ${HANDOVER.between}, ${HANDOVER.from}, ${HANDOVER.to}, out`),
-      );
-  const isPurchase =
-    (hasLeftover || bought.start === 0 || outline.sums.length === 0) &&
-    outline.hasThing(bought) &&
-    !outline.says(HANDOVER.gift);
-  if (isTaken) return { from: source, to: (goal?.kind === 'fund' ? goal : implied) ?? actor, isPurchase, hasLeftover };
-  const to = isMember(receiver)
-    ? receiver
-    : (implied ?? receiver ?? (outline.says(HANDOVER.back) && subject?.kind === 'people' ? meOf(outline) : undefined));
-  return {
-    from: source?.kind === 'fund' || (isMember(source) && !subject) || !actor ? source : actor,
-    to,
-    isPurchase,
-    hasLeftover,
-  };
-}
-
-/** A gift from outside can only go to the fund, and "us" is the fund where there is one. */
-function readEnds(outline: Outline): Ends {
-  const { hasFund } = outline.context;
-  const ends = findEnds(outline);
-  const { from, to, isPurchase } = ends;
-  const isGift = outline.says(HANDOVER.giftReceived) || outline.says(HANDOVER.donor) || outline.says(HANDOVER.gift);
-  const isToTeam = to?.kind === 'team' || to?.kind === 'fund';
-  const isFromOutside =
-    !isMember(from) &&
-    from?.kind !== 'team' &&
-    !outline.says(HANDOVER.returned) &&
-    (outline.says(HANDOVER.giftReceived) ||
-      outline.says(HANDOVER.mayBeGift) ||
-      (isToTeam && (isGift || (hasFund && to.kind === 'team' && !isPurchase && !outline.says(HANDOVER.taking)))));
-  if (isFromOutside) return { ...ends, from: { ...NOWHERE, kind: 'outside', ids: [OUTSIDE] }, to: THE_FUND };
-  const asTeam = (party?: Party) =>
-    party?.kind === 'team' ? { ...(hasFund ? THE_FUND : meOf(outline)), isUnsure: true } : party;
-  return { ...ends, from: asTeam(from), to: asTeam(to) };
-}
 
 /** What it was for, or who made a gift. */
 function noteOf(outline: Outline, isGift: boolean): string {
@@ -190,72 +33,88 @@ function noteOf(outline: Outline, isGift: boolean): string {
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
+function isMoneyHandedOver(outline: Outline, { from, to }: Ends): boolean {
+  if (isMember(from) && isMember(to)) return from?.kind !== to?.kind || from?.kind === 'people';
+  if (to?.kind === 'fund') return from?.kind !== 'team';
+  if (outline.says(HANDOVER.lending) && !outline.says(HANDOVER.returned)) return true;
+  const isRepaid = outline.says(HANDOVER.back);
+  if (from?.kind === 'stranger' || to?.kind === 'stranger') {
+    return isRepaid || outline.says(HANDOVER.lending) || (to?.kind === 'me' && outline.says(HANDOVER.toMe));
+  }
+  return isRepaid && to?.kind === 'me' && outline.context.people.length > 0 && !outline.hasThing();
+}
+
+/** "The police gave us a 200 quetzal fine" is no gift. */
+function weighGift(outline: Outline, { hasLeftover }: Ends): Evidence {
+  if (outline.says(HANDOVER.giftReceived) || outline.says('FUND')) return 'sure';
+  const after = outline.slots[(outline.sums[0] ?? -2) + 1];
+  if (hasLeftover || (after && outline.sentence.continuesAt(after.start))) return 'possible';
+  return outline.says(HANDOVER.mayBeGift) ? 'likely' : 'sure';
+}
+
+function weighEnds(outline: Outline, ends: Ends): Evidence {
+  const { from, to, isPurchase, hasLeftover } = ends;
+  const isFromNobody = !isMember(from) && outline.context.people.length > 0 && !outline.hasThing();
+  if (isFromNobody && outline.says(HANDOVER.gaveBack)) return 'likely';
+  if (isPurchase || !isMoneyHandedOver(outline, ends)) return null;
+  if (from?.kind === 'outside') return weighGift(outline, ends);
+  // "Took 200 from the fund for cement" may be what the cement cost.
+  const isTaken = from?.kind === 'fund' && to?.kind === 'me' && !outline.findAny([HANDOVER.lending, HANDOVER.back]);
+  if (isTaken && outline.hasThing()) return 'possible';
+  return hasLeftover ? 'likely' : 'sure';
+}
+
+function readGivers(outline: Outline, { from, to }: Ends): Reading<Id[]> {
+  if (!from?.ids.length) return unknown();
+  const { hasFund, iPaidMeans } = outline.context;
+  const givers = from.ids.filter((id) => from.ids.length === 1 || !to?.ids.includes(id));
+  const isOneName = from.end - from.start === 1 && outline.is(from.start, "NAME, NAME's");
+  if (from.isUnsure) return isOneName ? unknown(givers.map((id) => [id])) : doubtful([givers]);
+  // A treasurer's "I" is often the fund.
+  const mayBeFund =
+    from.kind === 'me' && to?.kind !== 'fund' && hasFund && (iPaidMeans === 'fund' || outline.says(HANDOVER.toFund));
+  return mayBeFund && !outline.says(HANDOVER.ownMoney) ? doubtful([[FUND], givers]) : sure(givers);
+}
+
+function readTaker(outline: Outline, { from, to }: Ends): Reading<Id> {
+  const [takers, givers] = [to?.ids ?? [], from?.ids ?? []];
+  const [taker] = takers;
+  if (!taker || takers.length > 1) return unknown(takers);
+  // "Took 50 from the fund and gave it to Ana" names one more than the two ends.
+  const others = outline.slots
+    .slice(0, outline.find(HANDOVER.purpose, outline.sums[0])?.start)
+    .flatMap(({ ids = [], word }) => (word === "NAME's" ? [] : ids))
+    .filter((id) => id !== taker && !givers.includes(id));
+  return to?.isUnsure || others.length > 0 || givers.join() === taker ? doubtful([taker, ...others]) : sure(taker);
+}
+
 /** Money that changes hands within the team, or comes to its fund. */
 export const handover: IntentReader = {
   intent: 'handover',
   cues: [HANDOVER.giving, HANDOVER.taking, HANDOVER.toFund, HANDOVER.giftReceived],
   weigh(outline) {
-    if (!outline.says(ANY_PARTY)) return null;
-    const { from, to, isPurchase, hasLeftover } = readEnds(outline);
-    const isLoan = outline.says(HANDOVER.lending) || outline.says(HANDOVER.back);
-    const isWithin = isMember(from) && isMember(to) && (from?.kind !== to?.kind || from?.kind === 'people');
-    const isWithStranger =
-      [from, to].some((party) => party?.kind === 'stranger') &&
-      (isLoan || to?.kind === 'fund' || (to?.kind === 'me' && to.end > 0 && outline.says(HANDOVER.toMe)));
-    const isRepaid =
-      to?.kind === 'me' && outline.says(HANDOVER.back) && outline.context.people.length > 0 && !outline.hasThing();
-    const isOpen =
-      (to?.kind === 'fund' && !from) ||
-      isRepaid ||
-      (outline.says(HANDOVER.lending) && !outline.says(HANDOVER.returned));
-    if (!isWithin && outline.says(HANDOVER.gaveBack) && outline.context.people.length > 0 && !outline.hasThing())
-      return 'likely';
-    if (isPurchase || !(isWithin || isWithStranger || isOpen || from?.kind === 'outside')) return null;
-    // "Took 200 from the fund for cement" may be what the cement cost.
-    if (from?.kind === 'fund' && to?.kind === 'me' && !isLoan && outline.hasThing()) return 'possible';
-    const isPlainGift = outline.says(HANDOVER.giftReceived) || outline.says('FUND');
-    if (from?.kind === 'outside' && !isPlainGift && hasLeftover) return 'possible';
-    const isUnsure = from?.kind === 'outside' ? !isPlainGift && outline.says(HANDOVER.mayBeGift) : hasLeftover;
-    return isUnsure || outline.says(UNREAL) || outline.context.people.length === 0 ? 'likely' : 'sure';
+    const evidence = outline.says(ANY_PARTY) ? weighEnds(outline, readEnds(outline)) : null;
+    return evidence === 'sure' && (outline.says(UNREAL) || outline.context.people.length === 0) ? 'likely' : evidence;
   },
   rivals: () => ['refund'],
   read(outline) {
-    const { from, to } = readEnds(outline);
-    const [givers, takers] = [from?.ids ?? [], to?.ids ?? []];
-    const money = outline.money();
+    const { today, homeCurrency: home } = outline.context;
+    const ends = readEnds(outline);
+    const from = readGivers(outline, ends);
+    const { amount, currency } = outline.money();
     // "Ana and Ben gave me 40" may be 40 each.
-    const mayBeTotal = givers.length > 1 && !from?.isUnsure && !outline.says(HANDOVER.each);
-    const others = givers.filter((id) => givers.length === 1 || !takers.includes(id));
-    // "Took 50 from the fund and gave it to Ana" names one more than the two ends.
-    const named = outline.slots
-      .slice(0, outline.find(HANDOVER.purpose, outline.sums[0])?.start)
-      .flatMap(({ ids = [], word }) => (word === "NAME's" ? [] : ids));
-    const isAccounted =
-      named.every((id) => givers.includes(id) || takers.includes(id)) && !others.some((id) => takers.includes(id));
-    const { date } = outline.when;
-    const isOneName = from !== undefined && from.end - from.start === 1 && outline.is(from.start, "NAME, NAME's");
+    const mayBeTotal = (from.value?.length ?? 0) > 1 && !ends.from?.isUnsure && !outline.says(HANDOVER.each);
+    // Dues and gifts are mostly in home money, whatever was last spent.
+    const isUnspoken = outline.sums.some((place) => !outline.slots[place]?.price?.currency);
+    const mayBeHome =
+      isUnspoken && currency.value !== home && (ends.from?.kind === 'outside' || outline.says(HANDOVER.toFund));
     return {
-      ...money,
-      amount: mayBeTotal ? doubted(money.amount) : money.amount,
+      amount: mayBeTotal ? doubted(amount) : amount,
+      currency: mayBeHome ? doubtful([home, ...currency.options]) : currency,
       // "For last night" is what it was for.
-      ...(outline.says('for DAY') && { date: doubtful([outline.context.today, ...date.options]) }),
-      note: noteOf(outline, from?.kind === 'outside'),
-      handover: {
-        from:
-          givers.length === 0
-            ? unknown()
-            : !from?.isUnsure
-              ? sure(others)
-              : isOneName
-                ? unknown(givers.map((id) => [id]))
-                : doubtful([others]),
-        to:
-          takers.length !== 1
-            ? unknown(takers)
-            : to?.isUnsure || !isAccounted
-              ? doubtful([...takers, ...named])
-              : sure(takers[0] ?? null),
-      },
+      ...(outline.says('for DAY') && { date: doubtful([today, ...outline.when.date.options]) }),
+      note: noteOf(outline, ends.from?.kind === 'outside'),
+      handover: { from, to: readTaker(outline, ends) },
     };
   },
 };

@@ -1,3 +1,5 @@
+import { EXCHANGE } from '@/lib/constants/vocabulary/intents/exchange';
+import { THEN_BOUGHT } from '@/lib/constants/vocabulary/intents/patterns';
 import type { Intent, ParseContext, ParseResult } from '@/types/parse';
 import { doubtful, sure } from '../reading';
 import { lazy } from '../text/phrases';
@@ -29,10 +31,24 @@ function readWith(reader: IntentReader, outline: Outline): Partial<ParseResult> 
   return { day, date, several: [], ...reader.read(outline) };
 }
 
+/** "Took out 10,000 yen and bought lunch for 900" is two sentences. */
+function readFirstOfTwo(outline: Outline, chosen?: Intent): IntentReading | null {
+  const { sums, slots, context } = outline;
+  const lead = sums.length > 1 ? outline.find(THEN_BOUGHT, sums[0]) : null;
+  const purchase = lead && { start: lead.start + 1, end: slots.length };
+  if (!lead || !purchase || !outline.hasThing(purchase) || outline.find(EXCHANGE.fee, lead.start)) return null;
+  const first = readIntent(outline.without([{ ...purchase, start: lead.start }]), context, chosen);
+  return ['refund', 'exchange', 'handover'].includes(first.intent.value)
+    ? { ...first, next: outline.wordsOf(purchase) }
+    : null;
+}
+
 /** What a sentence is for, with the fields that this decides. `chosen` is the user's word on it. */
 export function readIntent(sentence: Sentence, context: ParseContext, chosen?: Intent): IntentReading {
   if (chosen ? chosen === 'expense' : isPlainPurchase(sentence, cues())) return { intent: settled('expense') };
   const outline = new Outline(sentence, context);
+  const first = readFirstOfTwo(outline, chosen);
+  if (first) return first;
   if (chosen) {
     const readers = READERS.filter(({ intent }) => intent === chosen);
     const reader = readers.find((each) => each.weigh(outline)) ?? readers[readers.length - 1];

@@ -2,7 +2,7 @@ import { ARTICLES } from '@/lib/constants/vocabulary/grammar';
 import { HANDOVER } from '@/lib/constants/vocabulary/intents/handover';
 import { HEDGE, PART_OF, type Pattern } from '@/lib/constants/vocabulary/intents/patterns';
 import { everyoneOn } from '@/lib/domain/presence';
-import type { Id } from '@/types/basics';
+import type { Decimal, Id } from '@/types/basics';
 import type { ParseContext } from '@/types/parse';
 import { FUND } from '@/types/people';
 import { readDay, type DayReading } from '../day/day';
@@ -80,7 +80,7 @@ export class Outline {
       if (!isPronoun(price)) read.push({ start: price.start, end: price.end, word: 'SUM', price });
     }
     // The "400, no" of "400, no, 500".
-    const retracted = {
+    const takenBack = {
       start: sentence.tokens.findIndex((_, index) => sentence.role(index) === 'price'),
       end: sentence.has('correction') ? (prices[0]?.start ?? 0) : 0,
     };
@@ -90,12 +90,17 @@ export class Outline {
       if (sentence.role(start) === 'day') slot.word = 'DAY';
       while (slot.word === 'DAY' && sentence.role(slot.end) === 'day') slot.end++;
       const isOfPrice = sentence.role(start) === 'price' || sentence.role(start) === 'correction';
-      const isTakenBack = !slot.price && isOfPrice && isWithin(start, retracted);
+      const isTakenBack = !slot.price && isOfPrice && isWithin(start, takenBack);
       if (!isTakenBack) this.slots.push(slot);
       start = slot.end;
     }
     this.text = this.textOf(0);
     this.sums = this.slots.flatMap(({ price }, place) => (price ? place : []));
+  }
+
+  /** The 500 of "550, not 500". */
+  get retracted(): Decimal | null {
+    return this.found.retracted?.[0]?.value.toFixed() ?? null;
   }
 
   textOf(start: number, end?: number): string {
@@ -139,11 +144,7 @@ export class Outline {
 
   /** The words of these places, as they were written. */
   wordsOf(places: Span): string {
-    const { start, end } = this.tokensOf(places);
-    return this.sentence.tokens
-      .slice(start, end)
-      .map(({ lead, text }, index) => (index > 0 ? lead : '') + text)
-      .join('');
+    return this.sentence.textOf(this.tokensOf(places));
   }
 
   /** Whether a thing that one buys is named in these places. */
@@ -181,8 +182,8 @@ export class Outline {
   }
 
   /** The one sum of the sentence. Any other is offered too. */
-  money(place = this.sums[0]): MoneyReading {
-    const money = this.moneyAt(place);
+  money(place = this.sums[0], context = this.context): MoneyReading {
+    const money = this.moneyAt(place, context);
     const others = this.sums.filter((other) => other !== place).map((other) => this.moneyAt(other));
     const alike = others.flatMap(({ amount, currency }) =>
       currency.value === money.currency.value ? amount.options : [],

@@ -53,8 +53,9 @@ function readQuery(outline: Outline): Query {
   }
   if (outline.says(QUESTION.dues)) return { about: 'dues' };
   if (outline.says(QUESTION.balance)) {
-    const name = slots.find(({ word }) => word.startsWith('NAME'));
-    const own = outline.says(QUESTION.anyone) ? null : context.mePersonId;
+    const name = outline.says(QUESTION.betweenTwo) ? null : slots.find(({ word }) => word.startsWith('NAME'));
+    const isOwn = outline.says(QUESTION.own) && !outline.findAny([QUESTION.anyone, QUESTION.betweenTwo]);
+    const own = isOwn ? context.mePersonId : null;
     return { about: 'balance', personId: name ? (name.isUnsure ? null : (name.ids?.[0] ?? null)) : own };
   }
   if (outline.says(QUESTION.fund)) return { about: 'fund' };

@@ -15,6 +15,10 @@ export function readReference(outline: Outline, { start, end }: Span): Reference
       .map(({ word }) => word),
     amount: outline.moneyAt(sum).amount.value,
     day: (slots.some(({ word }) => word === 'DAY') && when.date.options.at(-1)) || null,
+    personIds: slots.flatMap(({ word, ids = [] }) => (word.startsWith('NAME') ? ids : [])),
+    isVague:
+      matches(outline.textOf(start, end + 2), REFERENCE.vague) ||
+      slots.some((slot) => sentence.role(slot.start) === 'payment' || slot.word === 'FUND'),
     isLatest: matches(outline.textOf(start, end + 2), REFERENCE.latest),
   };
 }

@@ -14,6 +14,8 @@ export interface Prices extends SortedNumbers {
   currency: CurrencyWord | null;
   /** Money that is no price: "including 5 euros tip". */
   asides?: Quantity[];
+  /** Those that the speaker took back. */
+  retracted?: Quantity[];
 }
 
 const questioned = (price: Quantity, ...rivals: Big[]): Quantity => ({
@@ -109,5 +111,12 @@ export function findPrices(sentence: Sentence, context: ParseContext): Prices {
   for (const price of said) sentence.claim(price, 'price');
   const prices = standing(sentence, said, (old, price) => corrected(old, price, quantities));
   const currency = findCurrency(sentence, prices, context);
-  return { prices, counts, currency, asides: quantities.filter(({ start }) => sentence.role(start) === 'detail') };
+  const retracted = said.filter(({ start }) => !prices.some((price) => price.start === start));
+  return {
+    prices,
+    counts,
+    currency,
+    retracted,
+    asides: quantities.filter(({ start }) => sentence.role(start) === 'detail'),
+  };
 }

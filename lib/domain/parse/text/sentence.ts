@@ -67,6 +67,14 @@ export class Sentence {
     return this.tokens[index]?.word ?? '';
   }
 
+  /** As it was written. */
+  textOf({ start, end }: Span = { start: 0, end: this.length }): string {
+    return this.tokens
+      .slice(start, end)
+      .map(({ lead, text }, index) => (index > 0 ? lead : '') + text)
+      .join('');
+  }
+
   /** Both ends of the sentence count as pauses. */
   gap(index: number): Token['gap'] {
     return this.tokens[index]?.gap ?? 'pause';
