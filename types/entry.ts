@@ -1,5 +1,5 @@
 import type { CurrencyCode, Day, Id, Instant, Moment, Money } from './basics';
-import type { Expense, ExpenseFilter } from './expense';
+import type { Expense, ExpenseFilter, ExpenseInput } from './expense';
 import type { AskedField, ParseResult } from './parse';
 import type { Handover } from './people';
 import type { Exchange } from './rates';
@@ -86,3 +86,10 @@ export interface Unfinished {
 
 /** Null when a sentence is dealt with. */
 export type Logged = Unfinished | { toDelete: Recorded[] } | null;
+
+/** A waiting entry as the expense form takes it over. */
+export interface SpokenDraft {
+  id: Id;
+  transcript: string;
+  input: Required<ExpenseInput>;
+}

@@ -5,20 +5,32 @@ import { Button, IconButton } from '@/components/Shared/Button';
 import { ConfirmSheet, LeaveSheet } from '@/components/Shared/ConfirmSheet';
 import { Notice } from '@/components/Shared/Notice';
 import { Screen } from '@/components/Shared/Screen';
-import { formatMoney } from '@/lib/domain/money/format';
-import { countOf } from '@/lib/domain/text';
+import { describeExpenseDeletion } from '@/lib/domain/entry/recorded';
 import { useExpense, useRefunded } from '@/lib/hooks/queries/expenses';
-import { useExpenseForm } from '@/lib/hooks/useExpenseForm';
+import { useExpenseForm, type FormSubject } from '@/lib/hooks/useExpenseForm';
 import { useServices } from '@/lib/hooks/useServices';
 import { useSheet } from '@/lib/hooks/useSheet';
+import { useSpokenDraft } from '@/lib/hooks/voice/useSpokenDraft';
 import type { Id } from '@/types/basics';
-import type { Expense } from '@/types/expense';
+import type { StackRoutes } from '@/types/routes';
 import type { Trip } from '@/types/trip';
 import { ExpenseFields } from './ExpenseFields';
 
-export function ExpenseEditor({ trip, expenseId, refundOf }: { trip: Trip; expenseId?: Id; refundOf?: Id }) {
+export function ExpenseEditor({
+  trip,
+  expenseId,
+  refundOf,
+  entryId,
+}: { trip: Trip } & Partial<StackRoutes['Expense']>) {
+  if (entryId) return <FromSpoken trip={trip} entryId={entryId} />;
   const id = expenseId ?? refundOf;
   return id ? <FromSaved trip={trip} expenseId={id} isRefunded={!expenseId} /> : <Editor trip={trip} />;
+}
+
+function FromSpoken({ trip, entryId }: { trip: Trip; entryId: Id }) {
+  const spoken = useSpokenDraft(entryId);
+  if (spoken) return <Editor trip={trip} spoken={spoken} />;
+  return <Screen title="New expense">{spoken === null && <Notice message="Go back to finish this entry." />}</Screen>;
 }
 
 function FromSaved({ trip, expenseId, isRefunded }: { trip: Trip; expenseId: Id; isRefunded: boolean }) {
@@ -32,12 +44,12 @@ function FromSaved({ trip, expenseId, isRefunded }: { trip: Trip; expenseId: Id;
 
 const TITLES = { expense: 'Expense', refund: 'Refund' };
 
-function Editor({ trip, expense, refunded }: { trip: Trip; expense?: Expense; refunded?: Expense }) {
+function Editor({ trip, ...subject }: { trip: Trip } & FormSubject) {
+  const { expense, refunded } = subject;
   const { expenses } = useServices();
-  const form = useExpenseForm(trip, expense, refunded);
+  const form = useExpenseForm(trip, subject);
   const { kind } = form.draft.values;
   const refundCount = useRefunded(expense?.id ?? null)?.refunds.length ?? 0;
-  const staying = refundCount > 0 ? ` Its ${countOf(refundCount, 'refund')} will stay, and still count.` : '';
   const deleting = useSheet();
   const { save, guard } = form;
   return (
@@ -77,8 +89,7 @@ function Editor({ trip, expense, refunded }: { trip: Trip; expense?: Expense; re
       {expense && (
         <ConfirmSheet
           control={deleting}
-          title={`Delete this ${kind}?`}
-          message={`${expense.item}, ${formatMoney(expense.amount, expense.currency, trip.homeCurrency)}, and its photos will be gone for good.${staying}`}
+          {...describeExpenseDeletion(expense, refundCount)}
           confirmLabel="Delete"
           onConfirm={() => expenses.remove(expense.id)}
           onDone={guard.leave}

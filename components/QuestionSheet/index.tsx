@@ -59,7 +59,10 @@ function OpenQuestion({
 
   const showAll = () => revise((latest) => alsoAsking(latest, OF_MOVED_MONEY));
   const openForm = () => control.close(() => navigation.navigate('Expense', { tripId: trip.id, entryId: entry.id }));
-  const hasMore = exchange || handover ? !OF_MOVED_MONEY.every(asks) : !heard.change && !keepsAllPrices;
+  const hasMore =
+    exchange || handover
+      ? !OF_MOVED_MONEY.every(asks)
+      : !heard.change && !keepsAllPrices && (!asks('target') || entry.answers.targetId !== undefined);
   const lacksOnlyCash = heard.amount.value === null && hasMore && !problems.gave && !problems.fee;
   const asksOtherSums = asks('amount') && !lacksOnlyCash;
 

@@ -39,16 +39,16 @@ export interface ExpenseDraft {
 
 export const NO_PLACE: Place = { lat: null, lng: null, placeName: null };
 
-export function draftOf(expense: Expense): ExpenseDraft {
+export function draftOf(expense: Expense | Required<ExpenseInput>): ExpenseDraft {
   const { kind, item, amount, currency, categoryId, paymentMethodId, note, spread, country } = expense;
   const { occurredAt, utcOffset, day, lat, lng, placeName, payerId, shares, splitMode, isPersonal } = expense;
   const sharing = { payerId, shares, splitMode, isPersonal };
   return {
     kind,
     item,
-    amount: toTypedAmount(amount, currency),
+    amount: amount && toTypedAmount(amount, currency),
     currency,
-    ownRate: givenRateOf(expense),
+    ownRate: 'id' in expense ? givenRateOf(expense) : null,
     categoryId,
     paymentMethodId,
     moment: { occurredAt, utcOffset, day },

@@ -16,6 +16,7 @@ import { readAmount } from '@/lib/domain/money/readAmount';
 import { defaultSharing } from '@/lib/domain/presence';
 import { rateInForce } from '@/lib/domain/rates/givenRate';
 import { refundOf } from '@/lib/domain/refunds';
+import type { SpokenDraft } from '@/types/entry';
 import type { Expense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 import { useRecentChoices } from './queries/expenses';
@@ -28,14 +29,21 @@ import { useLeaveGuard } from './useLeaveGuard';
 import { useServices } from './useServices';
 import { useSheet } from './useSheet';
 
-/** The form for `expense`, for a new refund of `refunded`, or else for a new entry. */
-export function useExpenseForm(trip: Trip, expense: Expense | undefined, refunded?: Expense) {
+/** At most one of these. With none, the form is for a new expense. */
+export interface FormSubject {
+  expense?: Expense;
+  /** The expense of a new refund. */
+  refunded?: Expense;
+  spoken?: SpokenDraft;
+}
+
+export function useExpenseForm(trip: Trip, { expense, refunded, spoken }: FormSubject) {
   const { expenses, clock, newId, voice } = useServices();
   const categories = useCategories() ?? [];
   const methods = usePaymentMethods() ?? [];
   const people = usePeople(trip.id) ?? [];
   const recent = useRecentChoices(trip.id).data;
-  const [entry] = useState(() => ({ id: newId(), moment: clock.now() }));
+  const [entry] = useState(() => ({ id: spoken?.id ?? newId(), moment: clock.now() }));
   const { data: guesses, isLoading: isGuessing } = useQuery({
     queryKey: ['guesses', entry.id],
     queryFn: () => voice.guesses(trip.id),
@@ -63,14 +71,15 @@ export function useExpenseForm(trip: Trip, expense: Expense | undefined, refunde
     note: '',
   });
 
-  const base = expense ? draftOf(expense) : refunded ? refundDraftOf(refunded, entry.moment) : blank;
+  const given = expense ?? spoken?.input;
+  const base = given ? draftOf(given) : refunded ? refundDraftOf(refunded, entry.moment) : blank;
   const draft = useDraft(base, (values) => draftSchema(values, trip.homeCurrency));
   const { day } = draft.values.moment;
   const sharing = useDatedSharing(trip, {
     chosen: draft.values.sharing,
     day,
-    firstDay: expense?.day ?? day,
-    isFixed: Boolean(refunded ?? expense?.refundOf),
+    firstDay: given?.day ?? day,
+    isFixed: Boolean(refunded ?? given?.refundOf),
     isNew: !expense,
     onChange: (chosen) => draft.set({ sharing: chosen }),
   });
@@ -83,7 +92,7 @@ export function useExpenseForm(trip: Trip, expense: Expense | undefined, refunde
     if (!valid) return null;
     const ownRate = rateInForce(valid.ownRate, valid, trip.homeCurrency);
     const values = { ...valid, ownRate, sharing: sharing.value };
-    return { values, ownRate, input: { ...(refunded && refundOf(refunded)), ...expense, ...inputOf(values) } };
+    return { values, ownRate, input: { ...(refunded && refundOf(refunded)), ...given, ...inputOf(values) } };
   }
 
   async function store() {
@@ -92,14 +101,21 @@ export function useExpenseForm(trip: Trip, expense: Expense | undefined, refunde
     const changed = sharing.hasFollowed ? [...draft.changed, 'sharing' as const] : draft.changed;
     if (expense) return expenses.edit(expense.id, changesOf(valid.values, changed));
     const isCategoryChosen = draft.changed.includes('categoryId');
-    await expenses.add(trip.id, valid.input, { id: entry.id, ownRate: valid.ownRate, isCategoryChosen });
+    await expenses.add(trip.id, valid.input, {
+      id: entry.id,
+      ownRate: valid.ownRate,
+      isCategoryChosen,
+      transcript: spoken?.transcript,
+    });
+    // If this fails, the next launch drops it.
+    if (spoken) await voice.waiting.drop(spoken.id).catch(() => undefined);
   }
 
   const save = useAction(
     async () => {
       const valid = checked();
       if (!valid) return;
-      const linkedId = expense?.id ?? (refunded && entry.id);
+      const linkedId = expense?.id ?? (valid.input.refundOf && entry.id);
       const warning = linkedId && (await expenses.excessIfSaved(trip.id, linkedId, valid.input, valid.ownRate));
       if (warning) return excess.open(warning);
       await store();

@@ -1,8 +1,9 @@
 import { alsoAsking, newEntry, withAmount, withCurrency } from '@/lib/domain/entry/answers';
 import { Refusal } from '@/lib/domain/errors';
+import { PLAIN_EXPENSE } from '@/lib/domain/refunds';
 import type { Core } from '@/lib/services/core';
 import type { CurrencyCode, Id } from '@/types/basics';
-import type { Entry, Logged, Recorded } from '@/types/entry';
+import type { Entry, Logged, Recorded, SpokenDraft } from '@/types/entry';
 import type { Intent } from '@/types/parse';
 import type { SpeechHints, Utterance } from '@/types/speech';
 import type { TripContext } from './context';
@@ -110,8 +111,11 @@ export function createVoiceService(core: Core, services: VoiceParts) {
         return (current) => (current.answers.isAmountGiven ? withAmount(read, current.answers.typedAmount) : read);
       }),
 
-    /** The expenses that a waiting entry would make. */
-    expensesOf: (id: Id) => withWaiting(id, spoken.inputsOf),
+    draftOf: (id: Id) =>
+      withWaiting(id, async (entry, context): Promise<SpokenDraft | null> => {
+        const [input] = await spoken.inputsOf(entry, context);
+        return input ? { id, transcript: entry.heard.transcript, input: { ...PLAIN_EXPENSE, ...input } } : null;
+      }),
 
     excess: (id: Id) => withWaiting(id, spoken.excess),
 
