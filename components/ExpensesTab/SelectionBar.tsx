@@ -31,12 +31,9 @@ export function SelectionBar({ trip, selection, onCover }: Props) {
   const { setCategory, askToDelete, deletion, remove } = useBulkEdits(trip, ids, selection.stop);
   const disabled = ids.length === 0 || setCategory.isBusy;
   return (
-    <View
-      style={[styles.bulkPlace, { paddingBottom: tabBar }]}
-      onLayout={({ nativeEvent }) => onCover(nativeEvent.layout.height)}
-    >
+    <View style={styles.bulkPlace} onLayout={({ nativeEvent }) => onCover(nativeEvent.layout.height)}>
       <ToastSlot />
-      <View style={styles.bulkBar}>
+      <View style={[styles.bulkBar, { paddingBottom: tabBar }]}>
         <View style={styles.listTools}>
           <AppText variant="name" aria-live="polite" style={styles.listSummary}>
             {`${ids.length.toLocaleString()} selected`}

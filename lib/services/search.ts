@@ -32,11 +32,11 @@ async function namesOn(ledger: Reader, tripId: Id): Promise<Map<Id | null, strin
 }
 
 function toSearchable(row: SearchRow, names: Map<Id | null, string>): Searchable {
-  const [id, written, spoken, payerId, shares, amount, currency, converted, home, counted] = row;
+  const [id, written, spoken, payerId, sharerIds, amount, currency, converted, home, counted] = row;
   const atHome = converted === null || currency === home ? [] : [{ amount: converted, currency: home }];
   return {
     id,
-    written: [searchForm(written), ...[payerId, ...Object.keys(shares)].map((each) => names.get(each))].join(' '),
+    written: [searchForm(written), ...[payerId, ...sharerIds].map((each) => names.get(each))].join(' '),
     spoken: searchForm(spoken ?? ''),
     figures: [{ amount, currency }, ...atHome],
     home,

@@ -11,13 +11,15 @@ const PLAIN: Record<string, string> = {
   ø: 'o', ł: 'l', đ: 'd', ð: 'd', ħ: 'h', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', þ: 'th', ς: 'σ',
   '‘': "'", '’': "'", ʻ: "'", '“': '"', '”': '"',
 };
-const BEYOND_ASCII = /[^ -~]/g;
 
+const foldRun = (run: string) => foldText(plainDigits(run)).replace(/./g, (letter) => PLAIN[letter] ?? letter);
+
+/** A trip's whole text passes through here, so only what is beyond ASCII takes the slow way. */
 export const searchForm = (text: string): string =>
-  // Most text is ASCII, and a trip's whole text passes through here.
-  text.search(BEYOND_ASCII) < 0
-    ? text.toLowerCase()
-    : foldText(plainDigits(text)).replace(BEYOND_ASCII, (letter) => PLAIN[letter] ?? letter);
+  text
+    .replace(/[^\S ]/g, ' ')
+    .replace(/[^ -~]+/g, foldRun)
+    .toLowerCase();
 
 /** "1.500" may be either, whatever the phone's own mark. */
 const readingsOf = (word: string) =>

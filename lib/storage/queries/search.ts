@@ -1,6 +1,5 @@
 import type { CurrencyCode, Decimal, Id } from '@/types/basics';
 import type { ListedExpense } from '@/types/expense';
-import type { Shares } from '@/types/people';
 import { shownAmountOf, totalledAmountOf } from '../migrations/second/shownAmounts';
 import { IN_LIST, type Reader } from '../reader';
 import { decodeRow, type Row } from '../records';
@@ -38,7 +37,7 @@ export type SearchRow = [
   written: string,
   spoken: string | null,
   payerId: Id | null,
-  shares: Shares,
+  sharerIds: Id[],
   amount: Decimal,
   currency: CurrencyCode,
   converted: Decimal | null,
@@ -54,7 +53,8 @@ export const searchRows = (ledger: Reader, ids: Id[]): Promise<SearchRow[]> =>
   selectPacked(
     ledger,
     `SELECT json_group_array(json_array(id, item || ' ' || note || ' ' || COALESCE(placeName, ''), transcript, payerId,
-       json(shares), ${asDecimal('amount')}, currency, ${asDecimal(shownAmountOf('expenses'))}, homeCurrency,
+       json((SELECT json_group_array(key) FROM json_each(shares))),
+       ${asDecimal('amount')}, currency, ${asDecimal(shownAmountOf('expenses'))}, homeCurrency,
        CAST(${totalledAmountOf('expenses')} AS TEXT))) AS packed
      FROM expenses WHERE id ${IN_LIST}`,
     JSON.stringify(ids),
