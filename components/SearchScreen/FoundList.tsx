@@ -64,6 +64,8 @@ export const FoundList = memo(function FoundList({ answer, trips }: { answer: Se
       renderItem={renderLine}
       keyExtractor={({ type, expense }) => type + expense.id}
       getItemType={({ type }) => type}
+      // Every key draws the rows anew, so few are drawn ahead.
+      drawDistance={120}
       onEndReached={loadMore}
       onEndReachedThreshold={0.4}
       maintainVisibleContentPosition={{ disabled: true }}
