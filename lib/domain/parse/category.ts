@@ -4,9 +4,9 @@ import { PREPOSITIONS } from '@/lib/constants/vocabulary/grammar';
 import { foldText } from '@/lib/domain/text';
 import type { Id } from '@/types/basics';
 import type { ParseContext, Reading } from '@/types/parse';
-import type { Head } from './head';
+import type { ItemKind } from './itemKind';
 import { doubtful, sure } from './reading';
-import { standing } from './text/corrections';
+import { afterCorrections } from './text/corrections';
 import { stemOf } from './text/keywords';
 import { groupTable, PhraseTable, rebuiltOnChange, type Match } from './text/phrases';
 import type { Sentence } from './text/sentence';
@@ -73,13 +73,13 @@ export function findGivenCategory(sentence: Sentence, names: PhraseTable<Id>): I
   const found = sentence.scan((index) => givenAt(sentence, index, names));
   // The lead-in may reach back into another field.
   for (const mention of found) sentence.claimFree(mention, 'category');
-  return standing(sentence, found).pop()?.value ?? null;
+  return afterCorrections(sentence, found).pop()?.value ?? null;
 }
 
 export function readCategory(
   given: Id | null,
   item: string | null,
-  head: Head | null,
+  kind: ItemKind | null,
   context: Pick<ParseContext, 'categories' | 'learnedCategories'>,
 ): Reading<Id> {
   const ids = context.categories.map(({ id }) => id);
@@ -88,8 +88,8 @@ export function readCategory(
   const listed = (id: Id | null | undefined) =>
     ids.find((each) => each === id) ??
     context.categories.find(({ formerly }) => formerly?.some((former) => former.id === id))?.id;
-  const known = listed(given) ?? listed(learned) ?? listed(head?.isSure ? head.categoryId : null);
+  const known = listed(given) ?? listed(learned) ?? listed(kind?.isSure ? kind.categoryId : null);
   if (known) return sure(known);
-  const likeliest = listed(head?.categoryId) ?? OTHER_CATEGORY_ID;
+  const likeliest = listed(kind?.categoryId) ?? OTHER_CATEGORY_ID;
   return doubtful([likeliest, OTHER_CATEGORY_ID, ...ids].filter((id) => ids.includes(id)));
 }

@@ -1,7 +1,7 @@
 import type { Id } from '@/types/basics';
 import type { ParseContext } from '@/types/parse';
 import { categoryTable, readCategory } from './category';
-import { findHead } from './head';
+import { findItemKind } from './itemKind';
 import { findItemWords } from './item';
 import { isAsked } from './reading';
 import { Sentence } from './text/sentence';
@@ -12,7 +12,7 @@ export function categoryOfItem(
   context: Pick<ParseContext, 'categories' | 'learnedCategories'>,
 ): Id | null {
   const sentence = new Sentence(item);
-  const head = findHead(sentence, findItemWords(sentence), categoryTable(context.categories));
-  const category = readCategory(null, item, head, context);
+  const kind = findItemKind(sentence, findItemWords(sentence), categoryTable(context.categories));
+  const category = readCategory(null, item, kind, context);
   return isAsked(category) ? null : category.value;
 }

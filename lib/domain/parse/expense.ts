@@ -2,7 +2,7 @@ import type { ExpenseReading, ParseContext, SpokenField } from '@/types/parse';
 import { categoryTable, findGivenCategory, readCategory } from './category';
 import { readDay } from './day/day';
 import { readSpread, readTime } from './day/timeAndNights';
-import { findHead } from './head';
+import { findItemKind } from './itemKind';
 import { claimDenied, findItemWords, readsAsTalk, writeItem } from './item';
 import { findLeftovers } from './leftovers';
 import { hasStrayWord } from './money/looseCurrency';
@@ -49,12 +49,12 @@ export function readExpense(sentence: Sentence, context: ParseContext): ExpenseS
 
   const itemWords = findItemWords(sentence);
   const { item, note } = writeItem(sentence, itemWords);
-  const head = findHead(sentence, itemWords, categoryNames);
-  const category = readCategory(givenCategory, item, head, context);
+  const kind = findItemKind(sentence, itemWords, categoryNames);
+  const category = readCategory(givenCategory, item, kind, context);
 
   // The money comes last, since what a number means and whether it is absurd depend on what was bought.
   const sharers = sharedBy.value?.length ?? 0;
-  const purchase = { range: head?.range ?? 'any', isBulk: found.counts.length > 0 || sharers > 1 || !!head?.isSeveral };
+  const purchase = { range: kind?.range ?? 'any', isBulk: found.counts.length > 0 || sharers > 1 || !!kind?.isSeveral };
   const facts = { found, sum, leftovers, purchase, sharers, day, hasStrayWord: isStray };
   const { amount, currency, isUnusualPrice } = readMoney(facts, context);
   // An unspoken currency is that of the day, so it is no surer than the day is.

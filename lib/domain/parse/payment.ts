@@ -5,7 +5,7 @@ import type { ParseContext, Reading } from '@/types/parse';
 import { smallAt } from './money/numerals';
 import { isPlaceOrParty, type PaymentMention } from './paymentWords';
 import { doubtful, sure, unique } from './reading';
-import { negationBefore, standing } from './text/corrections';
+import { negationBefore, afterCorrections } from './text/corrections';
 import type { Sentence } from './text/sentence';
 import type { Span } from './text/tokens';
 
@@ -70,9 +70,10 @@ function senseOf(sentence: Sentence, mention: PaymentMention, price: Span | unde
 
 /** The mentions that are payments. The others are given back to the item. */
 function paymentsAmong(sentence: Sentence, found: PaymentMention[], price: Span | undefined): PaymentMention[] {
-  if (found.length === 1 && found[0] && senseOf(sentence, found[0], price) !== 'item') return standing(sentence, found);
+  if (found.length === 1 && found[0] && senseOf(sentence, found[0], price) !== 'item')
+    return afterCorrections(sentence, found);
   const senses = new Map(found.map((mention) => [mention, senseOf(sentence, mention, price)]));
-  const candidates = standing(
+  const candidates = afterCorrections(
     sentence,
     found.filter((mention) => senses.get(mention) !== 'item'),
   );

@@ -6,7 +6,7 @@ import { smallAt } from '../money/numerals';
 import type { Roster } from '../people/names';
 import { doubtful, sure, unique, unknown } from '../reading';
 import { clausesOf } from '../text/clauses';
-import { standing } from '../text/corrections';
+import { afterCorrections } from '../text/corrections';
 import type { Sentence } from '../text/sentence';
 import { isWithin } from '../text/tokens';
 import { ANY_DAY, dayAt, isPossessive, type DayMention } from './mentions';
@@ -47,7 +47,7 @@ export function readDay(roster: Roster): DayReading {
   const mentions = sentence.scan((index) => dayAt(roster, index));
   const ahead = mentions.find((mention) => mention.ahead !== undefined)?.ahead;
   const bookedFor = ahead === undefined ? undefined : addDays(today, ahead);
-  const said = standing(sentence, claimDays(sentence, mentions));
+  const said = afterCorrections(sentence, claimDays(sentence, mentions));
   if (said.length === 0) return { day: today, date: sure(today), bookedFor };
 
   const numbers = sentence.scan((index) => smallAt(sentence, index));

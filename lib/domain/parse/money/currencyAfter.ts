@@ -16,7 +16,10 @@ import {
   withQualifierAt,
   type CurrencyWord,
 } from './currencyWords';
-import { smallAt } from './numerals';
+import { LONGEST_ABBREVIATION, smallAt } from './numerals';
+
+/** With this many letters, a name is still itself when one is wrong. */
+const LONG_NAME = 5;
 
 /** A word's consonants, with those that sound alike made one. */
 const skeletonOf = (word: string): string =>
@@ -29,7 +32,11 @@ const skeletonOf = (word: string): string =>
 function soundsAlike(said: string, unit: string, isKnownWord: boolean): boolean {
   const [a, b] = [skeletonOf(said), skeletonOf(unit)];
   if (a === b) return true;
-  return !isKnownWord && ((b.length > 4 && distance(a, b) <= 1) || (said.length > 3 && distance(said, unit) <= 1));
+  return (
+    !isKnownWord &&
+    ((b.length >= LONG_NAME && distance(a, b) <= 1) ||
+      (said.length > LONGEST_ABBREVIATION && distance(said, unit) <= 1))
+  );
 }
 
 /** One or two words that trail the price and sound like a currency of the trip: "25 cat sales". */
@@ -44,7 +51,7 @@ function misheardAt(sentence: Sentence, start: number, context: ParseContext): C
     const names = [
       unitOf(singular),
       unitOf(plural),
-      ...listOf(NICKNAMES[code] ?? '').filter(({ length }) => length > 4),
+      ...listOf(NICKNAMES[code] ?? '').filter(({ length }) => length >= LONG_NAME),
     ];
     return names.some((name) => soundsAlike(said, name, isKnownWord));
   });

@@ -2,7 +2,7 @@ import { CATEGORY_GRAMMAR } from '@/lib/constants/vocabulary/categories';
 import { CURRENCY_LEAD_IN, QUALIFIER_PRONOUN } from '@/lib/constants/vocabulary/currencies';
 import type { ParseContext } from '@/types/parse';
 import { unique } from '../reading';
-import { correctionBefore, standing } from '../text/corrections';
+import { correctionBefore, afterCorrections } from '../text/corrections';
 import type { Sentence } from '../text/sentence';
 import { localMoneyAt, unitlessAt } from './currencyAfter';
 import { currencyWordAt, type CurrencyWord } from './currencyWords';
@@ -58,7 +58,7 @@ export function findCurrency(sentence: Sentence, prices: Quantity[], context: Pa
   const price = prices.find(({ currency }) => currency);
   if (words.length === 0) return price?.currency ?? null;
   if (price?.currency) words.push({ ...price.currency, start: price.start, end: price.end });
-  const said = standing(
+  const said = afterCorrections(
     sentence,
     words.sort((a, b) => a.start - b.start),
   );

@@ -53,7 +53,7 @@ function storable(values: Big[], currency: CurrencyCode): Decimal[] {
 /** Every value that the first price may have, in the best currency and in the others that the user may yet choose. */
 function readingsOf(price: Quantity, values: Big[], { options }: Reading<CurrencyCode>, purchase: Purchase): Big[] {
   const elsewhere = options.length > 1 ? options.flatMap((option) => valuesIn(price, option, purchase)) : [];
-  return values.concat(price.rivals ?? [], elsewhere);
+  return values.concat(price.doubt?.rivals ?? [], elsewhere);
 }
 
 function readAmount(facts: MoneyFacts, currency: Reading<CurrencyCode>, context: ParseContext): Reading<Decimal> {
@@ -73,12 +73,12 @@ function readAmount(facts: MoneyFacts, currency: Reading<CurrencyCode>, context:
     !found.currency &&
     !context.moved &&
     !isPlausible(price, defaultCurrency(facts.day, context), purchase);
-  const isAlone =
+  const hasOneReading =
     found.prices.length === 1 &&
     !sum &&
-    !price.rivals &&
+    !price.doubt &&
     readings.every((reading) => reading === value || reading.eq(value));
-  if (isAlone && !isWrongSize && !isMisfit && !leftovers?.doubts.has('amount')) return sure(amount);
+  if (hasOneReading && !isWrongSize && !isMisfit && !leftovers?.doubts.has('amount')) return sure(amount);
 
   const others = found.prices.slice(1, MOST_OPTIONS).map((other) => valuesIn(other, code, purchase)[0]);
   const total = sum ? [sum(value, others, sharers)] : [];

@@ -18,13 +18,17 @@ type NumberRole = 'price' | 'count' | 'name';
 const FEW = 10;
 /** How many numbers on each side are weighed, so that a sentence of hundreds takes linear time. */
 const NEIGHBOURS = 4;
+const LAST_HOUR = 24;
+const LAST_MINUTE = 59;
+/** Of a gate, a line or a size. */
+const LARGEST_LABEL = 999;
 
 const isFew = ({ value }: Quantity) => isWhole(value) && value.lte(FEW);
 const isTheWordOne = ({ value, isSpelled }: Quantity) => isSpelled && value.eq(1);
 
 /** "At 7", "7:30 pm". */
 function isTime(sentence: Sentence, { start, end, value, form }: Quantity): boolean {
-  const fitsAClock = value.lt(25) && (form !== 'plain' || value.mod(1).lt(0.6));
+  const fitsAClock = value.round(0, 0).lte(LAST_HOUR) && (form !== 'plain' || value.mod(1).times(100).lte(LAST_MINUTE));
   return fitsAClock && (sentence.next(MARKS.timeAfter, end) > 0 || sentence.directlyAfter(MARKS.timeBefore, start));
 }
 
@@ -40,7 +44,7 @@ const isLabel = (sentence: Sentence, { start, value }: Quantity) =>
   isWhole(value) &&
   !sentence.isInName(start - 1) &&
   (sentence.directlyAfter(MARKS.codeBefore, start) ||
-    (value.lt(1000) && sentence.directlyAfter(MARKS.labelBefore, start)));
+    (value.lte(LARGEST_LABEL) && sentence.directlyAfter(MARKS.labelBefore, start)));
 
 /** "Plus 5", "5 tip", "5 each", the 15 of "15 or 16". */
 function isInASum(sentence: Sentence, { start, end }: Quantity, others: Quantity[]): boolean {
@@ -115,7 +119,7 @@ function roleAmong(sentence: Sentence, number: Quantity, others: Quantity[]): Nu
 }
 
 /** The only number is the price, but a question when it reads as a count too: "2 coffee", "dinner for 4". */
-function alone(sentence: Sentence, number: Quantity): Quantity {
+function asOnlyNumber(sentence: Sentence, number: Quantity): Quantity {
   const { start, end, value, form } = number;
   const mayBeNoPrice =
     isTheWordOne(number) ||
@@ -125,7 +129,7 @@ function alone(sentence: Sentence, number: Quantity): Quantity {
     (isWhole(value) && countsSomething(sentence, end)) ||
     (isFew(number) && sentence.before(MARKS.partyBefore, start) > 0) ||
     ((isFew(number) || form === 'clock') && sentence.continuesAt(end));
-  return mayBeNoPrice ? { ...number, rivals: number.rivals ?? [] } : number;
+  return mayBeNoPrice ? questioned(number) : number;
 }
 
 /** "2 pounds of apples" and "bus N7" are no prices when the sentence has a surer one. */
@@ -172,7 +176,7 @@ export function sortNumbers(sentence: Sentence, found: Quantity[]): SortedNumber
     !currency && sentence.at(ANY_CORRECTION, end) > 0 && countStarts.has(sentence.skip(ANY_CORRECTION, end));
   const prices = open.filter((number) => roles.get(number) === 'price' && !isRecounted(number));
   return {
-    prices: prices.map((price) => (open.length === 1 && !price.currency ? alone(sentence, price) : price)),
+    prices: prices.map((price) => (open.length === 1 && !price.currency ? asOnlyNumber(sentence, price) : price)),
     counts,
   };
 }

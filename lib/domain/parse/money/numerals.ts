@@ -16,9 +16,29 @@ export interface Numeral extends Span {
    */
   form: 'plain' | 'pair' | 'clock' | 'dotted' | 'grouped' | 'mil' | 'code';
   isSpelled: boolean;
-  /** Set when it must be asked for: what else it could mean, if anything. */
-  rivals?: Big[];
+  /** Null when the value is sure. */
+  doubt: Doubt | null;
 }
+
+/** The number must be asked for. `rivals` are what else it could mean, and there may be none. */
+export interface Doubt {
+  rivals: Big[];
+}
+
+export const inDoubt = (...rivals: Big[]): Doubt => ({ rivals });
+
+/** Asked for, with any rivals that it had and these. */
+export const questioned = <Read extends Numeral>(number: Read, ...rivals: Big[]): Read => ({
+  ...number,
+  doubt: inDoubt(...(number.doubt?.rivals ?? []), ...rivals),
+});
+
+/** In words: "2 large iced coffees". */
+const LONGEST_COUNTED = 3;
+const MOST_DECIMALS = 3;
+/** In letters: "mil", "Rs". */
+export const LONGEST_ABBREVIATION = 3;
+const LAKH = 100_000;
 
 const FIRST_WORDS = [
   ...Object.values(words.SMALL_NUMBERS),
@@ -40,7 +60,7 @@ export function numeralOf(
   isSpelled: boolean,
   form: Numeral['form'] = 'plain',
 ): Numeral {
-  return { start, end, value: new Big(value), form, isSpelled, rivals: undefined };
+  return { start, end, value: new Big(value), form, isSpelled, doubt: null };
 }
 
 /** `c` holds the digits and `e` the place of the first. */
@@ -56,7 +76,7 @@ export function countsSomething(sentence: Sentence, end: number): boolean {
   if (sentence.next(words.MARKS.unitAfter, end))
     return (currencyWordAt(sentence, end)?.certainty ?? 'guess') === 'guess';
   if (currencyWordAt(sentence, end) || sentence.match(subunitTable(), end)) return false;
-  for (let index = end; index < end + 3 && sentence.continuesAt(index); index++) {
+  for (let index = end; index < end + LONGEST_COUNTED && sentence.continuesAt(index); index++) {
     if (sentence.match(smallNumbers(), index) || currencyWordAt(sentence, index)?.certainty === 'firm') return false;
     if (sentence.isPlural(index)) return true;
   }
@@ -74,7 +94,7 @@ function figureAt(sentence: Sentence, start: number): Numeral | null {
   if (/^\d+:\d\d$/.test(figure)) return numeralOf(start, end, figure.replace(':', '.'), false, 'clock');
   const { amount } = readNumber(figure, { mark: '.', allowZero: true });
   return amount === undefined
-    ? { ...numeralOf(start, end, 0, false, 'code'), rivals: [] }
+    ? questioned(numeralOf(start, end, 0, false, 'code'))
     : numeralOf(start, end, amount, false);
 }
 
@@ -109,7 +129,7 @@ function withDecimals(sentence: Sentence, numeral: Numeral): Numeral {
     return withFraction(sentence, numeral);
   let digits = '';
   let end = numeral.end + 1;
-  while (joins(sentence, end) && digits.length < 3) {
+  while (joins(sentence, end) && digits.length < MOST_DECIMALS) {
     const part = smallAt(sentence, end);
     if (part ? !isWhole(part.value) : !sentence.at(words.SPOKEN_ZERO, end)) break;
     digits += !part ? '0' : part.isSpelled ? part.value.toFixed() : sentence.word(end).replace(/\D/g, '');
@@ -127,7 +147,7 @@ function scaleAt(sentence: Sentence, index: number) {
 function impliedAt(sentence: Sentence, start: number): Numeral | null {
   const fraction = sentence.match(fractions(), start);
   const end = fraction?.end ?? start + sentence.at(words.ONE, start);
-  const isScaleWord = sentence.word(end).length > 3 && sentence.match(scales(), end) !== null;
+  const isScaleWord = sentence.word(end).length > LONGEST_ABBREVIATION && sentence.match(scales(), end) !== null;
   const isBareSlang = end === start && !sentence.at(words.BARE_SCALES, end);
   // "Point five", though not in "meeting point 5".
   const isBelowOne =
@@ -158,13 +178,16 @@ function restAfter(sentence: Sentence, head: Numeral, scale: number): Numeral {
   if (!rest || rest.value.gte(scale) || countsSomething(sentence, rest.end)) return head;
   if (!rest.isSpelled && (!sentence.runsOn(start) || rest.value.lt(10) || sentence.gap(head.end - 1) === 'none'))
     return head;
-  const whole = { ...plus(head, rest.value, rest.end), rivals: rest.rivals?.map((rival) => head.value.plus(rival)) };
+  const whole = {
+    ...plus(head, rest.value, rest.end),
+    doubt: rest.doubt && inDoubt(...rest.doubt.rivals.map((rival) => head.value.plus(rival))),
+  };
   // "One million two hundred" leaves its thousands unsaid.
   if (!and && rest.value.gte(10) && rest.value.lt(scale / 1000))
-    return { ...whole, rivals: [head.value.plus(rest.value.times(1000))] };
+    return { ...whole, doubt: inDoubt(head.value.plus(rest.value.times(1000))) };
   // In much of the world "two thousand five" is 2,500.
-  const isShorthand = !and && rest.value.lt(10) && rest.end === start + 1 && scale !== 100_000;
-  return isShorthand ? { ...whole, rivals: [head.value.plus(rest.value.times(scale / 10))] } : whole;
+  const isShorthand = !and && rest.value.lt(10) && rest.end === start + 1 && scale !== LAKH;
+  return isShorthand ? { ...whole, doubt: inDoubt(head.value.plus(rest.value.times(scale / 10))) } : whole;
 }
 
 /** One number, in digits, words or both. Its scale words are all under `below`. */

@@ -1,9 +1,13 @@
-import type Big from 'big.js';
 import { BUYING_VERBS } from '@/lib/constants/vocabulary/grammar';
 import { LARGEST_PARTY, MARKS, SPOKEN_ZERO, SUMS, USUAL_CENTS } from '@/lib/constants/vocabulary/numbers';
 import type { Sentence } from '../text/sentence';
 import { currencyWordAt } from './currencyWords';
-import { countsSomething, isWhole, isYear, numeralAt, smallAt, type Numeral } from './numerals';
+import { countsSomething, inDoubt, isWhole, isYear, numeralAt, smallAt, type Doubt, type Numeral } from './numerals';
+
+/** In words before the number. */
+const VERB_REACH = 8;
+/** Nobody says the cents of a larger price without its currency. */
+const LARGEST_WITH_CENTS = 9999;
 
 /** The second half of a price: "fifty", "oh five", "05". */
 export function centsAt(sentence: Sentence, start: number): Numeral | null {
@@ -26,26 +30,27 @@ function spacedThousands(sentence: Sentence, first: Numeral): Numeral | null {
   // "Chicken 65 240" is a name and a price, where "12 500" and "12 000" are round sums.
   const last = value.mod(1000);
   const mayBeTwo = end === first.end + 1 && first.value.gte(10) && last.gte(100) && !last.eq(500);
-  return { ...first, value, end, rivals: mayBeTwo ? [last] : undefined };
+  return { ...first, value, end, doubt: mayBeTwo ? inDoubt(last) : null };
 }
 
 /** What else two numbers side by side may be, when they do not sound like one price. */
-function rivalsOfPair(sentence: Sentence, units: Numeral, cents: Numeral): Big[] | undefined {
+function doubtOfPair(sentence: Sentence, units: Numeral, cents: Numeral): Doubt | null {
   // "One thousand two fifty".
   const last = units.value.mod(1000);
-  if (units.value.gte(1000)) return [units.value.minus(last).plus(last.times(100)).plus(cents.value)];
-  if (!cents.isSpelled && units.value.mod(100).eq(0) && units.value.gt(0)) return [units.value.plus(cents.value)];
-  if (USUAL_CENTS.includes(cents.value.toNumber()) && sentence.gap(cents.start) !== 'hyphen') return undefined;
-  if (units.value.eq(cents.value)) return [units.value];
+  if (units.value.gte(1000)) return inDoubt(units.value.minus(last).plus(last.times(100)).plus(cents.value));
+  if (!cents.isSpelled && units.value.mod(100).eq(0) && units.value.gt(0))
+    return inDoubt(units.value.plus(cents.value));
+  if (USUAL_CENTS.includes(cents.value.toNumber()) && sentence.gap(cents.start) !== 'hyphen') return null;
+  if (units.value.eq(cents.value)) return inDoubt(units.value);
   // Dictation joins the digits of a price, so it leaves odd ones apart mostly when they are two numbers.
   const isOdd = units.value.gte(10) && !cents.value.mod(5).eq(0);
   const isApart = !cents.isSpelled && (units.isSpelled || isOdd || sentence.gap(cents.start) === 'hyphen');
-  return isApart ? [cents.value, units.value] : undefined;
+  return isApart ? inDoubt(cents.value, units.value) : null;
 }
 
 /** "Twelve fifty", and "one twenty five fifty". */
 function pair(sentence: Sentence, units: Numeral): Numeral | null {
-  const cents = units.value.lt(10_000) ? centsAt(sentence, units.end) : null;
+  const cents = units.value.lte(LARGEST_WITH_CENTS) ? centsAt(sentence, units.end) : null;
   if (!cents || countsSomething(sentence, cents.end)) return null;
   // "Two 20 euro tickets".
   const currency = currencyWordAt(sentence, cents.end);
@@ -54,14 +59,14 @@ function pair(sentence: Sentence, units: Numeral): Numeral | null {
       ...units,
       value: units.value.times(cents.value),
       end: cents.end,
-      rivals: [units.value.plus(cents.value.div(100))],
+      doubt: inDoubt(units.value.plus(cents.value.div(100))),
     };
   }
   const hundreds = { ...units, value: units.value.times(100).plus(cents.value), end: cents.end };
   const third =
     units.isSpelled && units.value.lt(10) && sentence.gap(cents.end) === 'space' && pair(sentence, hundreds);
-  if (third) return { ...third, rivals: [] };
-  return { ...hundreds, value: hundreds.value.div(100), form: 'pair', rivals: rivalsOfPair(sentence, units, cents) };
+  if (third) return { ...third, doubt: inDoubt() };
+  return { ...hundreds, value: hundreds.value.div(100), form: 'pair', doubt: doubtOfPair(sentence, units, cents) };
 }
 
 /** "Two fifty thousand". */
@@ -77,11 +82,12 @@ function digitByDigit(sentence: Sentence, first: Numeral): Numeral | null {
   const isDigit = ({ isSpelled, value }: Numeral) => isSpelled && value.lt(10);
   const second = isDigit(first) ? numeralAt(sentence, first.end) : null;
   if (!second || !isDigit(second) || !isWhole(second.value) || !currencyWordAt(sentence, second.end)) return null;
-  return { ...first, value: first.value.times(10).plus(second.value), end: second.end, rivals: [second.value] };
+  return { ...first, value: first.value.times(10).plus(second.value), end: second.end, doubt: inDoubt(second.value) };
 }
 
 function hasVerbBefore(sentence: Sentence, end: number): boolean {
-  for (let index = Math.max(0, end - 8); index < end; index++) if (sentence.at(BUYING_VERBS, index)) return true;
+  for (let index = Math.max(0, end - VERB_REACH); index < end; index++)
+    if (sentence.at(BUYING_VERBS, index)) return true;
   return false;
 }
 
@@ -123,9 +129,9 @@ export function spokenNumberAt(sentence: Sentence, start: number): Numeral | nul
     hundredsOfThousands(sentence, first) ??
     digitByDigit(sentence, first);
   if (!joined) return first;
-  if (sentence.next(MARKS.timeAfter, joined.end)) return { ...joined, rivals: [first.value] };
+  if (sentence.next(MARKS.timeAfter, joined.end)) return { ...joined, doubt: inDoubt(first.value) };
   const bond = bondOf(sentence, first, joined);
   if (bond === 'two') return first;
   const second = numeralAt(sentence, first.end);
-  return bond === 'unclear' && second ? { ...joined, rivals: [second.value] } : joined;
+  return bond === 'unclear' && second ? { ...joined, doubt: inDoubt(second.value) } : joined;
 }

@@ -2,12 +2,12 @@ import type Big from 'big.js';
 import { BUYING_VERBS } from '@/lib/constants/vocabulary/grammar';
 import { DOUBTS, MARKS, ONE } from '@/lib/constants/vocabulary/numbers';
 import type { ParseContext } from '@/types/parse';
-import { standing } from '../text/corrections';
+import { afterCorrections } from '../text/corrections';
 import type { Sentence } from '../text/sentence';
 import { currencyWordAt, type CurrencyWord } from './currencyWords';
 import { findCurrency } from './looseCurrency';
 import { sortNumbers, type SortedNumbers } from './numberRoles';
-import { isWhole } from './numerals';
+import { isWhole, questioned } from './numerals';
 import { findQuantities, homophones, type Quantity } from './quantities';
 
 export interface Prices extends SortedNumbers {
@@ -18,18 +18,13 @@ export interface Prices extends SortedNumbers {
   retracted?: Quantity[];
 }
 
-const questioned = (price: Quantity, ...rivals: Big[]): Quantity => ({
-  ...price,
-  rivals: [...(price.rivals ?? []), ...rivals],
-});
-
 /** "Twenty for euros" is one number. */
 function joinHomophones(quantities: Quantity[]): Quantity[] {
   const joined: Quantity[] = [];
   for (const ones of quantities) {
     const tens = joined[joined.length - 1];
     const isTail =
-      tens?.end === ones.start && !tens.currency && tens.value.mod(10).eq(0) && ones.rivals && ones.value.lt(10);
+      tens?.end === ones.start && !tens.currency && tens.value.mod(10).eq(0) && ones.doubt && ones.value.lt(10);
     if (isTail) joined.pop();
     joined.push(
       isTail ? questioned({ ...ones, start: tens.start, value: tens.value.plus(ones.value) }, tens.value) : ones,
@@ -109,7 +104,7 @@ export function findPrices(sentence: Sentence, context: ParseContext): Prices {
   const said = candidates.map((price) => withQualifiers(sentence, withLostDigit(sentence, price)));
   for (const quantity of quantities) if (quantity.currency) sentence.claim(quantity, 'detail');
   for (const price of said) sentence.claim(price, 'price');
-  const prices = standing(sentence, said, (old, price) => corrected(old, price, quantities));
+  const prices = afterCorrections(sentence, said, (old, price) => corrected(old, price, quantities));
   const currency = findCurrency(sentence, prices, context);
   const retracted = said.filter(({ start }) => !prices.some((price) => price.start === start));
   return {

@@ -17,7 +17,17 @@ import {
   withQualifierAt,
   type CurrencyWord,
 } from './currencyWords';
-import { articleAt, countsSomething, isWhole, numeralAt, numeralOf, withFraction, type Numeral } from './numerals';
+import {
+  articleAt,
+  countsSomething,
+  inDoubt,
+  isWhole,
+  LONGEST_ABBREVIATION,
+  numeralAt,
+  numeralOf,
+  withFraction,
+  type Numeral,
+} from './numerals';
 import { centsAt, spokenNumberAt } from './priceTalk';
 
 /** A number, with the currency that is said beside it. */
@@ -34,8 +44,8 @@ function quantityOf(
   start = numeral.start,
   end = numeral.end,
 ): Quantity {
-  const { value, form, isSpelled, rivals } = numeral;
-  return { start, end, value, form, isSpelled, rivals, currency };
+  const { value, form, isSpelled, doubt } = numeral;
+  return { start, end, value, form, isSpelled, doubt, currency };
 }
 
 function subunitAt(sentence: Sentence, index: number): (CurrencyWord & { per: number }) | null {
@@ -60,7 +70,11 @@ function withSmallChange(sentence: Sentence, price: Quantity): Quantity {
   if (!cents || isSeparate || sentence.next(MARKS.timeAfter, change.end)) return price;
   // "40 euros 10 tip" and "40 euros and 10 for the driver" may be two sums.
   const isUnclear = start > price.end || sentence.continuesAt(change.end) || price.currency?.certainty === 'guess';
-  return { ...sum, end: change.end, rivals: isUnclear ? [price.value, price.value.plus(change.value)] : price.rivals };
+  return {
+    ...sum,
+    end: change.end,
+    doubt: isUnclear ? inDoubt(price.value, price.value.plus(change.value)) : price.doubt,
+  };
 }
 
 /** "Five thousand one", where the last word is the currency. Written as 5001, it is a question. */
@@ -73,7 +87,7 @@ function withoutMisheardEnd(sentence: Sentence, numeral: Numeral, context: Parse
   )
     return null;
   const currency = end > start + 1 ? currencyWordAt(sentence, end - 1) : null;
-  return { ...numeral, value: value.minus(1), rivals: currency ? undefined : [value], currency };
+  return { ...numeral, value: value.minus(1), doubt: currency ? null : inDoubt(value), currency };
 }
 
 /** A sign before the number and a word after it: "$20 US", "$500 pesos". */
@@ -99,8 +113,8 @@ function priced(sentence: Sentence, numeral: Numeral, before: CurrencyWord | nul
   const subunit = subunitAt(sentence, numeral.end);
   if (subunit) {
     const value = numeral.form === 'pair' ? numeral.value : numeral.value.div(subunit.per);
-    const rivals = before || !isWhole(numeral.value) ? [numeral.value] : numeral.rivals;
-    return { ...numeral, start, end: subunit.end, value, rivals, form: 'plain', currency: before ?? subunit };
+    const doubt = before || !isWhole(numeral.value) ? inDoubt(numeral.value) : numeral.doubt;
+    return { ...numeral, start, end: subunit.end, value, doubt, form: 'plain', currency: before ?? subunit };
   }
   const found = currencyAfter(sentence, numeral.end, context);
   const isItemWord =
@@ -121,14 +135,16 @@ function currencyFirstAt(sentence: Sentence, start: number, context: ParseContex
   const word =
     sentence.isInName(start) && sentence.keyword(start)?.start !== start ? null : currencyWordAt(sentence, start);
   if (!word) return null;
-  const isAbbreviation = sentence.word(start).length <= 3 && sentence.tokens[word.end]?.lead.startsWith('.');
+  const isAbbreviation =
+    sentence.word(start).length <= LONGEST_ABBREVIATION && sentence.tokens[word.end]?.lead.startsWith('.');
   const numeral = sentence.runsOn(word.end) || isAbbreviation ? spokenNumberAt(sentence, word.end) : null;
   if (!numeral || sentence.gap(start) === 'hyphen') return null;
   const isGlued = sentence.gap(word.end) === 'none';
   if (word.certainty === 'firm' || (word.certainty === 'everyday' && (isGlued || isOnTrip(word, context)))) {
     return priced(sentence, numeral, word, context);
   }
-  const isShort = sentence.word(start).length <= 3 && !sentence.isGlue(start) && !sentence.keyword(start);
+  const isShort =
+    sentence.word(start).length <= LONGEST_ABBREVIATION && !sentence.isGlue(start) && !sentence.keyword(start);
   const isPlace = sentence.isCapitalised(start) && sentence.before(PREPOSITIONS, start) > 0;
   const isSign = (word.certainty === 'everyday' && !isPlace) || (isShort && (isGlued || isOnTrip(word, context)));
   if (!isSign || numeralAt(sentence, start) || currencyAfter(sentence, numeral.end, context)) return null;
@@ -146,15 +162,15 @@ function numberlessAt(sentence: Sentence, start: number, context: ParseContext):
   // In "for USD 15" the number is still to come, where "for euros fifty" may be 4.50.
   const cents = homophone && !sentence.isPlural(word.end - 1) ? null : centsAt(sentence, word.end);
   if (!cents && spokenNumberAt(sentence, word.end)) return null;
-  const rivals = homophone ? (cents ? [cents.value] : []) : undefined;
-  const price = priced(sentence, { ...numeral, rivals }, null, context);
+  const doubt = homophone && inDoubt(...(cents ? [cents.value] : []));
+  const price = priced(sentence, { ...numeral, doubt }, null, context);
   const leadsOn = sentence.continuesAt(price.end) || sentence.next(MARKS.measureAfter, price.end) > 0;
   if (!leadsOn) return price;
   // "A pound of coffee" is no price, and "a euro adapter" is one only if nothing else is.
   if (word.certainty === 'everyday' && price.end === word.end) return null;
   return homophone || price.end > word.end
     ? price
-    : { ...price, rivals: [], currency: { ...word, certainty: 'guess' } };
+    : { ...price, doubt: inDoubt(), currency: { ...word, certainty: 'guess' } };
 }
 
 export function findQuantities(sentence: Sentence, context: ParseContext): Quantity[] {

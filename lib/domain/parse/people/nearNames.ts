@@ -1,6 +1,10 @@
 import { distance } from 'fastest-levenshtein';
 import { SPOKEN_NAMES } from '@/lib/constants/vocabulary/people';
 
+/** Of both names together. */
+const LETTERS_A_SLIP = 7;
+const MOST_SLIPS = 2;
+
 /** A name, with one spelling for the ways that it is written: Sara and Sarah, Lucas and Lukas, Stephen and Steven. */
 export interface Spelling {
   text: string;
@@ -25,6 +29,6 @@ export const spellingOf = (text: string): Spelling => ({
 export function isNear(a: Spelling, b: Spelling): boolean {
   if (a.sound[0] !== b.sound[0]) return false;
   const letters = a.text.length + b.text.length;
-  const slips = letters >= 14 ? 2 : letters >= 7 ? 1 : 0;
+  const slips = Math.min(MOST_SLIPS, Math.floor(letters / LETTERS_A_SLIP));
   return Math.min(distance(a.sound, b.sound), distance(a.text, b.text)) <= slips;
 }

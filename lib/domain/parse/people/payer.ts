@@ -4,7 +4,7 @@ import type { Id } from '@/types/basics';
 import type { ParseResult } from '@/types/parse';
 import { FUND } from '@/types/people';
 import { doubtful, sure, unique, unknown } from '../reading';
-import { ANY_CORRECTION, negationBefore, standing } from '../text/corrections';
+import { ANY_CORRECTION, negationBefore, afterCorrections } from '../text/corrections';
 import type { Span } from '../text/tokens';
 import type { Roster } from './names';
 
@@ -125,7 +125,7 @@ export function readPayer(roster: Roster): Pick<ParseResult, 'payer' | 'asksWhat
   const found = people.length > 0 || hasFund ? sentence.scan((index) => payerAt(roster, index)) : [];
   if (found.length === 0) return { payer: sure<Id>(null), asksWhatIPaidMeans: false };
   for (const payer of found) sentence.claim(payer, 'people');
-  const said = standing(sentence, found);
+  const said = afterCorrections(sentence, found);
   // "I paid from the fund" and "I paid with Tom's card" say whose money it was.
   const explicit = said.filter(({ isIPaid }) => !isIPaid);
   const payers = explicit.length > 0 ? explicit : said;

@@ -4,7 +4,7 @@ import type { Day, Id } from '@/types/basics';
 import type { Reading } from '@/types/parse';
 import { smallAt } from '../money/numerals';
 import { doubtful, sure, unique, unknown } from '../reading';
-import { standing } from '../text/corrections';
+import { afterCorrections } from '../text/corrections';
 import type { Sentence } from '../text/sentence';
 import type { Span } from '../text/tokens';
 import { isSomeone, type Roster } from './names';
@@ -118,7 +118,7 @@ export function readSharers(roster: Roster, day: Day): Reading<Id[]> {
   const everyone = everyoneOn(context.people, day, context.tripStart).map(({ id }) => id);
   const found = sentence.scan((index) => groupAt(roster, index, everyone));
   for (const group of found) sentence.claim(group, 'people');
-  const said = standing(sentence, found);
+  const said = afterCorrections(sentence, found);
   // In "for everyone, 200 cash, except Tom" the exception replaces the whole.
   const isExcepted = said.some(({ hasExceptions }) => hasExceptions);
   const groups = said.filter(({ options, isSure }) => !(isExcepted && isSure && options[0] === everyone));

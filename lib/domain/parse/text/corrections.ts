@@ -35,7 +35,7 @@ export function negationBefore(sentence: Sentence, end: number): number | null {
 }
 
 /** Drops the mentions of one field that the speaker took back. `replace` may keep part of the old one. */
-export function standing<Mention extends Span>(
+export function afterCorrections<Mention extends Span>(
   sentence: Sentence,
   mentions: Mention[],
   replace: (old: Mention, corrected: Mention) => Mention = (_, corrected) => corrected,

@@ -8,7 +8,7 @@ import { lazy, PhraseTable, type Match } from './text/phrases';
 import type { Sentence } from './text/sentence';
 
 /** What the item is, going by its main word. */
-export interface Head {
+export interface ItemKind {
   categoryId: Id;
   range: PriceRange;
   isSure: boolean;
@@ -25,7 +25,7 @@ interface Part {
 }
 
 const LONGEST_KEYWORD = 6;
-const JOURNEY: Head = { categoryId: 'transport', range: 'any', isSure: false, isSeveral: false };
+const JOURNEY: ItemKind = { categoryId: 'transport', range: 'any', isSure: false, isSeveral: false };
 
 const containers = lazy(() => new PhraseTable<true>(stemOf).add(GRAMMAR.containers, true));
 
@@ -71,14 +71,14 @@ function lastOf(sentence: Sentence, { keywords }: Part, strength: Keyword['stren
   return first && isNamedAfterASight && sentence.at(GRAMMAR.titles, first.start) ? first : last;
 }
 
-const loosely = ({ value }: Match<Keyword>, isSure: boolean): Head => ({
+const kindWithoutPrice = ({ value }: Match<Keyword>, isSure: boolean): ItemKind => ({
   ...JOURNEY,
   categoryId: value.categoryId,
   isSure,
 });
 
 /** When the main part names nothing known, the rest may: "tickets for the museum", "stuff from the pharmacy". */
-function headFromRest(sentence: Sentence, main: Part, rest: Part[]): Head | null {
+function kindFromRest(sentence: Sentence, main: Part, rest: Part[]): ItemKind | null {
   const general = lastOf(sentence, main, 'general');
   const hint = lastOf(sentence, main, 'hint');
   for (const part of rest) {
@@ -94,20 +94,20 @@ function headFromRest(sentence: Sentence, main: Part, rest: Part[]): Head | null
     const isListed = part.link < 0 || sentence.at(GRAMMAR.sameKind, part.link) > 0;
     // In "stopped in town for lunch" no article makes the last word a place or a purpose.
     const isMeal = found.start === part.link + 1 && found.value.range === 'meal';
-    return loosely(found, isListed || isSeller || isMeal || hint !== undefined);
+    return kindWithoutPrice(found, isListed || isSeller || isMeal || hint !== undefined);
   }
-  if (general) return loosely(general, true);
+  if (general) return kindWithoutPrice(general, true);
   const guess = hint ?? rest.flatMap(({ keywords }) => keywords)[0];
-  return guess ? loosely(guess, false) : null;
+  return guess ? kindWithoutPrice(guess, false) : null;
 }
 
-export function findHead(sentence: Sentence, words: number[], names: PhraseTable<Id>): Head | null {
+export function findItemKind(sentence: Sentence, words: number[], names: PhraseTable<Id>): ItemKind | null {
   const [main, ...rest] = partsOf(sentence, words, names);
   if (!main) return null;
   // The user's own category is the more exact word, wherever it stands.
   const head =
     main.keywords.find(({ value }) => !(value.categoryId in CATEGORY_NAMES)) ?? lastOf(sentence, main, 'head');
-  if (!head) return headFromRest(sentence, main, rest);
+  if (!head) return kindFromRest(sentence, main, rest);
   // A bus or a bus ticket costs so much, but a bus something may not.
   const end = head.end + (sentence.isFree(head.end) ? sentence.next(GRAMMAR.samePrice, head.end) : 0);
   return {
