@@ -2,7 +2,7 @@ import { ARTICLES } from '@/lib/constants/vocabulary/grammar';
 import { DOUBTS, LARGEST_PARTY, MARKS, SUMS, WORDLIKE_FIGURES } from '@/lib/constants/vocabulary/numbers';
 import { ANY_CORRECTION } from '../text/corrections';
 import type { Sentence } from '../text/sentence';
-import { countsSomething, isWhole, isYear } from './numerals';
+import { countsSomething, isWhole, isYear, questioned } from './numerals';
 import type { Quantity } from './quantities';
 
 export interface SortedNumbers {
