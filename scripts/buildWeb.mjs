@@ -1,3 +1,4 @@
+import { installPackages } from './support/packages.mjs';
 import { fail } from './support/run.mjs';
 import { buildWebIfStale } from './support/webBuild.mjs';
 
@@ -7,5 +8,6 @@ if (extra.length > 0 || !/^(\/[\w.~-]+)*\/?$/.test(folder)) {
 }
 const basePath = folder.replace(/\/$/, '');
 
+installPackages();
 buildWebIfStale(basePath);
 console.log(`The web build in dist/ is up to date, to be served at ${basePath}/`);
