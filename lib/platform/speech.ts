@@ -14,6 +14,19 @@ const isIos = Platform.OS === 'ios';
 const NO_MODEL = isIos ? 'needsDictation' : 'downloadable';
 const MOST_HINTS = 100;
 const NAMES_A_CURRENCY = 3;
+/** Words of a ledger that everyday dictation does not expect. */
+const LEDGER_WORDS = [
+  'undo',
+  'scratch that',
+  'make that',
+  'refund',
+  'withdrew',
+  'fee',
+  'lent',
+  'owe',
+  'dues',
+  'the fund',
+];
 const LOUDEST = 10;
 /** How long the recogniser may take to end one hold, and to start the next. */
 const END_MS = 600;
@@ -111,6 +124,7 @@ function start(lang: string, { currencies, payments, people }: SpeechHints, list
   const hints = new Set([
     ...currencies.flatMap(({ names }) => names.slice(0, NAMES_A_CURRENCY)),
     ...payments,
+    ...LEDGER_WORDS,
     ...people,
   ]);
   recogniser.start({

@@ -80,6 +80,25 @@ test('a better item never changes the recogniser’s amount in silence', () => {
   expect([ask, amount.options]).toEqual([['amount'], ['16', '60']]);
 });
 
+test('a distant rival does not turn talk into a command', () => {
+  const { intent } = read([
+    ['catch that', 0.9],
+    ['cancel that', 0.1],
+  ]);
+  expect([intent.value, ...intent.options]).not.toContain('delete');
+});
+
+test('a change is confirmed if it sounds much like other talk, or has an unsure word', () => {
+  const against = (confidence) =>
+    read([
+      ['actually it was card', 0.6],
+      ['actually it was hard', confidence],
+    ]);
+  expect(against(0.5)).toMatchObject({ ask: ['intent'], intent: { value: 'change', options: ['change', 'none'] } });
+  expect(against(0.1)).toMatchObject({ ask: [], intent: { value: 'change' } });
+  expect(withUnsure('actually it was card', 'card', 0.4).ask).toContain('intent');
+});
+
 test('an unsure word of the amount asks for it, with its twin', () => {
   expect(withUnsure('taxi €50 card', '€50', 0.3).amount).toMatchObject({ confidence: 0.5, options: ['50', '15'] });
   expect(withUnsure('taxi 12 euros card', '12', 0.3).ask).toEqual(['amount']);

@@ -15,13 +15,17 @@ const SURE_TWIN = 0.7;
 /** Below this, a word could have been anything, such as somebody's name. */
 const GARBLED = 0.3;
 const MOST_OPTIONS = 4;
+/** These need no price, item or payment, so any talk is only a sound or two from one of them. */
+const COMMANDS: (Intent | null)[] = ['change', 'delete', 'question'];
+/** From this share of the first one's weight, a rival that is no such command puts it in doubt. */
+const CLOSE_TO_COMMAND = 0.5;
 
 /** What a rival's weight is multiplied by for each question that it raises, and each way in which it is odd. */
 const MISFIT = {
   intent: 0.3,
   date: 0.7,
   nothing: 0.02,
-  amount: 0.6,
+  amount: 0.4,
   currency: 0.3,
   payment: 0.5,
   category: 0.07,
@@ -63,12 +67,32 @@ const hasUnsureNumber = ({ words = [] }: Transcript) =>
     ({ text, confidence }) => isNumberWord(text) && confidence < (twinsOf(text).length > 0 ? SURE_TWIN : SURE_WORD),
   );
 
-/** Reads a recogniser's rival transcripts as one sentence. A field on which close ones disagree is asked for. */
-export function parseSpeech(transcripts: Transcript[], context: ParseContext, intent?: Intent): ParseResult {
+/** Each transcript's reading, weighed by its sound and its fit. A command gains nothing on the first by its fit. */
+function rivalsOf(transcripts: Transcript[], context: ParseContext, intent?: Intent) {
   const rivals = weighed(transcripts).map(({ transcript, weight }) => {
     const result = parse(transcript.text, context, intent);
-    return { transcript, result, weight: weight * fitOf(result, context) };
+    return { transcript, result, sound: weight, fit: fitOf(result, context) };
   });
+  return rivals.map((rival, _, [first = rival]) => {
+    const { value } = rival.result.intent;
+    const isOtherCommand = COMMANDS.includes(value) && value !== first.result.intent.value;
+    return { ...rival, weight: rival.sound * (isOtherCommand ? Math.min(rival.fit, first.fit) : rival.fit) };
+  });
+}
+
+/** A change or a deletion that may have been talk of something else. */
+function mayBeOverheard(best: ParseResult, { words = [] }: Transcript, rivals: ReturnType<typeof rivalsOf>): boolean {
+  if (best.intent.value !== 'change' && best.intent.value !== 'delete') return false;
+  const aimOf = ({ intent, spoken }: ParseResult) => (intent.value === 'change' ? keyOf(spoken) : intent.value);
+  return (
+    words.some(({ text, confidence }) => confidence < SURE_WORD && !isNumberWord(text)) ||
+    rivals.some(({ result, sound }) => sound >= CLOSE_TO_COMMAND && aimOf(result) !== aimOf(best))
+  );
+}
+
+/** Reads a recogniser's rival transcripts as one sentence. A field on which close ones disagree is asked for. */
+export function parseSpeech(transcripts: Transcript[], context: ParseContext, intent?: Intent): ParseResult {
+  const rivals = rivalsOf(transcripts, context, intent);
   const [first] = rivals;
   if (!first || first.result.problem) return first?.result ?? parse('', context);
   const [{ transcript, result: best, weight } = first, ...rest] = [...rivals].sort((a, b) => b.weight - a.weight);
@@ -127,6 +151,9 @@ export function parseSpeech(transcripts: Transcript[], context: ParseContext, in
       close.map(({ payer }) => payer),
     ),
   };
+  if (!intent && mayBeOverheard(best, transcript, rivals)) {
+    result.intent = { ...contested(result.intent, [...result.intent.options, 'none']), value: best.intent.value };
+  }
   if (context.people.length > 0 && transcript.words?.some(({ confidence }) => confidence < GARBLED)) {
     result.sharedBy = contested(result.sharedBy, []);
   }

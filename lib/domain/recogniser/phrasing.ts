@@ -37,6 +37,8 @@ export interface Word {
   wordClass: string;
   /** How many characters were heard as this word. */
   letters: number;
+  /** How many of them had to change, for a word that was matched by its sound. */
+  respelled?: number;
 }
 
 interface History {
@@ -140,8 +142,8 @@ export class Phrasing {
     };
   }
 
-  private withTerm(path: Path, { written, wordClass, probability }: Term, letters: number): Path {
-    return this.withWord(path, { text: written, wordClass, letters }, Math.log(probability));
+  private withTerm(path: Path, { written, wordClass, probability }: Term, letters: number, respelled = 0): Path {
+    return this.withWord(path, { text: written, wordClass, letters, respelled }, Math.log(probability));
   }
 
   private close(path: Path): Path[] {
@@ -184,10 +186,10 @@ export class Phrasing {
   private bySound({ paths, parts }: Tail): Path[] {
     const letters = parts.join('');
     return this.model.soundalikesOf(parts).flatMap((term) => {
+      const respelled = distance(letters, term.letters);
       const spaces = Math.max(0, parts.length - 1 - term.breaks.length);
-      const logChance =
-        CHANCE.soundalike + CHANCE.soundalikeLetter * distance(letters, term.letters) + CHANCE.soundalikeSpace * spaces;
-      return paths.map((path) => adding(this.withTerm(path, term, letters.length), logChance));
+      const logChance = CHANCE.soundalike + CHANCE.soundalikeLetter * respelled + CHANCE.soundalikeSpace * spaces;
+      return paths.map((path) => adding(this.withTerm(path, term, letters.length, respelled), logChance));
     });
   }
 

@@ -6,6 +6,7 @@ import type { Word } from './phrasing';
 /** The shares of other sound that count as a word's own. A number may have lost its end to the next word. */
 const SHARE = { sentence: 0.1, afterNumber: 0.35 };
 const STRANGENESS = { unknown: 10.5, beforeUnknown: 8, numberAfterUnknown: 2, headless: 8 };
+const RESPELLING = { letter: 2.2, most: 7 };
 const SCALE = 9;
 
 type SoundedWord = Word & { sound: number };
@@ -45,6 +46,7 @@ export const withConfidences = (words: SoundedWord[], sentence: Spelling) =>
   words.map((word, index) => {
     const next = words[index + 1];
     const doubt =
+      Math.min(RESPELLING.most, RESPELLING.letter * (word.respelled ?? 0)) +
       (isUnknown(word) ? STRANGENESS.unknown : 0) +
       (isUnknown(next) ? STRANGENESS.beforeUnknown : 0) +
       (isNumber(word) ? doubtOfNumber(words[index - 1], word, next) : 0);
