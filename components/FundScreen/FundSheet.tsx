@@ -9,6 +9,7 @@ import { FUND_NAME } from '@/lib/domain/settlement/parties';
 import { useFundForm } from '@/lib/hooks/people/useTermsForms';
 import type { AnySheetControl } from '@/lib/hooks/useSheet';
 import type { Trip } from '@/types/trip';
+import { SenderField } from './SenderField';
 
 const WAYS: { settlesBy: Trip['settlesBy']; label: string; meaning: string }[] = [
   {
@@ -54,13 +55,10 @@ export function FundSheet({ control, trip }: { control: AnySheetControl; trip: T
           onChangeText={(dues) => set({ dues })}
         />
       )}
-      <TextField
-        label="Sent by"
-        placeholder="Church or organisation"
+      <SenderField
         value={values.organisation}
         error={errors.organisation}
         onChangeText={(organisation) => set({ organisation })}
-        autoCapitalize="words"
       />
       <TextField
         label="Name of the fund"

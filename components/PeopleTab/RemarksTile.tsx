@@ -1,3 +1,4 @@
+import { SenderField } from '@/components/FundScreen/SenderField';
 import { Button } from '@/components/Shared/Button';
 import { TextField } from '@/components/Shared/Field';
 import { FormSheet } from '@/components/Shared/FormSheet';
@@ -15,13 +16,10 @@ function FirstPageSheet({ control, trip }: { control: AnySheetControl; trip: Tri
   return (
     <FormSheet control={control} title="The book’s first page" isDirty={draft.isDirty} footer={footer}>
       <Notice tone="bad" message={save.error} />
-      <TextField
-        label="Sent by"
-        placeholder="Church or organisation"
+      <SenderField
         value={values.organisation}
         error={errors.organisation}
         onChangeText={(organisation) => set({ organisation })}
-        autoCapitalize="words"
       />
       <TextField
         label="Treasurer’s remarks"
