@@ -75,4 +75,4 @@ export const RETRACTIONS: Phrases = 'no, not, nope, wait, sorry, oops, i mean, i
 
 /** These tell of another day even inside the item. */
 export const AGO: Phrases = `ago, while back, days back, weeks back, that day, that night, that time, other week, previous day, previous night,
-  previous week, previous month, past week, last time, last trip, week before, month before, back when`;
+  previous week, previous month, past week, last time, last trip, week before, month before`;

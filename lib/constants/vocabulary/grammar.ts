@@ -2,7 +2,7 @@
 export type Phrases = string;
 
 export const HESITATIONS: Phrases = `um, umm, ummm, uh, uhh, uhm, er, erm, eh, ah, ahh, hmm, hm, mm, mmm, you know,
-  let me see, let me think, let's see, one sec, just a sec, oh my god, oh my gosh, ish`;
+  before i forget, let me see, let me think, let's see, one sec, just a sec, oh my god, oh my gosh, ish`;
 
 /** A full stop after these ends no sentence. */
 export const ABBREVIATIONS = ['st', 'mt', 'mr', 'mrs', 'dr'];

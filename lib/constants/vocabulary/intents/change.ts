@@ -34,7 +34,7 @@ export const CHANGE = {
     ${PEOPLE} (was , were , did , should )?(${NOT}, shouldn't) (actually , even )?(at, in on, in, on, part of, there for, share, have any of, join, come to, eat, be (in, on))(?= ${THE})`,
   paidForThat: `(NAME, FUND, i, we) ${upTo(2)}(paid ${upTo(3)}for, covered)(?= (that, it, this)( one)?( not ${upTo(1)}[^ ]+)?$), (${SECOND_THOUGHT}) ${upTo(4)}(paid ${upTo(3)}for, covered, paid)(?= ${THE}),
     (paid ${upTo(3)}for, covered)(?= ${THE} .*not)`,
-  fieldOf: `${FIELD} (of, on, for)(?= ${THE})`,
+  fieldOf: `${FIELD} (of, on, for)(?= ${THE}), the (split, payer, category) (of, on, for)`,
   /** Where the words for the entry end, by priority. */
   ends: [
     `(it , that , they )?(actually , really )?${WAS}, it's, that's, ${LOGGED}`,
@@ -43,6 +43,8 @@ export const CHANGE = {
   afterTarget: 'not, instead, (up , down )?by SUM',
   /** More often a remark: "it's cash only". */
   present: `${START}${upTo(4)}(is, are, it's, that's)(?! wrong)`,
+  that: "that (one, with, in, by, was, wasn't), ^that's, that$",
+  contrast: `wasn't .*was, (supposed, meant) to be, actually`,
   too: 'too, also, as well',
   me: 'me, myself',
   beforeValue: 'over, across, with, between, among, i, we, not',
@@ -50,7 +52,7 @@ export const CHANGE = {
   filler: `${SECOND_THOUGHT}, ${FIELD}, ${LOGGED}, ${THAT}, entry, (should, should've, needs to, ought to)( actually)?( (have, of))?( (be, been, say, read, go))?, meant, supposed,
     belongs, goes, happened, instead, rather, who, change, fix, update, correct, switch, move, make, category, budget, came out, said, say, either, spread, (to, into, as)(?! the [a-z]+$)`,
   /** The old value. */
-  old: `from (SUM, [^ ]+)(?= to), (${LOGGED}, ${WE} put) ${upTo(4)}(?=but), (wasn't, was not, isn't) ${upTo(3)}(?=it (was, is), it's)`,
+  old: `from (SUM, [^ ]+)(?= to), (${LOGGED}, ${WE} put) ${upTo(4)}(?=but), (wasn't, was not, isn't) ${upTo(3)}(?=(it, that) (was, is), it's)`,
   denied: `(not, instead of, rather than) (a , an , the , in , on , for )?[a-z']+$, (not, instead of) NAME`,
   renaming: 'rename, relabel, call, name, description, (should|to) (say|read)',
 };

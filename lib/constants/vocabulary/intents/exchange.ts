@@ -8,14 +8,14 @@ const SOME =
 const FEE = '(fees?, commission, surcharge, charges?)';
 
 export const EXCHANGE = {
-  withdrawal: `withdrew, withdrawn, withdrawal(?! ${FEE}), withdraw, drew ${SOME}SUM, (took, taken, got, drew, drawn, pulled, cashed, lifted) (some )?(cash , money )?out ${SOME}SUM,
+  withdrawal: `withdrew, withdrawn, withdrawal(?! ${FEE}), withdraw, drew ${SOME}SUM, (took, taken, (me, to, could) take, got, drew, drawn, pulled, cashed, lifted) (some )?(cash , money )?out ${SOME}SUM,
     (took, taken, got, drew, pulled) ${SOME}SUM (in )?(cash )?out(?! of (FUND, my (own )?pocket, pocket)), (took, got, pulled, drew) (out (some , more )?(cash, money), (some , more )?(cash, money) out),
-    (took, got, pulled, grabbed, lifted) ${SOME}SUM ${upTo(2)}(from, at, out of) ${upTo(3)}(${MACHINE}, machine, bank, teller), cash ?out SUM, cash advance(?! ${FEE}),
+    (took, got, pulled, grabbed, lifted) ${SOME}SUM ${upTo(2)}(from, at, out of) ${upTo(3)}(${MACHINE}, machine, bank, teller), cash ?out SUM, ^cash ?out (at, from), cash SUM from ${upTo(2)}${MACHINE}, cash advance(?! ${FEE}),
     ${START}(DAY )?(${WE} )?(just )?(hit , did , cash out from , cash out at , used , went to , stopped at , at , from , cash from , got cash from , got cash at )?(the , an )?${upTo(1)}${MACHINE}(?! (${FEE}, charged, withdrawal ${FEE}, took, ate, cost)),
     ${START}${upTo(3)}SUM (cash )?(from, out of, out) ${upTo(2)}${MACHINE}(?! ${FEE}), ${START}SUM (cash )?(from , at , out of )?${upTo(2)}${MACHINE}(?! ${FEE})`,
   /** Out of the fund's own cash, which is money handed over. */
   fromFund: `^(?!.*(${MACHINE}, bank, fee)).*(from, out of) FUND`,
-  change: `(changed, exchanged, swapped, converted, traded, sold, switched, turned, cashed, changing, exchanging) ${SOME}SUM, (changed, exchanged, swapped) (some , more )?(money, cash, currency),
+  change: `(changed, exchanged, swapped, converted, traded, sold, switched, turned, cashed, changing, exchanging) ${SOME}SUM, (changed, exchanged, swapped) (some , more )?(money, cash, currency), (changed, exchanged) some [a-z]+ (and got, for, into) SUM, bought SUM ${upTo(6)}cost (me , us )?SUM,
     ${START}(exchange, change)( of)? SUM, (got, received, bought) SUM ${upTo(4)}(for, with, from, using) ${SOME}SUM, SUM ${upTo(6)}(got, bought, gave, became, gets) (me , us )?(back )?SUM`,
   /** A change only with sums in two currencies, or at a changer's. */
   swap: `SUM (cash )?(for, into, to) SUM`,
@@ -26,7 +26,7 @@ export const EXCHANGE = {
   feeBefore: `${FEE} ((of, was, is, were, came to, another, about, like, a, an, extra, just, only, on top) )*$`,
   chargedBefore:
     '(charged, slugged, stung, hit, took, kept, added, tacked on) ((me, us, for, with, another, a, an, extra, about) )*$',
-  feeAfter: `^(((in, as, for, of, a, the, atm, bank, machine, service, transaction, withdrawal, exchange, foreign, access, handling, local, conversion) )*${FEE}(?! (of , was )?SUM), for the privilege)`,
+  feeAfter: `^(((on top, in, as, for, of, a, the, atm, bank, machine, service, transaction, withdrawal, exchange, foreign, access, handling, local, conversion) )*${FEE}(?! (of , was )?SUM), for the privilege)`,
   intoBefore: '(into, (?<!came (out )?)to) (back , about , only , just )*$',
   gotBefore: `(got, get, received, bought, purchased, collected, picked up, (${CHANGER}, he, she, they, bank, guy) gave, (gave, handed, got, bought, gets) (me, us), became, (came, walked) (away, out) with, ended up with) (back , about , only , just )*$`,
   gaveBefore: `(gave ${upTo(3)}, paid ${upTo(3)}, handed over , cost (me , us )?, came to , came out (as, to, at) , shows (as )?, debited (me )?, using )$`,

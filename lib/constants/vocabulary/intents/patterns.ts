@@ -39,7 +39,7 @@ export const UNREAL: Pattern = `(will, (?!that'll)[a-z]+'ll, (going, plan, plans
     quote is, quote was, offered, demanded, demanding) ${upTo(2)}SUM, (?<!what [a-z]+ )(owes?, owed, owing) ${upTo(3)}SUM, (have, has, got, there's, there is) ${upTo(2)}SUM ${upTo(2)}left, ${START}(if, what if, suppose, imagine)`;
 
 /** Beside a sum, these say that it is not the whole story. */
-export const HEDGE: Pattern = `although, though, unless, except, half, third, quarter, double, percent, %, minus, either, SUM or, or SUM,
+export const HEDGE: Pattern = `although, though, unless, except, half, third, quarter, double, (?<!(charged, billed) (me , us )?)twice, times, percent, %, minus, either, SUM or, or SUM,
   maybe, not sure, (part, some, most, rest) of ${upTo(1)}SUM, short, but ${upTo(3)}(only, kept, keeps?, less, ate, nothing, lost, back),
   (can't, don't) remember, i forget, a bit more, and (some )?more`;
 

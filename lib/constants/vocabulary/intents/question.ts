@@ -8,7 +8,7 @@ export const QUESTION = {
       (can, could, may) ${WE} (still )?(afford, spend, see, get a), (will, shall, should) (i, we), (do, did) you, any (idea, money, cash, budget), anything (left, logged)),
     ${START}((show, tell, give, get, read) (me, us)(?! SUM), find, search, look (up, for), (pull, bring) up, convert, calculate, work out, add up, total up,
       check (the, my, our, if, whether, how, what, who), remind me (what, how, who), (?<!you )know, wonder, i wonder, i'm wondering, wondering, curious),
-    (?<!(catch, know, sure, remember, forget, forgot, see, idea, say) )how (much, many), SUM (is, equals, comes to) (what, how), what's (that, left, it),
+    (?<!(catch, know, sure, remember, forget, forgot, see, seen, checked, idea, say) )how (much, many), SUM (is, equals, comes to) (what, how), what's (that, left, it),
     (is, comes to, are at) what$`,
   /** A question only with no sum. */
   bare: `${START}(show, list, display, see, view, check), ${START}${upTo(2)}(total, totals, balance, balances, remaining, status, spending, average, allowance, summary), (cash, money, budget, anything) left,

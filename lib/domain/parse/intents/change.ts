@@ -48,6 +48,14 @@ function weighStatement(outline: Outline): Evidence {
   return !outline.hasThing() && (opensSo || !sentence.hasContent({ start: 0, end: sentence.length })) ? 'sure' : null;
 }
 
+/** However it is put, with no sum it is no new expense: "I paid that with the Amex actually". */
+function speaksOfAnEntry(outline: Outline): boolean {
+  const { sentence } = outline;
+  if (outline.findAny([CHANGE.logged, CHANGE.fieldOf])) return true;
+  const hasValue = sentence.has('payment') || sentence.has('people') || outline.says(CHANGE.contrast);
+  return hasValue && outline.says(CHANGE.that);
+}
+
 function peopleAt(outline: Outline, places: Span | null) {
   const named = outline.slots.filter(
     ({ ids }, place) => places && isWithin(place, places) && (ids || outline.is(place, CHANGE.me)),
@@ -103,7 +111,8 @@ export const change: IntentReader = {
     const verb = outline.find(CHANGE.verb);
     // "Lunch 15, make that 16" corrects itself.
     const isOwnCorrection = verb && verb.start > 0 && !outline.says(CHANGE.logged) && (hasSum || outline.hasThing());
-    if (!verb || isOwnCorrection) return weighStatement(outline);
+    if (!verb || isOwnCorrection)
+      return weighStatement(outline) ?? (!hasSum && speaksOfAnEntry(outline) ? 'likely' : null);
     const mayBePast = outline.says(CHANGE.mayBePast);
     if (hasSum) return outline.says(CHANGE.newValue) && !mayBePast ? 'sure' : null;
     return mayBePast && outline.sentence.has('payment') && !outline.says(CHANGE.secondThought) ? 'likely' : 'sure';

@@ -132,7 +132,9 @@ function findEnds(outline: Outline): Ends {
     (hasLeftover || bought.start === 0 || outline.sums.length === 0) &&
     outline.hasThing(bought) &&
     !outline.says(HANDOVER.gift);
-  if (isTaken) return { from: source, to: (goal?.kind === 'fund' ? goal : implied) ?? actor, isPurchase, hasLeftover };
+  const owner = parties.find(({ start }) => outline.is(start, "NAME's"));
+  if (isTaken)
+    return { from: source ?? owner, to: (goal?.kind === 'fund' ? goal : implied) ?? actor, isPurchase, hasLeftover };
   const to = isMember(receiver)
     ? receiver
     : (implied ?? receiver ?? (outline.says(HANDOVER.back) && subject?.kind === 'people' ? meOf(outline) : undefined));
