@@ -34,7 +34,7 @@ export const CLAUSE_WORDS = {
     wonderful, incredible, perfect, beautiful, gorgeous, stunning, superb, divine, heavenly, unreal, epic, fun, decent, friendly, cute,
     comfy, cozy, spicy, huge, massive, bad, worst, awful, terrible, horrible, gross, disgusting, bland, boring, meh, overrated, crowded,
     packed, expensive, pricey, steep, dear, overpriced, cheap, cheaper, dearer, bargain, steal, rip off, ripoff, robbery, ridiculous, crazy, outrageous,
-    more than, more than we, more than i, less than, less than we, less than i, same price as, worth it, worth every, loved, love, enjoyed, recommend, recommended, what a, never again, starving, hungry, thirsty, tired,
+    more than, more than we, more than i, less than, less than we, less than i, same price as, worth it, worth every, loved, love, enjoyed, recommend, recommended, what a, never again, can't wait, starving, hungry, thirsty, tired,
     exhausted, knackered, stuffed, freezing, boiling, it's hot, so hot, it's cold, so cold, not bad, lekker, magic, lifesaver, much needed, praise god, thank god`,
 } satisfies Record<string, Phrases>;
 

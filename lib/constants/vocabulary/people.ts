@@ -63,7 +63,7 @@ export const PEOPLE_WORDS = {
   ownMoney: `my own money, own money, my money, out of pocket, out of my pocket, out of my own pocket, my own pocket,
     personal money, paid myself, paid it myself, paid personally`,
   fund: `fund, funds, team fund, team funds, group fund, trip fund, mission fund, common fund, shared fund, kitty, team kitty,
-    group kitty, team money, group money, common pot, team pot, the pot, team budget, team account`,
+    group kitty, team money, group money, common pot, team pot, the pot, the kitty, team budget, team account`,
   fundNoun: 'fund, funds, kitty, pot, purse, account, money',
   personal:
     "personal, personal expense, that's personal, it's personal, as personal, mark it personal, mark it as personal",

@@ -26,7 +26,7 @@ export const CHANGE = {
   /** Speaks of what is in the ledger. */
   logged: `${LOGGED}, (last, previous, latest) (one, entry, expense), that (entry, expense), wrong ${FIELD}, ${FIELD} (is , was )?wrong, (i, we) meant, ${START}correction,
     should (actually , really )?(have been, of been, say, read, go), should've been, (was|were) (meant|supposed) to (be|say)`,
-  secondThought: `^${upTo(1)}(${SECOND_THOUGHT}), (was, were, is) (actually, really(?= SUM), in fact), actually ${WAS}, should (actually , really )?be, not, wasn't, instead, rather than`,
+  secondThought: `^${upTo(1)}(${SECOND_THOUGHT}), (was, were, is) (actually, really(?= SUM), in fact), actually ${WAS}, should (actually , really )?be, (sorry, oops, actually, my bad)$, is wrong, not, wasn't, instead, rather than`,
   wasActually: `(was, were, is) (actually, really(?= SUM), in fact), actually ${WAS}`,
   opensWithSecondThought: `^${upTo(1)}(${SECOND_THOUGHT}), ${START}not`,
   joins: `(add, include, put, count, tag) ${PEOPLE} (back , also , too )?(to, on, onto, in on, in, into), ${PEOPLE} ((was, were) (also )?(at, in on, in, on, part of), (also )?(shared, joined), should (also )?be (in, on))(?= ${THE})`,

@@ -4,7 +4,7 @@ const THAT = `(that, it, this, those, the, my, our, last, DAY, both, one, what)`
 
 export const DELETION = {
   /** What is to go follows the match. */
-  verb: `delete, erase, undo, un do, unlog, get rid of, remove(?= ${THAT}), ${START}remove, remove$,
+  verb: `delete, erase, undo, un do, unlog, get rid of, remove(?= ${THAT}), ${START}remove, remove( mine)?$,
     (${START}, (twice, duplicate, mistake, accident, wrong, happen, happened) ${upTo(2)})((scratch, strike, scrap, scrub, trash, bin, discard, wipe, void, nix, ditch,
       drop, kill, axe, cancel, clear, forget, disregard, ignore, chuck, toss, dump, nuke, lose, reverse, revert, zap, never mind, nevermind,
       (cross, throw, strike, wipe, clear, rub) (out, off, away), (take, roll) back, forget about, take (out, off, away))(?= ${THAT}), (cancel, scratch)$),

@@ -13,18 +13,19 @@ export const HANDOVER = {
   taking: `(was, were, got, been, is, gets) (just )?(reimbursed, repaid, paid, given, advanced, refunded, lent, handed), borrowed, borrow, borrows, borrowing, received, collected, got, gets?, took, drew, withdrew, pulled, grabbed`,
   /** Only ever between people. */
   lending: 'lent, loaned, as a loan, let NAME borrow, borrowed, repaid, reimbursed, spotted me, settled up, squared up',
-  back: `paid ${upTo(3)}back, owed me`,
+  back: `paid ${upTo(3)}back, owed me, i (lent, loaned) (him, her)`,
   /** From a shop, this is a refund. */
   gaveBack: `gave me (back SUM, SUM back)$`,
   /** Goes to the fund, though it is not named. */
   toFund: `dues, contributions?, (his, her, their) (trip|team) (fees?, money, payment, deposit)`,
+  forFund: 'for FUND',
   paidIn:
     'contributed, (chipped, kicked, pitched, paid, put, handed, turned, threw) (SUM in$, SUM in DAY, in (his , her , their , my , another )?SUM)',
   gift: 'donations?, donated, gifts?, gifted, grant, sponsorship, offering, support, raised',
   donor: DONOR,
   /** A gift that came in, and not one that was made. */
   giftReceived: `(donation, gift, grant, sponsorship, offering, support, check, cheque) ${upTo(4)}from ${upTo(3)}(${DONOR})(?! (shop, store, stall, market, gift shop)),
-    (received, got) SUM ${upTo(2)}from ${upTo(2)}(${DONOR})$, raised SUM, (received, got) ${upTo(3)}(donation, grant, sponsorship), received ${upTo(3)}gift, (donation, gift, grant) ${upTo(3)}came in,
+    (received, got) SUM ${upTo(2)}from ${upTo(2)}(${DONOR})$, raised SUM, (received, got) ${upTo(3)}(donation, grant, sponsorship), received ${upTo(3)}gift, (donation, gift, grant, ${DONOR}) ${upTo(3)}came in,
     ${START}${upTo(4)}(${DONOR}, someone, somebody) (back home , just , has , have , also , kindly )*(donated, gave, sent, wired, contributed, raised, gifted, granted, (brought, pitched, chipped, kicked) in, supported, blessed, sponsored) (us , with , through , over , the team , another , a , an extra )*SUM`,
   /** Whether it was given or got is open. */
   mayBeGift: `(donation, grant, sponsorship) ${upTo(3)}from (?!FUND, my own, my pocket, NAME, EVERYONE, us, the team),

@@ -3,7 +3,7 @@ import type { KeywordGroups } from './types';
 export const FOOD: KeywordGroups = [
   {
     range: 'meal',
-    words: `breakfast, brekkie, brunch, lunch, dinner, supper, meal, buffet, feast, banquet, picnic, barbecue, barbeque, bbq, braai,
+    words: `breakfast, brekkie, brunch, lunch, dinner, supper, meal, buffet, all you can eat, feast, banquet, picnic, barbecue, barbeque, bbq, braai,
       takeaway, take away, takeout, take out, room service, restaurant, bistro, brasserie, trattoria, osteria, pizzeria, taverna,
       tavern, diner, eatery, canteen, cafeteria, cantina, comedor, izakaya, steakhouse, grill, food court, hawker centre,
       hawker center, warung, dhaba, catering, set menu, kids menu, menu del dia, tasting menu, afternoon tea, high tea, hot pot, hotpot,

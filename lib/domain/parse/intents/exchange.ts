@@ -36,7 +36,11 @@ function findSides(outline: Outline, isWithdrawal: boolean) {
   const said =
     sides.find(follows(EXCHANGE.intoBefore)) ??
     sides.filter(follows(EXCHANGE.gotBefore)).find((place) => !outline.is(place + 1, EXCHANGE.verb));
+  // With no verb, "2,700 kwacha for 100 dollars" is told by which side is home money.
+  const isHome = (place: number) =>
+    !outline.says(EXCHANGE.verb) && outline.moneyAt(place).currency.value === outline.context.homeCurrency;
   const gave =
+    (sides.length === 2 && said === undefined && !isWithdrawal ? sides.find(isHome) : undefined) ??
     sides.find((place) => place !== said && follows(EXCHANGE.gaveBefore)(place)) ??
     sides.filter((place) => place !== said)[isWithdrawal && said === undefined ? 1 : 0];
   const got = said ?? sides.find((place) => place !== gave);

@@ -163,5 +163,12 @@ export function readEnds(outline: Outline): Ends {
   if (isFromOutside) return { ...ends, from: { ...NOWHERE, kind: 'outside', ids: [OUTSIDE] }, to: THE_FUND };
   const asTeam = (party?: Party) =>
     party?.kind === 'team' ? { ...(hasFund ? THE_FUND : meOf(outline)), isUnsure: true } : party;
-  return { ...ends, from: asTeam(from), to: asTeam(to) };
+  // A treasurer takes dues in for the fund.
+  const isForFund =
+    to?.kind === 'me' && from?.kind === 'people' && outline.findAny([HANDOVER.toFund, HANDOVER.forFund]);
+  return {
+    ...ends,
+    from: asTeam(from),
+    to: isForFund ? { ...THE_FUND, isUnsure: outline.says(HANDOVER.returned) } : asTeam(to),
+  };
 }

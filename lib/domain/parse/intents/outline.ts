@@ -32,7 +32,7 @@ const wordsIn = (text: string) => text.split(' ').filter(Boolean).length;
 
 function partyAt(roster: Roster, start: number, everyone: Id[]): Slot | null {
   const { sentence } = roster;
-  const noun = sentence.skip(ARTICLES, start);
+  const noun = roster.fundAt(start) ? start : sentence.skip(ARTICLES, start);
   const fund = roster.fundAt(noun);
   if (fund) return { start, end: noun + fund, word: 'FUND', ids: [FUND] };
   const team = teamAt(roster, start, everyone, false);

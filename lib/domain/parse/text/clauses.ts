@@ -48,12 +48,17 @@ function isOtherVerb(sentence: Sentence, index: number, part: Match<Part> | null
   if (part || !sentence.isUnknown(index) || sentence.isProperName(index)) return false;
   const before = sentence.skipBack(ADVERBS, index);
   if (sentence.runsOn(before) && sentence.isFree(before - 1) && isSubject(sentence, before - 1)) return true;
-  return sentence.word(index).endsWith('ed') && sentence.next(ARTICLES, index + 1) > 0;
+  return (
+    sentence.word(index).endsWith('ed') &&
+    (sentence.next(ARTICLES, index + 1) > 0 || (sentence.role(index + 1) === 'day' && sentence.isContent(index - 1)))
+  );
 }
 
 function opensClause(sentence: Sentence, index: number, part: Match<Part> | null, clause: Clause): boolean {
   if (!sentence.runsOn(index)) return true;
   if (!sentence.isFree(index)) return false;
+  const followsAClause = sentence.role(index - 1) === 'day' && clause.verb !== null;
+  if (followsAClause && (sentence.at(BUYING_VERBS, index) || sentence.at(AND, index))) return true;
   // Not the "so" of "it was so good".
   if (part && OPENINGS.includes(part.value)) return !sentence.directlyAfter(CLAUSE_WORDS.copula, index);
   if (isSubject(sentence, index))
