@@ -2,17 +2,16 @@ import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { CURRENCIES } from '@/lib/constants/currencies';
-import { bookHtml } from '@/lib/domain/book/bookHtml';
 import { budgetLines } from '@/lib/domain/budget';
 import { shownAmount, sumOf } from '@/lib/domain/money/decimal';
 import { shownAmountOf } from '@/lib/storage/migrations/second/shownAmounts';
-import { readBook } from '@/lib/storage/queries/book';
 import { filteredTotal } from '@/lib/storage/queries/expenses';
 import { cacheTable } from '@/lib/storage/queries/ratesCache';
 import { tripMoney, tripSettlement } from '@/lib/storage/queries/settlement';
 import { personStatement } from '@/lib/storage/queries/settlementStatement';
 import { totalsByCategory } from '@/lib/storage/queries/totals';
 import { settle } from '@/lib/domain/settlement/settle';
+import { bookOf } from '@/test/support/book';
 import { createTestCore, openTestDatabase, TODAY } from '@/test/support/core';
 import { createTeam } from '@/test/support/team';
 
@@ -53,7 +52,7 @@ test('an expense of ₩13,282.50 has one figure in the statement, the fund and t
   const { lines, settlement } = await team.read(personStatement, team.idOf('A'));
   expect(lines).toMatchObject([{ part: '13283', convertedAmount: '13283' }]);
   expect(settlement.fund).toMatchObject({ spent: '13283', left: '6717', byCurrency: [{ left: '6717' }] });
-  const figures = bookHtml(await team.read(readBook), null, TODAY).match(/13,28[\d.]+\b/g);
+  const figures = (await bookOf(team)).match(/13,28[\d.]+\b/g);
   expect(new Set(figures)).toEqual(new Set(['13,283']));
 });
 
