@@ -7,6 +7,7 @@ import { useSheet } from '@/lib/hooks/useSheet';
 import { useToday } from '@/lib/hooks/useToday';
 import type { ExpenseFilter } from '@/types/expense';
 import type { Trip } from '@/types/trip';
+import { BelowTheFold } from './BelowTheFold';
 import { Breakdown } from './Breakdown';
 import { BudgetCard } from './BudgetCard';
 import { BudgetSheet, type BudgetSubject } from './BudgetSheet';
@@ -39,13 +40,15 @@ export function BudgetTab({ trip }: { trip: Trip }) {
           onList={() => list({ by: 'category', categoryId: line.category.id })}
         />
       ))}
-      {(hasBudget || total.count > 0) && (
-        <Days trip={days} total={total} hasTotalBudget={whole.typed !== null} today={today} onList={list} />
-      )}
-      {!hasBudget && total.count > 0 && (
-        <EndDateOffer trip={trip} today={today} message="A forecast needs the trip’s last day." />
-      )}
-      <Breakdown trip={trip} onList={list} />
+      <BelowTheFold>
+        {(hasBudget || total.count > 0) && (
+          <Days trip={days} total={total} hasTotalBudget={whole.typed !== null} today={today} onList={list} />
+        )}
+        {!hasBudget && total.count > 0 && (
+          <EndDateOffer trip={trip} today={today} message="A forecast needs the trip’s last day." />
+        )}
+        <Breakdown trip={trip} onList={list} />
+      </BelowTheFold>
       {sheet.subject && <BudgetSheet control={sheet} trip={trip} line={sheet.subject} />}
     </TabPage>
   );

@@ -1,14 +1,16 @@
 import codeMappings from 'cldr-core/supplemental/codeMappings.json';
-import type { FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
+import type { FeatureCollection, MultiPolygon, Polygon } from 'geojson';
 import { isCountry, type CountriesNear } from '@/lib/domain/country';
-import { shortWay } from './viewport';
 
 type Countries = FeatureCollection<Polygon | MultiPolygon>;
 
 interface Edge {
   country: string | null;
-  from: Position;
-  to: Position;
+  /** Degrees east of where its column starts. */
+  from: number;
+  to: number;
+  fromLat: number;
+  toLat: number;
 }
 
 // In degrees. The atlas is off by a few kilometres, so a border town has two countries and a harbour lies at sea.
@@ -21,8 +23,6 @@ const AROUND = [
   [0, -1],
 ] as const;
 
-const eastOf = (origin: number, lng: number) => 360 * shortWay((lng - origin) / 360);
-
 const columnOf = (lng: number) => (Math.floor(lng) + 720) % 360;
 
 function edgesByColumn({ features }: Countries): Edge[][] {
@@ -33,12 +33,12 @@ function edgesByColumn({ features }: Countries): Edge[][] {
   for (const { id, geometry } of features) {
     const country = byNumber.get(String(id)) ?? null;
     for (const ring of geometry.type === 'Polygon' ? geometry.coordinates : geometry.coordinates.flat()) {
-      ring.forEach((from, index) => {
-        const edge = { country, from, to: ring[index + 1] ?? from };
-        const start = from[0] ?? 0;
-        const end = start + eastOf(start, edge.to[0] ?? 0);
-        for (let lng = Math.floor(Math.min(start, end)); lng <= Math.max(start, end); lng++) {
-          columns[columnOf(lng)]?.push(edge);
+      ring.forEach(([fromLng = 0, fromLat = 0], index) => {
+        const [nextLng = fromLng, toLat = fromLat] = ring[index + 1] ?? [];
+        // The short way round, at the date line.
+        const toLng = nextLng - 360 * Math.round((nextLng - fromLng) / 360);
+        for (let lng = Math.floor(Math.min(fromLng, toLng)); lng <= Math.max(fromLng, toLng); lng++) {
+          columns[columnOf(lng)]?.push({ country, from: fromLng - lng, to: toLng - lng, fromLat, toLat });
         }
       });
     }
@@ -56,11 +56,11 @@ export function createCountriesNear(countries: Countries): CountriesNear {
 
   function countriesAt(lat: number, lng: number) {
     const inside = new Set<string | null>();
-    for (const { country, from, to } of columns[columnOf(lng)] ?? []) {
-      const start = eastOf(lng, from[0] ?? 0);
-      const end = eastOf(lng, to[0] ?? 0);
-      if (start > 0 === end > 0) continue;
-      const crossing = ((from[1] ?? 0) * end - (to[1] ?? 0) * start) / (end - start);
+    const east = lng - Math.floor(lng);
+    for (const edge of columns[columnOf(lng)] ?? []) {
+      if (edge.from > east === edge.to > east) continue;
+      const { country, from, to, fromLat, toLat } = edge;
+      const crossing = fromLat + ((toLat - fromLat) * (east - from)) / (to - from);
       if (crossing > lat && !inside.delete(country)) inside.add(country);
     }
     return [...inside];
