@@ -44,7 +44,7 @@ export const useStyles = themedStyles((colors) => ({
   bar: { height: 6, borderRadius: RADIUS.pill },
 
   remark: { paddingHorizontal: 8 },
-  tile: { flexGrow: 1, minWidth: '45%', gap: 2, paddingVertical: 11, borderRadius: RADIUS.stat },
+  tile: { flexGrow: 1, minWidth: '48%', gap: 2, paddingVertical: 11, borderRadius: RADIUS.stat },
   days: { gap: 8, paddingVertical: 6 },
   daysTop: { flexDirection: 'row', alignItems: 'center', minHeight: SIZE.touch, marginRight: -10 },
   plot: { flexDirection: 'row' },

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { Chip, ChipRow } from '@/components/Shared/Chip';
 import { SIZE } from '@/lib/constants/theme';
@@ -39,7 +40,12 @@ function SpreadPart({ trip, period }: { trip: Trip; period: Period }) {
   const part = useSpreadPart(trip, period);
   if (!part) return null;
   const figure = formatWholeTotal(part, trip.homeCurrency);
-  return <AppText variant="caption">{`${figure} counts here. The rest is spread over other days.`}</AppText>;
+  return (
+    <AppText
+      variant="caption"
+      style={styles.note}
+    >{`${figure} counts here. The rest is spread over other days.`}</AppText>
+  );
 }
 
 export function FilterChips({ trip, filter, hasPeople, onFilter }: Props) {
@@ -86,3 +92,5 @@ export function FilterChips({ trip, filter, hasPeople, onFilter }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ note: { paddingHorizontal: 8 } });
