@@ -36,19 +36,23 @@ test('an unconverted expense is noted and spends no budget, with no connection',
 });
 
 test('a budget outlives a change of home currency with no rates, and comes back as typed', async ({ page }) => {
-  async function changeHome(code) {
+  async function changeHome(code, totalBudget) {
     await button(page, 'Trip options').click();
     await button(page, /^Name, dates and currency/).click();
     await chooseCurrency(page, 'Home currency', code);
+    if (totalBudget) await field(page, 'Total budget').fill(totalBudget);
     await button(page, 'Save').click();
     await button(page, `Change to ${code}`).click();
   }
   await createTrip(page, { home: 'USD' });
   await openTab(page, 'Budget');
   await setBudget(page, 'Food', '60');
-  await changeHome('EUR');
+  await changeHome('EUR', '1500');
+  await expect(button(page, 'Total budget, €1,500.00')).toBeVisible();
   await expect(button(page, /^Food/)).toContainText(/€0\.00 of 60\.00\sUSD.*Rate missing/);
   await expectAccessible(page);
   await changeHome('USD');
   await expect(button(page, /^Food/)).toContainText('$0.00 of $60.00');
+  await button(page, 'Edit the total budget').click();
+  await expect(page.getByText('It was set as €1,500.00.')).toBeVisible();
 });
