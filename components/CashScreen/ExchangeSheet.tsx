@@ -3,6 +3,7 @@ import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
 import { DayField } from '@/components/Shared/DayField';
 import { FormSheet } from '@/components/Shared/FormSheet';
 import { Notice } from '@/components/Shared/Notice';
+import { describeExchangeDeletion } from '@/lib/domain/entry/recorded';
 import { useExchangeForm, type ExchangeSubject } from '@/lib/hooks/rates/useExchangeForm';
 import { useServices } from '@/lib/hooks/useServices';
 import { useSheet, type AnySheetControl } from '@/lib/hooks/useSheet';
@@ -33,11 +34,6 @@ export function ExchangeSheet({ control, trip, cash, subject }: Props) {
       </ButtonRow>
     </>
   );
-  const effects = [
-    form.effectOfDeleting ?? 'No expense changes its figure.',
-    'It comes off the cash left.',
-    isWithdrawal && 'A fee stays among the expenses.',
-  ];
   return (
     <FormSheet control={control} title={`${saved ? 'Edit' : 'New'} ${noun}`} isDirty={draft.isDirty} footer={footer}>
       {(cash.hasFund || cash.people.length > 0) && <OwnerField trip={trip} hasFund={cash.hasFund} form={form} />}
@@ -48,8 +44,7 @@ export function ExchangeSheet({ control, trip, cash, subject }: Props) {
       {saved && (
         <ConfirmSheet
           control={deleting}
-          title={`Delete this ${noun}?`}
-          message={effects.filter(Boolean).join(' ')}
+          {...describeExchangeDeletion(saved, trip.homeCurrency, form.effectOfDeleting)}
           confirmLabel={`Delete ${noun}`}
           onConfirm={() => rates.removeExchange(trip.id, saved.id)}
           onDone={() => control.close()}

@@ -42,6 +42,7 @@ describe('amount', () => {
     ['lunch 15 or 16 euros card', ['15', '16']],
     ['flights one thousand two fifty card', ['1002.5', '1250']],
     ['lunch 15 euros card scratch that', ['15']],
+    ['it euros twenty five for parking card', ['25']],
     ['lunch 0 euros card', []],
   ])('“%s” offers %j', (say, options) => {
     expect(read(say)).toMatchObject({ amount: { value: options[0] ?? null, options }, ask: ['amount'] });

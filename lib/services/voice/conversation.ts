@@ -133,6 +133,7 @@ export function createConversation(
     ) {
       return { entryId: last.id, problem: 'This one is not saved yet. Change or discard it here.' };
     }
+    if (reference.isUndo && changed && said.asked.includes('intent')) return reply(said, { title: 'Nothing changed' });
     if (reference.isUndo && (await replies.undoChange(said))) return null;
     if (!first) return reply(said, { title: 'No such entry' });
     const changedId = changed?.heard.reference?.personIds.length === 0 && changed.answers.targetId;

@@ -58,6 +58,15 @@ function withLostDigit(sentence: Sentence, price: Quantity): Quantity {
     : price;
 }
 
+/** "It pounds twenty five" and "cafour hundred" each had a number first. */
+function hasLostItsStart(sentence: Sentence, { start, currency, value, isSpelled }: Quantity): boolean {
+  if (!isSpelled || start === 0 || !sentence.runsOn(start) || sentence.keyword(start - 1)) return false;
+  if (currency?.start === start) return sentence.isPlural(currency.end - 1) && value.lt(100);
+  return (
+    sentence.at(DOUBTS.unfinished, start) > 0 && sentence.isUnknown(start - 1) && !sentence.isCapitalised(start - 1)
+  );
+}
+
 /** A minus, a vague word or the rest of a number beside a price makes it a question. */
 function withQualifiers(sentence: Sentence, price: Quantity): Quantity {
   const { start, end, currency } = price;
@@ -65,6 +74,7 @@ function withQualifiers(sentence: Sentence, price: Quantity): Quantity {
     sentence.gap(start) === 'dash' || (sentence.tokens[start]?.kind === 'sign' && sentence.gap(start + 1) === 'hyphen');
   // "1e3", and "2 pounds of apples".
   const mayBeNoPrice =
+    hasLostItsStart(sentence, price) ||
     (sentence.gap(start) === 'none' && sentence.gap(start - 1) === 'none') ||
     (currency?.certainty === 'everyday' && sentence.next(MARKS.measureAfter, end) > 0);
   const before =
