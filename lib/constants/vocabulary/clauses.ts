@@ -45,16 +45,18 @@ export const ADVERBS: Phrases = `just, also, actually, already, only, then, all,
 /** Left over outside the item, each of these could change the field that it is listed under. */
 export const LEFTOVER_SIGNS = {
   amount: `half, third, thirds, quarter, double, twice, triple, extra, more, less, rest, part, partly, remainder, balance, same,
-    again, another, without, before, excluding, charge, charges, tip, tips, tax, taxes, fee, fees, surcharge, discount, discounted, voucher, coupon, off, deposit, change, each, per,
+    again, another, as well, without, before, excluding, charge, charges, tip, tips, tax, taxes, fee, fees, surcharge, discount, discounted, voucher, coupon, off, deposit, change, each, per,
     free, percent, %, owe, owed, later, so far, for now, upfront, up front, on top, divided, give or take, difference, wrong, pending, statement, budget`,
-  date: `ago, last week, last month, weekend, earlier, previous`,
-  people: `somebody, someone, else, others, the other, him, them, his, hers, theirs, mine, he, she, share, split, splitting, guys,
-    girls, boys, men, women, ladies, leaders, of us, whoever, those who, the ones`,
+  date: `ago, last week, last month, weekend, earlier, previous, which day, what day, date`,
+  people: `somebody, someone, else, others, the other, him, them, his, hers, theirs, mine, he, she, he'll, she'll, share, split, splitting, guys,
+    girls, boys, men, women, ladies, leaders, of us, people, my own, whoever, those who, the ones`,
   payment: 'points, miles, how i paid, how we paid',
 } satisfies Record<string, Phrases>;
 
 /** Directly before the price, these leave it open what was paid. */
 export const BEFORE_A_PART: Phrases = 'half, some of, divided by, double, triple, twice, close to, up to';
+
+export const TOWARDS: Phrases = 'on, toward, towards, off, against';
 
 /** By what a sum is divided, for the chip that offers the result. */
 export const PARTS: Record<number, Phrases> = { 0.5: 'twice, double, same again', 2: 'half', 3: 'third', 4: 'quarter' };
@@ -66,13 +68,23 @@ export const ADDITIONS: Phrases = 'and, plus, also, then, and then, and also, oh
 export const ALTERNATIVES: Phrases = "or, but, yes, yeah, to, which, that is, that's, so";
 
 /** No item's name holds one of these. */
-export const TALK: Phrases = `was, were, is, it's, that's, i'm, i've, we've, they, he, she, gave us, gave me`;
+export const TALK: Phrases = `was, were, is, it's, that's, i'm, i've, we've, i, we, they, he, she, went, came, make, gave us, gave me`;
 
 /** With one of these, a tip or a tax adds nothing. */
 export const INCLUDED: Phrases = 'including, includes, included, incl, inclusive';
 
 export const RETRACTIONS: Phrases = 'no, not, nope, wait, sorry, oops, i mean, i meant, correction, make that';
 
-/** These tell of another day even inside the item. */
-export const AGO: Phrases = `ago, while back, days back, weeks back, that day, that night, that time, other week, previous day, previous night,
-  previous week, previous month, past week, last time, last trip, week before, month before`;
+/** These could change their field even from inside the item. */
+export const SIGNS_ANYWHERE = {
+  date: `ago, while back, days back, weeks back, that day, that night, that time, other week, previous day, previous night,
+    previous week, previous month, past week, last time, last trip, week before, month before, this late`,
+  amount:
+    'every day, every night, every morning, each day, each night, each morning, to be paid, still to pay, took back, went back, paid out, wrong, withdrew, lending',
+} satisfies Record<string, Phrases>;
+
+/** A day that only the speaker knows: "on my birthday", "on our last night". */
+export const OCCASIONS = {
+  leadIn: 'on',
+  nouns: 'day, eve, birthday, anniversary, christmas, easter, thanksgiving, halloween',
+};

@@ -117,6 +117,8 @@ export const DAY_WORDS = {
   weekBefore: 'last week',
   ordinal: 'st, nd, rd, th',
   of: 'of',
+  /** An ordinal before one of these is no date. */
+  counted: 'floor, level, deck, row, day, night, try, hole, bus, train, ferry, flight',
   /** Before the day that a booking is for. */
   bookedFor: `for, for the, for this, next, coming, until, till, through, to, every, due, by, starting, starts, leaving, leaves,
     departing, departs, arriving, arrives, returning, check in, checking in, check out, checking out, valid, leave, depart,

@@ -140,7 +140,7 @@ export const DOUBTS = {
   unsureBefore: `minus, negative, couple, couple of, few, several, between, under, over, almost, nearly, less than, more than,
     at least, point`,
   unsureAfter:
-    'something, odd, and something, and change, and a bit, or something, cheaper, dearer, short, too much, too many',
+    'something, odd, and something, and change, and a bit, or something, cheaper, dearer, more than, less than, short, too much, too many',
   /** Part of a number that was not heard whole. */
   unfinished: 'hundred, thousand, million, point',
   /** Here "to" and "for" are no misheard digits. */

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/lib/constants/limits';
 import { TALK } from '@/lib/constants/vocabulary/clauses';
-import { ARTICLES, CORRECTIONS, LINKS, PREPOSITIONS } from '@/lib/constants/vocabulary/grammar';
+import { ARTICLES, BUYING_VERBS, CORRECTIONS, LINKS, PREPOSITIONS } from '@/lib/constants/vocabulary/grammar';
 import { tidyText } from '@/lib/domain/text';
 import { smallAt } from './money/numerals';
 import { ANY_CORRECTION } from './text/corrections';
@@ -98,10 +98,21 @@ export function findItemWords(sentence: Sentence): number[] {
   return sentence.mayHave(ANY_CORRECTION) ? withoutRetracted(sentence, words) : words;
 }
 
+/** Not in "hotel booked for Monday" or "coffee to take home". */
+const hasSubject = (sentence: Sentence, verb: number) =>
+  sentence.isUnknown(verb - 1) &&
+  sentence.runsOn(verb) &&
+  !sentence.next(PREPOSITIONS, verb + sentence.at(BUYING_VERBS, verb));
+
 /** Nobody writes "Waiter gave us bread" in a ledger. */
 export const readsAsTalk = (sentence: Sentence, words: number[]): boolean =>
   words.length > 2 &&
-  words.some((index) => sentence.isGlue(index) && !sentence.isProperName(index) && sentence.at(TALK, index));
+  words.some(
+    (index) =>
+      sentence.isGlue(index) &&
+      !sentence.isProperName(index) &&
+      (sentence.at(TALK, index) || (sentence.at(BUYING_VERBS, index) && hasSubject(sentence, index))),
+  );
 
 export function writeItem(sentence: Sentence, words: number[]): { item: string | null; note: string } {
   const written = words.map((index, place) => {

@@ -2,20 +2,22 @@ import { CATEGORY_GRAMMAR } from '@/lib/constants/vocabulary/categories';
 import {
   ADDITIONS,
   ADVERBS,
-  AGO,
   BEFORE_A_PART,
   CLAUSE_WORDS,
   INCLUDED,
   LEFTOVER_SIGNS,
+  OCCASIONS,
   PARTS,
   RETRACTIONS,
+  SIGNS_ANYWHERE,
+  TOWARDS,
 } from '@/lib/constants/vocabulary/clauses';
-import { ARTICLES, CORRECTIONS, PREPOSITIONS } from '@/lib/constants/vocabulary/grammar';
+import { ARTICLES, BUYING_VERBS, CORRECTIONS, PREPOSITIONS } from '@/lib/constants/vocabulary/grammar';
 import { isLeft } from './item';
 import { isNumberWord } from './money/twins';
 import type { Roster } from './people/names';
 import { clausesOf, type Clause } from './text/clauses';
-import { groupTable, numberTable } from './text/phrases';
+import { groupTable, numberTable, type Match } from './text/phrases';
 import type { Sentence } from './text/sentence';
 import { isWithin, type Span } from './text/tokens';
 
@@ -29,6 +31,8 @@ export interface Leftovers {
 }
 
 const signs = groupTable(LEFTOVER_SIGNS);
+const signsAnywhere = groupTable(SIGNS_ANYWHERE);
+const ANYWHERE = [...Object.values(SIGNS_ANYWHERE), OCCASIONS.nouns].join();
 const divisors = numberTable(PARTS);
 
 function signsIn(roster: Roster, { start, end, opinion }: Clause): Doubt[] {
@@ -50,6 +54,17 @@ function signsIn(roster: Roster, { start, end, opinion }: Clause): Doubt[] {
       found.push(sentence.role(index + 1) === 'payment' && sentence.match(divisors(), index) ? 'payment' : sign);
   }
   return found;
+}
+
+/** These count even inside the item: "a while ago", "on my birthday", "every day". */
+function signAnywhereAt(sentence: Sentence, index: number): Match<Doubt> | null {
+  if (sentence.isInName(index)) return null;
+  const occasion = sentence.at(OCCASIONS.nouns, index);
+  const isDated =
+    occasion > 0 &&
+    !sentence.continuesAt(index + 1) &&
+    [0, 1, 2].some((back) => sentence.isFree(index - back - 1) && sentence.before(OCCASIONS.leadIn, index - back));
+  return isDated ? { start: index, end: index + occasion, value: 'date' } : sentence.match(signsAnywhere(), index);
 }
 
 /** An aside also puts in doubt whatever was read from it: the card that was left at the hotel paid for nothing. */
@@ -88,6 +103,9 @@ function hasUnknown(sentence: Sentence, { start, end }: Span): boolean {
 function isTail(sentence: Sentence, { start, end }: Span): boolean {
   for (let index = start; index < end; index++) {
     if (!sentence.isFree(index)) continue;
+    // "Jo only had a drink".
+    const verb = sentence.at(BUYING_VERBS, index);
+    if (verb && sentence.isGlue(index) && sentence.continuesAt(sentence.skip(ARTICLES, index + verb))) return false;
     const link = sentence.at(PREPOSITIONS, index);
     if (link && sentence.isFree(index + link) && sentence.role(index + link + 1) !== 'payment') return true;
     if (link && sentence.isContent(index + link)) return true;
@@ -106,6 +124,9 @@ function isPartOfMore(sentence: Sentence, { start }: Span): boolean {
     return true;
   const lead = sentence.skipBack(ARTICLES, start);
   if (!sentence.isFree(lead - 1) || sentence.keyword(lead - 1)) return false;
+  // "A payment on the 1,800 sol trek".
+  if (lead < start && sentence.directlyAfter(TOWARDS, lead) && sentence.hasContent({ start: 0, end: lead }))
+    return true;
   return (
     sentence.directlyAfter(BEFORE_A_PART, lead) ||
     (sentence.directlyAfter(CATEGORY_GRAMMAR.contents, lead) && sentence.isUnknown(lead - 2))
@@ -179,7 +200,7 @@ export function findLeftovers(roster: Roster, price: Span = { start: Infinity, e
       if (verb !== null && sentence.role(verb - 1) === 'people') fields.push('people');
       const isExplained =
         fields.length > 0 ||
-        opinion ||
+        (opinion && !(opening === 'opener' && hasThing(sentence, clause))) ||
         isReason ||
         (isOfField && clause.start !== price.end) ||
         (verb !== null && (sentence.has('day', clause) || isBooking));
@@ -190,14 +211,18 @@ export function findLeftovers(roster: Roster, price: Span = { start: Infinity, e
         doubt(fieldsIn(sentence, clause).filter((field) => field === 'payment'));
     } else {
       const fields = signsIn(roster, clause);
-      const isContrast = opening === 'opener' && sentence.hasContent(clause);
+      const isContrast = (opening === 'opener' || opening === 'result') && sentence.hasContent(clause);
       doubt(fields.length === 0 && isContrast ? ['amount'] : [...fields, ...retractedBy(sentence, clause)]);
       if (opening && (isContrast || fields.length > 0 || opening === 'reason')) asides.push(clause);
     }
   });
-  if (sentence.mayHave(AGO) && sentence.findAll(AGO).length > 0) doubts.add('date');
+  if (sentence.mayHave(ANYWHERE))
+    doubt(sentence.scan((index) => signAnywhereAt(sentence, index)).map(({ value }) => value));
   if (isPartOfMore(sentence, price)) doubts.add('amount');
   const [part] = doubts.has('amount') ? sentence.scan((index) => sentence.match(divisors(), index)) : [];
+  // People who are named amid such talk may have been misread too.
+  if (doubts.has('amount') && !part && sentence.has('people', { start: price.end, end: sentence.length }))
+    doubts.add('people');
   for (const { start, end } of asides) {
     for (let index = start; index < end; index++) {
       if (isLeft(sentence, index)) sentence.claim({ start: index, end: index + 1 }, 'aside');

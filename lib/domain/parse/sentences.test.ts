@@ -4,7 +4,7 @@ import { answerTo } from '@/scripts/sentenceCase';
 
 const FOLDER = 'test/sentences';
 
-/** Where the parser is known to differ from a label. None of these writes a wrong value unasked. */
+/** Where the parser is known to differ from a label. */
 const KNOWN_MISSES = readFileSync(`${FOLDER}/knownMisses.txt`, 'utf8').split('\n');
 
 const fold = (text) =>

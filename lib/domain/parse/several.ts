@@ -8,7 +8,7 @@ import type { ExpenseReading, ParseContext, ParseResult } from '@/types/parse';
 import { readExpense, type ExpenseSentence } from './expense';
 import { defaultCurrency, withDefaultCurrency } from './money/currency';
 import { Roster } from './people/names';
-import { doubted, isAsked, sure } from './reading';
+import { doubted, isAsked, sure, unique } from './reading';
 import { Sentence } from './text/sentence';
 import type { Span } from './text/tokens';
 
@@ -99,7 +99,9 @@ export function readSeveral(
   const isOneExpense =
     clauses.slice(1).some((clause) => clause.at(ALTERNATIVES, 0)) ||
     readings.some(({ amount, isItemUnclear }) => amount.value === null || isItemUnclear);
-  if (!first || isOneExpense) return null;
+  const currencies = unique(readings.flatMap(({ currency }) => currency.value ?? []));
+  if (!first || isOneExpense)
+    return currencies.length > 1 ? { currency: doubted(whole.currency, ...currencies) } : null;
   const isTotal = addsUp(first, rest) && readings.slice(1).every(({ category }) => isAsked(category));
   if (!isTotal) return { ...first, amount: doubted(first.amount, ...whole.amount.options), several: [first, ...rest] };
 

@@ -14,17 +14,17 @@ export const CHANGE = {
   /** "Fix the bike, 20 euros" is an expense, so these need a `newValue` or no sum. */
   verb: `${START}(change, fix, move, switch, swap, flip, shift, make, mark, set, put, file, call, split, share, divide, tag, bump, round, knock, bring, lower, raise, reduce, increase, charge, assign, count, date, stick, pop, bung, chuck, log, record)(?= ${THE}),
     ${START}(change, switch, move)(?! SUM), (change, fix, update, correct, switch, move, make) (it, that), change to SUM`,
-  newValue: `(to, was, were, it's, is, be, been, say, read, as) (actually , only , really )?SUM, (make, call) ${upTo(4)}SUM, ${THE} SUM`,
+  newValue: `(to, got, was, were, it's, is, be, been, say, read, as) (actually , only , really )?SUM, (make, call) ${upTo(4)}SUM, ${THE} SUM`,
   /** The amount goes up or down by a sum. */
   step: `${START}(add, tack) (a , an , another , on )?SUM (tip , more , extra )?(to, onto, on to)(?= (that, it, this, the last)), ${START}(take, knock, subtract) SUM (off, from)(?= ${THE}),
     ${START}(reduce, lower, cut, drop, raise, increase, bump)(?= ${THE} ${upTo(5)}by SUM)`,
   /** May as well report what was done: "put the hotel on my card". */
   mayBePast: `${START}(put, split, log, record, charge) (the, my, our)`,
-  aboutThat: `${START}(${THAT}( one)? (actually , really )?${WAS}, that's, it's)`,
+  aboutThat: `${START}(${THAT}( one)? (actually , really )?${WAS}, that's, it's, that one's)`,
   aboutOne: `${START}${upTo(7)}${WAS}`,
   definite: `${START}${THE}`,
   /** Speaks of what is in the ledger. */
-  logged: `${LOGGED}, (last, previous, latest) (one, entry, expense), that (entry, expense), wrong ${FIELD}, ${FIELD} (is , was )?wrong, (i, we) meant, ${START}correction,
+  logged: `${LOGGED}, (last, previous, latest) (one, entry, expense), that (entry, expense), wrong ${FIELD}, ${FIELD} (is , was )?wrong, (i, we) meant, i got ${upTo(3)}wrong, i (misread, mistyped), same entry, went in as, ${START}correction,
     should (actually , really )?(have been, of been, say, read, go), should've been, (was|were) (meant|supposed) to (be|say)`,
   secondThought: `^${upTo(1)}(${SECOND_THOUGHT}), (was, were, is) (actually, really(?= SUM), in fact), actually ${WAS}, should (actually , really )?be, (sorry, oops, actually, my bad)$, is wrong, not, wasn't, instead, rather than`,
   wasActually: `(was, were, is) (actually, really(?= SUM), in fact), actually ${WAS}`,

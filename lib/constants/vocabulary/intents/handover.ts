@@ -8,7 +8,7 @@ export const HANDOVER = {
   giving: `paid, pays, pay, paying, payed, gave, gives, give, giving, given, lent, lends, lend, lending, loaned, loan, handed, hands, sent, sends, transferred, e transferred, wired,
     venmoed, venmo'd, venmo, zelled, paypaled, paypal'd, revoluted, m pesa'd, spotted, fronted, floated, advanced, subbed, slipped, bunged, flicked, shot, pinged, passed, reimbursed, repaid, refunded,
     returned, put, puts, added, contributed, donated, gifted, deposited, (chipped, kicked, pitched, threw, turned, dropped, tossed, chucked, popped, stuck)( in)?, topped up,
-    settled( up)?, squared( up)?, (?<=NAME )(?!owes?)[a-z']+(?= me (back , up )?(for the )?SUM), (?<!(the, a, an) )(?!owed, charged, asked, treated, invited, saved, quoted, offered, promised)[a-z']+ed(?= NAME SUM), (?<=NAME [a-z]+ )(?!charged)[a-z]+ed(?= me SUM), coughed up, raised, granted, blessed`,
+    settled( up)?, squared( up)?, (?<=NAME )(?!owes?)[a-z']+(?= me (back , up )?(for the )?SUM), (?<!(the, a, an) )(?!owed, charged, asked, treated, invited, saved, quoted, offered, promised)[a-z']+ed(?= NAME SUM), (?<=NAME [a-z]+ )(?!charged)[a-z]+ed(?= me SUM), coughed up, raised, granted, blessed, supported, sponsored`,
   /** The subject is the receiver. */
   taking: `(was, were, got, been, is, gets) (just )?(reimbursed, repaid, paid, given, advanced, refunded, lent, handed), borrowed, borrow, borrows, borrowing, received, collected, got, gets?, took, drew, withdrew, pulled, grabbed`,
   /** Only ever between people. */
@@ -18,6 +18,7 @@ export const HANDOVER = {
   gaveBack: `gave me (back SUM, SUM back)$`,
   /** Goes to the fund, though it is not named. */
   toFund: `dues, contributions?, (his, her, their) (trip|team) (fees?, money, payment, deposit)`,
+  forDay: 'for (.* of )?DAY',
   forFund: 'for FUND',
   paidIn:
     'contributed, (chipped, kicked, pitched, paid, put, handed, turned, threw) (SUM in$, SUM in DAY, in (his , her , their , my , another )?SUM)',
@@ -26,7 +27,7 @@ export const HANDOVER = {
   /** A gift that came in, and not one that was made. */
   giftReceived: `(donation, gift, grant, sponsorship, offering, support, check, cheque) ${upTo(4)}from ${upTo(3)}(${DONOR})(?! (shop, store, stall, market, gift shop)),
     (received, got) SUM ${upTo(2)}from ${upTo(2)}(${DONOR})$, raised SUM, (received, got) ${upTo(3)}(donation, grant, sponsorship), received ${upTo(3)}gift, (donation, gift, grant, ${DONOR}) ${upTo(3)}came in,
-    ${START}${upTo(4)}(${DONOR}, someone, somebody) (back home , just , has , have , also , kindly )*(donated, gave, sent, wired, contributed, raised, gifted, granted, (brought, pitched, chipped, kicked) in, supported, blessed, sponsored) (us , with , through , over , the team , another , a , an extra )*SUM`,
+    ${START}${upTo(4)}(${DONOR}, someone, somebody) (back home , just , has , have , also , kindly )*(donated, gave, sent, wired, contributed, raised, gifted, granted, (brought, pitched, chipped, kicked) in, supported, blessed, sponsored) (us , with , through , over , the team , another , a , an extra , some , more )*(SUM, money)`,
   /** Whether it was given or got is open. */
   mayBeGift: `(donation, grant, sponsorship) ${upTo(3)}from (?!FUND, my own, my pocket, NAME, EVERYONE, us, the team),
     ^(?!(i, we, just, and, also, DAY, NAME, EVERYONE, FUND, the team))[^ ]+ ${upTo(3)}(?<!(i, we, just) )donated (another )?SUM( cash)?$`,

@@ -9,7 +9,7 @@ export const upTo = (words: number): Pattern => `([^ ]+ ){0,${words}}?`;
 
 export const SECOND_THOUGHT: Pattern = `actually, oops, whoops, sorry, correction, no, nope, nah, wait, hang on, hold on, my bad,
   my mistake, scratch that, in fact, turns out, it turns out, on second thoughts?, that's wrong, that's not right, wrong, i was wrong,
-  i made a mistake, i got (that, it) wrong, (you, you've) got (that, it) wrong, you misheard( me)?, i misspoke, i messed up`;
+  i made a mistake, i got (that, it) wrong, (you, you've) got (that, it) wrong, you misheard( me)?, you heard (me, that, it) wrong, i misspoke, i messed up`;
 
 /** The start of the sentence, with whatever is said to get going. */
 export const START: Pattern = `^((${SECOND_THOUGHT}, ok, okay, so, hey, hi, oh, ugh, oof, please, right, alright, all right, well, and,
@@ -44,7 +44,7 @@ export const HEDGE: Pattern = `although, though, unless, except, half, third, qu
   (can't, don't) remember, i forget, a bit more, and (some )?more`;
 
 /** After a number, these make it a part of the sum. */
-export const PART_OF = 'of it, of that, of the, of my, of our, back';
+export const PART_OF = 'of, back';
 
 /** Alone, these point to no other intent. */
 export const IN_ANY_PURCHASE = `cash, card, credit, debit, visa, amex, mastercard, transfer, bank, payment, pay, paid, spent, bought, buy, used,

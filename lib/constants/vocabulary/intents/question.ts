@@ -4,7 +4,7 @@ const SUBJECT = '(i, we, NAME, FUND, EVERYONE, anyone, anybody)';
 
 export const QUESTION = {
   asking: `${START}(how, how's, hows, how're, what(?! (a, an, was it, it's)), what's, whats, what're, what've, what'd, which, who, who's, whos, whose, where, where's, when (did, was), why),
-    ${START}((did, do, does, have, has, haven't, hasn't, am, is, are, was, were) ${SUBJECT}, did (that, it, this, the) ${upTo(6)}(get, go, come, save, register), (was, were) (the, that, it) .*or, (is, are, has, does) (SUM, the, my, our, there, it, that, this, any, anything), (was, were) there,
+    ${START}((did, didn't, do, does, have, has, haven't, hasn't, am, is, are, was, were) ${SUBJECT}, did (that, it, this, the) ${upTo(6)}(get, go, come, save, register), (was, were) (the, that, it) .*or, (is, are, has, does) (SUM, the, my, our, there, it, that, this, any, anything), (was, were) there,
       (can, could, may) ${WE} (still )?(afford, spend, see, get a), (will, shall, should) (i, we), (do, did) you, any (idea, money, cash, budget), anything (left, logged)),
     ${START}((show, tell, give, get, read) (me, us)(?! SUM), find, search, look (up, for), (pull, bring) up, convert, calculate, work out, add up, total up,
       check (the, my, our, if, whether, how, what, who), remind me (what, how, who), (?<!you )know, wonder, i wonder, i'm wondering, wondering, curious),
@@ -12,7 +12,7 @@ export const QUESTION = {
     (is, comes to, are at) what$`,
   /** A question only with no sum. */
   bare: `${START}(show, list, display, see, view, check), ${START}${upTo(2)}(total, totals, balance, balances, remaining, status, spending, average, allowance, summary), (cash, money, budget, anything) left,
-    ${START}(left, spent) (DAY, so far, for, in), so far$, budget check, (over, under, on) budget`,
+    ${START}(left, spent) (DAY, so far, for, in), so far$, expenses$, budget check, (over, under, on) budget`,
   /** The whole of a bare conversion, before the currency wanted. */
   conversion: `${START}SUM (in, into, to) [^ ]+( [^ ]+)?( please)?$`,
   dues: 'dues, paid (in, into), put (in, into), contributed, chipped in',

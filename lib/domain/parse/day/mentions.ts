@@ -133,7 +133,8 @@ function weekdayAt(roster: Roster, start: number): DayMention | null {
   const { sentence } = roster;
   const { today } = roster.context;
   const weekday = sentence.match(weekdays(), start)?.value;
-  if (weekday === undefined) return null;
+  if (weekday === undefined || (!sentence.before(DAY_WORDS.wordlikeLeadIn, start) && roster.nameAt(start)?.isExact))
+    return null;
   const end = start + 1 + sentence.next(DAY_WORDS.partOfDay, start + 1);
   const isSetApart = sentence.before(DAY_WORDS.wordlikeLeadIn, start) > 0 && endsPhrase(sentence, end);
   if (sentence.at(DAY_WORDS.wordlike, start) && !isSetApart) return null;
@@ -209,7 +210,7 @@ function dateAt(roster: Roster, start: number): DayMention | null {
   const isDate = month
     ? sentence.runsOn(Math.max(day.start, month.start)) &&
       (isIntroduced || isOrdinal || !roster.nameAt(month.start)?.isExact || hasOtherPrice(roster, day))
-    : isIntroduced && isOrdinal && endsPhrase(sentence, end);
+    : isIntroduced && isOrdinal && (endsPhrase(sentence, end) || !sentence.at(DAY_WORDS.counted, end));
   if (!isDate || sentence.next(NAMED_DAYS.places, end)) return null;
   const [ago, ahead] = [
     daysTo(month?.value, day.value, context.today, -1),
@@ -221,7 +222,9 @@ function dateAt(roster: Roster, start: number): DayMention | null {
   const isImminent = month && ahead > 0 && (ahead <= IMMINENT || isYear(sentence, end));
   if (isImminent || isBookedFor(roster, start, end)) return { start, end, value: null, ahead };
   const mayBeAhead = ahead > 0 && ahead <= (month ? SOON.withMonth : SOON.withoutMonth);
-  const namesAThing = !isIntroduced && sentence.runsOn(end) && !endsPhrase(sentence, end) && !sentence.keyword(end);
+  const namesAThing =
+    (!month && !endsPhrase(sentence, end)) ||
+    (!isIntroduced && sentence.runsOn(end) && !endsPhrase(sentence, end) && !sentence.keyword(end));
   return {
     start,
     end,

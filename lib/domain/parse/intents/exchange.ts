@@ -36,12 +36,13 @@ function findSides(outline: Outline, isWithdrawal: boolean) {
   const said =
     sides.find(follows(EXCHANGE.intoBefore)) ??
     sides.filter(follows(EXCHANGE.gotBefore)).find((place) => !outline.is(place + 1, EXCHANGE.verb));
-  // With no verb, "2,700 kwacha for 100 dollars" is told by which side is home money.
-  const isHome = (place: number) =>
-    !outline.says(EXCHANGE.verb) && outline.moneyAt(place).currency.value === outline.context.homeCurrency;
+  // With no verb, "2,700 kwacha for 100 dollars" is told by which side is not local money.
+  const { localCurrencies } = outline.context;
+  const isOpen = sides.length === 2 && said === undefined && !isWithdrawal && !outline.says(EXCHANGE.verb);
+  const foreign = sides.filter((place) => !localCurrencies.includes(outline.moneyAt(place).currency.value ?? ''));
   const gave =
-    (sides.length === 2 && said === undefined && !isWithdrawal ? sides.find(isHome) : undefined) ??
     sides.find((place) => place !== said && follows(EXCHANGE.gaveBefore)(place)) ??
+    (isOpen && foreign.length === 1 ? foreign[0] : undefined) ??
     sides.filter((place) => place !== said)[isWithdrawal && said === undefined ? 1 : 0];
   const got = said ?? sides.find((place) => place !== gave);
   return { got, gave, fee, isGotSaid: said !== undefined, hasMore: sides.length > 2 };
@@ -81,7 +82,7 @@ export const exchange: IntentReader = {
     const boughtFirst = outline.hasThing({ start: 0, end: Math.min(first, (withdrawal ?? changer)?.start ?? first) });
     if (boughtFirst && !isChanged && !(withdrawal && withdrawal.start < first))
       return withdrawal || isSwap ? 'possible' : null;
-    return outline.says(UNREAL) ? 'likely' : 'sure';
+    return outline.findAny([UNREAL, EXCHANGE.purchase]) ? 'likely' : 'sure';
   },
   read(outline) {
     const { context } = outline;

@@ -112,7 +112,7 @@ export const handover: IntentReader = {
       amount: mayBeTotal ? doubted(amount) : amount,
       currency: mayBeHome ? doubtful([home, ...currency.options]) : currency,
       // "For last night" is what it was for.
-      ...(outline.says('for DAY') && { date: doubtful([today, ...outline.when.date.options]) }),
+      ...(outline.says(HANDOVER.forDay) && { date: doubtful([today, ...outline.when.date.options]) }),
       note: noteOf(outline, ends.from?.kind === 'outside'),
       handover: { from, to: readTaker(outline, ends) },
     };

@@ -175,7 +175,7 @@ export class Outline {
     const parts = this.found.counts
       .filter(
         ({ end, value }) =>
-          this.sentence.at(PART_OF, end) && isWhole(value) && value.gt(0) && value.lt(money.amount.value ?? 0),
+          this.sentence.at(PART_OF, end) && isWhole(value) && value.gt(1) && value.lt(money.amount.value ?? 0),
       )
       .map(({ value }) => value.toFixed());
     return this.says(HEDGE) || parts.length > 0 ? { ...money, amount: doubted(money.amount, ...parts) } : money;

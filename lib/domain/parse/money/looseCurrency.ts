@@ -36,7 +36,8 @@ function looseCurrencyAt(sentence: Sentence, start: number): CurrencyWord | null
   const describesAThing = sentence.continuesAt(word.end);
   if (word.certainty === 'firm')
     return isIntroduced || !describesAThing || sentence.isPlural(word.end - 1) ? word : null;
-  const isPlaced = followsMoney(sentence, start) || correctionBefore(sentence, start) !== null;
+  const isAllThereIs = !sentence.hasContent({ start: 0, end: start }) && word.end === sentence.length;
+  const isPlaced = isAllThereIs || followsMoney(sentence, start) || correctionBefore(sentence, start) !== null;
   // "In Cordoba" is a place.
   return !describesAThing && (isPlaced || (isIntroduced && !sentence.isCapitalised(start))) ? word : null;
 }
