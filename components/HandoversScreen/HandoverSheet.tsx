@@ -2,8 +2,7 @@ import { Button, ButtonRow } from '@/components/Shared/Button';
 import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
 import { FormSheet } from '@/components/Shared/FormSheet';
 import { Notice } from '@/components/Shared/Notice';
-import { formatMoney } from '@/lib/domain/money/format';
-import { describeEnds } from '@/lib/domain/settlement/handovers';
+import { describeHandoverDeletion } from '@/lib/domain/entry/recorded';
 import { useHandoverForm, type HandoverSubject } from '@/lib/hooks/people/useHandoverForm';
 import { useSheet, type AnySheetControl } from '@/lib/hooks/useSheet';
 import type { Person } from '@/types/people';
@@ -21,7 +20,6 @@ export function HandoverSheet({ control, trip, people, subject }: Props) {
   const form = useHandoverForm(trip, people, subject, control);
   const { draft, saved, save, remove } = form;
   const deleting = useSheet();
-  const home = trip.homeCurrency;
   const footer = (
     <>
       <Notice tone="bad" message={save.error} />
@@ -37,8 +35,7 @@ export function HandoverSheet({ control, trip, people, subject }: Props) {
       {saved && (
         <ConfirmSheet
           control={deleting}
-          title="Delete this record?"
-          message={`${describeEnds(saved, people, trip)}, ${formatMoney(saved.amount, saved.currency, home)}. The balances will no longer count it.`}
+          {...describeHandoverDeletion([saved], people, trip)}
           confirmLabel="Delete"
           onConfirm={remove}
           onDone={() => control.close()}

@@ -1,6 +1,8 @@
 import { Refusal } from '@/lib/domain/errors';
 import { equalShares } from '@/lib/domain/presence';
+import { ownersRatesOf } from '@/lib/domain/rates/cashRates';
 import { isSharedByExactly, toggled, withSharers } from '@/lib/domain/sharing/split';
+import { requireTrip } from '@/lib/storage/queries/trips';
 import { writeInChunks } from '@/lib/storage/repository';
 import type { Id } from '@/types/basics';
 import type { Expense } from '@/types/expense';
@@ -54,7 +56,17 @@ export function createSharingService({ repository }: Core) {
           : { shares: equalShares(sharers === 'everyone' ? everyone : sharers), splitMode: 'equal' },
       ),
 
-    setPayer: (tripId: Id, expenseIds: Id[], payerId: Id | null) =>
-      applyToMany(tripId, expenseIds, () => ({ payerId })),
+    /** Cash converts at its payer's rate, so `repriced` of them get another figure. */
+    async setPayer(tripId: Id, expenseIds: Id[], payerId: Id | null): Promise<BulkOutcome & { repriced: number }> {
+      const rateOf = await repository.read(async (ledger) =>
+        ownersRatesOf(await ledger.list('exchanges', tripId), (await requireTrip(ledger, tripId)).homeCurrency),
+      );
+      let repriced = 0;
+      const outcome = await applyToMany(tripId, expenseIds, ({ rateSource, rate, currency }) => {
+        if (rateSource === 'exchanges' && rate !== rateOf(payerId, currency)) repriced++;
+        return { payerId };
+      });
+      return { ...outcome, repriced };
+    },
   };
 }

@@ -11,10 +11,11 @@ export function useBulkSharing(tripId: Id, expenseIds: Id[], onDone: () => void)
   const toast = useToast();
   const undoing = useAction((outcome: BulkOutcome) => outcome.undo(), { failure: 'That could not be undone.' });
 
-  function announce(what: string, outcome: BulkOutcome) {
+  function announce(what: string, outcome: BulkOutcome & { repriced?: number }) {
+    const repricing = outcome.repriced ? `. ${outcome.repriced} in cash will take this payer’s exchange rate.` : '';
     const passedOver = expenseIds.length - outcome.count;
     toast({
-      message: `${what} set for ${countOf(outcome.count, 'expense')}${passedOver > 0 ? `, ${passedOver} left unchanged` : ''}`,
+      message: `${what} set for ${countOf(outcome.count, 'expense')}${passedOver > 0 ? `, ${passedOver} left unchanged` : ''}${repricing}`,
       action: { label: 'Undo', onPress: () => void undoing.run(outcome) },
     });
     onDone();

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { describeCashToChange, describeOverdrawn } from '@/lib/domain/settlement/fundCash';
 import { fundRows } from '@/lib/domain/settlement/fundRows';
 import { describeProgress } from '@/lib/domain/settlement/wording';
+import { createSharingService } from '@/lib/services/sharing';
 import { createCashTeam } from '@/test/support/cash';
 import { setUpVoice } from '@/test/support/voice';
 
@@ -36,6 +37,23 @@ describe('the fund’s cash', () => {
     await team.pay('B', '700 GTQ');
     expect([await team.left('fund'), await team.left('B')]).toEqual([['0 GTQ', '800 USD'], ['0 GTQ']]);
     expect((await team.settlement()).fund).toMatchObject({ left: '800', rateDifference: '0', unownedCount: 0 });
+  });
+
+  test('as the new payer of many expenses, says how many take its rate', async () => {
+    const team = await createCashTeam('AB');
+    await team.change('fund', '400 USD', '3000 GTQ');
+    await team.change('B', '100 USD', '700 GTQ');
+    const paid = [
+      await team.pay('B', '700 GTQ'),
+      await team.pay('fund', '75 GTQ'),
+      await team.pay('B', '8 GTQ', 'card'),
+    ];
+    const outcome = await createSharingService(team).setPayer(
+      team.trip.id,
+      paid.map(({ id }) => id),
+      'fund',
+    );
+    expect(outcome).toMatchObject({ count: 3, repriced: 1 });
   });
 
   test('has rows that add up, with the rate difference on its own', async () => {
