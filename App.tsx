@@ -1,6 +1,6 @@
 import { Launch } from '@/components/Launch';
 import { setDeviceDecimalMark } from '@/lib/domain/money/format';
-import { createQueryClient } from '@/lib/hooks/queryClient';
+import { createQueryClient } from '@/lib/hooks/shared/queryClient';
 import { clock } from '@/lib/platform/clock';
 import { cloudFolder } from '@/lib/platform/cloudFolder';
 import { connectivity } from '@/lib/platform/connectivity';

@@ -1,8 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
-import { CategoriesScreen } from '@/components/CategoriesScreen';
+import { AppSettings } from '@/components/AppSettings';
 import { CashScreen } from '@/components/CashScreen';
+import { CategoriesScreen } from '@/components/CategoriesScreen';
 import { ExpenseEditor } from '@/components/ExpenseEditor';
 import { FundScreen } from '@/components/FundScreen';
 import { HandoversScreen } from '@/components/HandoversScreen';
@@ -10,12 +11,11 @@ import { PaymentMethodsScreen } from '@/components/PaymentMethodsScreen';
 import { PhotoViewer } from '@/components/PhotoViewer';
 import { PlanScreen } from '@/components/PlanScreen';
 import { SearchScreen } from '@/components/SearchScreen';
-import { SettingsScreen } from '@/components/SettingsScreen';
 import { ProblemBoundary } from '@/components/Shared/ProblemBoundary';
 import { StatementScreen } from '@/components/StatementScreen';
 import { TripPicker } from '@/components/TripPicker';
 import { APP_PATH } from '@/lib/constants/appPath';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 import type { StackRoutes } from '@/types/routes';
 import { TripTabs } from './TripTabs';
 import { withTrip } from './withTrip';
@@ -64,7 +64,7 @@ export function AppNavigator() {
         <Stack.Screen name="Fund" component={Fund} />
         <Stack.Screen name="Plan" component={Plan} />
         <Stack.Screen name="Search">{({ route }) => <SearchScreen {...route.params} />}</Stack.Screen>
-        <Stack.Screen name="Settings">{({ route }) => <SettingsScreen {...route.params} />}</Stack.Screen>
+        <Stack.Screen name="Settings">{({ route }) => <AppSettings {...route.params} />}</Stack.Screen>
         <Stack.Screen name="Categories" component={CategoriesScreen} />
         <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />
       </Stack.Navigator>

@@ -9,8 +9,8 @@ import { Icon, type IconName } from '@/components/Shared/Icon';
 import { Tappable } from '@/components/Shared/Tappable';
 import { ToastSlot } from '@/components/Shared/Toasts';
 import { BAR_TEXT_SCALE, RADIUS, SIZE } from '@/lib/constants/theme';
-import { usePageInsets } from '@/lib/hooks/usePageInsets';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { usePageInsets } from '@/lib/hooks/shared/usePageInsets';
+import { themedStyles } from '@/lib/hooks/shared/useTheme';
 import type { TripTabRoutes } from '@/types/routes';
 
 const ICONS: Record<keyof TripTabRoutes, IconName> = {

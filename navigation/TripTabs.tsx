@@ -7,7 +7,7 @@ import { MapTab } from '@/components/MapTab';
 import { PeopleTab } from '@/components/PeopleTab';
 import { ProblemBoundary } from '@/components/Shared/ProblemBoundary';
 import { TripHeader } from '@/components/TripOptions/TripHeader';
-import { useServices } from '@/lib/hooks/useServices';
+import { useServices } from '@/lib/hooks/shared/useServices';
 import type { TripTabRoutes } from '@/types/routes';
 import type { Trip } from '@/types/trip';
 import { TabBar } from './TabBar';

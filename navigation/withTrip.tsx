@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import { EmptyState } from '@/components/Shared/EmptyState';
 import { Screen } from '@/components/Shared/Screen';
-import { useTrip } from '@/lib/hooks/queries/trips';
+import { useTrip } from '@/lib/hooks/trips/queries';
 import type { Id } from '@/types/basics';
 import type { Trip } from '@/types/trip';
 

@@ -1,7 +1,7 @@
 import { Section } from '@/components/Shared/Card';
-import { ranked, type Portion } from '@/lib/domain/breakdown';
-import { useBreakdown } from '@/lib/hooks/useBudgets';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { ranked, type Portion } from '@/lib/domain/budgets/breakdown';
+import { useBreakdown } from '@/lib/hooks/budgets/useBudgets';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 import type { ExpenseFilter } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 import { Meter } from './Meter';

@@ -1,10 +1,10 @@
 import { AmountField } from '@/components/Shared/AmountField';
 import { Button, ButtonRow } from '@/components/Shared/Button';
 import { FormSheet } from '@/components/Shared/FormSheet';
-import type { Budgeted } from '@/lib/domain/budget';
+import type { Budgeted } from '@/lib/domain/budgets/budget';
 import { formatAmounts } from '@/lib/domain/money/format';
-import { useBudgetForm } from '@/lib/hooks/useBudgets';
-import type { AnySheetControl } from '@/lib/hooks/useSheet';
+import { useBudgetForm } from '@/lib/hooks/budgets/useBudgets';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import type { Category } from '@/types/lists';
 import type { Trip } from '@/types/trip';
 

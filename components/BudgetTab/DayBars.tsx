@@ -1,11 +1,11 @@
 import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
-import { ranked } from '@/lib/domain/breakdown';
+import { ranked } from '@/lib/domain/budgets/breakdown';
 import { formatDay } from '@/lib/domain/days';
 import { formatMoney } from '@/lib/domain/money/format';
 import { countOf } from '@/lib/domain/text';
-import { useSize } from '@/lib/hooks/useSize';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useSize } from '@/lib/hooks/shared/useSize';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 import type { CurrencyCode, Day } from '@/types/basics';
 import type { DayFigures } from '@/types/days';
 import { Bars, Drawing } from './LazyCharts';

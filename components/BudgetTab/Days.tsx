@@ -1,6 +1,6 @@
 import { AppText } from '@/components/Shared/AppText';
 import { SectionHeading } from '@/components/Shared/Card';
-import { paceOf, type TripDays } from '@/lib/domain/daily/allowance';
+import { paceOf, type TripDays } from '@/lib/domain/budgets/allowance';
 import type { Day } from '@/types/basics';
 import type { ExpenseFilter, Total } from '@/types/expense';
 import { DaysCard } from './DaysCard';

@@ -2,10 +2,10 @@ import { Button } from '@/components/Shared/Button';
 import { MonthCalendar } from '@/components/Shared/MonthCalendar';
 import { Notice } from '@/components/Shared/Notice';
 import { Sheet } from '@/components/Shared/Sheet';
-import { nearestTripDay } from '@/lib/domain/daily/allowance';
-import { useAction } from '@/lib/hooks/useAction';
-import { useServices } from '@/lib/hooks/useServices';
-import { useSheet } from '@/lib/hooks/useSheet';
+import { nearestTripDay } from '@/lib/domain/budgets/allowance';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Day } from '@/types/basics';
 import type { Trip } from '@/types/trip';
 

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { View } from 'react-native';
 import { AppText, type Tone } from '@/components/Shared/AppText';
 import { Card } from '@/components/Shared/Card';
-import { dayFigures, todaysAllowance, type Pace, type TripDays } from '@/lib/domain/daily/allowance';
+import { dayFigures, todaysAllowance, type Pace, type TripDays } from '@/lib/domain/budgets/allowance';
 import { formatMoney, formatUnconverted } from '@/lib/domain/money/format';
 import { addTotals } from '@/lib/domain/money/totals';
 import { countOf } from '@/lib/domain/text';

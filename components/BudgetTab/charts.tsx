@@ -1,6 +1,6 @@
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 import { PieChart } from 'react-native-gifted-charts/dist/PieChart';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 import { BARS, DONUT } from './style';
 
 export interface Segment {

@@ -1,10 +1,10 @@
 import { UnconvertedNote } from '@/components/Rates/UnconvertedNote';
 import { Loading } from '@/components/Shared/Loading';
 import { TabPage } from '@/components/Shared/Screen';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useBudgets } from '@/lib/hooks/useBudgets';
-import { useSheet } from '@/lib/hooks/useSheet';
-import { useToday } from '@/lib/hooks/useToday';
+import { useBudgets } from '@/lib/hooks/budgets/useBudgets';
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
+import { useToday } from '@/lib/hooks/shared/useToday';
 import type { ExpenseFilter } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 import { BelowTheFold } from './BelowTheFold';

@@ -4,7 +4,7 @@ import { Stat } from '@/components/Shared/Headline';
 import { cashLabel } from '@/lib/domain/cash/wording';
 import { formatMoney } from '@/lib/domain/money/format';
 import { useLeadingCash } from '@/lib/hooks/rates/queries';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
 import type { Trip } from '@/types/trip';
 
 /** The way to the Cash screen, which shows what is left once there is cash. Until then, alone, it is only a link. */

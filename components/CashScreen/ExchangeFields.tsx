@@ -4,7 +4,7 @@ import { FieldRow } from '@/components/Shared/Field';
 import { OptionField } from '@/components/Shared/OptionField';
 import { usePayerOptions } from '@/components/Sharing/PayerPicker';
 import { hasOtherSide } from '@/lib/domain/cash/exchangeForm';
-import type { ExchangeForm } from '@/lib/hooks/rates/useExchangeForm';
+import type { ExchangeForm } from '@/lib/hooks/cash/useExchangeForm';
 import type { Trip } from '@/types/trip';
 
 interface SideProps {

@@ -1,12 +1,12 @@
-import { EntrySheet } from '@/components/SettingsScreen/EntrySheet';
+import { EntrySheet } from '@/components/AppSettings/EntrySheet';
 import { IconButton } from '@/components/Shared/Button';
 import { ChipRow } from '@/components/Shared/Chip';
 import { Field, TextField } from '@/components/Shared/Field';
 import { CATEGORY_ICONS } from '@/lib/constants/categoryLooks';
 import { OTHER_CATEGORY_ID } from '@/lib/constants/seeds';
-import { useCategoryForm } from '@/lib/hooks/useListForms';
-import { useServices } from '@/lib/hooks/useServices';
-import type { AnySheetControl } from '@/lib/hooks/useSheet';
+import { useCategoryForm } from '@/lib/hooks/lists/useListForms';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import type { Category } from '@/types/lists';
 
 interface Props {

@@ -4,10 +4,10 @@ import { Section } from '@/components/Shared/Card';
 import { IconTile } from '@/components/Shared/Icon';
 import { ListRow } from '@/components/Shared/ListRow';
 import { Screen } from '@/components/Shared/Screen';
-import { useCategories } from '@/lib/hooks/queries/lists';
-import { useAction } from '@/lib/hooks/useAction';
-import { useServices } from '@/lib/hooks/useServices';
-import { useSheet } from '@/lib/hooks/useSheet';
+import { useCategories } from '@/lib/hooks/lists/queries';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Category } from '@/types/lists';
 import { CategorySheet } from './CategorySheet';
 

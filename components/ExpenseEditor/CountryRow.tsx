@@ -2,9 +2,9 @@ import { ListRow } from '@/components/Shared/ListRow';
 import { SearchedOptions } from '@/components/Shared/SearchedOptions';
 import { Sheet } from '@/components/Shared/Sheet';
 import { countryName, countryOf, searchCountries, type Whereabouts } from '@/lib/domain/country';
+import { useRefunded } from '@/lib/hooks/expenses/queries';
 import { useCountriesNear } from '@/lib/hooks/places/useCountriesNear';
-import { useRefunded } from '@/lib/hooks/queries/expenses';
-import { useSheet } from '@/lib/hooks/useSheet';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Id } from '@/types/basics';
 
 interface Props {

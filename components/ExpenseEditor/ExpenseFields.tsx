@@ -16,7 +16,7 @@ import { OptionField } from '@/components/Shared/OptionField';
 import { TimeField } from '@/components/Shared/TimeField';
 import { SharingFields } from '@/components/Sharing/SharingFields';
 import { momentOn, moveToDay, timeOf } from '@/lib/domain/days';
-import type { ExpenseForm } from '@/lib/hooks/useExpenseForm';
+import type { ExpenseForm } from '@/lib/hooks/expenses/useExpenseForm';
 import type { Expense } from '@/types/expense';
 import type { GivenRate } from '@/types/rates';
 import type { Trip } from '@/types/trip';

@@ -6,8 +6,8 @@ import { SIZE } from '@/lib/constants/theme';
 import { countryName } from '@/lib/domain/country';
 import { formatDayRange } from '@/lib/domain/days';
 import { formatWholeTotal } from '@/lib/domain/money/format';
-import { useSpreadPart } from '@/lib/hooks/queries/days';
-import { useCategories, usePaymentMethods } from '@/lib/hooks/queries/lists';
+import { useSpreadPart } from '@/lib/hooks/budgets/queries';
+import { useCategories, usePaymentMethods } from '@/lib/hooks/lists/queries';
 import type { ExpenseFilter, Period } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 

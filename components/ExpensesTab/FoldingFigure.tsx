@@ -4,8 +4,8 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { AppText } from '@/components/Shared/AppText';
 import { fontSizeToFit, type Figure } from '@/components/Shared/Headline';
 import { BAR_TEXT_SCALE, SIZE } from '@/lib/constants/theme';
-import { usePageInsets } from '@/lib/hooks/usePageInsets';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { usePageInsets } from '@/lib/hooks/shared/usePageInsets';
+import { themedStyles } from '@/lib/hooks/shared/useTheme';
 
 const FULL_SIZE = 40;
 const FOLDED_SIZE = 20;

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { IconButton } from '@/components/Shared/Button';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useLedgerFigures } from '@/lib/hooks/useLedgerFigures';
+import { useLedgerFigures } from '@/lib/hooks/expenses/useLedgerFigures';
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
 import type { Trip } from '@/types/trip';
 import { FoldingFigure } from './FoldingFigure';
 

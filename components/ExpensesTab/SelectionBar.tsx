@@ -7,11 +7,11 @@ import { OptionSheet } from '@/components/Shared/OptionField';
 import { ToastSlot } from '@/components/Shared/Toasts';
 import { BulkSharingBar } from '@/components/Sharing/BulkSharingBar';
 import { countOf } from '@/lib/domain/text';
-import { useCategories } from '@/lib/hooks/queries/lists';
-import { useBulkEdits } from '@/lib/hooks/useBulkEdits';
-import { usePageInsets } from '@/lib/hooks/usePageInsets';
-import type { Selection } from '@/lib/hooks/useSelection';
-import { useSheet } from '@/lib/hooks/useSheet';
+import { useBulkEdits } from '@/lib/hooks/expenses/useBulkEdits';
+import type { Selection } from '@/lib/hooks/expenses/useSelection';
+import { useCategories } from '@/lib/hooks/lists/queries';
+import { usePageInsets } from '@/lib/hooks/shared/usePageInsets';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Trip } from '@/types/trip';
 import { useStyles } from './style';
 

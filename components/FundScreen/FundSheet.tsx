@@ -7,7 +7,7 @@ import { Notice } from '@/components/Shared/Notice';
 import { duesHint } from '@/lib/domain/settlement/duesWording';
 import { FUND_NAME } from '@/lib/domain/settlement/parties';
 import { useFundForm } from '@/lib/hooks/people/useTermsForms';
-import type { AnySheetControl } from '@/lib/hooks/useSheet';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import type { Trip } from '@/types/trip';
 import { SenderField } from './SenderField';
 

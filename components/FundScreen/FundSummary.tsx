@@ -10,7 +10,7 @@ import { formatMoney } from '@/lib/domain/money/format';
 import { closingOf, fundRemarks, fundRows } from '@/lib/domain/settlement/fundRows';
 import { negated } from '@/lib/domain/settlement/wording';
 import { countOf, joinWithAnd } from '@/lib/domain/text';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
 import type { Decimal } from '@/types/basics';
 import type { FundAccount, Settlement } from '@/types/settlement';
 import type { Trip } from '@/types/trip';

@@ -5,7 +5,7 @@ import { Notice } from '@/components/Shared/Notice';
 import { duesOf, isOutdated } from '@/lib/domain/settlement/dues';
 import { describeOutdatedDues, describeTerms } from '@/lib/domain/settlement/duesWording';
 import { peopleOf } from '@/lib/domain/settlement/wording';
-import { useSheet } from '@/lib/hooks/useSheet';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Person } from '@/types/people';
 import type { Settlement } from '@/types/settlement';
 import type { Trip } from '@/types/trip';

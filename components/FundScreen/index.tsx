@@ -8,7 +8,7 @@ import { fundNameOf } from '@/lib/domain/settlement/parties';
 import { peopleOf } from '@/lib/domain/settlement/wording';
 import { useSettlement } from '@/lib/hooks/people/queries';
 import type { HandoverSubject } from '@/lib/hooks/people/useHandoverForm';
-import { useSheet } from '@/lib/hooks/useSheet';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Trip } from '@/types/trip';
 import { DuesList } from './DuesList';
 import { FundAccounts, FundHeadline } from './FundSummary';

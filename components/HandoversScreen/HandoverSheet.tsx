@@ -4,7 +4,7 @@ import { FormSheet } from '@/components/Shared/FormSheet';
 import { Notice } from '@/components/Shared/Notice';
 import { describeHandoverDeletion } from '@/lib/domain/entry/recorded';
 import { useHandoverForm, type HandoverSubject } from '@/lib/hooks/people/useHandoverForm';
-import { useSheet, type AnySheetControl } from '@/lib/hooks/useSheet';
+import { useSheet, type AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import type { Person } from '@/types/people';
 import type { Trip } from '@/types/trip';
 import { HandoverFields } from './HandoverFields';

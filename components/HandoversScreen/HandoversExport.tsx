@@ -1,6 +1,6 @@
 import { IconButton } from '@/components/Shared/Button';
 import { ListRow } from '@/components/Shared/ListRow';
-import { useHandoversExport } from '@/lib/hooks/people/useHandoversExport';
+import { useHandoversExport } from '@/lib/hooks/csv/useHandoversExport';
 import type { Id } from '@/types/basics';
 
 export function HandoversExportButton({ tripId }: { tripId: Id }) {

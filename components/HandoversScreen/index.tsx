@@ -6,7 +6,7 @@ import { Screen } from '@/components/Shared/Screen';
 import { peopleOf } from '@/lib/domain/settlement/wording';
 import { useHandovers, useSettlement } from '@/lib/hooks/people/queries';
 import type { HandoverSubject } from '@/lib/hooks/people/useHandoverForm';
-import { useSheet } from '@/lib/hooks/useSheet';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Trip } from '@/types/trip';
 import { HandoverRow } from './HandoverRow';
 import { HandoversExportButton } from './HandoversExport';

@@ -4,8 +4,8 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { PALETTES } from '@/lib/constants/theme';
-import type { Appearance } from '@/lib/hooks/useAppearance';
-import { ThemeContext } from '@/lib/hooks/useTheme';
+import type { Appearance } from '@/lib/hooks/shared/useAppearance';
+import { ThemeContext } from '@/lib/hooks/shared/useTheme';
 
 export function Themed({ appearance, children }: { appearance: Appearance; children: ReactNode }) {
   const system = useColorScheme() === 'light' ? 'light' : 'dark';

@@ -7,9 +7,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/Shared/EmptyState';
 import { Layer } from '@/components/Shared/Layer';
 import { ToastProvider } from '@/components/Shared/Toasts';
-import { useAppearance } from '@/lib/hooks/useAppearance';
-import { useLaunch, type OpenApp } from '@/lib/hooks/useLaunch';
-import { ServicesContext } from '@/lib/hooks/useServices';
+import { useAppearance } from '@/lib/hooks/shared/useAppearance';
+import { useLaunch, type OpenApp } from '@/lib/hooks/shared/useLaunch';
+import { ServicesContext } from '@/lib/hooks/shared/useServices';
 import { Themed } from './Themed';
 
 void preventAutoHideAsync();

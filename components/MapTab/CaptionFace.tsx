@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
-import type { Caption } from '@/lib/domain/map/captions';
+import type { Caption } from '@/lib/domain/places/captions';
 import { useStyles } from './style';
 
 /** Fills the caption's box, with the words at the end that is nearest their pin. */

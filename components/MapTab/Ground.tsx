@@ -1,8 +1,8 @@
 import Svg, { Path, Rect } from 'react-native-svg';
-import { dotsPath, gridPath, legsPath, outlinesPath } from '@/lib/domain/map/drawing';
-import type { Point } from '@/lib/domain/map/viewport';
+import { dotsPath, gridPath, legsPath, outlinesPath } from '@/lib/domain/places/drawing';
+import type { Point } from '@/lib/domain/places/viewport';
 import { useCoastlines } from '@/lib/hooks/places/useCoastlines';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 import type { SurfaceProps } from './surfaceProps';
 
 interface Props extends Pick<SurfaceProps, 'layout' | 'size' | 'view'> {

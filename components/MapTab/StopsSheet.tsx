@@ -2,9 +2,9 @@ import { List } from '@/components/Shared/List';
 import { ListRow } from '@/components/Shared/ListRow';
 import { Sheet } from '@/components/Shared/Sheet';
 import { formatDay, timeOf } from '@/lib/domain/days';
-import { stopAmount, stopName, type Stop } from '@/lib/domain/map/stops';
+import { stopAmount, stopName, type Stop } from '@/lib/domain/places/stops';
 import { countOf } from '@/lib/domain/text';
-import type { SheetControl } from '@/lib/hooks/useSheet';
+import type { SheetControl } from '@/lib/hooks/shared/useSheet';
 import { PinFace } from './PinFace';
 
 /** The expenses that share a pin. */

@@ -1,10 +1,10 @@
 import { useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
-import { placeCaptions, uncaptionedCount } from '@/lib/domain/map/captions';
-import { pinName, pinsInView } from '@/lib/domain/map/pins';
-import { fromRegion, fromScreen, fromWorld, toRegion, type Point, type Viewport } from '@/lib/domain/map/viewport';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { placeCaptions, uncaptionedCount } from '@/lib/domain/places/captions';
+import { pinName, pinsInView } from '@/lib/domain/places/pins';
+import { fromRegion, fromScreen, fromWorld, toRegion, type Point, type Viewport } from '@/lib/domain/places/viewport';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 import type { Coordinates } from '@/types/basics';
 import { CaptionFace } from './CaptionFace';
 import { PinFace } from './PinFace';

@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/Shared/Button';
-import { layOutPins } from '@/lib/domain/map/pins';
-import type { Stop } from '@/lib/domain/map/stops';
-import { zoomView } from '@/lib/domain/map/viewport';
-import type { Size } from '@/types/geometry';
+import { layOutPins } from '@/lib/domain/places/pins';
+import type { Stop } from '@/lib/domain/places/stops';
+import { zoomView } from '@/lib/domain/places/viewport';
 import { useViewport } from '@/lib/hooks/places/useViewport';
-import { useSize } from '@/lib/hooks/useSize';
+import { useSize } from '@/lib/hooks/shared/useSize';
 import type { Coordinates } from '@/types/basics';
+import type { Size } from '@/types/geometry';
 import { MapSurface } from './MapSurface';
 import { useStyles } from './style';
 import type { MapPurpose } from './surfaceProps';

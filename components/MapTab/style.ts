@@ -1,6 +1,6 @@
 import { RADIUS, SIZE } from '@/lib/constants/theme';
-import { PIN_SIZE } from '@/lib/domain/map/pins';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { PIN_SIZE } from '@/lib/domain/places/pins';
+import { themedStyles } from '@/lib/hooks/shared/useTheme';
 
 export const useStyles = themedStyles((colors) => ({
   // Under large text the page scrolls before the map shrinks to nothing.

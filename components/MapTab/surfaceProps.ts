@@ -1,7 +1,7 @@
-import type { Pin, PinLayout } from '@/lib/domain/map/pins';
-import type { Viewport } from '@/lib/domain/map/viewport';
-import type { Size } from '@/types/geometry';
+import type { Pin, PinLayout } from '@/lib/domain/places/pins';
+import type { Viewport } from '@/lib/domain/places/viewport';
 import type { Coordinates } from '@/types/basics';
+import type { Size } from '@/types/geometry';
 
 /** A map either shows the route, whose pins open, or lets the user choose a place. */
 export interface MapPurpose {

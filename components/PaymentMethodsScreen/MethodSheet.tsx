@@ -1,13 +1,13 @@
-import { EntrySheet } from '@/components/SettingsScreen/EntrySheet';
+import { EntrySheet } from '@/components/AppSettings/EntrySheet';
 import { TextField } from '@/components/Shared/Field';
 import { CheckRow } from '@/components/Shared/ListRow';
 import { Notice } from '@/components/Shared/Notice';
 import { isCashMethod } from '@/lib/domain/cash/methods';
 import { toTyped } from '@/lib/domain/money/format';
 import { countOf } from '@/lib/domain/text';
-import { useListUsage, usePaymentMethodForm, useRepricedCount } from '@/lib/hooks/useListForms';
-import { useServices } from '@/lib/hooks/useServices';
-import type { AnySheetControl } from '@/lib/hooks/useSheet';
+import { useListUsage, usePaymentMethodForm, useRepricedCount } from '@/lib/hooks/lists/useListForms';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import type { PaymentMethod } from '@/types/lists';
 
 interface Props {

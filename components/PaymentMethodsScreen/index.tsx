@@ -5,8 +5,8 @@ import { Screen } from '@/components/Shared/Screen';
 import { CASH_METHOD_ID } from '@/lib/constants/seeds';
 import { isCashMethod } from '@/lib/domain/cash/methods';
 import { formatFee } from '@/lib/domain/rates/cardFee';
-import { usePaymentMethods } from '@/lib/hooks/queries/lists';
-import { useSheet } from '@/lib/hooks/useSheet';
+import { usePaymentMethods } from '@/lib/hooks/lists/queries';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { PaymentMethod } from '@/types/lists';
 import { MethodSheet } from './MethodSheet';
 

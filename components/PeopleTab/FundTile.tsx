@@ -2,7 +2,7 @@ import { AppText } from '@/components/Shared/AppText';
 import { formatMoney } from '@/lib/domain/money/format';
 import { describeDuesPaid, unpaidAccounts } from '@/lib/domain/settlement/duesWording';
 import { fundNameOf } from '@/lib/domain/settlement/parties';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
 import type { Id } from '@/types/basics';
 import type { Settlement } from '@/types/settlement';
 import { useStyles } from './style';

@@ -9,7 +9,7 @@ import { Notice } from '@/components/Shared/Notice';
 import { duesHint } from '@/lib/domain/settlement/duesWording';
 import { owesDues, typedDues } from '@/lib/domain/settlement/forms';
 import { usePersonForm } from '@/lib/hooks/people/usePersonForm';
-import type { AnySheetControl } from '@/lib/hooks/useSheet';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import type { Person } from '@/types/people';
 import type { Trip } from '@/types/trip';
 import { RemovePersonSheet } from './RemovePersonSheet';

@@ -4,7 +4,7 @@ import { TextField } from '@/components/Shared/Field';
 import { FormSheet } from '@/components/Shared/FormSheet';
 import { Notice } from '@/components/Shared/Notice';
 import { useFirstPageForm } from '@/lib/hooks/people/useTermsForms';
-import { useSheet, type AnySheetControl } from '@/lib/hooks/useSheet';
+import { useSheet, type AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import type { Trip } from '@/types/trip';
 import { useStyles } from './style';
 import { Tile } from './Tile';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { describeProgress } from '@/lib/domain/settlement/wording';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
 import type { Settlement } from '@/types/settlement';
 import type { Trip } from '@/types/trip';
 import { BookTile } from './BookTile';

@@ -11,7 +11,7 @@ import { describeStay } from '@/lib/domain/settlement/roster';
 import { describeBalance, describeSum } from '@/lib/domain/settlement/wording';
 import { countOf } from '@/lib/domain/text';
 import { useOpenExpenses } from '@/lib/hooks/people/useOpenExpenses';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
 import type { Person } from '@/types/people';
 import type { PersonAccount, Settlement } from '@/types/settlement';
 import type { Trip } from '@/types/trip';

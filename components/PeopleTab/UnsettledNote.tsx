@@ -2,7 +2,7 @@ import { Button } from '@/components/Shared/Button';
 import { Notice } from '@/components/Shared/Notice';
 import { describeUnsettled } from '@/lib/domain/settlement/wording';
 import { useOpenExpenses } from '@/lib/hooks/people/useOpenExpenses';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
 import type { Id } from '@/types/basics';
 import type { Settlement } from '@/types/settlement';
 

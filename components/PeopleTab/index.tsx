@@ -8,7 +8,7 @@ import { TabPage } from '@/components/Shared/Screen';
 import { formatMoney } from '@/lib/domain/money/format';
 import { peopleOf } from '@/lib/domain/settlement/wording';
 import { useSettlement } from '@/lib/hooks/people/queries';
-import { useSheet } from '@/lib/hooks/useSheet';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Person } from '@/types/people';
 import type { Trip } from '@/types/trip';
 import { AddPeople } from './AddPeople';

@@ -1,6 +1,6 @@
 import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
-import { useServices } from '@/lib/hooks/useServices';
-import type { SheetControl } from '@/lib/hooks/useSheet';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import type { SheetControl } from '@/lib/hooks/shared/useSheet';
 import type { Id } from '@/types/basics';
 
 export function DeletePhotoSheet({ control }: { control: SheetControl<Id> }) {

@@ -1,7 +1,7 @@
 import { PickerField } from '@/components/Shared/Field';
 import { Icon } from '@/components/Shared/Icon';
-import { coordinatesOf, formatCoordinates } from '@/lib/domain/map/coordinates';
-import { useSheet } from '@/lib/hooks/useSheet';
+import { coordinatesOf, formatCoordinates } from '@/lib/domain/places/coordinates';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Place } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 import { PlaceSheet } from './PlaceSheet';

@@ -3,10 +3,10 @@ import { Button, ButtonRow, IconButton } from '@/components/Shared/Button';
 import { TextField } from '@/components/Shared/Field';
 import { FormSheet } from '@/components/Shared/FormSheet';
 import { Loading } from '@/components/Shared/Loading';
-import { NO_PLACE } from '@/lib/domain/expenseDraft';
+import { NO_PLACE } from '@/lib/domain/expenses/draft';
 import { usePlaceDraft } from '@/lib/hooks/places/usePlaceDraft';
 import { useTripRoute } from '@/lib/hooks/places/useTripRoute';
-import type { AnySheetControl } from '@/lib/hooks/useSheet';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import type { Id } from '@/types/basics';
 import type { Place } from '@/types/expense';
 

@@ -4,7 +4,7 @@ import { Field } from '@/components/Shared/Field';
 import { MonthCalendar } from '@/components/Shared/MonthCalendar';
 import { formatDayFrom } from '@/lib/domain/days';
 import { withDay, type Surroundings } from '@/lib/domain/entry/expenses';
-import { useToday } from '@/lib/hooks/useToday';
+import { useToday } from '@/lib/hooks/shared/useToday';
 import type { Asking } from '@/lib/hooks/voice/useQuestion';
 import type { Day } from '@/types/basics';
 

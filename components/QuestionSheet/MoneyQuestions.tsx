@@ -9,7 +9,7 @@ import { currencyOf } from '@/lib/constants/currencies';
 import { offeredPrices, withAmount, withAnswers, withPrice } from '@/lib/domain/entry/answers';
 import { priceOf } from '@/lib/domain/entry/problems';
 import { formatMoney } from '@/lib/domain/money/format';
-import { SHEET_EXIT_MS, useSheet } from '@/lib/hooks/useSheet';
+import { SHEET_EXIT_MS, useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Asking } from '@/lib/hooks/voice/useQuestion';
 import type { CurrencyCode } from '@/types/basics';
 import { styles } from './style';

@@ -4,7 +4,7 @@ import { likeliestFirst, withAnswers } from '@/lib/domain/entry/answers';
 import { fieldsOf } from '@/lib/domain/parse/askedFields';
 import { isAsked } from '@/lib/domain/parse/reading';
 import { toggled } from '@/lib/domain/sharing/split';
-import { useHasFund } from '@/lib/hooks/queries/trips';
+import { useHasFund } from '@/lib/hooks/trips/queries';
 import type { Asking } from '@/lib/hooks/voice/useQuestion';
 import { FUND, type Person } from '@/types/people';
 import type { Trip } from '@/types/trip';

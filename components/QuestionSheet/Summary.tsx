@@ -4,7 +4,7 @@ import { IconButton } from '@/components/Shared/Button';
 import { Card } from '@/components/Shared/Card';
 import { IconTile } from '@/components/Shared/Icon';
 import { summaryOf, type Names } from '@/lib/domain/entry/summary';
-import { useRefunded } from '@/lib/hooks/queries/expenses';
+import { useRefunded } from '@/lib/hooks/expenses/queries';
 import type { Entry } from '@/types/entry';
 import { styles } from './style';
 

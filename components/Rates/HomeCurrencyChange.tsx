@@ -6,7 +6,7 @@ import { Loading } from '@/components/Shared/Loading';
 import { Notice } from '@/components/Shared/Notice';
 import { countOf } from '@/lib/domain/text';
 import { useHomeChange } from '@/lib/hooks/rates/useHomeChange';
-import type { TripInput } from '@/lib/services/trips';
+import type { TripInput } from '@/lib/services/trips/tripService';
 import type { Trip } from '@/types/trip';
 import { styles } from './style';
 

@@ -8,7 +8,7 @@ import { Notice } from '@/components/Shared/Notice';
 import { formatMoney } from '@/lib/domain/money/format';
 import { formatRate } from '@/lib/domain/rates/formatRate';
 import { useOwnRateForm, type OwnRateSubject } from '@/lib/hooks/rates/useOwnRateForm';
-import type { AnySheetControl } from '@/lib/hooks/useSheet';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import { RateCard } from './RateCard';
 
 interface Props extends OwnRateSubject {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Shared/Button';
 import { convertAtOwnRate, hasOwnRate } from '@/lib/domain/rates/conversion';
 import { useRetryRate } from '@/lib/hooks/rates/useRetryRate';
-import { useSheet } from '@/lib/hooks/useSheet';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Decimal } from '@/types/basics';
 import type { Conversion, GivenRate, OwnRate, Spending } from '@/types/rates';
 import type { Trip } from '@/types/trip';

@@ -1,5 +1,5 @@
 import { RADIUS, SIZE } from '@/lib/constants/theme';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { themedStyles } from '@/lib/hooks/shared/useTheme';
 
 export const useStyles = themedStyles((colors) => ({
   top: { gap: 6, paddingHorizontal: SIZE.gutter, paddingBottom: 6 },

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FONTS } from '@/lib/constants/theme';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 
 export type Tone = 'text' | 'secondary' | 'accentText' | 'onAccent' | 'good' | 'warning' | 'bad';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/lib/constants/theme';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 import { AppText } from './AppText';
 
 export const TINT_OF = { accentText: 'accentTint', good: 'goodTint', warning: 'warningTint', bad: 'badTint' } as const;

@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { FONTS } from '@/lib/constants/theme';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 
 /** A text input in the theme's type and colours. Whatever frames it has to show the focus. */
 export function BareInput({ style, ...props }: TextInputProps & { ref?: Ref<TextInput> }) {

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { ActivityIndicator, View, type ViewProps } from 'react-native';
 import { RADIUS, SIZE } from '@/lib/constants/theme';
-import { themedStyles, useTheme } from '@/lib/hooks/useTheme';
+import { themedStyles, useTheme } from '@/lib/hooks/shared/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { RADIUS, SIZE } from '@/lib/constants/theme';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { themedStyles } from '@/lib/hooks/shared/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';

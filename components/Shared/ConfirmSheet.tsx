@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useAction } from '@/lib/hooks/useAction';
-import type { AnySheetControl } from '@/lib/hooks/useSheet';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import { AppText } from './AppText';
 import { Button, ButtonRow } from './Button';
 import { Sheet } from './Sheet';

@@ -1,6 +1,6 @@
 import { currencyOf } from '@/lib/constants/currencies';
 import { searchCurrencies } from '@/lib/domain/money/searchCurrencies';
-import { useSheet, type AnySheetControl } from '@/lib/hooks/useSheet';
+import { useSheet, type AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import type { CurrencyCode } from '@/types/basics';
 import { PickerField, type FieldProps } from './Field';
 import { SearchedOptions } from './SearchedOptions';

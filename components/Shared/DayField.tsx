@@ -1,5 +1,5 @@
 import { formatDay } from '@/lib/domain/days';
-import { useSheet } from '@/lib/hooks/useSheet';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Day } from '@/types/basics';
 import { Button } from './Button';
 import { PickerField, type FieldProps } from './Field';

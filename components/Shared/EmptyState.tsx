@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RADIUS } from '@/lib/constants/theme';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { themedStyles } from '@/lib/hooks/shared/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 

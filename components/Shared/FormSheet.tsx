@@ -1,4 +1,4 @@
-import { useSheet } from '@/lib/hooks/useSheet';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import { LeaveSheet } from './ConfirmSheet';
 import { Sheet, type SheetProps } from './Sheet';
 

@@ -1,7 +1,7 @@
 import { BlurView } from 'expo-blur';
 import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 
 /** The background of a bar that content scrolls behind. It fills its parent, which clips it. */
 export function Glass() {

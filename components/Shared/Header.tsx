@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BAR_TEXT_SCALE, RADIUS, SIZE } from '@/lib/constants/theme';
-import { usePageInsets } from '@/lib/hooks/usePageInsets';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { usePageInsets } from '@/lib/hooks/shared/usePageInsets';
+import { themedStyles } from '@/lib/hooks/shared/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Glass } from './Glass';

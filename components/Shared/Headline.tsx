@@ -2,7 +2,7 @@ import { useId, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
 import { RADIUS, SIZE } from '@/lib/constants/theme';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 import { AppText, type Tone } from './AppText';
 import { Card, TappableCard } from './Card';
 import { Icon } from './Icon';

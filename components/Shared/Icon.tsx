@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/lib/constants/theme';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 import type { Tone } from './AppText';
 
 export type IconName = keyof typeof Ionicons.glyphMap;

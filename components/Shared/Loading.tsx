@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 
 export function Loading() {
   return <ActivityIndicator aria-label="Loading" color={useTheme().accent} style={styles.loading} />;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/lib/constants/theme';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 import { AppText } from './AppText';
 import { TINT_OF } from './Badge';
 import { Icon, type IconName } from './Icon';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSheet, type AnySheetControl } from '@/lib/hooks/useSheet';
+import { useSheet, type AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import { PickerField, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useId, useLayoutEffect, useState, type ReactNode } from 'react';
-import { DISMISSAL_MS } from '@/lib/hooks/useSheet';
+import { DISMISSAL_MS } from '@/lib/hooks/shared/useSheet';
 
 // iOS presents one modal over each view controller. It drops a second without a word, and a modal dismissed
 // together with the one above it can stay on screen and take every touch.

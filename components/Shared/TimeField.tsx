@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
-import { useSheet } from '@/lib/hooks/useSheet';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 import { Button } from './Button';
 import { PickerField } from './Field';
 import { Sheet } from './Sheet';

@@ -1,5 +1,5 @@
 import { FONTS } from '@/lib/constants/theme';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 import { Field } from './Field';
 import type { TimeFieldProps } from './TimeField';
 

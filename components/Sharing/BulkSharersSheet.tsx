@@ -5,7 +5,7 @@ import { Field } from '@/components/Shared/Field';
 import { ListRow } from '@/components/Shared/ListRow';
 import { Sheet } from '@/components/Shared/Sheet';
 import { countOf } from '@/lib/domain/text';
-import type { AnySheetControl } from '@/lib/hooks/useSheet';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import type { Id } from '@/types/basics';
 import type { Person } from '@/types/people';
 import { PeopleChecklist } from './PeopleChecklist';

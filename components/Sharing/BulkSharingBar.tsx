@@ -1,9 +1,9 @@
 import { Button, ButtonRow } from '@/components/Shared/Button';
 import { OptionSheet } from '@/components/Shared/OptionField';
 import { countOf } from '@/lib/domain/text';
-import { usePeople } from '@/lib/hooks/queries/people';
+import { usePeople } from '@/lib/hooks/people/usePeople';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import { useBulkSharing } from '@/lib/hooks/sharing/useBulkSharing';
-import { useSheet } from '@/lib/hooks/useSheet';
 import type { Id } from '@/types/basics';
 import type { Trip } from '@/types/trip';
 import { BulkSharersSheet } from './BulkSharersSheet';

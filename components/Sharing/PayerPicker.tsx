@@ -1,7 +1,7 @@
 import { OptionField, type Option } from '@/components/Shared/OptionField';
 import { fundNameOf } from '@/lib/domain/settlement/parties';
-import { usePeople } from '@/lib/hooks/queries/people';
-import { useHasFund } from '@/lib/hooks/queries/trips';
+import { usePeople } from '@/lib/hooks/people/usePeople';
+import { useHasFund } from '@/lib/hooks/trips/queries';
 import type { Id } from '@/types/basics';
 import { FUND } from '@/types/people';
 import type { Trip } from '@/types/trip';

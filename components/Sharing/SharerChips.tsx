@@ -4,7 +4,7 @@ import { SIZE } from '@/lib/constants/theme';
 import { sharersInBrief } from '@/lib/domain/sharing/describe';
 import { everyoneIds } from '@/lib/domain/sharing/everyone';
 import { isSharedByExactly } from '@/lib/domain/sharing/split';
-import { usePeople } from '@/lib/hooks/queries/people';
+import { usePeople } from '@/lib/hooks/people/usePeople';
 import { useSharerTaps } from '@/lib/hooks/sharing/useSharerTaps';
 import type { Expense } from '@/types/expense';
 import type { Trip } from '@/types/trip';

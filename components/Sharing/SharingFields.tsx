@@ -6,7 +6,7 @@ import { OptionField, type Option } from '@/components/Shared/OptionField';
 import { sharersOf } from '@/lib/domain/sharing/describe';
 import { everyoneIds } from '@/lib/domain/sharing/everyone';
 import { inMode, withSharers } from '@/lib/domain/sharing/split';
-import { usePeople } from '@/lib/hooks/queries/people';
+import { usePeople } from '@/lib/hooks/people/usePeople';
 import type { CurrencyCode, Day, Decimal, Id } from '@/types/basics';
 import type { Sharing } from '@/types/people';
 import type { Trip } from '@/types/trip';

@@ -1,7 +1,7 @@
 import type { TextProps } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { sharingInBrief } from '@/lib/domain/sharing/describe';
-import { useAllPeople } from '@/lib/hooks/queries/people';
+import { useAllPeople } from '@/lib/hooks/people/usePeople';
 import type { Expense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 

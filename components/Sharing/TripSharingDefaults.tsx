@@ -1,11 +1,11 @@
 import { FundTermsRow } from '@/components/FundScreen/FundTerms';
 import { CheckRow, ListRow } from '@/components/Shared/ListRow';
 import { OptionSheet } from '@/components/Shared/OptionField';
-import { usePeople } from '@/lib/hooks/queries/people';
-import { useHasFund } from '@/lib/hooks/queries/trips';
-import { useAction } from '@/lib/hooks/useAction';
-import { useServices } from '@/lib/hooks/useServices';
-import { useSheet } from '@/lib/hooks/useSheet';
+import { usePeople } from '@/lib/hooks/people/usePeople';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
+import { useHasFund } from '@/lib/hooks/trips/queries';
 import type { Trip } from '@/types/trip';
 import { usePayerOptions } from './PayerPicker';
 

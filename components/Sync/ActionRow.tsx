@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { ListRow } from '@/components/Shared/ListRow';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 
 interface Props extends ComponentProps<typeof ListRow> {
   action: { run: () => unknown; isBusy: boolean };

@@ -4,7 +4,7 @@ import { AppText } from '@/components/Shared/AppText';
 import { Button } from '@/components/Shared/Button';
 import { CheckRow } from '@/components/Shared/ListRow';
 import { SIZE } from '@/lib/constants/theme';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { themedStyles } from '@/lib/hooks/shared/useTheme';
 import type { RestoreChoice } from '@/types/sync';
 
 const GROUPS: [RestoreChoice['action'], { heading: string; hint: string }][] = [

@@ -6,9 +6,9 @@ import { ListRow } from '@/components/Shared/ListRow';
 import { Sheet } from '@/components/Shared/Sheet';
 import { RADIUS } from '@/lib/constants/theme';
 import { describeReview } from '@/lib/domain/sync/describe';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
+import { themedStyles } from '@/lib/hooks/shared/useTheme';
 import type { RestoreStage } from '@/lib/hooks/sync/useRestore';
-import type { AnySheetControl } from '@/lib/hooks/useSheet';
-import { themedStyles } from '@/lib/hooks/useTheme';
 import type { RestoreProgress } from '@/types/sync';
 import { ChoiceGroups } from './ChoiceGroups';
 

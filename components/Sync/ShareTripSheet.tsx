@@ -8,11 +8,11 @@ import { unnamedCash } from '@/lib/domain/cash/purses';
 import { countOf } from '@/lib/domain/text';
 import { useOpenExpenses } from '@/lib/hooks/people/useOpenExpenses';
 import { useCash } from '@/lib/hooks/rates/queries';
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import { useOpenTripFile } from '@/lib/hooks/sync/useOpenTripFile';
 import { useShareTrip } from '@/lib/hooks/sync/useShareTrip';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useServices } from '@/lib/hooks/useServices';
-import type { AnySheetControl } from '@/lib/hooks/useSheet';
 import type { Trip } from '@/types/trip';
 import { OpeningSheets } from './OpenTripFile';
 

@@ -7,8 +7,8 @@ import { DayField } from '@/components/Shared/DayField';
 import { FieldRow, TextField } from '@/components/Shared/Field';
 import { FormSheet } from '@/components/Shared/FormSheet';
 import { Notice } from '@/components/Shared/Notice';
-import type { SheetControl } from '@/lib/hooks/useSheet';
-import { useTripForm, type TripFormSubject } from '@/lib/hooks/useTripForm';
+import type { SheetControl } from '@/lib/hooks/shared/useSheet';
+import { useTripForm, type TripFormSubject } from '@/lib/hooks/trips/useTripForm';
 
 const COMMON_HOME_CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'KRW', 'JPY'];
 

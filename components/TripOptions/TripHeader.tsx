@@ -3,9 +3,9 @@ import { Header } from '@/components/Shared/Header';
 import { ShareTripSheet } from '@/components/Sync/ShareTripSheet';
 import { TripForm } from '@/components/TripForm';
 import { PhraseBook } from '@/components/VoiceCapture/PhraseBook';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { useSheet } from '@/lib/hooks/useSheet';
-import type { TripFormSubject } from '@/lib/hooks/useTripForm';
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
+import type { TripFormSubject } from '@/lib/hooks/trips/useTripForm';
 import type { Trip } from '@/types/trip';
 import { TripOptions } from '.';
 

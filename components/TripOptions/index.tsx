@@ -1,14 +1,14 @@
 import { View } from 'react-native';
+import type { IconName } from '@/components/Shared/Icon';
 import { ListRow } from '@/components/Shared/ListRow';
 import { OptionSheet, type Option } from '@/components/Shared/OptionField';
 import { Sheet } from '@/components/Shared/Sheet';
-import type { IconName } from '@/components/Shared/Icon';
 import { TripSharingDefaults } from '@/components/Sharing/TripSharingDefaults';
-import { usePaymentMethods } from '@/lib/hooks/queries/lists';
-import { useAction } from '@/lib/hooks/useAction';
-import { useServices } from '@/lib/hooks/useServices';
-import { useSheet, type AnySheetControl } from '@/lib/hooks/useSheet';
-import type { TripChanges } from '@/lib/services/trips';
+import { usePaymentMethods } from '@/lib/hooks/lists/queries';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useSheet, type AnySheetControl } from '@/lib/hooks/shared/useSheet';
+import type { TripChanges } from '@/lib/services/trips/tripService';
 import type { Trip } from '@/types/trip';
 
 const ASK = { id: null, name: 'Ask me' };

@@ -9,9 +9,9 @@ import { Sheet } from '@/components/Shared/Sheet';
 import { Tappable } from '@/components/Shared/Tappable';
 import { formatDayRange } from '@/lib/domain/days';
 import { overlaps, type DayRange } from '@/lib/domain/trips';
-import { useTrips } from '@/lib/hooks/queries/trips';
-import { useSheet } from '@/lib/hooks/useSheet';
-import { useToday } from '@/lib/hooks/useToday';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
+import { useToday } from '@/lib/hooks/shared/useToday';
+import { useTrips } from '@/lib/hooks/trips/queries';
 import type { Day } from '@/types/basics';
 import { useStyles } from './style';
 

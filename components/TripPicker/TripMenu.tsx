@@ -3,9 +3,9 @@ import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
 import { ListRow } from '@/components/Shared/ListRow';
 import { Sheet } from '@/components/Shared/Sheet';
 import { countOf, joinWithAnd } from '@/lib/domain/text';
-import { useTripContents } from '@/lib/hooks/queries/trips';
-import { useServices } from '@/lib/hooks/useServices';
-import { useSheet, type AnySheetControl, type SheetControl } from '@/lib/hooks/useSheet';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useSheet, type AnySheetControl, type SheetControl } from '@/lib/hooks/shared/useSheet';
+import { useTripContents } from '@/lib/hooks/trips/queries';
 import type { Trip } from '@/types/trip';
 
 function DeleteTripSheet({ control, trip }: { control: AnySheetControl; trip: Trip }) {

@@ -1,5 +1,5 @@
 import { ConfirmSheet } from '@/components/Shared/ConfirmSheet';
-import type { AnySheetControl } from '@/lib/hooks/useSheet';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import { useDeletion } from '@/lib/hooks/voice/useDeletion';
 import type { Recorded } from '@/types/entry';
 import type { Trip } from '@/types/trip';

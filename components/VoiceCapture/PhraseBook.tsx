@@ -4,8 +4,8 @@ import { Card, SectionHeading } from '@/components/Shared/Card';
 import { Icon } from '@/components/Shared/Icon';
 import { Sheet } from '@/components/Shared/Sheet';
 import { PHRASE_BOOK } from '@/lib/constants/exampleSentences';
-import { usePeople } from '@/lib/hooks/queries/people';
-import type { AnySheetControl } from '@/lib/hooks/useSheet';
+import { usePeople } from '@/lib/hooks/people/usePeople';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import type { Trip } from '@/types/trip';
 import { useStyles } from './style';
 

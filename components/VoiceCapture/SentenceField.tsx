@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { IconButton } from '@/components/Shared/Button';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 import type { Typing } from '@/lib/hooks/voice/useVoiceCapture';
 import { useStyles } from './style';
 

@@ -2,9 +2,9 @@ import { Platform } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { Button } from '@/components/Shared/Button';
 import { Sheet } from '@/components/Shared/Sheet';
-import { useAction } from '@/lib/hooks/useAction';
-import { useServices } from '@/lib/hooks/useServices';
-import type { SheetControl } from '@/lib/hooks/useSheet';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import type { SheetControl } from '@/lib/hooks/shared/useSheet';
 import { useSpeechStatus } from '@/lib/hooks/voice/useSpeechStatus';
 import type { SpeechObstacle } from '@/types/speech';
 

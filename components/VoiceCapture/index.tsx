@@ -5,10 +5,10 @@ import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-cont
 import { QuestionSheet } from '@/components/QuestionSheet';
 import { IconButton } from '@/components/Shared/Button';
 import { ToastSlot } from '@/components/Shared/Toasts';
-import { useAppNavigation } from '@/lib/hooks/useAppNavigation';
-import { usePageInsets } from '@/lib/hooks/usePageInsets';
-import { useSize } from '@/lib/hooks/useSize';
-import { useTheme } from '@/lib/hooks/useTheme';
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
+import { usePageInsets } from '@/lib/hooks/shared/usePageInsets';
+import { useSize } from '@/lib/hooks/shared/useSize';
+import { useTheme } from '@/lib/hooks/shared/useTheme';
 import { useVoiceCapture } from '@/lib/hooks/voice/useVoiceCapture';
 import type { Trip } from '@/types/trip';
 import { DeletionSheet } from './DeletionSheet';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { FONTS, RADIUS, SIZE } from '@/lib/constants/theme';
-import { themedStyles } from '@/lib/hooks/useTheme';
+import { themedStyles } from '@/lib/hooks/shared/useTheme';
 
 export const TALK_SIZE = 72;
 

@@ -4,7 +4,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import { Layer } from '@/components/Shared/Layer';
 import { Sheet } from '@/components/Shared/Sheet';
-import { DISMISSAL_MS, SHEET_EXIT_MS, useSheet } from '@/lib/hooks/useSheet';
+import { DISMISSAL_MS, SHEET_EXIT_MS, useSheet } from '@/lib/hooks/shared/useSheet';
 
 const isIos = Platform.OS === 'ios';
 const Stack = createNativeStackNavigator();

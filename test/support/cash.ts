@@ -1,5 +1,5 @@
 import { createCashService } from '@/lib/services/cash/cashService';
-import { createListService } from '@/lib/services/lists';
+import { createListService } from '@/lib/services/lists/listService';
 import { createExchanges } from '@/lib/services/rates/exchanges';
 import { tripCash } from '@/lib/storage/queries/cash';
 import { cacheTable } from '@/lib/storage/queries/ratesCache';

@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { momentAt, momentOn, offsetInZone } from '@/lib/domain/days';
-import { createExpenseService } from '@/lib/services/expenses';
-import { createTripService } from '@/lib/services/trips';
+import { createExpenseService } from '@/lib/services/expenses/expenseService';
+import { createTripService } from '@/lib/services/trips/tripService';
 import { openRepository } from '@/lib/storage/repository';
 
 export const TODAY = '2026-06-10';

@@ -1,8 +1,8 @@
-import { refundOf } from '@/lib/domain/refunds';
+import { refundOf } from '@/lib/domain/expenses/refunds';
 import { nextTickNumber } from '@/lib/domain/sync/ticks';
-import { createBudgetService } from '@/lib/services/budgets';
-import { tripSettlement } from '@/lib/storage/queries/settlement';
+import { createBudgetService } from '@/lib/services/budgets/budgetService';
 import { dropFormerHomeFigures } from '@/lib/storage/queries/rates';
+import { tripSettlement } from '@/lib/storage/queries/settlement';
 import { expenseInput, TODAY, tripInput } from '@/test/support/core';
 
 export const currencyFor = (amount) => ['EUR', 'USD', 'JPY'][amount % 3];

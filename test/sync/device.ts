@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { gunzipSync } from 'node:zlib';
-import { createListService } from '@/lib/services/lists';
+import { createListService } from '@/lib/services/lists/listService';
 import { createHandoverService } from '@/lib/services/people/handoverService';
 import { createPeopleService } from '@/lib/services/people/peopleService';
 import { sweepPhotoFiles, withPhotoFiles } from '@/lib/services/photos/photoFolder';
 import { createBackupService } from '@/lib/services/sync/backupService';
 import { createSyncService } from '@/lib/services/sync/syncService';
-import { createTestVoice } from '@/test/support/voice';
 import { KINDS } from '@/lib/storage/records';
 import { createTestCore, tripInput } from '@/test/support/core';
 import { createTestPhotoFiles } from '@/test/support/photoFiles';
+import { createTestVoice } from '@/test/support/voice';
 import { createCloud } from './cloud';
 
 export const photoBytes = (id) => new Uint8Array(Buffer.from(`picture ${id}`));

@@ -1,6 +1,6 @@
 import { gunzipSync } from 'node:zlib';
 import { unzipSync } from 'fflate';
-import { createBudgetService } from '@/lib/services/budgets';
+import { createBudgetService } from '@/lib/services/budgets/budgetService';
 import { createTestClock, expenseInput, tripInput } from '@/test/support/core';
 import { createDevice } from './device';
 

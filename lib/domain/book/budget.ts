@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { budgetAtHome, budgetLines, tripBudget, type BudgetLine } from '@/lib/domain/budget';
+import { budgetAtHome, budgetLines, tripBudget, type BudgetLine } from '@/lib/domain/budgets/budget';
 import { sumOf } from '@/lib/domain/money/decimal';
 import { figureIn } from '@/lib/domain/money/format';
 import { countOf } from '@/lib/domain/text';

@@ -1,5 +1,5 @@
+import { asCounted, isRefund } from '@/lib/domain/expenses/refunds';
 import { shownAmount, sumOf } from '@/lib/domain/money/decimal';
-import { asCounted, isRefund } from '@/lib/domain/refunds';
 import { settleTally, termsOf } from '@/lib/domain/settlement/settle';
 import type { ExpenseGroup } from '@/lib/domain/settlement/spending';
 import { createTally } from '@/lib/domain/settlement/tally';

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { formatDay } from '@/lib/domain/days';
+import { isRefund } from '@/lib/domain/expenses/refunds';
 import { figureIn, formatNumber } from '@/lib/domain/money/format';
-import { isRefund } from '@/lib/domain/refunds';
 import { isBorneBySharers } from '@/lib/domain/settlement/dues';
 import { partyName } from '@/lib/domain/settlement/parties';
 import { sharersInFull, sharersOf } from '@/lib/domain/sharing/describe';

@@ -1,5 +1,5 @@
 import { formatDay } from '@/lib/domain/days';
-import { isRefund } from '@/lib/domain/refunds';
+import { isRefund } from '@/lib/domain/expenses/refunds';
 import { countOf } from '@/lib/domain/text';
 import type { Book, BookEntry, BookPictures } from '@/types/book';
 import { numberColumn, withCode } from './figures';

@@ -1,9 +1,9 @@
 import { currencyOf } from '@/lib/constants/currencies';
 import { formatDay, formatDayRange } from '@/lib/domain/days';
+import { isRefund } from '@/lib/domain/expenses/refunds';
 import { sumOf } from '@/lib/domain/money/decimal';
 import { formatMoney } from '@/lib/domain/money/format';
 import { currentPeople } from '@/lib/domain/presence';
-import { isRefund } from '@/lib/domain/refunds';
 import { describeOutdatedDues } from '@/lib/domain/settlement/duesWording';
 import { describeOverdrawn } from '@/lib/domain/settlement/fundCash';
 import { sizeOf } from '@/lib/domain/settlement/wording';

@@ -1,8 +1,8 @@
 import { countryOn } from '@/lib/domain/country';
 import { addDays, countDays, momentOn, moveToDay } from '@/lib/domain/days';
+import { refundOf } from '@/lib/domain/expenses/refunds';
 import { isAsked } from '@/lib/domain/parse/reading';
 import { defaultSharing, equalShares } from '@/lib/domain/presence';
-import { refundOf } from '@/lib/domain/refunds';
 import { followDay } from '@/lib/domain/sharing/everyone';
 import { isSharedByExactly, leftToAssign, type Split } from '@/lib/domain/sharing/split';
 import type { Day, Id, Moment } from '@/types/basics';

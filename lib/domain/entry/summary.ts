@@ -1,7 +1,7 @@
 import { purseName } from '@/lib/domain/cash/wording';
 import { countDays, formatDayFrom } from '@/lib/domain/days';
+import { signed } from '@/lib/domain/expenses/refunds';
 import { formatAmounts } from '@/lib/domain/money/format';
-import { signed } from '@/lib/domain/refunds';
 import { payerVerb } from '@/lib/domain/sharing/describe';
 import { joinDetails, joinWithAnd } from '@/lib/domain/text';
 import type { Day, Id } from '@/types/basics';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { describeBookProgress } from '@/lib/domain/book/progress';
 import { countOf } from '@/lib/domain/text';
-import { useAction } from '@/lib/hooks/useAction';
-import { useServices } from '@/lib/hooks/useServices';
-import { useSheet } from '@/lib/hooks/useSheet';
-import { useToast } from '@/lib/hooks/useToast';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
+import { useToast } from '@/lib/hooks/shared/useToast';
 import { tripPhotoCount } from '@/lib/storage/queries/book';
 import type { Id } from '@/types/basics';
 import type { BookProgress } from '@/types/book';

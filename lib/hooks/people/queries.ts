@@ -1,11 +1,11 @@
 import { removalEffect } from '@/lib/domain/settlement/removal';
+import { useLedgerQuery } from '@/lib/hooks/shared/useLedgerQuery';
 import { ownsExchange } from '@/lib/storage/queries/cash';
 import { tripHandovers } from '@/lib/storage/queries/people';
 import { tripMoney, tripSettlement } from '@/lib/storage/queries/settlement';
 import { personStatement } from '@/lib/storage/queries/settlementStatement';
 import type { Id } from '@/types/basics';
 import type { Person } from '@/types/people';
-import { useLedgerQuery } from '../useLedgerQuery';
 
 const reads = ['trips', 'people', 'expenses', 'handovers', 'exchanges', 'paymentMethods'];
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { messageOf, Refusal } from '@/lib/domain/errors';
 import { readNames } from '@/lib/domain/settlement/nameList';
 import { countOf } from '@/lib/domain/text';
+import { useServices } from '@/lib/hooks/shared/useServices';
 import type { Id } from '@/types/basics';
-import { useServices } from '../useServices';
 
 /** The field empties at once and each Enter is its own write, so fast typing loses no name. */
 export function useAddPeople(tripId: Id) {

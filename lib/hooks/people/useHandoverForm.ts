@@ -2,13 +2,13 @@ import { sumOf } from '@/lib/domain/money/decimal';
 import { formatMoney } from '@/lib/domain/money/format';
 import { handoverForm, handoverValues, type HandoverValues } from '@/lib/domain/settlement/forms';
 import type { HandoverKind } from '@/lib/domain/settlement/handovers';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useDraft } from '@/lib/hooks/shared/useDraft';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
+import { useToday } from '@/lib/hooks/shared/useToday';
 import type { Handover, HandoverInput, Person } from '@/types/people';
 import type { Trip } from '@/types/trip';
-import { useAction } from '../useAction';
-import { useDraft } from '../useDraft';
-import { useServices } from '../useServices';
-import type { AnySheetControl } from '../useSheet';
-import { useToday } from '../useToday';
 import { useHandoverUndo } from './useHandoverUndo';
 
 /** A handover to edit, or what a new one starts with. */

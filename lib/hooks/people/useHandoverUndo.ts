@@ -1,8 +1,8 @@
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useToast } from '@/lib/hooks/shared/useToast';
 import type { Id } from '@/types/basics';
 import type { Handover } from '@/types/people';
-import { useAction } from '../useAction';
-import { useServices } from '../useServices';
-import { useToast } from '../useToast';
 
 /** Says what was done to money handed over, with the way to take it back. */
 export function useHandoverUndo() {

@@ -1,6 +1,6 @@
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
 import type { Id } from '@/types/basics';
 import type { Unsettled } from '@/types/settlement';
-import { useAppNavigation } from '../useAppNavigation';
 
 /** Leads to the expenses that lack something, from a tab or from a screen above the trip. */
 export function useOpenExpenses(tripId: Id) {

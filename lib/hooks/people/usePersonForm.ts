@@ -1,15 +1,15 @@
 import { formatDay } from '@/lib/domain/days';
 import { personForm, typedDues, type PersonValues } from '@/lib/domain/settlement/forms';
 import { stayIfLeft } from '@/lib/domain/settlement/roster';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useDraft } from '@/lib/hooks/shared/useDraft';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useSheet, type AnySheetControl } from '@/lib/hooks/shared/useSheet';
+import { useToast } from '@/lib/hooks/shared/useToast';
+import { useToday } from '@/lib/hooks/shared/useToday';
 import type { PersonChanges } from '@/lib/services/people/peopleService';
 import type { Person } from '@/types/people';
 import type { Trip } from '@/types/trip';
-import { useAction } from '../useAction';
-import { useDraft } from '../useDraft';
-import { useServices } from '../useServices';
-import { useSheet, type AnySheetControl } from '../useSheet';
-import { useToast } from '../useToast';
-import { useToday } from '../useToday';
 
 export function usePersonForm(trip: Trip, person: Person, everyone: Person[], sheet: AnySheetControl) {
   const { people } = useServices();

@@ -1,8 +1,8 @@
 import { useRef } from 'react';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
 import type { Id } from '@/types/basics';
 import type { PlanLine } from '@/types/settlement';
-import { useAction } from '../useAction';
-import { useServices } from '../useServices';
 import { useHandoverUndo } from './useHandoverUndo';
 
 const DOUBLE_TAP_MS = 500;

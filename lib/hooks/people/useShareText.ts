@@ -1,6 +1,6 @@
-import { useAction } from '../useAction';
-import { useServices } from '../useServices';
-import { useToast } from '../useToast';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useToast } from '@/lib/hooks/shared/useToast';
 
 export function useShareText() {
   const { doors } = useServices();

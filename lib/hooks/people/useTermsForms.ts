@@ -1,11 +1,11 @@
 import { firstPageForm, fundForm, typedDues, type FundValues } from '@/lib/domain/settlement/forms';
-import type { TripChanges } from '@/lib/services/trips';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useDraft } from '@/lib/hooks/shared/useDraft';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
+import type { TripChanges } from '@/lib/services/trips/tripService';
 import type { Trip } from '@/types/trip';
-import { useAllPeople } from '../queries/people';
-import { useAction } from '../useAction';
-import { useDraft } from '../useDraft';
-import { useServices } from '../useServices';
-import type { AnySheetControl } from '../useSheet';
+import { useAllPeople } from './usePeople';
 
 function useSave(trip: Trip, draft: { check(): TripChanges | null }, sheet: AnySheetControl) {
   const { trips } = useServices();

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { clamp } from '@/lib/domain/map/viewport';
+import { clamp } from '@/lib/domain/places/viewport';
+import { useExpense } from '@/lib/hooks/expenses/queries';
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Id } from '@/types/basics';
-import { useExpense } from '../queries/expenses';
-import { useAppNavigation } from '../useAppNavigation';
-import { useSheet } from '../useSheet';
 import { usePhotos } from './usePhotos';
 
 export function usePhotoViewer(expenseId: Id, firstId: Id) {

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
+import { useServices } from '@/lib/hooks/shared/useServices';
 import { LOOSE_FILES } from '@/lib/storage/queries/photos';
 import type { Id } from '@/types/basics';
-import { useServices } from '../useServices';
 
 /** Read again when a file arrives too, so that a placeholder gives way to its picture. */
 export function usePhotos(expenseId: Id) {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { messageOf } from '@/lib/domain/errors';
-import { useServices } from '../useServices';
-import { useToast } from '../useToast';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useToast } from '@/lib/hooks/shared/useToast';
 
 /** For the launch screen: says what became of a photo that was being taken when the app was closed. */
 export function useRecoveredPhoto() {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { clamp, type Point } from '@/lib/domain/map/viewport';
+import { clamp, type Point } from '@/lib/domain/places/viewport';
 import type { Size } from '@/types/geometry';
 
 const READING_ZOOM = 2.5;

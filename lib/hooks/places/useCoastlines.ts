@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { loadCountries } from '@/lib/domain/map/atlas';
-import { toOutlines, type Outline } from '@/lib/domain/map/drawing';
-import { metresPerPixel, type Viewport } from '@/lib/domain/map/viewport';
+import { loadCountries } from '@/lib/domain/places/atlas';
+import { toOutlines, type Outline } from '@/lib/domain/places/drawing';
+import { metresPerPixel, type Viewport } from '@/lib/domain/places/viewport';
 
 const FINE_FROM_SCALE = 5000;
 

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState, Linking, Platform } from 'react-native';
-import { useAction } from '../useAction';
-import { useServices } from '../useServices';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
 
 export function useLocationAccess() {
   const { places } = useServices();

@@ -1,6 +1,6 @@
 import { useState, type WheelEvent } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
-import { panView, zoomView, type Point, type Viewport } from '@/lib/domain/map/viewport';
+import { panView, zoomView, type Point, type Viewport } from '@/lib/domain/places/viewport';
 import type { Size } from '@/types/geometry';
 
 const WHEEL_PIXELS_TO_DOUBLE = 240;

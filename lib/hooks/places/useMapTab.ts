@@ -1,8 +1,8 @@
-import type { Pin } from '@/lib/domain/map/pins';
-import type { Stop } from '@/lib/domain/map/stops';
+import type { Pin } from '@/lib/domain/places/pins';
+import type { Stop } from '@/lib/domain/places/stops';
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Id } from '@/types/basics';
-import { useAppNavigation } from '../useAppNavigation';
-import { useSheet } from '../useSheet';
 import { useTripRoute } from './useTripRoute';
 
 export function useMapTab(tripId: Id) {

@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { placeNameField } from '@/lib/domain/fields';
-import { coordinatesOf, formatCoordinates, readCoordinates, roundCoordinates } from '@/lib/domain/map/coordinates';
+import { coordinatesOf, formatCoordinates, readCoordinates, roundCoordinates } from '@/lib/domain/places/coordinates';
 import { tidyText } from '@/lib/domain/text';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
 import type { Coordinates } from '@/types/basics';
 import type { Place } from '@/types/expense';
-import { useAction } from '../useAction';
-import { useServices } from '../useServices';
 
 const NOT_COORDINATES = 'Enter a latitude up to 90 and a longitude up to 180, such as 38.71, -9.14.';
 

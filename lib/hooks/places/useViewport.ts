@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import { fitView, type Viewport } from '@/lib/domain/map/viewport';
-import type { Size } from '@/types/geometry';
+import { fitView, type Viewport } from '@/lib/domain/places/viewport';
 import type { Coordinates } from '@/types/basics';
+import type { Size } from '@/types/geometry';
 
 /** A view fitted to the places until the user moves it, and fitted again when the places change. */
 export function useViewport(places: Coordinates[], size: Size) {

@@ -1,5 +1,5 @@
 import { leadingHolding } from '@/lib/domain/cash/purses';
-import { useLedgerQuery } from '@/lib/hooks/useLedgerQuery';
+import { useLedgerQuery } from '@/lib/hooks/shared/useLedgerQuery';
 import { planHomeChange } from '@/lib/services/rates/homeCurrency';
 import { estimateRate, knownRates } from '@/lib/services/rates/pricing';
 import { tripCash, tripExchanges } from '@/lib/storage/queries/cash';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { retryDelay } from '@/lib/domain/rates/needs';
-import { useServices } from '@/lib/hooks/useServices';
+import { useServices } from '@/lib/hooks/shared/useServices';
 import type { Day } from '@/types/basics';
 import type { RateProblem } from '@/types/rates';
 

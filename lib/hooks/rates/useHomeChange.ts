@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useAction } from '@/lib/hooks/useAction';
-import { useServices } from '@/lib/hooks/useServices';
-import type { TripInput } from '@/lib/services/trips';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import type { TripInput } from '@/lib/services/trips/tripService';
 import type { Trip } from '@/types/trip';
 import { useHomeChangePlan } from './queries';
 

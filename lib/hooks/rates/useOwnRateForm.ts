@@ -4,7 +4,7 @@ import { toTyped } from '@/lib/domain/money/format';
 import { readAmount, readNumber } from '@/lib/domain/money/readAmount';
 import { readableRate } from '@/lib/domain/rates/formatRate';
 import { rateOf } from '@/lib/domain/rates/rate';
-import { useAction } from '@/lib/hooks/useAction';
+import { useAction } from '@/lib/hooks/shared/useAction';
 import type { CurrencyCode, Decimal, Money } from '@/types/basics';
 import type { OwnRate } from '@/types/rates';
 

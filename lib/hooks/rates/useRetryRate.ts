@@ -1,8 +1,8 @@
-import { useAction } from '@/lib/hooks/useAction';
-import { useServices } from '@/lib/hooks/useServices';
-import { useToast } from '@/lib/hooks/useToast';
-import { knownRates } from '@/lib/services/rates/pricing';
 import { convert } from '@/lib/domain/rates/conversion';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useToast } from '@/lib/hooks/shared/useToast';
+import { knownRates } from '@/lib/services/rates/pricing';
 import type { Spending } from '@/types/rates';
 import type { Trip } from '@/types/trip';
 

@@ -1,8 +1,8 @@
-import { useAction } from '@/lib/hooks/useAction';
-import { useServices } from '@/lib/hooks/useServices';
-import type { AnySheetControl } from '@/lib/hooks/useSheet';
-import { useToast } from '@/lib/hooks/useToast';
-import { useToday } from '@/lib/hooks/useToday';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import type { AnySheetControl } from '@/lib/hooks/shared/useSheet';
+import { useToast } from '@/lib/hooks/shared/useToast';
+import { useToday } from '@/lib/hooks/shared/useToday';
 import type { CurrencyCode } from '@/types/basics';
 import type { OwnRate } from '@/types/rates';
 import type { Trip } from '@/types/trip';

@@ -1,9 +1,9 @@
 import { Refusal } from '@/lib/domain/errors';
 import { countOf } from '@/lib/domain/text';
-import { useAction } from '@/lib/hooks/useAction';
-import { useServices } from '@/lib/hooks/useServices';
-import { useToast } from '@/lib/hooks/useToast';
-import type { BulkOutcome } from '@/lib/services/sharing';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useToast } from '@/lib/hooks/shared/useToast';
+import type { BulkOutcome } from '@/lib/services/sharing/sharingService';
 import type { Id } from '@/types/basics';
 
 export function useBulkSharing(tripId: Id, expenseIds: Id[], onDone: () => void) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { defaultSharing } from '@/lib/domain/presence';
 import { absentSharers, describeAbsent, describeFollowing, followDay } from '@/lib/domain/sharing/everyone';
 import { withSharers } from '@/lib/domain/sharing/split';
-import { usePeople } from '@/lib/hooks/queries/people';
+import { usePeople } from '@/lib/hooks/people/usePeople';
 import type { Day } from '@/types/basics';
 import type { Sharing } from '@/types/people';
 import type { Trip } from '@/types/trip';

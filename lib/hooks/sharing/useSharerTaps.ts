@@ -1,7 +1,7 @@
 import { messageOf } from '@/lib/domain/errors';
-import { useExpense } from '@/lib/hooks/queries/expenses';
-import { useServices } from '@/lib/hooks/useServices';
-import { useToast } from '@/lib/hooks/useToast';
+import { useExpense } from '@/lib/hooks/expenses/queries';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useToast } from '@/lib/hooks/shared/useToast';
 import type { Id } from '@/types/basics';
 import type { Expense } from '@/types/expense';
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { describePhotosLeftOut, describeRestored } from '@/lib/domain/sync/describe';
-import { useAction } from '@/lib/hooks/useAction';
-import { useLedgerQuery } from '@/lib/hooks/useLedgerQuery';
-import { useServices } from '@/lib/hooks/useServices';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useLedgerQuery } from '@/lib/hooks/shared/useLedgerQuery';
+import { useServices } from '@/lib/hooks/shared/useServices';
 import { isRestoreUnfinished } from '@/lib/storage/queries/syncState';
 import { useRestore } from './useRestore';
 

@@ -1,4 +1,4 @@
-import { useSheet } from '@/lib/hooks/useSheet';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Restored } from '@/types/sync';
 import { useRestore } from './useRestore';
 

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { useAction } from '@/lib/hooks/useAction';
-import { useServices } from '@/lib/hooks/useServices';
-import { useSheet } from '@/lib/hooks/useSheet';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
 import type { Id } from '@/types/basics';
 import type { IdentityQuestion, Restored, RestoreProgress, RestoreReview } from '@/types/sync';
 

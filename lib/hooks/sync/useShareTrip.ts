@@ -1,7 +1,7 @@
 import { describePhotosLeftOut } from '@/lib/domain/sync/describe';
-import { useAction } from '@/lib/hooks/useAction';
-import { useServices } from '@/lib/hooks/useServices';
-import { useToast } from '@/lib/hooks/useToast';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useToast } from '@/lib/hooks/shared/useToast';
 import type { Id } from '@/types/basics';
 
 export function useShareTrip(tripId: Id) {

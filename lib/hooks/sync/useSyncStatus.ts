@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useAction } from '@/lib/hooks/useAction';
-import { useServices } from '@/lib/hooks/useServices';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
 import type { SyncStatus } from '@/types/sync';
 
 export function useSyncStatus() {

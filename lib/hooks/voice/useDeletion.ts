@@ -5,14 +5,14 @@ import {
   describeHandoverDeletion,
 } from '@/lib/domain/entry/recorded';
 import { describeRepricing } from '@/lib/domain/rates/exchangeEffect';
+import { useLedgerQuery } from '@/lib/hooks/shared/useLedgerQuery';
+import { useServices } from '@/lib/hooks/shared/useServices';
 import { tripExchanges } from '@/lib/storage/queries/cash';
 import { cashCounts } from '@/lib/storage/queries/rates';
 import { refundedExpense } from '@/lib/storage/queries/refunds';
 import type { Reader } from '@/lib/storage/reader';
 import type { Recorded } from '@/types/entry';
 import type { Trip } from '@/types/trip';
-import { useLedgerQuery } from '../useLedgerQuery';
-import { useServices } from '../useServices';
 
 async function questionFor(ledger: Reader, trip: Trip, recorded: Recorded) {
   const { id, homeCurrency: home } = trip;

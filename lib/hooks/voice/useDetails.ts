@@ -1,8 +1,8 @@
 import { describeDetails, type Details } from '@/lib/domain/entry/summary';
+import { useCategories, usePaymentMethods } from '@/lib/hooks/lists/queries';
+import { usePeople } from '@/lib/hooks/people/usePeople';
+import { useToday } from '@/lib/hooks/shared/useToday';
 import type { Id } from '@/types/basics';
-import { useCategories, usePaymentMethods } from '../queries/lists';
-import { usePeople } from '../queries/people';
-import { useToday } from '../useToday';
 
 export const useDetails = (tripId: Id, details: Details): string =>
   describeDetails(details, {

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
-import { useAction } from '../useAction';
-import { useAppNavigation } from '../useAppNavigation';
-import { useToast } from '../useToast';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
+import { useToast } from '@/lib/hooks/shared/useToast';
 
 const SHOWN_MS = 7000;
 

@@ -3,10 +3,10 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { AppState } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import type { Hold, HoldEvent, HoldOutcome } from '@/lib/domain/hold/hold';
+import { useServices } from '@/lib/hooks/shared/useServices';
 import { runHolds } from '@/lib/services/voice/holdRunner';
 import type { Id } from '@/types/basics';
 import type { SpeechHints } from '@/types/speech';
-import { useServices } from '../useServices';
 
 const LEVEL_EASE_MS = 90;
 

@@ -1,9 +1,9 @@
 import { startTransition, useEffect } from 'react';
+import { asCounted } from '@/lib/domain/expenses/refunds';
 import { formatAmounts } from '@/lib/domain/money/format';
-import { asCounted } from '@/lib/domain/refunds';
+import { useServices } from '@/lib/hooks/shared/useServices';
 import type { Expense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
-import { useServices } from '../useServices';
 import { useDockCard } from './useDockCard';
 
 /** The expenses of one save: several when one sentence had several prices. */

@@ -1,5 +1,5 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
-import { useServices } from '../useServices';
+import { useServices } from '@/lib/hooks/shared/useServices';
 
 /** A model that is on the device already is read in less, and then there is nothing to tell. */
 const SLOW_MS = 1000;

@@ -2,14 +2,14 @@ import { useState, useSyncExternalStore } from 'react';
 import { alsoAsking, withoutDeleted, type Choices } from '@/lib/domain/entry/answers';
 import { problemsOf } from '@/lib/domain/entry/problems';
 import { refundMatches } from '@/lib/domain/entry/refunds';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useLedgerQuery } from '@/lib/hooks/shared/useLedgerQuery';
+import { useServices } from '@/lib/hooks/shared/useServices';
 import { findTargets } from '@/lib/services/voice/targets';
 import { expensesToRefund } from '@/lib/storage/queries/voice';
 import type { CurrencyCode, Id } from '@/types/basics';
 import type { Entry, EntryProblems, Question, Recorded } from '@/types/entry';
 import type { Intent } from '@/types/parse';
-import { useAction } from '../useAction';
-import { useLedgerQuery } from '../useLedgerQuery';
-import { useServices } from '../useServices';
 
 const SHOWN_WITH: Record<string, Question> = { item: 'category', gave: 'amount', fee: 'amount' };
 

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
+import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
+import { useServices } from '@/lib/hooks/shared/useServices';
 import type { Id } from '@/types/basics';
 import type { Destination, Reply } from '@/types/entry';
-import { useAppNavigation } from '../useAppNavigation';
-import { useServices } from '../useServices';
 import { useDockCard } from './useDockCard';
 
 /** The reply to the last sentence, if that saved no expense. One that wrote nothing stays until it is dismissed. */

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useToast } from '@/lib/hooks/shared/useToast';
 import type { SpeechDoor, SpeechStatus } from '@/types/speech';
-import { useAction } from '../useAction';
-import { useServices } from '../useServices';
-import { useToast } from '../useToast';
 
 const PATIENCE_MS = 4000;
 

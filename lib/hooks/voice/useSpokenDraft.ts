@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
+import { useServices } from '@/lib/hooks/shared/useServices';
 import type { Id } from '@/types/basics';
-import { useServices } from '../useServices';
 
 /** Null once the entry no longer waits, or what it was for has been deleted. */
 export function useSpokenDraft(entryId: Id) {

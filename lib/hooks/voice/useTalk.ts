@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { HoldOutcome } from '@/lib/domain/hold/hold';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
+import { useToast } from '@/lib/hooks/shared/useToast';
 import type { Id, Moment } from '@/types/basics';
 import type { SpeechObstacle, SpeechStatus, Utterance } from '@/types/speech';
-import { useServices } from '../useServices';
-import { useSheet } from '../useSheet';
-import { useToast } from '../useToast';
 import { useHold } from './useHold';
 import { useSpeechStatus } from './useSpeechStatus';
 

@@ -2,14 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useLayoutEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { messageOf, Refusal } from '@/lib/domain/errors';
 import { tidyText } from '@/lib/domain/text';
+import { useAction } from '@/lib/hooks/shared/useAction';
+import { useServices } from '@/lib/hooks/shared/useServices';
+import { useSheet } from '@/lib/hooks/shared/useSheet';
+import { useToast } from '@/lib/hooks/shared/useToast';
+import { usePassedSpeech } from '@/lib/hooks/trips/passedSpeech';
 import type { Id, Moment } from '@/types/basics';
 import type { Logged, Recorded, Unfinished } from '@/types/entry';
 import type { Utterance } from '@/types/speech';
-import { usePassedSpeech } from '../picker/passedSpeech';
-import { useAction } from '../useAction';
-import { useServices } from '../useServices';
-import { useSheet } from '../useSheet';
-import { useToast } from '../useToast';
 import { useTalk } from './useTalk';
 
 function useWaitingEntries(tripId: Id) {

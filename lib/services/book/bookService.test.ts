@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { MOST_BOOK_PHOTOS } from '@/lib/domain/book/pictureSize';
+import { refundOf } from '@/lib/domain/expenses/refunds';
 import { equalShares } from '@/lib/domain/presence';
-import { refundOf } from '@/lib/domain/refunds';
 import { createHandoverService } from '@/lib/services/people/handoverService';
 import { createPeopleService } from '@/lib/services/people/peopleService';
 import { rowsOf, textOf } from '@/test/support/book';

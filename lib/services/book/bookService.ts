@@ -3,7 +3,7 @@ import { MOST_BOOK_PHOTOS, receiptSide } from '@/lib/domain/book/pictureSize';
 import { Refusal } from '@/lib/domain/errors';
 import { fileNameFrom } from '@/lib/domain/fileNames';
 import type { Core } from '@/lib/services/core';
-import { pace, pagesOf } from '@/lib/services/sync/pace';
+import { pace, pagesOf } from '@/lib/services/pace';
 import type { Id } from '@/types/basics';
 import type { BookProgress } from '@/types/book';
 import type { PhotoFiles } from '@/types/photoDoors';

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { figureIn } from '@/lib/domain/money/format';
 import { equalShares } from '@/lib/domain/presence';
-import { createBudgetService } from '@/lib/services/budgets';
+import { createBudgetService } from '@/lib/services/budgets/budgetService';
 import { changeHomeCurrency } from '@/lib/services/rates/homeCurrency';
 import { totalsByCategory } from '@/lib/storage/queries/totals';
 import { bookOf, rowsOf, sectionOf, textOf } from '@/test/support/book';

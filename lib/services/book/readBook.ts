@@ -1,5 +1,5 @@
 import { startBook } from '@/lib/domain/book/compile';
-import { pace, pagesOf } from '@/lib/services/sync/pace';
+import { pace, pagesOf } from '@/lib/services/pace';
 import { bookFrame, receiptedExpenses } from '@/lib/storage/queries/book';
 import { expenseIdsInOrder } from '@/lib/storage/queries/csv';
 import type { Repository } from '@/lib/storage/repository';

@@ -5,8 +5,12 @@ import { fundsPurse } from '@/lib/domain/cash/purses';
 import { describeUndrawn } from '@/lib/domain/cash/wording';
 import { moveToDay } from '@/lib/domain/days';
 import { Refusal } from '@/lib/domain/errors';
-import { NO_PLACE } from '@/lib/domain/expenseDraft';
+import { NO_PLACE } from '@/lib/domain/expenses/draft';
 import { defaultSharing, equalShares } from '@/lib/domain/presence';
+import type { Core } from '@/lib/services/core';
+import type { ExpenseService } from '@/lib/services/expenses/expenseService';
+import { putExchange } from '@/lib/services/rates/exchanges';
+import { repriceTrip } from '@/lib/services/rates/reprice';
 import { tripCash } from '@/lib/storage/queries/cash';
 import { requireTrip } from '@/lib/storage/queries/trips';
 import type { CurrencyCode, Day, Decimal, Id, Money } from '@/types/basics';
@@ -14,10 +18,6 @@ import type { OwnerId } from '@/types/cash';
 import type { Expense } from '@/types/expense';
 import { FUND } from '@/types/people';
 import type { ExchangeInput } from '@/types/rates';
-import type { Core } from '@/lib/services/core';
-import type { ExpenseService } from '@/lib/services/expenses';
-import { putExchange } from '@/lib/services/rates/exchanges';
-import { repriceTrip } from '@/lib/services/rates/reprice';
 
 export interface Fee {
   amount: Decimal;

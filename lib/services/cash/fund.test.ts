@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { describeCashToChange, describeOverdrawn } from '@/lib/domain/settlement/fundCash';
 import { fundRows } from '@/lib/domain/settlement/fundRows';
 import { describeProgress } from '@/lib/domain/settlement/wording';
-import { createSharingService } from '@/lib/services/sharing';
+import { createSharingService } from '@/lib/services/sharing/sharingService';
 import { createCashTeam } from '@/test/support/cash';
 import { setUpVoice } from '@/test/support/voice';
 

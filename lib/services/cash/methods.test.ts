@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { namesCash } from '@/lib/domain/cash/methods';
 import { describeRate } from '@/lib/domain/rates/describe';
-import { createListService } from '@/lib/services/lists';
+import { createListService } from '@/lib/services/lists/listService';
 import { createCashTeam } from '@/test/support/cash';
 import { exchangeInput, startRatesTrip } from '@/test/support/rates';
 

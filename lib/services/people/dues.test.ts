@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { refundOf } from '@/lib/domain/expenses/refunds';
 import { sumOf } from '@/lib/domain/money/decimal';
-import { refundOf } from '@/lib/domain/refunds';
 import { describeDuesPaid, describeOutdatedDues } from '@/lib/domain/settlement/duesWording';
 import { fundForm } from '@/lib/domain/settlement/forms';
 import { describeRemoval, removalEffect } from '@/lib/domain/settlement/removal';

@@ -1,6 +1,6 @@
 import { Refusal } from '@/lib/domain/errors';
 import { namesProblem, sharingWithout } from '@/lib/domain/settlement/roster';
-import { revert, type Step } from '@/lib/services/sharingSteps';
+import { revert, type Step } from '@/lib/services/sharing/steps';
 import { ownsExchange } from '@/lib/storage/queries/cash';
 import { handoversNaming, requirePerson, sharingsNaming } from '@/lib/storage/queries/people';
 import { requireTrip } from '@/lib/storage/queries/trips';

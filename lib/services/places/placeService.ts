@@ -1,6 +1,6 @@
 import { Refusal } from '@/lib/domain/errors';
 import type { Core } from '@/lib/services/core';
-import type { ExpenseService } from '@/lib/services/expenses';
+import type { ExpenseService } from '@/lib/services/expenses/expenseService';
 import { expenseAwaitingPlace } from '@/lib/storage/queries/places';
 import type { Coordinates } from '@/types/basics';
 import type { Expense } from '@/types/expense';

@@ -1,4 +1,4 @@
-import { roundCoordinates } from '@/lib/domain/map/coordinates';
+import { roundCoordinates } from '@/lib/domain/places/coordinates';
 import type { Coordinates } from '@/types/basics';
 import type { Clock } from '@/types/doors';
 import type { LocationDoor } from '@/types/photoDoors';

@@ -1,4 +1,4 @@
-import { budgetAtHome } from '@/lib/domain/budget';
+import { budgetAtHome } from '@/lib/domain/budgets/budget';
 import { dayRate } from '@/lib/domain/rates/dayRate';
 import type { Need } from '@/lib/domain/rates/needs';
 import { cachedTables } from '@/lib/storage/queries/ratesCache';

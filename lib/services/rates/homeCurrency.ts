@@ -1,5 +1,5 @@
 import type { Core } from '@/lib/services/core';
-import type { TripChanges } from '@/lib/services/trips';
+import type { TripChanges } from '@/lib/services/trips/tripService';
 import { dropFormerHomeFigures, ownRateIds, PRICED_KINDS } from '@/lib/storage/queries/rates';
 import { requireTrip, tripContents, type TripContents } from '@/lib/storage/queries/trips';
 import type { Reader } from '@/lib/storage/reader';

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { budgetAtHome } from '@/lib/domain/budget';
+import { budgetAtHome } from '@/lib/domain/budgets/budget';
 import { TODAY } from '@/test/support/core';
 import { contribute, exchangeInput, startRatesTrip } from '@/test/support/rates';
 import { rowsOf } from '@/test/support/rateServer';

@@ -1,5 +1,5 @@
 import type { Core } from '@/lib/services/core';
-import type { TripChanges } from '@/lib/services/trips';
+import type { TripChanges } from '@/lib/services/trips/tripService';
 import { sampleEntries } from '@/lib/storage/queries/rates';
 import { cachedTables } from '@/lib/storage/queries/ratesCache';
 import type { CurrencyCode, Day, Id } from '@/types/basics';

@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
-import { createBudgetService } from '@/lib/services/budgets';
+import { createBudgetService } from '@/lib/services/budgets/budgetService';
 import { expenseInput } from '@/test/support/core';
 import { createDevice, twoDevices } from '@/test/sync/device';
 import { mergeSnapshot } from './merge';

@@ -1,8 +1,9 @@
 import { LIMITS } from '@/lib/constants/limits';
 import { mergeRecord, numberNamesakes } from '@/lib/domain/sync/merge';
 import { repeatedTicks } from '@/lib/domain/sync/ticks';
-import { passOnSome, uniteNamesakes } from '@/lib/services/listHeirs';
-import { newTrip } from '@/lib/services/trips';
+import { passOnSome, uniteNamesakes } from '@/lib/services/lists/heirs';
+import { pace, PAGE_SIZE, pagesOf } from '@/lib/services/pace';
+import { newTrip } from '@/lib/services/trips/tripService';
 import { keepFormerLessons } from '@/lib/storage/queries/lessons';
 import { dropFormerHomeFigures } from '@/lib/storage/queries/rates';
 import {
@@ -20,7 +21,6 @@ import type { Writer } from '@/lib/storage/writer';
 import type { Id } from '@/types/basics';
 import type { Trip } from '@/types/trip';
 import { mendLinks, orphansAmong } from './links';
-import { pace, PAGE_SIZE, pagesOf } from './pace';
 import type { Snapshot } from './snapshot';
 
 /** Makes sure of the trip that takes what was added to `deleted` elsewhere. Having no stamps, it loses to any edit. */

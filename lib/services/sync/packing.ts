@@ -1,7 +1,7 @@
 import { Gunzip, Gzip, Inflate, ZipPassThrough } from 'fflate';
 import { fingerprint } from '@/lib/domain/sync/cloudNames';
 import { BadFile, decodeOr } from '@/lib/domain/sync/faults';
-import { pace } from './pace';
+import { pace } from '@/lib/services/pace';
 
 const STEP_BYTES = 64 * 1024;
 

@@ -5,6 +5,7 @@ import { idField } from '@/lib/domain/fields';
 import { STAMP_PATTERN } from '@/lib/domain/stamps';
 import { BadFile, decodeOr, SYNC_LIMITS } from '@/lib/domain/sync/faults';
 import { originOf } from '@/lib/domain/sync/lineage';
+import { pace, pagesOf } from '@/lib/services/pace';
 import { SCHEMA_VERSION } from '@/lib/storage/migrations/migrate';
 import type { FormerLesson } from '@/lib/storage/queries/lessons';
 import { LIST_KINDS } from '@/lib/storage/queries/lists';
@@ -24,7 +25,6 @@ import {
 import type { Repository } from '@/lib/storage/repository';
 import type { Id } from '@/types/basics';
 import type { ListKind } from '@/types/lists';
-import { pace, pagesOf } from './pace';
 import { unpack } from './packing';
 import { deletedEntry } from './standIns';
 

@@ -1,11 +1,11 @@
-import { budgetAtHome, tripBudget } from '@/lib/domain/budget';
+import { budgetAtHome, tripBudget } from '@/lib/domain/budgets/budget';
 import { describeExchange } from '@/lib/domain/cash/wording';
 import { formatDayFrom } from '@/lib/domain/days';
 import { changedMoney, changesOf, describeChange, describeDifferences } from '@/lib/domain/entry/changes';
 import { describeGiving } from '@/lib/domain/entry/recorded';
 import { Refusal } from '@/lib/domain/errors';
 import { formatAmounts, formatMoney } from '@/lib/domain/money/format';
-import { putBudget } from '@/lib/services/budgets';
+import { putBudget } from '@/lib/services/budgets/budgetService';
 import { recordedById } from '@/lib/storage/queries/recorded';
 import type { Day, Id, Money } from '@/types/basics';
 import type { Entry, Recorded, Reply } from '@/types/entry';

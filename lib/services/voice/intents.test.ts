@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { withDay } from '@/lib/domain/entry/expenses';
-import { createBudgetService } from '@/lib/services/budgets';
+import { createBudgetService } from '@/lib/services/budgets/budgetService';
 import { expenseInput, TODAY } from '@/test/support/core';
 import { setUpVoice } from '@/test/support/voice';
 

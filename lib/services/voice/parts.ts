@@ -1,6 +1,6 @@
 import type { createCashService } from '@/lib/services/cash/cashService';
 import type { Core } from '@/lib/services/core';
-import type { ExpenseService } from '@/lib/services/expenses';
+import type { ExpenseService } from '@/lib/services/expenses/expenseService';
 import type { createHandoverService } from '@/lib/services/people/handoverService';
 import type { createRateService } from '@/lib/services/rates/rateService';
 

@@ -1,4 +1,4 @@
-import { budgetLines, tripBudget } from '@/lib/domain/budget';
+import { budgetLines, tripBudget } from '@/lib/domain/budgets/budget';
 import { purseName } from '@/lib/domain/cash/wording';
 import { formatDay, formatDayFrom, formatDayRange } from '@/lib/domain/days';
 import { convertAt, inRealUnits, sumOf } from '@/lib/domain/money/decimal';
@@ -8,7 +8,7 @@ import { dayRate } from '@/lib/domain/rates/dayRate';
 import { describeBalance, describePayment, negated, peopleOf, sizeOf } from '@/lib/domain/settlement/wording';
 import { countOf, joinDetails } from '@/lib/domain/text';
 import { estimateRate } from '@/lib/services/rates/pricing';
-import { searchExpenses } from '@/lib/services/search';
+import { searchExpenses } from '@/lib/services/search/searchService';
 import { tripCash } from '@/lib/storage/queries/cash';
 import { leftToday } from '@/lib/storage/queries/days';
 import { cachedTables } from '@/lib/storage/queries/ratesCache';

@@ -1,6 +1,6 @@
 import { timeOf } from '@/lib/domain/days';
 import type { Core } from '@/lib/services/core';
-import { pace } from '@/lib/services/sync/pace';
+import { pace } from '@/lib/services/pace';
 import { learnedCategories } from '@/lib/storage/queries/lessons';
 import { WAITING_ENTRIES } from '@/lib/storage/queries/waitingEntries';
 import type { CurrencyCode, Id, Moment } from '@/types/basics';

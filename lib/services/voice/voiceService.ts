@@ -1,6 +1,6 @@
 import { alsoAsking, newEntry, withAmount, withCurrency } from '@/lib/domain/entry/answers';
 import { Refusal } from '@/lib/domain/errors';
-import { PLAIN_EXPENSE } from '@/lib/domain/refunds';
+import { PLAIN_EXPENSE } from '@/lib/domain/expenses/refunds';
 import type { Core } from '@/lib/services/core';
 import type { CurrencyCode, Id } from '@/types/basics';
 import type { Entry, Logged, Recorded, SpokenDraft } from '@/types/entry';

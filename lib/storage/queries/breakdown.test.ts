@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { portionsByCountry, portionsByMethod } from '@/lib/domain/breakdown';
+import { portionsByCountry, portionsByMethod } from '@/lib/domain/budgets/breakdown';
 import { countryOf } from '@/lib/domain/country';
-import { loadCountriesNear } from '@/lib/domain/map/atlas';
-import { refundOf } from '@/lib/domain/refunds';
-import { createCsvService } from '@/lib/services/csv';
+import { refundOf } from '@/lib/domain/expenses/refunds';
+import { loadCountriesNear } from '@/lib/domain/places/atlas';
+import { createCsvService } from '@/lib/services/csv/csvService';
 import { createTestCore, expenseInput, tripInput } from '@/test/support/core';
 import { totalsByMethod, totalsByWhereabouts } from './breakdown';
 import { filteredTotal } from './expenses';

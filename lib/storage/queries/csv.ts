@@ -1,4 +1,4 @@
-import { CSV_EXPENSE_FIELDS, type CsvContext, type CsvExpense } from '@/lib/domain/csv';
+import { CSV_EXPENSE_FIELDS, type CsvContext, type CsvExpense } from '@/lib/domain/csv/expensesCsv';
 import type { Id } from '@/types/basics';
 import type { Trip } from '@/types/trip';
 import { IN_LIST, type Reader } from '../reader';

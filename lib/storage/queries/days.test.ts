@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { dayFigures, paceOf } from '@/lib/domain/daily/allowance';
+import { dayFigures, paceOf } from '@/lib/domain/budgets/allowance';
 import { addDays } from '@/lib/domain/days';
 import { decimalsOf } from '@/lib/domain/money/decimal';
 import { addTotals } from '@/lib/domain/money/totals';
-import { createBudgetService } from '@/lib/services/budgets';
+import { createBudgetService } from '@/lib/services/budgets/budgetService';
 import { createTestCore, expenseInput, tripInput } from '@/test/support/core';
 import { leftToday, spentOn, tripDays } from './days';
 import { cacheTable } from './ratesCache';

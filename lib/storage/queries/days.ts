@@ -1,7 +1,7 @@
 import Big from 'big.js';
-import { tripBudget } from '@/lib/domain/budget';
-import { todaysAllowance, type TripDays } from '@/lib/domain/daily/allowance';
-import { spentIn } from '@/lib/domain/daily/parts';
+import { todaysAllowance, type TripDays } from '@/lib/domain/budgets/allowance';
+import { tripBudget } from '@/lib/domain/budgets/budget';
+import { spentIn } from '@/lib/domain/budgets/dayParts';
 import { inRealUnits } from '@/lib/domain/money/decimal';
 import { dayRate } from '@/lib/domain/rates/dayRate';
 import type { Day, Decimal, Id, Money } from '@/types/basics';

@@ -1,4 +1,4 @@
-import type { Stop } from '@/lib/domain/map/stops';
+import type { Stop } from '@/lib/domain/places/stops';
 import type { Id } from '@/types/basics';
 import type { Expense } from '@/types/expense';
 import type { Reader } from '../reader';

@@ -1,4 +1,4 @@
-import type { Removal } from '@/lib/domain/removal';
+import type { Removal } from '@/lib/domain/expenses/removal';
 import { originOf } from '@/lib/domain/sync/lineage';
 import type { Id } from '@/types/basics';
 import { IN_LIST, type Reader } from '../reader';

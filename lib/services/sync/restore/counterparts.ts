@@ -1,5 +1,6 @@
-import type { Wording } from '@/lib/domain/sync/portraits';
 import { UNNAMED } from '@/lib/domain/lists';
+import type { Wording } from '@/lib/domain/sync/portraits';
+import { pace, pagesOf } from '@/lib/services/pace';
 import { allEntries } from '@/lib/storage/queries/lists';
 import { idsInScopes, kindsOf, livingId, stampedByIds } from '@/lib/storage/queries/syncRecords';
 import { byKind, type Kind, type Stamped } from '@/lib/storage/records';
@@ -7,7 +8,6 @@ import type { Repository } from '@/lib/storage/repository';
 import type { Id } from '@/types/basics';
 import { FUND, OUTSIDE } from '@/types/people';
 import type { Trip } from '@/types/trip';
-import { pace, pagesOf } from '../pace';
 import type { Snapshot } from '../snapshot';
 
 /** What this device has of a snapshot's subject. */

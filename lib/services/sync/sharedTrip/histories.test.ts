@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { sharedTripId, uncopied } from '@/lib/domain/sync/lineage';
-import { passOnSome, uniteNamesakes } from '@/lib/services/listHeirs';
+import { passOnSome, uniteNamesakes } from '@/lib/services/lists/heirs';
 import { createHistory, userActions } from '@/test/sync/actions';
 import { twoLeaders } from '@/test/sync/leaders';
 import { assertWhole } from '@/test/sync/promises';

@@ -1,4 +1,4 @@
-import { budgetIdOf } from '@/lib/domain/budget';
+import { budgetIdOf } from '@/lib/domain/budgets/budget';
 import { BadFile } from '@/lib/domain/sync/faults';
 import { localSuffix, sharedTripId, uncopied } from '@/lib/domain/sync/lineage';
 import { lessonsIn } from '@/lib/storage/queries/sharedTrip';

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
-import { createBudgetService } from '@/lib/services/budgets';
+import { createBudgetService } from '@/lib/services/budgets/budgetService';
 import { openTestDatabase } from '@/test/support/core';
 import { createCloud } from '@/test/sync/cloud';
 import { createDevice, settle } from '@/test/sync/device';
