@@ -41,7 +41,7 @@ const HERMES_LACKS = [
     'Locale',
     'supportedValuesOf',
   ].map((property) => ({ object: 'Intl', property, message })),
-  { property: 'getTimezoneOffset', message: 'Hermes keeps the old zone after a flight. Use the clock door.' },
+  { property: 'getTimezoneOffset', message: 'Hermes keeps the old zone after a flight. Use the clock adapter.' },
 ];
 const HERMES_LACKS_SYNTAX = [
   { selector: "Property[key.name='signDisplay']", message },
@@ -52,7 +52,11 @@ const HERMES_LACKS_SYNTAX = [
 ];
 
 const REACT = { group: ['react', 'react-*', '@react-*', 'expo', 'expo-*'], message: 'This layer also runs in Node.' };
-const DOORS = { group: ['**/platform/**'], allowTypeImports: true, message: 'Services get their doors as arguments.' };
+const ADAPTERS = {
+  group: ['**/platform/**'],
+  allowTypeImports: true,
+  message: 'Services get their adapters as arguments.',
+};
 
 export default defineConfig(
   globalIgnores(['dist', 'public/speech*', 'ios', 'android', '.expo', 'test-results']),
@@ -100,7 +104,7 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { patterns: [{ ...REACT, allowTypeImports: true }, DOORS] },
+        { patterns: [{ ...REACT, allowTypeImports: true }, ADAPTERS] },
       ],
     },
   },

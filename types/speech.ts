@@ -55,8 +55,8 @@ export interface SpeechListener {
 /** How far a recogniser that ships with the app has loaded. */
 export type ModelLoading = { phase: 'fetching'; share: number } | { phase: 'failed' } | null;
 
-/** Recognition on the device only. Where that cannot be had, the door refuses to listen. */
-export interface SpeechDoor {
+/** Recognition on the device only. Where that cannot be had, the adapter refuses to listen. */
+export interface SpeechAdapter {
   /** Asks the user nothing. Call it before `listen`: it chooses the model, and starts to load one that ships with the app. */
   status(): Promise<SpeechStatus>;
   requestPermission(): Promise<void>;

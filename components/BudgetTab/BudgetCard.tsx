@@ -22,19 +22,17 @@ interface Props {
 export function BudgetCard({ line, home, onEdit, onList }: Props) {
   const styles = useStyles();
   const { bad } = useTheme();
-  const { category, spent, total, typed, standing } = line;
-  const tone = standing?.isOver ? 'bad' : undefined;
+  const { category, spent, total, typed, status } = line;
+  const tone = status?.isOver ? 'bad' : undefined;
   const unconverted = total && formatUnconverted(total, home);
-  const budget = standing
-    ? formatMoney(standing.budget, home)
-    : typed && formatMoney(typed.amount, typed.currency, home);
+  const budget = status ? formatMoney(status.budget, home) : typed && formatMoney(typed.amount, typed.currency, home);
   const count = total && countOf(total.count, 'expense');
   return (
-    <Card style={[styles.card, standing?.isOver && styles.overCard]}>
+    <Card style={[styles.card, status?.isOver && styles.overCard]}>
       <Tappable
         onPress={onEdit}
         accessibilityHint="Edits the budget"
-        style={[styles.figures, (standing ?? total) && styles.aboveFoot]}
+        style={[styles.figures, (status ?? total) && styles.aboveFoot]}
       >
         <View style={styles.top}>
           <IconTile {...category} />
@@ -45,13 +43,13 @@ export function BudgetCard({ line, home, onEdit, onList }: Props) {
               </AppText>
               <AppText variant="caption">{`${formatMoney(spent, home)} ${budget ? `of ${budget}` : 'spent'}`}</AppText>
             </View>
-            {standing ? (
+            {status ? (
               <View style={styles.remaining}>
                 <AppText variant="amount" tone={tone}>
-                  {formatMoney(standing.remaining, home)}
+                  {formatMoney(status.remaining, home)}
                 </AppText>
                 <AppText variant="caption" tone={tone}>
-                  {standing.isOver ? 'Over budget' : 'remaining'}
+                  {status.isOver ? 'Over budget' : 'remaining'}
                 </AppText>
               </View>
             ) : typed ? (
@@ -69,10 +67,10 @@ export function BudgetCard({ line, home, onEdit, onList }: Props) {
           </AppText>
         )}
       </Tappable>
-      {(standing ?? total) && (
+      {(status ?? total) && (
         <View style={styles.foot}>
           <View style={styles.fills}>
-            {standing && <Meter fraction={standing.used} color={tone ? bad : category.color} />}
+            {status && <Meter fraction={status.used} color={tone ? bad : category.color} />}
           </View>
           {count && (
             <Tappable aria-label={`${count} in ${category.name}`} onPress={onList} style={styles.link}>

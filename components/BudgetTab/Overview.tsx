@@ -3,7 +3,7 @@ import { AppText } from '@/components/Shared/AppText';
 import { Button } from '@/components/Shared/Button';
 import { fontSizeToFit, Stat } from '@/components/Shared/Headline';
 import { formatFraction, ranked } from '@/lib/domain/budgets/breakdown';
-import type { Budgeted, BudgetLine, Standing } from '@/lib/domain/budgets/budget';
+import type { Budgeted, BudgetLine, BudgetStatus } from '@/lib/domain/budgets/budget';
 import { formatMoney } from '@/lib/domain/money/format';
 import { countOf } from '@/lib/domain/text';
 import { useTheme } from '@/lib/hooks/shared/useTheme';
@@ -15,7 +15,7 @@ import { DONUT, useStyles } from './style';
 interface Props {
   lines: BudgetLine[];
   whole: Budgeted;
-  overall: Standing | null;
+  overall: BudgetStatus | null;
   home: CurrencyCode;
   onEditTotal: () => void;
 }
@@ -25,8 +25,8 @@ export function Overview({ lines, whole, overall, home, onEditTotal }: Props) {
   const styles = useStyles();
   const { hairline } = useTheme();
   const spent = formatMoney(whole.spent, home);
-  const standing = whole.typed ? whole.standing : overall;
-  const unrated = [whole, ...lines].filter((each) => each.typed && !each.standing).length;
+  const status = whole.typed ? whole.status : overall;
+  const unrated = [whole, ...lines].filter((each) => each.typed && !each.status).length;
   const slices = ranked(lines, (line) => line.spent)
     .filter(({ fraction }) => fraction > 0)
     .map(({ category: { name, color }, ...line }) => ({
@@ -34,7 +34,7 @@ export function Overview({ lines, whole, overall, home, onEditTotal }: Props) {
       value: Number(line.spent),
       label: `${name} ${formatFraction(line.fraction)}`,
     }));
-  const unspent = Number(standing?.remaining ?? 0);
+  const unspent = Number(status?.remaining ?? 0);
   return (
     <View style={styles.overview}>
       <View accessible style={styles.donut}>
@@ -53,17 +53,17 @@ export function Overview({ lines, whole, overall, home, onEditTotal }: Props) {
         </AppText>
       </View>
       {slices.length > 0 && <Legend entries={slices} />}
-      {standing && (
+      {status && (
         <View style={styles.stats}>
           <Stat
             label={whole.typed ? 'Total budget' : 'All budgets'}
-            value={formatMoney(standing.budget, home)}
+            value={formatMoney(status.budget, home)}
             onPress={whole.typed ? onEditTotal : undefined}
           />
           <Stat
             label={whole.typed ? 'Left in it' : 'Left in them'}
-            value={formatMoney(standing.remaining, home)}
-            tone={standing.isOver ? 'bad' : 'good'}
+            value={formatMoney(status.remaining, home)}
+            tone={status.isOver ? 'bad' : 'good'}
           />
         </View>
       )}
@@ -72,7 +72,7 @@ export function Overview({ lines, whole, overall, home, onEditTotal }: Props) {
           {`Waiting for a rate into ${home}: ${countOf(unrated, 'budget')}.`}
         </AppText>
       )}
-      {!whole.standing && (
+      {!whole.status && (
         <Button
           kind="quiet"
           label={whole.typed ? 'Edit the total budget' : 'Set a total budget'}

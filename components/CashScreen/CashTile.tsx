@@ -8,11 +8,11 @@ import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
 import type { Trip } from '@/types/trip';
 
 /** The way to the Cash screen, which shows what is left once there is cash. Until then, alone, it is only a link. */
-export function CashTile({ trip, isAlone }: { trip: Trip; isAlone?: boolean }) {
+export function CashTile({ trip, isOnlyTile }: { trip: Trip; isOnlyTile?: boolean }) {
   const navigation = useAppNavigation();
   const holding = useLeadingCash(trip);
   const open = () => navigation.navigate('Cash', { tripId: trip.id });
-  if (!holding && isAlone)
+  if (!holding && isOnlyTile)
     return <Button kind="quiet" label="Add cash" icon="cash-outline" onPress={open} style={styles.link} />;
   if (!holding)
     return (

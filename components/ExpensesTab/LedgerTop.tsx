@@ -36,7 +36,7 @@ export function LedgerTop({ trip, selection, ...chips }: Props) {
       </View>
       <View style={styles.facts}>
         {tile && <Stat isSlim {...tile} />}
-        <CashTile trip={trip} isAlone={!tile} />
+        <CashTile trip={trip} isOnlyTile={!tile} />
       </View>
       <UnconvertedNote trip={trip} total={total} />
       {(total.count > 0 || chips.filter.by !== 'all') && <FilterChips trip={trip} {...chips} />}

@@ -2,7 +2,7 @@ import { useId, useState } from 'react';
 import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import { BAR_TEXT_SCALE, RADIUS, SIZE } from '@/lib/constants/theme';
-import { addMonths, formatDay, formatMonth } from '@/lib/domain/days';
+import { shiftByMonths, formatDay, formatMonth } from '@/lib/domain/days';
 import { themedStyles, useTheme } from '@/lib/hooks/shared/useTheme';
 import { useToday } from '@/lib/hooks/shared/useToday';
 import type { Day } from '@/types/basics';
@@ -33,7 +33,7 @@ export function MonthCalendar({ start, end, near, earliest, eventsOn, onPick }: 
   const today = useToday();
   const id = useId();
   const [month, setMonth] = useState(start ?? near ?? today);
-  const turn = (months: number) => setMonth(addMonths(month, months));
+  const turn = (months: number) => setMonth(shiftByMonths(month, months));
 
   function renderDay({ date }: { date?: { dateString: Day; day: number } }) {
     if (!date) return null;

@@ -13,8 +13,8 @@ import {
   describeUnsettled,
   peopleOf,
   sizeOf,
-  STANDING_WORDS,
-  standingOf,
+  BALANCE_WORDS,
+  sideOf,
 } from '@/lib/domain/settlement/wording';
 import type { Handover } from '@/types/people';
 import type { Statement } from '@/types/settlement';
@@ -41,7 +41,7 @@ export function StatementSummary({ statement, onEdit }: Props) {
               <FigureRow key={label} title={label} figure={formatMoney(amount, home)} tone="secondary" />
             ))}
             <FigureRow
-              title={STANDING_WORDS[standingOf(account.balance)]}
+              title={BALANCE_WORDS[sideOf(account.balance)]}
               figure={formatMoney(sizeOf(account.balance), home)}
               tone={balanceTone(account.balance)}
               isSum

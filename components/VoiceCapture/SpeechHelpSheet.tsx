@@ -47,7 +47,7 @@ const EXPLANATIONS: Record<SpeechObstacle, { title: string; message: string }> =
 };
 
 export function SpeechHelpSheet({ control, onType }: { control: SheetControl<SpeechObstacle>; onType: () => void }) {
-  const { openSettings } = useServices().doors.speech;
+  const { openSettings } = useServices().adapters.speech;
   const { download } = useSpeechStatus();
   const settings = useAction(async () => openSettings?.(), { failure: 'Settings could not be opened.' });
   const obstacle = control.subject;

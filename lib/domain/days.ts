@@ -51,7 +51,7 @@ export const addDays = (day: Day, count: number): Day => dayjs.utc(day).add(coun
 /** Both ends included. */
 export const countDays = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
 
-export const addMonths = (day: Day, count: number): Day => dayjs.utc(day).add(count, 'month').format(DAY_FORMAT);
+export const shiftByMonths = (day: Day, count: number): Day => dayjs.utc(day).add(count, 'month').format(DAY_FORMAT);
 
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => dayjs.utc(day).day();

@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 import { momentAt, offsetInZone } from '@/lib/domain/days';
-import type { Clock } from '@/types/doors';
+import type { Clock } from '@/types/adapters';
 
 // Asked each time: the engine's `Date` keeps the old zone after a flight until the app restarts.
 const timeZone = () => getCalendars()[0].timeZone ?? 'UTC';

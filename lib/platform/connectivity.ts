@@ -1,6 +1,6 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
-import type { Connectivity } from '@/types/doors';
+import type { Connectivity } from '@/types/adapters';
 
 // Left on, the reachability probe asks a third party's host every minute.
 NetInfo.configure({ reachabilityShouldRun: () => false });

@@ -1,4 +1,4 @@
-import type { Connectivity } from '@/types/doors';
+import type { Connectivity } from '@/types/adapters';
 
 // Where `navigator.connection` exists, as in Chromium, netinfo listens to that alone and misses the `online` event.
 export const connectivity: Connectivity = {

@@ -8,7 +8,7 @@ import {
   type LocationObject,
   type LocationPermissionResponse,
 } from 'expo-location';
-import type { LocationDoor, LocationPermission } from '@/types/photoDoors';
+import type { LocationAdapter, LocationPermission } from '@/types/photoAdapters';
 
 const USEFUL_ACCURACY_METRES = 200;
 
@@ -17,7 +17,7 @@ const answerOf = ({ granted, status }: LocationPermissionResponse): LocationPerm
 
 const coordinatesOf = ({ coords }: LocationObject) => ({ lat: coords.latitude, lng: coords.longitude });
 
-export const location: LocationDoor = {
+export const location: LocationAdapter = {
   permission: async () => answerOf(await getForegroundPermissionsAsync()),
   ask: async () => answerOf(await requestForegroundPermissionsAsync()),
   current: async () =>

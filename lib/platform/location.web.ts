@@ -1,4 +1,4 @@
-import type { LocationDoor } from '@/types/photoDoors';
+import type { LocationAdapter } from '@/types/photoAdapters';
 
 // Safari goes on reporting "prompt" after the user has allowed this visit.
 let isAllowedThisVisit = false;
@@ -8,7 +8,7 @@ const fix = (options?: PositionOptions) =>
     navigator.geolocation.getCurrentPosition(resolve, reject, options),
   );
 
-export const location: LocationDoor = {
+export const location: LocationAdapter = {
   async permission() {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
     if (state !== 'prompt') return state;

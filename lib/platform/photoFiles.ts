@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { withLongSide } from '@/lib/domain/pictures';
-import type { PhotoFiles } from '@/types/photoDoors';
+import type { PhotoFiles } from '@/types/photoAdapters';
 import { withScaledJpeg } from './scaledJpeg';
 
 const folder = () => new Directory(Paths.document, 'photos');

@@ -1,6 +1,6 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
 import { JPEG_QUALITY, withLongSide } from '@/lib/domain/pictures';
-import type { PhotoFiles } from '@/types/photoDoors';
+import type { PhotoFiles } from '@/types/photoAdapters';
 import { scaledCanvas } from './scaledCanvas';
 
 const folder = createStore('photos', 'files');

@@ -7,7 +7,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { storedSize } from '@/lib/domain/pictures';
-import type { PhotoPicker, PickedPhoto } from '@/types/photoDoors';
+import type { PhotoPicker, PickedPhoto } from '@/types/photoAdapters';
 import { withScaledJpeg } from './scaledJpeg';
 
 const photosIn = ({ assets }: ImagePickerResult): PickedPhoto[] =>

@@ -1,5 +1,5 @@
 import { JPEG_QUALITY, storedSize } from '@/lib/domain/pictures';
-import type { PhotoPicker } from '@/types/photoDoors';
+import type { PhotoPicker } from '@/types/photoAdapters';
 import { scaledCanvas } from './scaledCanvas';
 
 async function toJpeg(file: File): Promise<Uint8Array> {

@@ -1,6 +1,6 @@
 import { refuseNonPicture, type Fit } from '@/lib/domain/pictures';
 
-/** For the browser's doors: a picture drawn upright and scaled. Fails when the file is not a picture. */
+/** For the browser's adapters: a picture drawn upright and scaled. Fails when the file is not a picture. */
 export async function scaledCanvas(picture: Blob, fit: Fit): Promise<HTMLCanvasElement> {
   const bitmap = await createImageBitmap(picture).catch(refuseNonPicture);
   const canvas = Object.assign(document.createElement('canvas'), fit(bitmap));

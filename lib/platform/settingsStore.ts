@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { SettingsStore } from '@/types/doors';
+import type { SettingsStore } from '@/types/adapters';
 
 export const settingsStore: SettingsStore = {
   get: async <Value>(key: string) => JSON.parse((await AsyncStorage.getItem(key)) ?? 'null') as Value | null,

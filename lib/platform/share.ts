@@ -1,9 +1,9 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import type { ShareDoor } from '@/types/doors';
+import type { ShareAdapter } from '@/types/adapters';
 
-export const share: ShareDoor = {
+export const share: ShareAdapter = {
   async shareFile({ name, mimeType, uti, content }) {
     // Left in the cache for the system to clear: on Android the other app reads it after this call returns.
     const file = new File(Paths.cache, name);

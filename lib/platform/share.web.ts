@@ -1,8 +1,8 @@
-import type { ShareDoor } from '@/types/doors';
+import type { ShareAdapter } from '@/types/adapters';
 
 const DOWNLOAD_START_MS = 60_000;
 
-export const share: ShareDoor = {
+export const share: ShareAdapter = {
   async shareFile({ name, mimeType, content }) {
     const pieces: BlobPart[] = [];
     if (typeof content === 'function') await content((piece) => pieces.push(new Blob([piece as BlobPart])));

@@ -8,7 +8,14 @@ import { Linking, Platform } from 'react-native';
 import { rankEnglishLocales } from '@/lib/domain/hold/englishLocales';
 import { MOST_TRANSCRIPTS, transcriptOf } from '@/lib/domain/hold/words';
 import { hasOnDeviceModel } from '@/modules/on-device-speech/onDeviceSpeech';
-import type { SpeechDoor, SpeechEvent, SpeechFault, SpeechHints, SpeechListener, SpeechStatus } from '@/types/speech';
+import type {
+  SpeechAdapter,
+  SpeechEvent,
+  SpeechFault,
+  SpeechHints,
+  SpeechListener,
+  SpeechStatus,
+} from '@/types/speech';
 
 const isIos = Platform.OS === 'ios';
 const NO_MODEL = isIos ? 'needsDictation' : 'downloadable';
@@ -138,7 +145,7 @@ function start(lang: string, { currencies, payments, people }: SpeechHints, list
   });
 }
 
-export const speech: SpeechDoor = {
+export const speech: SpeechAdapter = {
   async status() {
     // Android's list fails now and then while its speech service wakes.
     model = await findModel().catch(findModel);

@@ -1,4 +1,4 @@
-import type { SpeechDoor } from '@/types/speech';
+import type { SpeechAdapter } from '@/types/speech';
 import { findBuiltInLocale, listenBuiltIn } from './recogniser/builtIn.web';
 import { canRunBundled, listenBundled, prepareBundled } from './recogniser/bundled.web';
 import { modelLoading, onModelLoading, startRecogniser } from './recogniser/workerClient.web';
@@ -11,7 +11,7 @@ let locale: string | undefined;
 let session: { stop?(): void; abort(): void } | null = null;
 
 /** The browser's own recogniser where its model is on the device already, and otherwise the one that ships with the app. */
-export const speech: SpeechDoor = {
+export const speech: SpeechAdapter = {
   // Permission is left out: the browser asks when the microphone first opens.
   async status() {
     builtInLocale ??= Promise.race([

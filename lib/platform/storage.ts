@@ -1,4 +1,4 @@
-import type { StorageDoor } from '@/types/doors';
+import type { StorageAdapter } from '@/types/adapters';
 
 // A phone runs one copy of the app and keeps its documents.
-export const storage: StorageDoor = { claim: async () => undefined, isDurable: async () => true };
+export const storage: StorageAdapter = { claim: async () => undefined, isDurable: async () => true };

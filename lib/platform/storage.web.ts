@@ -1,12 +1,12 @@
 import { Refusal } from '@/lib/domain/errors';
-import type { StorageDoor } from '@/types/doors';
+import type { StorageAdapter } from '@/types/adapters';
 
 const LOCK = 'ledger-database';
 
 // A reloaded page's lock takes a moment to go, and that is not another tab.
 const PATIENCE_MS = 500;
 
-export const storage: StorageDoor = {
+export const storage: StorageAdapter = {
   async claim(onWaiting) {
     try {
       await navigator.storage.getDirectory();

@@ -1,6 +1,6 @@
 import type { Repository } from '@/lib/storage/repository';
 import type { Id } from '@/types/basics';
-import type { Clock, SettingsStore } from '@/types/doors';
+import type { Clock, SettingsStore } from '@/types/adapters';
 
 /** What every service is given. */
 export interface Core {

@@ -13,8 +13,8 @@ import { createListService } from '@/lib/services/lists/listService';
 import { createSharingService } from '@/lib/services/sharing/sharingService';
 import { createTripService } from '@/lib/services/trips/tripService';
 import { adoptFormerLessons, formerLessons } from '@/lib/storage/queries/lessons';
-import type { Connectivity, ShareDoor, StorageDoor } from '@/types/doors';
-import type { PhotoFiles } from '@/types/photoDoors';
+import type { Connectivity, ShareAdapter, StorageAdapter } from '@/types/adapters';
+import type { PhotoFiles } from '@/types/photoAdapters';
 import { createBookService } from './book/bookService';
 import { createCashService } from './cash/cashService';
 import type { Core } from './core';
@@ -27,7 +27,7 @@ import { createBackupService } from './sync/backupService';
 import { createSyncService } from './sync/syncService';
 import { createVoiceService } from './voice/voiceService';
 
-export interface Doors {
+export interface Adapters {
   cloudFolder: typeof cloudFolder;
   connectivity: Connectivity;
   filePicker: typeof filePicker;
@@ -37,22 +37,22 @@ export interface Doors {
   photoPicker: typeof photoPicker;
   printer: typeof printer;
   rateProvider: typeof rateProvider;
-  share: ShareDoor;
+  share: ShareAdapter;
   speech: typeof speech;
-  storage: StorageDoor;
+  storage: StorageAdapter;
 }
 
 /** Each service names the parts that it needs, and is handed them all. */
-export function createServices(core: Core, doors: Doors) {
+export function createServices(core: Core, adapters: Adapters) {
   const expenses = createExpenseService(core);
-  const rates = createRateService(core, doors);
+  const rates = createRateService(core, adapters);
   const cash = createCashService(core, { expenses });
   const handovers = createHandoverService(core);
   const voice = createVoiceService(core, { expenses, rates, cash, handovers });
-  const parts = { ...doors, expenses, voice };
+  const parts = { ...adapters, expenses, voice };
   return {
     ...core,
-    doors,
+    adapters,
     expenses,
     trips: createTripService(core),
     budgets: createBudgetService(core),

@@ -58,7 +58,7 @@ export function createCloud() {
         replica.transfers.push({ name, run: () => replica.notice(name) });
       },
 
-      door: {
+      adapter: {
         isSupported: true,
         open: async () => replica.account && { account: replica.account, ...folder },
       },

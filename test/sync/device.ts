@@ -50,7 +50,7 @@ export async function createDevice(
     lists: createListService(core),
     people: createPeopleService(core),
     handovers: createHandoverService(core),
-    sync: createSyncService(forSync(core), { cloudFolder: replica?.door, connectivity, photoFiles }),
+    sync: createSyncService(forSync(core), { cloudFolder: replica?.adapter, connectivity, photoFiles }),
     list: (kind, tripId?) => repository.read((ledger) => ledger.list(kind, tripId)),
     sweep: () => sweepPhotoFiles(folder),
 

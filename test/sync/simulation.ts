@@ -75,9 +75,9 @@ export async function simulate(seed) {
     async function launch() {
       phone.fuse = Infinity;
       if (database.connection.inTransaction) database.connection.exec('ROLLBACK');
-      const open = async () => stepped(await replica.door.open(), () => meanwhile().then(step));
+      const open = async () => stepped(await replica.adapter.open(), () => meanwhile().then(step));
       phone.app = await createDevice(
-        { ...replica, door: { isSupported: true, open } },
+        { ...replica, adapter: { isSupported: true, open } },
         {
           ...{ settings, clock, newId, database: stepped(database, step), photoFiles: stepped(photoFiles, step) },
           forSync: (core) => ({ ...core, repository: stepped(core.repository, meanwhile) }),

@@ -20,7 +20,7 @@ const linesOf = ({ categories, budgets, categoryTotals, trip }: Book) =>
   budgetLines(categories, budgets, categoryTotals, trip.homeCurrency).filter(({ typed, total }) => typed ?? total);
 
 function rowOf(name: string, lines: BudgetLine[]): Row {
-  const budgets = lines.flatMap(({ standing }) => standing?.budget ?? []);
+  const budgets = lines.flatMap(({ status }) => status?.budget ?? []);
   return { name, budget: budgets.length > 0 ? sumOf(budgets) : null, spent: sumOf(lines.map(({ spent }) => spent)) };
 }
 

@@ -3,7 +3,7 @@ import { shownAmount, sumOf } from '@/lib/domain/money/decimal';
 import { settleTally, termsOf } from '@/lib/domain/settlement/settle';
 import type { ExpenseGroup } from '@/lib/domain/settlement/spending';
 import { createTally } from '@/lib/domain/settlement/tally';
-import { toFine } from '@/lib/domain/settlement/units';
+import { toExact } from '@/lib/domain/settlement/units';
 import { originOf } from '@/lib/domain/sync/lineage';
 import type { Book, BookEntry, BookFrame, ReceiptedExpense } from '@/types/book';
 import type { Outlay } from '@/types/cash';
@@ -44,7 +44,7 @@ function addToOutlays(outlays: Map<string, Outlay>, expense: Expense, isCash: bo
 
 function groupOf(entry: BookEntry): ExpenseGroup {
   const atHome = shownAmount(entry);
-  return { payerId: entry.payerId, shares: entry.shares, count: 1, amount: atHome === null ? null : toFine(atHome) };
+  return { payerId: entry.payerId, shares: entry.shares, count: 1, amount: atHome === null ? null : toExact(atHome) };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { SEEDED_CATEGORIES } from '@/lib/constants/seeds';
-import { budgetLines, overallStanding } from './budget';
+import { budgetLines, overallStatus } from './budget';
 
 const linesFor = (budgets, spending) =>
   budgetLines(
@@ -15,9 +15,7 @@ test('categories over budget come first, by overrun, and one without a budget is
     { food: '50', transport: '100', shopping: '0', activities: '10', other: null },
     { food: '60', transport: '20', lodging: '900', shopping: '25.5', activities: '10', other: '5' },
   );
-  expect(
-    lines.map(({ category, standing }) => [category.id, standing?.remaining, standing?.isOver, standing?.used]),
-  ).toEqual([
+  expect(lines.map(({ category, status }) => [category.id, status?.remaining, status?.isOver, status?.used])).toEqual([
     ['shopping', '-25.5', true, 1],
     ['food', '-10', true, 1],
     ['transport', '80', false, 0.2],
@@ -25,15 +23,15 @@ test('categories over budget come first, by overrun, and one without a budget is
     ['lodging', undefined, undefined, undefined],
     ['other', undefined, undefined, undefined],
   ]);
-  expect(overallStanding(lines)).toMatchObject({ budget: '160', remaining: '44.5' });
+  expect(overallStatus(lines)).toMatchObject({ budget: '160', remaining: '44.5' });
 });
 
-test('with no budget there is no standing, and an unspent budget of zero is empty', () => {
-  expect(overallStanding(linesFor({}, { food: '1' }))).toBeNull();
-  expect(overallStanding(linesFor({ food: '0' }, {}))).toMatchObject({ isOver: false, used: 0 });
+test('with no budget there is no status, and an unspent budget of zero is empty', () => {
+  expect(overallStatus(linesFor({}, { food: '1' }))).toBeNull();
+  expect(overallStatus(linesFor({ food: '0' }, {}))).toMatchObject({ isOver: false, used: 0 });
 });
 
 test('refunds beyond the spending leave more than the budget, and an empty bar', () => {
-  expect(overallStanding(linesFor({ food: '50' }, { food: '-20' }))).toMatchObject({ remaining: '70', used: 0 });
-  expect(overallStanding(linesFor({ food: '0' }, { food: '-20' }))).toMatchObject({ remaining: '20', used: 0 });
+  expect(overallStatus(linesFor({ food: '50' }, { food: '-20' }))).toMatchObject({ remaining: '70', used: 0 });
+  expect(overallStatus(linesFor({ food: '0' }, { food: '-20' }))).toMatchObject({ remaining: '20', used: 0 });
 });

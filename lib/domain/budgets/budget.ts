@@ -14,7 +14,7 @@ export function budgetAtHome({ amount, currency, homeRate }: Budget, home: Curre
   return homeRate?.home === home ? inRealUnits(new Big(amount).times(homeRate.rate), home) : null;
 }
 
-export interface Standing {
+export interface BudgetStatus {
   budget: Decimal;
   remaining: Decimal;
   isOver: boolean;
@@ -29,14 +29,14 @@ export interface Budgeted {
   /** The budget as it was typed. */
   typed: Money | null;
   /** Null without a budget or its rate, and then nothing can be over it. */
-  standing: Standing | null;
+  status: BudgetStatus | null;
 }
 
 export interface BudgetLine extends Budgeted {
   category: Category;
 }
 
-function standingOf(budget: Decimal, spent: Decimal): Standing {
+function statusOf(budget: Decimal, spent: Decimal): BudgetStatus {
   const remaining = new Big(budget).minus(spent);
   const used = new Big(spent).lte(0) ? 0 : remaining.gt(0) ? new Big(spent).div(budget).toNumber() : 1;
   return { budget, remaining: remaining.toFixed(), isOver: remaining.lt(0), used };
@@ -53,7 +53,7 @@ export function budgeted(
   const stored = budgets.find((each) => each.categoryId === categoryId);
   const typed = stored?.amount ? { amount: stored.amount, currency: stored.currency } : null;
   const budget = stored ? budgetAtHome(stored, home) : null;
-  return { spent, total, typed, standing: budget === null ? null : standingOf(budget, spent) };
+  return { spent, total, typed, status: budget === null ? null : statusOf(budget, spent) };
 }
 
 /** Over budget first, by overrun. Then those with a budget, then the rest, each in the user's order. */
@@ -67,19 +67,19 @@ export function budgetLines(
     category,
     ...budgeted(budgets, category.id, totals[category.id], home),
   }));
-  const remaining = ({ standing }: BudgetLine) => new Big(standing?.remaining ?? 0);
+  const remaining = ({ status }: BudgetLine) => new Big(status?.remaining ?? 0);
   return [
-    ...lines.filter(({ standing }) => standing?.isOver).sort((a, b) => remaining(a).cmp(remaining(b))),
-    ...lines.filter(({ typed, standing }) => typed && !standing?.isOver),
+    ...lines.filter(({ status }) => status?.isOver).sort((a, b) => remaining(a).cmp(remaining(b))),
+    ...lines.filter(({ typed, status }) => typed && !status?.isOver),
     ...lines.filter(({ typed }) => !typed),
   ];
 }
 
 /** The budgeted categories together, or null when there are none. */
-export function overallStanding(lines: BudgetLine[]): Standing | null {
-  const budgeted = lines.flatMap(({ standing, spent }) => (standing ? [{ ...standing, spent }] : []));
+export function overallStatus(lines: BudgetLine[]): BudgetStatus | null {
+  const budgeted = lines.flatMap(({ status, spent }) => (status ? [{ ...status, spent }] : []));
   if (budgeted.length === 0) return null;
-  return standingOf(sumOf(budgeted.map(({ budget }) => budget)), sumOf(budgeted.map(({ spent }) => spent)));
+  return statusOf(sumOf(budgeted.map(({ budget }) => budget)), sumOf(budgeted.map(({ spent }) => spent)));
 }
 
 /** The total budget, or else the sum of the categories'. Null without any, or while one that counts has no rate. */

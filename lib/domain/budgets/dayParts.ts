@@ -1,6 +1,6 @@
 import { addDays, countDays } from '@/lib/domain/days';
 import { addTotals } from '@/lib/domain/money/totals';
-import { addUp, fromFine, lesserOf, toFine, unitOf } from '@/lib/domain/settlement/units';
+import { addUp, fromExact, lesserOf, toExact, unitOf } from '@/lib/domain/settlement/units';
 import type { CurrencyCode, Day, Decimal, Money } from '@/types/basics';
 import type { DailySpending } from '@/types/days';
 import type { Period, Spread, Total } from '@/types/expense';
@@ -19,7 +19,7 @@ export const cuts = (period: Period, { from, to }: Spread): boolean =>
 /** What falls in these periods of an amount spread evenly in real units. The first days take the odd cents. */
 export function partOf({ amount, currency }: Money, spread: Spread, periods: Period[]): Decimal {
   const sign = amount.startsWith('-') ? -1n : 1n;
-  const whole = sign * toFine(amount);
+  const whole = sign * toExact(amount);
   const unit = unitOf(currency, [whole]);
   const length = countDays(spread.from, spread.to);
   const even = (whole / (unit * BigInt(length))) * unit;
@@ -32,7 +32,7 @@ export function partOf({ amount, currency }: Money, spread: Spread, periods: Per
       ofFirstDays(countDays(spread.from, to ?? spread.to)) -
       ofFirstDays(countDays(spread.from, from ?? spread.from) - 1),
   );
-  return fromFine(sign * addUp(parts));
+  return fromExact(sign * addUp(parts));
 }
 
 /** The days' parts over periods that do not overlap. An entry is counted once, however many of them it reaches. */

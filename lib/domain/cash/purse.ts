@@ -1,6 +1,6 @@
 import { convertAt, inRealUnits } from '@/lib/domain/money/decimal';
 import { gaveRateOf, isUnpriced } from '@/lib/domain/rates/cashRates';
-import { fromFine, toFine, type Fine } from '@/lib/domain/settlement/units';
+import { fromExact, toExact, type ExactAmount } from '@/lib/domain/settlement/units';
 import type { CurrencyCode, Decimal, Money } from '@/types/basics';
 import type { CashFlow, Holding, Outlay, OwnerId } from '@/types/cash';
 import { FUND, type Handover } from '@/types/people';
@@ -38,7 +38,14 @@ export function drawnBy(withdrawal: Exchange, home: CurrencyCode): Money | null 
   return rate === null ? null : { amount: inRealUnits(convertAt(amount, rate, home), home), currency: home };
 }
 
-const NO_FLOWS: Record<CashFlow, Fine> = { received: 0n, got: 0n, refunded: 0n, sold: 0n, spent: 0n, handedOver: 0n };
+const NO_FLOWS: Record<CashFlow, ExactAmount> = {
+  received: 0n,
+  got: 0n,
+  refunded: 0n,
+  sold: 0n,
+  spent: 0n,
+  handedOver: 0n,
+};
 
 /**
  * Cash leaves in the currency paid. Anything else draws on an account in the home currency, which only the fund's
@@ -46,10 +53,10 @@ const NO_FLOWS: Record<CashFlow, Fine> = { received: 0n, got: 0n, refunded: 0n, 
  */
 export function holdingsOf(dealings: Dealings, { withAccount }: { withAccount: boolean }): Holding[] {
   const { home } = dealings;
-  const sums = new Map<CurrencyCode, Record<CashFlow, Fine>>();
+  const sums = new Map<CurrencyCode, Record<CashFlow, ExactAmount>>();
   function move(flow: CashFlow, { amount, currency }: Money) {
     const flows = sums.get(currency) ?? { ...NO_FLOWS };
-    flows[flow] += toFine(amount);
+    flows[flow] += toExact(amount);
     sums.set(currency, flows);
   }
 
@@ -70,7 +77,7 @@ export function holdingsOf(dealings: Dealings, { withAccount }: { withAccount: b
     .sort(([one], [other]) => (one < other ? -1 : 1))
     .map(([currency, flows]) => {
       const left = flows.received + flows.got + flows.refunded - flows.sold - flows.spent - flows.handedOver;
-      const figures = Object.entries({ ...flows, left }).map(([name, sum]) => [name, fromFine(sum)]);
+      const figures = Object.entries({ ...flows, left }).map(([name, sum]) => [name, fromExact(sum)]);
       return { currency, ...(Object.fromEntries(figures) as Record<CashFlow | 'left', Decimal>) };
     });
 }

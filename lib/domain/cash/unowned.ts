@@ -1,5 +1,5 @@
 import { addTo, type Sums } from '@/lib/domain/settlement/spending';
-import { toFine } from '@/lib/domain/settlement/units';
+import { toExact } from '@/lib/domain/settlement/units';
 import type { CurrencyCode } from '@/types/basics';
 import { FUND } from '@/types/people';
 import type { Exchange } from '@/types/rates';
@@ -17,7 +17,7 @@ function currenciesToBuy(moneyIn: Sums, moneyOut: Sums, exchanges: Exchange[]): 
   const lacking = new Set([...used.keys()].filter(isLacking));
   for (const currency of lacking) {
     for (const { gaveAmount, gaveCurrency } of exchanges.filter(({ gotCurrency }) => gotCurrency === currency)) {
-      addTo(used, gaveCurrency, toFine(gaveAmount));
+      addTo(used, gaveCurrency, toExact(gaveAmount));
       if (isLacking(gaveCurrency)) lacking.add(gaveCurrency);
     }
   }
@@ -33,19 +33,19 @@ export function fundsExchanges(books: CashBooks): Exchange[] {
 
   const [moneyIn, moneyOut, exchanged]: [Sums, Sums, Sums] = [new Map(), new Map(), new Map()];
   for (const holding of holdingsOf({ ...dealingsOf(books, isFund), exchanges: [] }, { withAccount: true })) {
-    addTo(moneyIn, holding.currency, toFine(holding.received));
-    addTo(moneyOut, holding.currency, toFine(holding.spent) + toFine(holding.handedOver));
+    addTo(moneyIn, holding.currency, toExact(holding.received));
+    addTo(moneyOut, holding.currency, toExact(holding.spent) + toExact(holding.handedOver));
   }
   const toBuy = currenciesToBuy(moneyIn, moneyOut, candidates);
   const isFunds = ({ ownerId, gaveAmount, gaveCurrency, gotCurrency }: Exchange) =>
     ownerId === FUND ||
-    (at(moneyIn, gaveCurrency) + at(exchanged, gaveCurrency) >= toFine(gaveAmount) &&
+    (at(moneyIn, gaveCurrency) + at(exchanged, gaveCurrency) >= toExact(gaveAmount) &&
       (toBuy.has(gotCurrency) || at(exchanged, gaveCurrency) > 0n));
   // The purchase of the money sold may have been recorded later, so those passed over are looked at again.
   const open = new Set(candidates);
   for (let next; (next = [...open].find(isFunds)); open.delete(next)) {
-    if (!next.isWithdrawal) addTo(exchanged, next.gaveCurrency, -toFine(next.gaveAmount));
-    addTo(exchanged, next.gotCurrency, toFine(next.gotAmount));
+    if (!next.isWithdrawal) addTo(exchanged, next.gaveCurrency, -toExact(next.gaveAmount));
+    addTo(exchanged, next.gotCurrency, toExact(next.gotAmount));
   }
   return candidates.filter((exchange) => !open.has(exchange));
 }

@@ -3,9 +3,12 @@ import { FUND, OUTSIDE } from '@/types/people';
 import { apportion } from './apportion';
 import type { Transfer } from './payments';
 import { addTo, type Spending, type Sums } from './spending';
-import { aboveZero, addUp, lesserOf, roundToUnit, type Fine } from './units';
+import { aboveZero, addUp, lesserOf, roundToUnit, type ExactAmount } from './units';
 
-export type Account = Record<'share' | 'owed' | 'paid' | 'handedOver' | 'received' | 'covered' | 'balance', Fine>;
+export type Account = Record<
+  'share' | 'owed' | 'paid' | 'handedOver' | 'received' | 'covered' | 'balance',
+  ExactAmount
+>;
 
 interface Books {
   personIds: Id[];
@@ -14,8 +17,8 @@ interface Books {
   borne: Spending;
   transfers: Transfer[];
   /** The trip's total, unrounded. */
-  total: Fine;
-  unit: Fine;
+  total: ExactAmount;
+  unit: ExactAmount;
   /** Gifts then cover nobody's share. */
   byDues: boolean;
 }
@@ -31,7 +34,7 @@ const sumAll = (sums: Sums) => addUp([...sums.values()]);
 export function roundAccounts({ personIds, spending, borne, transfers, total, unit, byDues }: Books) {
   const ids = [...personIds, FUND, OUTSIDE];
   const { person, fund, nobody } = borne.shares;
-  const sumsOf = (amounts: Fine[]): Sums => new Map(ids.map((id, index) => [id, amounts[index] ?? 0n]));
+  const sumsOf = (amounts: ExactAmount[]): Sums => new Map(ids.map((id, index) => [id, amounts[index] ?? 0n]));
 
   const exactShares = ids.map((id) => sumAt(id, ...Object.values(spending.shares)));
   const shares = apportion([...exactShares, spending.unassigned.amount], roundToUnit(total, unit), unit);
@@ -39,7 +42,12 @@ export function roundAccounts({ personIds, spending, borne, transfers, total, un
 
   // Each column leans against the rounding of those before it, so that a balance stays close to the exact one.
   const drift: Sums = new Map();
-  function column(sign: 1n | -1n, exactOf: (id: Id) => Fine, columnTotal: Fine, given?: Fine[]): Sums {
+  function column(
+    sign: 1n | -1n,
+    exactOf: (id: Id) => ExactAmount,
+    columnTotal: ExactAmount,
+    given?: ExactAmount[],
+  ): Sums {
     const leanings = ids.map((id) => -sign * sumAt(id, drift));
     const rounded = sumsOf(given ?? apportion(ids.map(exactOf), columnTotal, unit, leanings));
     for (const id of ids) addTo(drift, id, sign * (sumAt(id, rounded) - exactOf(id)));

@@ -1,16 +1,21 @@
-import { addUp, descending, roundToUnit, type Fine } from './units';
+import { addUp, descending, roundToUnit, type ExactAmount } from './units';
 
 // Division cuts each share short in its last decimal. Dropping that noise lets equal shares tie.
 const NOISE = 1_000_000n;
 
-const negated = (amounts: Fine[]) => amounts.map((amount) => -amount);
+const negated = (amounts: ExactAmount[]) => amounts.map((amount) => -amount);
 
 /**
  * Rounds each amount down or up to a whole unit so that they add up to `total`: the largest remainders go up,
  * and the earlier of two equal ones. `leanings` are added to the remainders, to offset earlier rounding.
  * A total below zero is rounded as its mirror image, so −1.00 among three is −0.34, −0.33, −0.33.
  */
-export function apportion(exact: Fine[], total: Fine, unit: Fine, leanings: Fine[] = []): Fine[] {
+export function apportion(
+  exact: ExactAmount[],
+  total: ExactAmount,
+  unit: ExactAmount,
+  leanings: ExactAmount[] = [],
+): ExactAmount[] {
   if (total < 0n) return negated(apportion(negated(exact), -total, unit, negated(leanings)));
   const parts = exact.map((amount, index) => {
     const steady = roundToUnit(amount, NOISE);

@@ -1,7 +1,7 @@
 import type { CurrencyCode, Id, Money } from '@/types/basics';
 import { FUND, OUTSIDE, type Person, type Sharing } from '@/types/people';
 import type { ExpenseGroup } from './spending';
-import { aboveZero, lesserOf, type Fine } from './units';
+import { aboveZero, lesserOf, type ExactAmount } from './units';
 
 /** Their own, or else the trip's. Someone removed owes none. */
 export const duesOf = ({ dues, isRemoved }: Person, usual: Money | null): Money | null =>
@@ -39,4 +39,5 @@ export function borneByDues(all: ExpenseGroup[], personal: ExpenseGroup[], known
 }
 
 /** Whatever they put into the fund counts. So does what the fund owes them, which the plan sets against it. */
-export const unpaidDues = (dues: Fine, putIn: Fine, balance: Fine): Fine => aboveZero(lesserOf(dues - putIn, -balance));
+export const unpaidDues = (dues: ExactAmount, putIn: ExactAmount, balance: ExactAmount): ExactAmount =>
+  aboveZero(lesserOf(dues - putIn, -balance));

@@ -3,7 +3,7 @@ import { sumOf } from '@/lib/domain/money/decimal';
 import type { Decimal } from '@/types/basics';
 import type { FundAccount, Settlement, Terms } from '@/types/settlement';
 import { senderOf } from './parties';
-import { negated, RATES_AND_ROUNDING, sizeOf, standingOf, type Standing } from './wording';
+import { negated, RATES_AND_ROUNDING, sizeOf, sideOf, type BalanceSide } from './wording';
 
 export interface FundRow {
   label: string;
@@ -38,7 +38,7 @@ export function closingOf(settlement: Settlement) {
   const { fund, accounts, hasBalances } = settlement;
   if (!fund || !hasBalances) return null;
   const balances = accounts.map(({ balance }) => balance);
-  const fromThoseWho = (standing: Standing) => negated(sumOf(balances.filter((each) => standingOf(each) === standing)));
+  const fromThoseWho = (side: BalanceSide) => negated(sumOf(balances.filter((each) => sideOf(each) === side)));
   const steps = [
     { label: 'To come from the team', amount: fromThoseWho('owes') },
     { label: 'To pay back to the team', amount: fromThoseWho('getsBack') },
@@ -48,6 +48,6 @@ export function closingOf(settlement: Settlement) {
   const ends = { getsBack: `To return to ${sender}`, owes: `To come from ${sender}`, settled: 'Left at the end' };
   return {
     rows: [{ label: 'Left in the fund', amount: fund.left }, ...steps.filter(({ amount }) => amount !== '0')],
-    end: { label: ends[standingOf(fund.toSender)], amount: sizeOf(fund.toSender) },
+    end: { label: ends[sideOf(fund.toSender)], amount: sizeOf(fund.toSender) },
   };
 }

@@ -1,12 +1,12 @@
 import { apportion } from './apportion';
 import type { Balance } from './payments';
-import { aboveZero, addUp, lesserOf, type Fine } from './units';
+import { aboveZero, addUp, lesserOf, type ExactAmount } from './units';
 
 /**
  * What the fund paid for nobody is in no share, yet the money is gone. Unused gifts bear it first. The rest is held
  * back from those who would get money back, in proportion, so that the fund never promises more than it has.
  */
-export function bearUnassigned(spent: Fine, unusedGifts: Fine, balances: Balance[], unit: Fine) {
+export function bearUnassigned(spent: ExactAmount, unusedGifts: ExactAmount, balances: Balance[], unit: ExactAmount) {
   const fromGifts = lesserOf(aboveZero(spent), aboveZero(unusedGifts));
   const claims = balances.map(({ amount }) => aboveZero(amount));
   const claimed = addUp(claims);

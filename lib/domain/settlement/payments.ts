@@ -1,16 +1,16 @@
 import type { Id } from '@/types/basics';
 import { FUND } from '@/types/people';
-import { descending, lesserOf, type Fine } from './units';
+import { descending, lesserOf, type ExactAmount } from './units';
 
 export interface Transfer {
   fromId: Id;
   toId: Id;
-  amount: Fine;
+  amount: ExactAmount;
 }
 
 export interface Balance {
   id: Id;
-  amount: Fine;
+  amount: ExactAmount;
 }
 
 /** The search doubles with each balance. */

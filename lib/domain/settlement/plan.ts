@@ -2,7 +2,7 @@ import type { Id } from '@/types/basics';
 import type { PlanLine } from '@/types/settlement';
 import { fewestPayments, paymentsThroughFund, type Balance, type Transfer } from './payments';
 import { addTo, type Sums } from './spending';
-import { fromFine } from './units';
+import { fromExact } from './units';
 
 /** A payment that "Mark as paid" recorded. */
 export interface Tick extends Transfer {
@@ -14,7 +14,7 @@ const keyOf = ({ fromId, toId, amount }: Transfer) => `${fromId} ${toId} ${amoun
 const lineOf = ({ fromId, toId, amount }: Transfer, handoverId: Id | null): PlanLine => ({
   fromId,
   toId,
-  amount: fromFine(amount),
+  amount: fromExact(amount),
   handoverId,
 });
 

@@ -5,7 +5,7 @@ import { roundTo, sumOf } from '@/lib/domain/money/decimal';
 import { FUND, OUTSIDE } from '@/types/people';
 import { fewestPayments } from './payments';
 import { settle } from './settle';
-import { toFine } from './units';
+import { toExact } from './units';
 
 const Exact = Big();
 Exact.DP = 40;
@@ -58,7 +58,7 @@ function trips(homeCurrency, digits, { hasFund }) {
 const settleTrip = ({ expenses, hasFund, ...trip }) =>
   settle({
     ...trip,
-    groups: expenses.map((expense) => ({ ...expense, count: 1, amount: expense.amount && toFine(expense.amount) })),
+    groups: expenses.map((expense) => ({ ...expense, count: 1, amount: expense.amount && toExact(expense.amount) })),
     total: { converted: sumOf(expenses.map(({ amount }) => amount ?? '0')), count: expenses.length },
     // Its foreign money never comes out even, so the fund goes by its expenses.
     fund: hasFund
@@ -156,7 +156,7 @@ describe.each([
   test('without a fund, the plan is as short as brute force finds', () =>
     holds(plainTrips, (trip) => {
       const { accounts, plan } = settleTrip(trip);
-      expect(plan).toHaveLength(fewestByBruteForce(accounts.map(({ balance }) => toFine(balance))));
+      expect(plan).toHaveLength(fewestByBruteForce(accounts.map(({ balance }) => toExact(balance))));
     }));
 
   test('the order of entry changes nothing', () => {

@@ -13,7 +13,7 @@ import { bearUnassigned } from './heldBack';
 import { balancesBefore, planFor } from './plan';
 import { addTo, type ExpenseGroup, type Sums } from './spending';
 import { createTally, type Tally } from './tally';
-import { addUp, fromFine, roundToUnit, toFine, unitOf, type Fine } from './units';
+import { addUp, fromExact, roundToUnit, toExact, unitOf, type ExactAmount } from './units';
 
 /** A trip's money, but for who paid and shared each expense. */
 interface TripBooks extends Terms {
@@ -39,8 +39,8 @@ export const termsOf = ({ homeCurrency, settlesBy, dues, fundName, organisation 
   organisation,
 });
 
-const asDecimals = <Key extends string>(figures: Record<Key, Fine>) =>
-  Object.fromEntries(Object.entries<Fine>(figures).map(([key, amount]) => [key, fromFine(amount)])) as Record<
+const asDecimals = <Key extends string>(figures: Record<Key, ExactAmount>) =>
+  Object.fromEntries(Object.entries<ExactAmount>(figures).map(([key, amount]) => [key, fromExact(amount)])) as Record<
     Key,
     string
   >;
@@ -62,14 +62,14 @@ export function settleTally(books: TripBooks, tally: Tally): Settlement {
   const transfers = handovers.flatMap((handover) => {
     const { id, fromId, toId, settles } = handover;
     const amount = shownAmount(handover);
-    return amount === null ? [] : [{ id, fromId, toId, settles, amount: toFine(amount) }];
+    return amount === null ? [] : [{ id, fromId, toId, settles, amount: toExact(amount) }];
   });
   const asked = people.map((person) => (byDues ? duesOf(person, books.dues) : null));
   const hasOutdatedDues = asked.some((each) => isOutdated(each, homeCurrency));
-  const dues = asked.map((each) => (each && !hasOutdatedDues ? toFine(each.amount) : 0n));
+  const dues = asked.map((each) => (each && !hasOutdatedDues ? toExact(each.amount) : 0n));
   const spending = tally.shared;
   const unit = unitOf(homeCurrency, [
-    toFine(total.converted),
+    toExact(total.converted),
     ...dues,
     ...spending.paid.values(),
     ...[spending.unassigned, ...transfers].map(({ amount }) => amount),
@@ -82,7 +82,7 @@ export function settleTally(books: TripBooks, tally: Tally): Settlement {
   const real = unconvertedCount === 0 ? realSpending(byCurrency, transfers, homeCurrency) : null;
   const teamIds = currentPeople(people).map(({ id }) => id);
   const borne = byDues ? withDifferenceOn([OUTSIDE], tally.borne, real) : withRealSpending(teamIds, tally.borne, real);
-  const table = roundAccounts({ personIds, spending, borne, transfers, total: toFine(total.converted), unit, byDues });
+  const table = roundAccounts({ personIds, spending, borne, transfers, total: toExact(total.converted), unit, byDues });
 
   const { received: moneyIn, handedOver: handedOut, paid } = table.accountOf(FUND);
   const { handedOver: gifts, received: returned } = table.accountOf(OUTSIDE);
@@ -112,9 +112,9 @@ export function settleTally(books: TripBooks, tally: Tally): Settlement {
 
   return {
     ...termsOf(books),
-    unit: fromFine(unit),
+    unit: fromExact(unit),
     accounts: accounts.map(({ person, figures }) => ({ person, ...asDecimals(figures) })),
-    unassigned: { amount: fromFine(table.unassigned), count: spending.unassigned.count },
+    unassigned: { amount: fromExact(table.unassigned), count: spending.unassigned.count },
     total,
     hasOutdatedDues,
     hasBalances: !hasOutdatedDues && (byDues || handovers.length > 0 || spending.lacking.noPayer < total.count),
@@ -139,7 +139,7 @@ export function settleTally(books: TripBooks, tally: Tally): Settlement {
       byCurrency,
     },
     unsettled: {
-      expenses: { ...total, count: borne.unsettled.count, converted: fromFine(borne.unsettled.amount) },
+      expenses: { ...total, count: borne.unsettled.count, converted: fromExact(borne.unsettled.amount) },
       lacking: spending.lacking,
       handovers: unconverted.map(({ amount, currency }) => ({ amount, currency })),
     },

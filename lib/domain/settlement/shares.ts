@@ -1,6 +1,6 @@
 import type { Decimal, Id } from '@/types/basics';
 import type { Shares } from '@/types/people';
-import { addUp, type Fine } from './units';
+import { addUp, type ExactAmount } from './units';
 
 const decimalsIn = (weight: Decimal) => (weight.includes('.') ? weight.length - weight.indexOf('.') - 1 : 0);
 
@@ -14,7 +14,7 @@ export const isEven = (shares: Shares, sharerIds: Id[]): boolean =>
   sharerIds.every((id) => shares[id] === shares[sharerIds[0] ?? id]);
 
 /** Divides an amount by the sharers' weights, unrounded. */
-export function splitAmong(amount: Fine, shares: Shares, sharerIds = Object.keys(shares)): [Id, Fine][] {
+export function splitAmong(amount: ExactAmount, shares: Shares, sharerIds = Object.keys(shares)): [Id, ExactAmount][] {
   if (sharerIds.length === 0) return [];
   if (isEven(shares, sharerIds)) {
     const part = amount / BigInt(sharerIds.length);

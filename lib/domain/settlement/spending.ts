@@ -1,7 +1,7 @@
 import type { Id } from '@/types/basics';
 import { FUND, type Shares } from '@/types/people';
 import { splitAmong } from './shares';
-import type { Fine } from './units';
+import type { ExactAmount } from './units';
 
 /** Expenses that have the same payer and the same shares. */
 export interface ExpenseGroup {
@@ -9,15 +9,15 @@ export interface ExpenseGroup {
   shares: Shares;
   count: number;
   /** Their sum in the home currency, or null for those without a rate. */
-  amount: Fine | null;
+  amount: ExactAmount | null;
 }
 
 type Payer = 'person' | 'fund' | 'nobody';
 
 /** Unrounded sums by person id, or by `FUND`. */
-export type Sums = Map<Id, Fine>;
+export type Sums = Map<Id, ExactAmount>;
 
-export const addTo = (sums: Sums, id: Id, amount: Fine) => sums.set(id, (sums.get(id) ?? 0n) + amount);
+export const addTo = (sums: Sums, id: Id, amount: ExactAmount) => sums.set(id, (sums.get(id) ?? 0n) + amount);
 
 /** A trip's expenses, added up without rounding. */
 export interface Spending {
@@ -25,8 +25,8 @@ export interface Spending {
   shares: Record<Payer, Sums>;
   /** For expenses that can be settled. */
   paid: Sums;
-  unassigned: { amount: Fine; count: number; paidByFund: Fine };
-  unsettled: { amount: Fine; count: number };
+  unassigned: { amount: ExactAmount; count: number; paidByFund: ExactAmount };
+  unsettled: { amount: ExactAmount; count: number };
   lacking: { unassigned: number; noPayer: number; rateMissing: number };
 }
 

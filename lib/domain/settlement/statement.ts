@@ -4,7 +4,7 @@ import type { PersonAccount, Settlement, StatementLine } from '@/types/settlemen
 import { apportion } from './apportion';
 import { isBorneBySharers } from './dues';
 import { isEven, splitAmong } from './shares';
-import { fromFine, toFine } from './units';
+import { fromExact, toExact } from './units';
 
 export type StatementExpense = Omit<StatementLine, 'sharerCount' | 'isShared' | 'isEven' | 'part'> & { shares: Shares };
 
@@ -19,7 +19,7 @@ export function statementLines(
   const split = expenses.map(({ shares, ...expense }) => {
     const sharerIds = Object.keys(shares).filter((sharer) => known.has(sharer));
     const isShared = id in shares;
-    const parts = isShared ? splitAmong(toFine(expense.convertedAmount ?? '0'), shares, sharerIds) : [];
+    const parts = isShared ? splitAmong(toExact(expense.convertedAmount ?? '0'), shares, sharerIds) : [];
     const isPersonal = settlesBy === 'dues' && isBorneBySharers({ ...expense, shares });
     return {
       line: { ...expense, isPersonal, sharerCount: sharerIds.length, isShared, isEven: isEven(shares, sharerIds) },
@@ -28,11 +28,11 @@ export function statementLines(
   });
   const parts = apportion(
     split.map(({ exact }) => exact),
-    toFine(account.share),
-    toFine(unit),
+    toExact(account.share),
+    toExact(unit),
   );
   return split.map(({ line }, index) => ({
     ...line,
-    part: line.convertedAmount === null ? null : fromFine(parts[index] ?? 0n),
+    part: line.convertedAmount === null ? null : fromExact(parts[index] ?? 0n),
   }));
 }

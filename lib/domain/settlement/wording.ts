@@ -12,11 +12,11 @@ export const RATES_AND_ROUNDING = 'Rates and rounding';
 
 const SHARE = 'Share';
 
-export type Standing = 'owes' | 'getsBack' | 'settled';
+export type BalanceSide = 'owes' | 'getsBack' | 'settled';
 
-export const STANDING_WORDS: Record<Standing, string> = { owes: 'Owes', getsBack: 'Gets back', settled: 'Settled' };
+export const BALANCE_WORDS: Record<BalanceSide, string> = { owes: 'Owes', getsBack: 'Gets back', settled: 'Settled' };
 
-export const standingOf = (balance: Decimal): Standing =>
+export const sideOf = (balance: Decimal): BalanceSide =>
   balance === '0' ? 'settled' : balance.startsWith('-') ? 'owes' : 'getsBack';
 
 export const sizeOf = (amount: Decimal): Decimal => amount.replace('-', '');
@@ -25,9 +25,7 @@ export const negated = (amount: Decimal): Decimal => new Big(0).minus(amount).to
 
 /** "Owes €15.00", "Gets back €15.00" or "Settled". */
 export const describeBalance = (balance: Decimal, home: CurrencyCode): string =>
-  balance === '0'
-    ? STANDING_WORDS.settled
-    : `${STANDING_WORDS[standingOf(balance)]} ${formatMoney(sizeOf(balance), home)}`;
+  balance === '0' ? BALANCE_WORDS.settled : `${BALANCE_WORDS[sideOf(balance)]} ${formatMoney(sizeOf(balance), home)}`;
 
 export const peopleOf = ({ accounts }: Settlement): Person[] => accounts.map(({ person }) => person);
 
@@ -67,7 +65,7 @@ export function balanceTerms({ settlement, account }: Pick<Statement, 'settlemen
  * is no part of it, they come to the balance itself: "Dues $600.00", "− Paid $100.00" for someone who owes $500.00.
  */
 export function describeSum(settlement: Settlement, account: PersonAccount): string {
-  const startsFromDebt = settlement.settlesBy === 'dues' && standingOf(account.balance) !== 'getsBack';
+  const startsFromDebt = settlement.settlesBy === 'dues' && sideOf(account.balance) !== 'getsBack';
   const terms = balanceTerms({ settlement, account }).filter(({ brief }) => brief !== SHARE);
   const adds = ({ amount }: { amount: Decimal }) => amount.startsWith('-') === startsFromDebt;
   return (

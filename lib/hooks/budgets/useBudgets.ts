@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import * as z from 'zod/mini';
 import { portionsByCountry, portionsByMethod } from '@/lib/domain/budgets/breakdown';
-import { budgeted, budgetLines, overallStanding, type Budgeted } from '@/lib/domain/budgets/budget';
+import { budgeted, budgetLines, overallStatus, type Budgeted } from '@/lib/domain/budgets/budget';
 import { typedAmountField } from '@/lib/domain/fields';
 import { toTypedAmount } from '@/lib/domain/money/format';
 import { useCountriesNear } from '@/lib/hooks/places/useCountriesNear';
@@ -26,7 +26,7 @@ export function useBudgets(trip: Trip) {
       const lines = budgetLines(categories, budgets, await totalsByCategory(ledger, tripId), homeCurrency);
       const total = await tripTotal(ledger, tripId);
       const whole = budgeted(budgets, null, total, homeCurrency);
-      return { lines, whole, total, overall: overallStanding(lines), days: await tripDays(ledger, trip) };
+      return { lines, whole, total, overall: overallStatus(lines), days: await tripDays(ledger, trip) };
     },
   });
   // The dates are no part of the key, so that the tab stays on screen while they change.
@@ -56,11 +56,11 @@ export function useBreakdown(tripId: Id) {
 export function useBudgetForm(
   { id, homeCurrency }: Trip,
   categoryId: Id | null,
-  { typed, standing }: Budgeted,
+  { typed, status }: Budgeted,
   onSaved: () => void,
 ) {
   const { budgets } = useServices();
-  const draft = useDraft({ amount: standing ? toTypedAmount(standing.budget, homeCurrency) : '' }, () =>
+  const draft = useDraft({ amount: status ? toTypedAmount(status.budget, homeCurrency) : '' }, () =>
     z.object({ amount: typedAmountField(homeCurrency, { allowZero: true }) }),
   );
   const store = useAction((amount: Decimal | null) => budgets.set(id, categoryId, amount).then(onSaved));

@@ -3,7 +3,7 @@ import { useAction } from '@/lib/hooks/shared/useAction';
 import { useServices } from '@/lib/hooks/shared/useServices';
 import { useToast } from '@/lib/hooks/shared/useToast';
 import type { Id } from '@/types/basics';
-import type { PhotoSource } from '@/types/photoDoors';
+import type { PhotoSource } from '@/types/photoAdapters';
 
 /** The work and its messages outlive the component, which may be gone when the camera closes. */
 export function useAddPhoto(expenseId: Id, { confirms = false } = {}) {

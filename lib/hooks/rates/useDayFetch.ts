@@ -12,7 +12,7 @@ const PAUSE_MS = 400;
  * answer, then the reason for any rate still absent.
  */
 export function useDayFetch(day: Day, isWanted: boolean): RateProblem | null {
-  const { rates, doors } = useServices();
+  const { rates, adapters } = useServices();
   const [answers, setAnswers] = useState<Record<Day, { problem: RateProblem; retries: number }>>({});
   const answer = answers[day];
 
@@ -26,7 +26,7 @@ export function useDayFetch(day: Day, isWanted: boolean): RateProblem | null {
     return () => clearTimeout(timer);
   }, [rates, day, isWanted, answer]);
 
-  useEffect(() => doors.connectivity.onChanceToRetry(() => setAnswers({})), [doors]);
+  useEffect(() => adapters.connectivity.onChanceToRetry(() => setAnswers({})), [adapters]);
 
   return answer?.problem ?? null;
 }

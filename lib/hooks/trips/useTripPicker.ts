@@ -19,7 +19,7 @@ export function useTripPicker() {
   // Asked only once there is something to keep, since some browsers put the question to the user.
   const durability = useQuery({
     queryKey: ['durability'],
-    queryFn: services.doors.storage.isDurable,
+    queryFn: services.adapters.storage.isDurable,
     enabled: hasTrips,
   });
 

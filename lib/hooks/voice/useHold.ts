@@ -12,7 +12,7 @@ const LEVEL_EASE_MS = 90;
 
 /** The hold's state machine, running for as long as the screen is there. */
 export function useHold(tripId: Id, onOutcome: (outcome: HoldOutcome) => void) {
-  const { doors, voice } = useServices();
+  const { adapters, voice } = useServices();
   const [hold, setHold] = useState<Hold | null>(null);
   const latest = useRef(hold);
   const level = useSharedValue(0);
@@ -38,7 +38,7 @@ export function useHold(tripId: Id, onOutcome: (outcome: HoldOutcome) => void) {
   });
 
   useEffect(() => {
-    runner.current = runHolds(doors.speech, {
+    runner.current = runHolds(adapters.speech, {
       hints: () => takeHints(),
       onChange(next) {
         latest.current = next;
@@ -49,7 +49,7 @@ export function useHold(tripId: Id, onOutcome: (outcome: HoldOutcome) => void) {
     });
     const leaving = AppState.addEventListener('change', (state) => state !== 'active' && send({ type: 'interrupt' }));
     return () => leaving.remove();
-  }, [doors.speech, level, send]);
+  }, [adapters.speech, level, send]);
 
   useFocusEffect(
     useCallback(() => {

@@ -19,19 +19,19 @@ const joining = (saved: Saved | null, added: Expense): Saved => {
 
 /** The trip's latest save, by voice or by the form. */
 export function useJustSaved({ id: tripId, homeCurrency }: Trip) {
-  const { expenses, voice, doors } = useServices();
+  const { expenses, voice, adapters } = useServices();
   const { shown: saved, show, announce, undo, keep, dismiss } = useDockCard<Saved>();
 
   useEffect(
     () =>
       expenses.onAdded((added) => {
         if (added.tripId !== tripId) return;
-        doors.haptics.success();
+        adapters.haptics.success();
         announce(`Saved ${added.item}, ${formatAmounts([asCounted(added)], homeCurrency)}`);
         // The row comes first.
         startTransition(() => show((before) => joining(before, added)));
       }),
-    [expenses, doors, tripId, homeCurrency, show, announce],
+    [expenses, adapters, tripId, homeCurrency, show, announce],
   );
   useEffect(() => voice.onReply(() => show(null)), [voice, show]);
 

@@ -5,7 +5,7 @@ import { useServices } from '@/lib/hooks/shared/useServices';
 const SLOW_MS = 1000;
 
 export function useModelLoading() {
-  const { speech } = useServices().doors;
+  const { speech } = useServices().adapters;
   const loading = useSyncExternalStore(speech.onLoading, speech.loading);
   const isFetching = loading?.phase === 'fetching' && loading.share < 1;
   const [isSlow, setIsSlow] = useState(false);

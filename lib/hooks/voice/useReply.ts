@@ -7,7 +7,7 @@ import { useDockCard } from './useDockCard';
 
 /** The reply to the last sentence, if that saved no expense. One that wrote nothing stays until it is dismissed. */
 export function useReply(tripId: Id, showExamples: () => void) {
-  const { expenses, voice, doors } = useServices();
+  const { expenses, voice, adapters } = useServices();
   const navigation = useAppNavigation();
   const { shown: reply, show, announce, ...card } = useDockCard<Reply>();
 
@@ -15,11 +15,11 @@ export function useReply(tripId: Id, showExamples: () => void) {
     () =>
       voice.onReply((itsTripId, given) => {
         if (itsTripId !== tripId) return;
-        doors.haptics[given.kind === 'nothing' ? 'warning' : 'success']();
+        adapters.haptics[given.kind === 'nothing' ? 'warning' : 'success']();
         announce(`${given.title}. ${given.detail}`, given.kind !== 'done');
         show(given);
       }),
-    [voice, doors, tripId, show, announce],
+    [voice, adapters, tripId, show, announce],
   );
   useEffect(() => expenses.onAdded(() => show(null)), [expenses, show]);
 

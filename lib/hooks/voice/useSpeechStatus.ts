@@ -4,12 +4,12 @@ import { AppState } from 'react-native';
 import { useAction } from '@/lib/hooks/shared/useAction';
 import { useServices } from '@/lib/hooks/shared/useServices';
 import { useToast } from '@/lib/hooks/shared/useToast';
-import type { SpeechDoor, SpeechStatus } from '@/types/speech';
+import type { SpeechAdapter, SpeechStatus } from '@/types/speech';
 
 const PATIENCE_MS = 4000;
 
 /** A recogniser that fails or does not answer cannot be trusted to stay on the device. The next press asks again. */
-const statusOf = (speech: SpeechDoor) =>
+const statusOf = (speech: SpeechAdapter) =>
   new Promise<SpeechStatus>((resolve) => {
     const timer = setTimeout(resolve, PATIENCE_MS, 'broken');
     speech
@@ -20,7 +20,7 @@ const statusOf = (speech: SpeechDoor) =>
 
 /** Whether the user can talk. `status` is undefined until the device has answered. */
 export function useSpeechStatus() {
-  const { speech } = useServices().doors;
+  const { speech } = useServices().adapters;
   const toast = useToast();
   const { data: status, refetch } = useQuery({
     queryKey: ['speechStatus'],

@@ -19,8 +19,8 @@ export const READY_TO_TALK = 'Ready. Hold the button while you speak.';
 
 /** The talk button: a hold where the user can talk, and otherwise the permission question or the reason why not. */
 export function useTalkButton(tripId: Id, onCaptured: (captured: Captured) => void) {
-  const { doors, clock } = useServices();
-  const { speech, haptics } = doors;
+  const { adapters, clock } = useServices();
+  const { speech, haptics } = adapters;
   const toast = useToast();
   const { status, canTalk, recheck } = useSpeechStatus();
   const help = useSheet<SpeechObstacle>();

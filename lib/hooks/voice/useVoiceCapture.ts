@@ -24,7 +24,7 @@ function useWaitingEntries(tripId: Id) {
 }
 
 export function useVoiceCapture(tripId: Id) {
-  const { voice, doors } = useServices();
+  const { voice, adapters } = useServices();
   const entries = useWaitingEntries(tripId);
   const [lastOpenedId, setLastOpenedId] = useState<Id | null>(null);
   const question = useSheet<Unfinished>();
@@ -37,7 +37,7 @@ export function useVoiceCapture(tripId: Id) {
 
   function followUp(logged: Logged) {
     if (!logged) return;
-    doors.haptics.warning();
+    adapters.haptics.warning();
     // The user has moved on. The dock's banner leads back to an entry that waits.
     if (!isFree.current()) return;
     if ('toDelete' in logged) deletion.open(logged.toDelete);

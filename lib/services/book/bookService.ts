@@ -6,7 +6,7 @@ import type { Core } from '@/lib/services/core';
 import { pace, pagesOf } from '@/lib/services/pace';
 import type { Id } from '@/types/basics';
 import type { BookProgress } from '@/types/book';
-import type { PhotoFiles } from '@/types/photoDoors';
+import type { PhotoFiles } from '@/types/photoAdapters';
 import type { Printer } from '@/types/printer';
 import { readBook } from './readBook';
 

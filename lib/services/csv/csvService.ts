@@ -9,7 +9,7 @@ import { csvPage, expenseIdsInOrder, tripsInOrder } from '@/lib/storage/queries/
 import { tripSettlement } from '@/lib/storage/queries/settlement';
 import { requireTrip } from '@/lib/storage/queries/trips';
 import type { Id } from '@/types/basics';
-import type { ShareDoor } from '@/types/doors';
+import type { ShareAdapter } from '@/types/adapters';
 
 const PAGE_SIZE = 500;
 
@@ -20,7 +20,7 @@ const csvFile = (title: string, content: string) => ({
   content,
 });
 
-export const createCsvService = ({ repository, clock }: Core, { share }: { share: ShareDoor }) => ({
+export const createCsvService = ({ repository, clock }: Core, { share }: { share: ShareAdapter }) => ({
   /** One trip, or all of them. It reads a page at a time, so that a save never waits behind it. */
   async exportTrips(tripId?: Id): Promise<void> {
     const only = tripId === undefined ? null : await repository.read((ledger) => requireTrip(ledger, tripId));

@@ -10,7 +10,7 @@ const exchange = ({ repository, trip, newId }, gave, got) =>
     ledger.put('exchanges', [{ id: newId(), tripId: trip.id, ...exchangeInput(gave, got) }]),
   );
 
-const envelope = async (team) =>
+const purse = async (team) =>
   (await team.settlement()).fund.byCurrency.map(({ currency, left }) => `${left} ${currency}`);
 
 test('once the foreign cash is spent, the plan returns exactly the home money that is left', async () => {
@@ -54,14 +54,14 @@ test.each([
   await team.hand('A', FUND, '50', 'USD');
   for (const [gave, got] of exchanges) await exchange(team, gave, got);
   await team.spend('6000', 'A', FUND, CASH);
-  expect(await envelope(team)).toEqual(['660 GTQ', '620000 KRW', '150 USD']);
+  expect(await purse(team)).toEqual(['660 GTQ', '620000 KRW', '150 USD']);
 });
 
 test('an exchange into a currency that the fund never uses is not the fund’s', async () => {
   const team = await createTeam('A', 'USD');
   await team.hand('A', FUND, '500');
   await exchange(team, '100 USD', '1700 MXN');
-  expect(await envelope(team)).toEqual(['500 USD']);
+  expect(await purse(team)).toEqual(['500 USD']);
 });
 
 test('what the fund pays by card abroad comes out of its money at home, not out of the cash', async () => {
@@ -72,7 +72,7 @@ test('what the fund pays by card abroad comes out of its money at home, not out 
   const { id } = await team.spend('4000', 'A', FUND, { currency: 'GTQ', paymentMethodId: 'card' });
   const conversion = { id, rate: '0.125', convertedAmount: '500', rateStatus: 'ok' };
   await team.repository.write((ledger) => ledger.update('expenses', [conversion]));
-  expect(await envelope(team)).toEqual(['370 GTQ', '500 USD']);
+  expect(await purse(team)).toEqual(['370 GTQ', '500 USD']);
   expect((await team.settlement()).fund.left).toBe('550');
 });
 

@@ -1,6 +1,6 @@
 import { looseFiles, markLoose, unmarkLoose } from '@/lib/storage/queries/photos';
 import type { Repository } from '@/lib/storage/repository';
-import type { PhotoFiles } from '@/types/photoDoors';
+import type { PhotoFiles } from '@/types/photoAdapters';
 
 export interface PhotoFolder {
   repository: Repository;

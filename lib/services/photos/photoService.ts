@@ -7,11 +7,11 @@ import { photosOf } from '@/lib/storage/queries/photos';
 import type { Reader } from '@/lib/storage/reader';
 import type { Id } from '@/types/basics';
 import type { Photo } from '@/types/expense';
-import type { LocationDoor, PhotoFiles, PhotoPicker, PhotoSource, PickedPhoto } from '@/types/photoDoors';
+import type { LocationAdapter, PhotoFiles, PhotoPicker, PhotoSource, PickedPhoto } from '@/types/photoAdapters';
 import { sweepPhotoFiles, withPhotoFiles } from './photoFolder';
 
 interface Parts {
-  location: LocationDoor;
+  location: LocationAdapter;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
 }

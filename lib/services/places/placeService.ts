@@ -4,13 +4,13 @@ import type { ExpenseService } from '@/lib/services/expenses/expenseService';
 import { expenseAwaitingPlace } from '@/lib/storage/queries/places';
 import type { Coordinates } from '@/types/basics';
 import type { Expense } from '@/types/expense';
-import type { LocationDoor, LocationPermission } from '@/types/photoDoors';
+import type { LocationAdapter, LocationPermission } from '@/types/photoAdapters';
 import { movePhotosWith } from './photoPlaces';
 import { findPosition, nowInMs } from './position';
 
 interface Parts {
   expenses: ExpenseService;
-  location: LocationDoor;
+  location: LocationAdapter;
 }
 
 const OFFER_ANSWERED = 'locationOfferAnswered';

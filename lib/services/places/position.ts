@@ -1,7 +1,7 @@
 import { roundCoordinates } from '@/lib/domain/places/coordinates';
 import type { Coordinates } from '@/types/basics';
-import type { Clock } from '@/types/doors';
-import type { LocationDoor } from '@/types/photoDoors';
+import type { Clock } from '@/types/adapters';
+import type { LocationAdapter } from '@/types/photoAdapters';
 
 export const POSITION_TIME_LIMIT_MS = 15_000;
 
@@ -18,7 +18,7 @@ function withinTimeLimit<Result>(work: Promise<Result>): Promise<Result | null> 
 }
 
 /** Where the phone is, or null. It never asks for permission and never fails. */
-export async function findPosition(location: LocationDoor, clock: Clock): Promise<Coordinates | null> {
+export async function findPosition(location: LocationAdapter, clock: Clock): Promise<Coordinates | null> {
   const askedAt = nowInMs(clock);
   try {
     if ((await location.permission()) !== 'granted') return null;

@@ -2,10 +2,10 @@ import { hasPassed } from '@/lib/domain/rates/dayRate';
 import type { Core } from '@/lib/services/core';
 import { cacheTable } from '@/lib/storage/queries/ratesCache';
 import type { Day } from '@/types/basics';
-import type { Connectivity } from '@/types/doors';
+import type { Connectivity } from '@/types/adapters';
 import type { RateProblem, RateProvider } from '@/types/rates';
 
-export interface RateDoors {
+export interface RateAdapters {
   connectivity: Connectivity;
   rateProvider: RateProvider;
 }
@@ -13,7 +13,7 @@ export interface RateDoors {
 const PARALLEL_REQUESTS = 4;
 
 /** Fetches and caches a day's table, a few at a time. Gives the reason for any entry that it leaves unconverted. */
-export function createDayFetcher({ repository, clock }: Core, { connectivity, rateProvider }: RateDoors) {
+export function createDayFetcher({ repository, clock }: Core, { connectivity, rateProvider }: RateAdapters) {
   const waiting: (() => void)[] = [];
   let running = 0;
 

@@ -4,14 +4,14 @@ import { sampleEntries } from '@/lib/storage/queries/rates';
 import { cachedTables } from '@/lib/storage/queries/ratesCache';
 import type { CurrencyCode, Day, Id } from '@/types/basics';
 import { createExchanges } from './exchanges';
-import type { RateDoors } from './fetchDay';
+import type { RateAdapters } from './fetchDay';
 import { changeHomeCurrency } from './homeCurrency';
 import { createOwnRates } from './ownRates';
 import { createResolver } from './resolver';
 
-export function createRateService(core: Core, doors: RateDoors) {
+export function createRateService(core: Core, adapters: RateAdapters) {
   const { repository, clock } = core;
-  const resolver = createResolver(core, doors);
+  const resolver = createResolver(core, adapters);
   /** `allHomeOn` is the day on which the trip was found to need no rates. */
   let opened: { tripId: Id; allHomeOn?: Day } | undefined;
 
@@ -45,7 +45,7 @@ export function createRateService(core: Core, doors: RateDoors) {
     },
 
     start(): () => void {
-      const stops = [resolver.start(), doors.connectivity.onChanceToRetry(tryFetchAhead)];
+      const stops = [resolver.start(), adapters.connectivity.onChanceToRetry(tryFetchAhead)];
       return () => stops.forEach((stop) => stop());
     },
   };

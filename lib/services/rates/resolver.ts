@@ -5,7 +5,7 @@ import type { Change } from '@/lib/storage/writer';
 import type { Day, Id } from '@/types/basics';
 import type { RateProblem } from '@/types/rates';
 import { rateBudgets } from './budgetRates';
-import { createDayFetcher, type RateDoors } from './fetchDay';
+import { createDayFetcher, type RateAdapters } from './fetchDay';
 import { breathe, repriceTrip, type Outcomes } from './reprice';
 
 const WATCHED_TABLES = ['trips', 'expenses', 'handovers', 'exchanges', 'budgets'];
@@ -14,9 +14,9 @@ const WATCHED_TABLES = ['trips', 'expenses', 'handovers', 'exchanges', 'budgets'
  * Keeps every trip's conversions up to date. Sweeps run one at a time and never wait for the network:
  * a sweep starts the requests that it finds a need for, and each answer calls for another sweep.
  */
-export function createResolver(core: Core, doors: RateDoors) {
+export function createResolver(core: Core, adapters: RateAdapters) {
   const { repository, clock } = core;
-  const fetchDay = createDayFetcher(core, doors);
+  const fetchDay = createDayFetcher(core, adapters);
   const changedTrips = new Set<Id>();
   const needsByTrip = new Map<Id, Need[]>();
   /** A day stays here until its answer has reached the entries, so that it is not asked for twice. */
@@ -120,7 +120,7 @@ export function createResolver(core: Core, doors: RateDoors) {
       hasSeenAllTrips = false;
       const stops = [
         repository.subscribe(onChange),
-        doors.connectivity.onChanceToRetry(() => {
+        adapters.connectivity.onChanceToRetry(() => {
           restartBackOff();
           attempt();
         }),

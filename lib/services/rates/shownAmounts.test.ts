@@ -41,8 +41,8 @@ test('a budget of exactly the figure shown is not exceeded', async () => {
   const team = await teamAt('JPY', '199.433');
   await team.spend('10', '', null, DOLLARS);
   const budgets = [{ categoryId: 'food', amount: '1994' }];
-  const [{ standing }] = budgetLines([{ id: 'food' }], budgets, await team.read(totalsByCategory));
-  expect(standing).toMatchObject({ remaining: '0', isOver: false });
+  const [{ status }] = budgetLines([{ id: 'food' }], budgets, await team.read(totalsByCategory));
+  expect(status).toMatchObject({ remaining: '0', isOver: false });
 });
 
 test('an expense of ₩13,282.50 has one figure in the statement, the fund and the book', async () => {

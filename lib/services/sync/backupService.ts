@@ -4,20 +4,20 @@ import type { createVoiceService } from '@/lib/services/voice/voiceService';
 import { endRestore } from '@/lib/storage/queries/syncState';
 import { requireTrip } from '@/lib/storage/queries/trips';
 import type { Id } from '@/types/basics';
-import type { ShareDoor } from '@/types/doors';
-import type { PhotoFiles } from '@/types/photoDoors';
+import type { ShareAdapter } from '@/types/adapters';
+import type { PhotoFiles } from '@/types/photoAdapters';
 import type { FilePicker, Restored, RestoreGuide } from '@/types/sync';
 
 interface BackupParts {
   filePicker: FilePicker;
   photoFiles: PhotoFiles;
-  share: ShareDoor;
+  share: ShareAdapter;
   voice: Pick<ReturnType<typeof createVoiceService>, 'waiting' | 'reopen'>;
 }
 
 type WriteZip = (append: (piece: Uint8Array) => void) => Promise<{ photosLeftOut: number }>;
 
-async function shareZip(share: ShareDoor, name: string, write: WriteZip) {
+async function shareZip(share: ShareAdapter, name: string, write: WriteZip) {
   let outcome = { photosLeftOut: 0 };
   await share.shareFile({
     name,

@@ -114,7 +114,7 @@ test('a new phone gets everything and uploads nothing, and an emptied iCloud del
   await settle(cloud, [newPhone]);
   expect([await newPhone.contents(), cloud.writes]).toEqual([before, writes]);
 
-  const folder = await newPhone.replica.door.open();
+  const folder = await newPhone.replica.adapter.open();
   for (const name of [...cloud.server.keys()]) await folder.remove(name);
   cloud.flush();
   expect(await meet()).toEqual(before);

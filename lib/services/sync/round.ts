@@ -1,7 +1,7 @@
 import { formatCloudName, lengthOf, parseCloudName, type CloudName } from '@/lib/domain/sync/cloudNames';
 import { BadFile, SYNC_LIMITS } from '@/lib/domain/sync/faults';
 import type { Core } from '@/lib/services/core';
-import type { PhotoFiles } from '@/types/photoDoors';
+import type { PhotoFiles } from '@/types/photoAdapters';
 import type { AccountFolder, CloudEntry, FileFault, SetAsideFile, TransferProblem } from '@/types/sync';
 import { messageOf } from '@/lib/domain/errors';
 import { fingerprintOf } from './packing';

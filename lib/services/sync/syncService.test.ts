@@ -45,7 +45,7 @@ test('a full account, a failure and a signed-out account each say so', async () 
   cloud.flush();
   await phone.sync.syncNow();
   expect((await shown(phone)).title).toBe('iCloud storage is full');
-  vi.spyOn(phone.replica.door, 'open').mockRejectedValueOnce(new Error('The folder is locked.'));
+  vi.spyOn(phone.replica.adapter, 'open').mockRejectedValueOnce(new Error('The folder is locked.'));
   await phone.sync.syncNow();
   expect(await shown(phone)).toMatchObject({ title: 'Sync failed', detail: expect.stringContaining('is locked') });
   phone.replica.account = null;
@@ -107,7 +107,7 @@ test("files that are not the app's are left alone, and no name in iCloud becomes
 test('a burst of saves does no sync work, and one snapshot follows it', async () => {
   const { cloud, phone, trip } = await twoDevices();
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
-  const open = vi.spyOn(phone.replica.door, 'open');
+  const open = vi.spyOn(phone.replica.adapter, 'open');
   const { writes } = cloud;
   const stop = phone.sync.start();
   for (let count = 0; count < 10; count++) {

@@ -1,5 +1,5 @@
 import { stepHold, type Hold, type HoldEffect, type HoldEvent, type HoldOutcome } from '@/lib/domain/hold/hold';
-import type { SpeechDoor, SpeechHints } from '@/types/speech';
+import type { SpeechAdapter, SpeechHints } from '@/types/speech';
 
 interface HoldListener {
   hints(): SpeechHints;
@@ -9,7 +9,7 @@ interface HoldListener {
 }
 
 /** Runs the hold's state machine against a recogniser and a timer. Returns the way to send it events. */
-export function runHolds(speech: SpeechDoor, listener: HoldListener): (event: HoldEvent) => void {
+export function runHolds(speech: SpeechAdapter, listener: HoldListener): (event: HoldEvent) => void {
   let hold: Hold | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 

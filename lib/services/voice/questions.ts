@@ -94,14 +94,14 @@ async function left(
   const budgets = await ledger.list('budgets', id);
   const lines = budgetLines(categories, budgets, await totalsByCategory(ledger, id), home);
   const line = lines.find(({ category }) => category.id === categoryId);
-  const budget = line ? line.standing?.budget : tripBudget(categories, budgets, home);
+  const budget = line ? line.status?.budget : tripBudget(categories, budgets, home);
   const total = await totalWithin(ledger, id, categoryId, null);
   const scope = line ? line.category.name : 'the trip';
   const used = `${formatMoney(total.converted, home)} spent`;
   if (!budget) return answer(`No budget for ${scope}`, [used, formatUnconverted(total, home)], opens);
   const over = line
     ? []
-    : lines.filter(({ standing }) => standing?.isOver).map(({ category }) => `${category.name} is over`);
+    : lines.filter(({ status }) => status?.isOver).map(({ category }) => `${category.name} is over`);
   const details = [
     `${used} of ${formatMoney(budget, home)}`,
     daily && `${leftOrOver(daily.left, home)} today`,

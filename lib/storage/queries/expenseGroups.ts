@@ -1,5 +1,5 @@
 import type { ExpenseGroup } from '@/lib/domain/settlement/spending';
-import { FINE_PER_THOUSANDTH } from '@/lib/domain/settlement/units';
+import { EXACT_PER_THOUSANDTH } from '@/lib/domain/settlement/units';
 import type { Id } from '@/types/basics';
 import type { Shares } from '@/types/people';
 import { shownAmountOf, signed } from '../migrations/second/shownAmounts';
@@ -7,9 +7,9 @@ import type { Reader } from '../reader';
 
 type GroupRow = [payerId: Id | null, shares: Shares, count: number, sum: string | null];
 
-function fineSum(sum: string) {
+function exactSum(sum: string) {
   const [units = 0, thousandths = 0] = sum.split(':');
-  return (BigInt(units) * 1000n + BigInt(thousandths)) * FINE_PER_THOUSANDTH;
+  return (BigInt(units) * 1000n + BigInt(thousandths)) * EXACT_PER_THOUSANDTH;
 }
 
 /** They travel as one string, because rows cross slowly from the database's thread. */
@@ -25,7 +25,7 @@ async function groupsIn(source: string, ledger: Reader, tripId: Id): Promise<Exp
     payerId,
     shares,
     count,
-    amount: sum === null ? null : fineSum(sum),
+    amount: sum === null ? null : exactSum(sum),
   }));
 }
 

@@ -23,7 +23,7 @@ export interface OutgoingFile {
 }
 
 /** The system's share sheet. Call it only after the app's own sheet has closed. */
-export interface ShareDoor {
+export interface ShareAdapter {
   shareFile(file: OutgoingFile): Promise<void>;
   /** A browser with no share sheet copies the text instead. */
   shareText(text: string): Promise<'shared' | 'copied'>;
@@ -35,7 +35,7 @@ export interface Connectivity {
   onChanceToRetry(listener: () => void): () => void;
 }
 
-export interface StorageDoor {
+export interface StorageAdapter {
   /** Resolves once this copy of the app alone uses the data. A second browser tab waits here, and is told so. */
   claim(onWaiting: () => void): Promise<void>;
   /** False where the platform may clear the app's data without being asked. */

@@ -26,7 +26,7 @@ test('dollars bought at 1,380 won, put into the fund and all spent in cash, leav
   expect(fund).toMatchObject({ moneyIn: '4968000', spent: '4968000', left: '0' });
 });
 
-test('an empty envelope reads zero and nobody owes it, however its expenses round', async () => {
+test('an empty purse reads zero and nobody owes it, however its expenses round', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(fc.integer({ min: 1, max: 150 }), { minLength: 5, maxLength: 40 }), async (parts) => {
       const amounts = [...parts, parts.reduce((left, part) => left - part, 6660)].map(String);

@@ -29,7 +29,7 @@ export interface PhotoPicker {
 
 export type LocationPermission = 'granted' | 'denied' | 'unasked';
 
-export interface LocationDoor {
+export interface LocationAdapter {
   permission(): Promise<LocationPermission>;
   /** Shows the system's question, where the system still allows one. */
   ask(): Promise<LocationPermission>;
