@@ -48,6 +48,12 @@ test('the bias does not explain a number away', () => {
   expect(texts.filter((text) => !text.includes('eight'))).toEqual([]);
 });
 
+test('an offensive guess is never written', () => {
+  const texts = transcriptsOf('EUR', 'tram three fucks cash').map(({ text }) => text);
+  expect(texts).toContain('tram three unclear cash');
+  expect(texts.join()).not.toContain('fuck');
+});
+
 test('a number that has lost its first word is asked for', () => {
   const askedOf = (heard) => parseSpeech(transcriptsOf('INR', heard), tripIn('INR')).ask;
   expect(askedOf('hotel fruit thousand rupees cash')).toContain('amount');

@@ -1,5 +1,7 @@
 import type { Transcript } from '@/types/speech';
 import type { Found, Spelling } from './beamSearch';
+import { CLASS } from './lexicon';
+import type { Word } from './phrasing';
 import { isNumber, withConfidences, withSounds } from './wordConfidence';
 
 // Scores are in natural logarithms. docs/recogniser.md says how these constants were chosen.
@@ -21,6 +23,12 @@ const MAY_BE_NOISE = -2.5;
 /** A difference in score says less, the worse the best score is. */
 const SPREAD = { least: 2, growth: 0.14 };
 
+/** The acoustic model's guesses for "beach" or "ten euros", which nobody should find in their ledger. */
+const OFFENSIVE = /^(negroe?s$|nigg|bitch|fuck|shit(s|ty)?$|cunt|whore|slut|fags?$|faggot)/i;
+
+const masked = (word: Word): Word =>
+  word.wordClass === CLASS.unknown && OFFENSIVE.test(word.text) ? { ...word, text: 'unclear' } : word;
+
 const forLength = ({ sentence, letter }: typeof OVERRULED, { length }: Spelling) => sentence + letter * length;
 
 function readingsOf(spelling: Spelling, unbiased: Spelling) {
@@ -29,7 +37,7 @@ function readingsOf(spelling: Spelling, unbiased: Spelling) {
   const relief = spelling === unbiased ? Math.max(0, forLength(WORST_BIAS, spelling) - biasOf(readings[0]?.score)) : 0;
   const astray = COST_A_LETTER * Math.max(0, Math.abs(spelling.length - unbiased.length) - SLACK_LETTERS);
   return readings.map((reading) => {
-    const words = withSounds(reading.words, spelling);
+    const words = withSounds(reading.words.map(masked), spelling);
     // Numbers fit anywhere, so the word model would make them up. Their sound counts twice.
     const numbers = words.filter(isNumber).reduce((sum, { sound }) => sum + sound, 0);
     return { spelling, words, score: spelling.sound + numbers + biasOf(reading.score) + relief - astray };
