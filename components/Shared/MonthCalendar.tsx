@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import { BAR_TEXT_SCALE, RADIUS, SIZE } from '@/lib/constants/theme';
 import { shiftByMonths, formatDay, formatMonth } from '@/lib/domain/days';
-import { themedStyles, useTheme } from '@/lib/hooks/shared/useTheme';
+import { themedStyles } from '@/lib/hooks/shared/useTheme';
 import { useToday } from '@/lib/hooks/shared/useToday';
 import type { Day } from '@/types/basics';
 import { AppText } from './AppText';
@@ -29,7 +29,6 @@ const NoHeader = () => null;
 // The library's own header and days lack names for a screen reader and are too small for a thumb.
 export function MonthCalendar({ start, end, near, earliest, eventsOn, onPick }: Props) {
   const styles = useStyles();
-  const { surface } = useTheme();
   const today = useToday();
   const id = useId();
   const [month, setMonth] = useState(start ?? near ?? today);
@@ -87,7 +86,8 @@ export function MonthCalendar({ start, end, near, earliest, eventsOn, onPick }: 
         customHeader={NoHeader}
         dayComponent={renderDay}
         style={styles.grid}
-        theme={{ calendarBackground: surface, weekVerticalMargin: 1 }}
+        // The library reads its theme once, so a colour would outlast a change of appearance.
+        theme={{ calendarBackground: 'transparent', weekVerticalMargin: 1 }}
       />
     </View>
   );
