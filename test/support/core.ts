@@ -2,23 +2,38 @@ import Sqlite from 'better-sqlite3';
 import { momentAt, momentOn, offsetInZone } from '@/lib/domain/days';
 import { createExpenseService } from '@/lib/services/expenses/expenseService';
 import { createTripService } from '@/lib/services/trips/tripService';
+import { migrate } from '@/lib/storage/migrations/migrate';
 import { openRepository } from '@/lib/storage/repository';
+import type { SqlValue } from '@/types/database';
+import type { ExpenseInput } from '@/types/expense';
 
 export const TODAY = '2026-06-10';
 
-/** The app's `Database` on real SQLite, in memory unless given a file. */
-export function openTestDatabase(file = ':memory:') {
+/** The app's `Database` on real SQLite, in a file or else in memory, where it may start from a file's bytes. */
+export function openTestDatabase(file: string | Buffer = ':memory:') {
   const connection = new Sqlite(file);
   return {
     connection,
-    exec: async (sql) => void connection.exec(sql),
-    async query(sql, params = []) {
+    exec: async (sql: string) => void connection.exec(sql),
+    async query<Row>(sql: string, params: SqlValue[] = []) {
       const statement = connection.prepare(sql);
-      if (statement.reader) return statement.all(...params);
+      if (statement.reader) return statement.all(...params) as Row[];
       statement.run(...params);
       return [];
     },
   };
+}
+
+export type TestDatabase = ReturnType<typeof openTestDatabase>;
+
+let migrated: Buffer | undefined;
+
+/** The bytes of a new ledger. Migrating one for each would take half of the time of tests that open hundreds. */
+export async function emptyLedger() {
+  if (migrated) return migrated;
+  const database = openTestDatabase();
+  await migrate(database);
+  return (migrated = database.connection.serialize());
 }
 
 /** Moves on a millisecond at each reading, so that entries have an order. */
@@ -31,7 +46,7 @@ export function createTestClock(start = `${TODAY}T12:00:00.000Z`, startZone = 'U
       return momentAt(date.toISOString(), zone === 'UTC' ? 0 : offsetInZone(date, zone));
     },
     timeZone: () => zone,
-    set(instant, newZone = zone) {
+    set(instant: string, newZone = zone) {
       time = Date.parse(instant);
       zone = newZone;
     },
@@ -41,24 +56,34 @@ export function createTestClock(start = `${TODAY}T12:00:00.000Z`, startZone = 'U
 export function createTestSettings() {
   const values = new Map();
   return {
-    get: async (key) => JSON.parse(values.get(key) ?? 'null'),
-    set: async (key, value) => void values.set(key, JSON.stringify(value)),
+    get: async (key: string) => JSON.parse(values.get(key) ?? 'null'),
+    set: async (key: string, value: unknown) => void values.set(key, JSON.stringify(value)),
   };
 }
 
 let idCount = 0;
 
+export interface TestSetup {
+  database?: TestDatabase;
+  clock?: ReturnType<typeof createTestClock>;
+  settings?: ReturnType<typeof createTestSettings>;
+  newId?: () => string;
+}
+
 /** The services' `Core`, with the trip and expense services beside it. */
 export async function createTestCore({
-  database = openTestDatabase(),
+  database,
   clock = createTestClock(),
   settings = createTestSettings(),
   newId = () => `id${String(++idCount).padStart(8, '0')}`,
-} = {}) {
+}: TestSetup = {}) {
+  database ??= openTestDatabase(await emptyLedger());
   const repository = await openRepository(database, { now: () => clock.now().occurredAt, newId });
   const core = { database, repository, clock, newId, settings };
   return { ...core, trips: createTripService(core), expenses: createExpenseService(core) };
 }
+
+export type TestCore = Awaited<ReturnType<typeof createTestCore>>;
 
 export const tripInput = (changes = {}) => ({
   name: 'Lisbon',
@@ -68,7 +93,7 @@ export const tripInput = (changes = {}) => ({
   ...changes,
 });
 
-export const expenseInput = ({ day = TODAY, ...changes } = {}) => ({
+export const expenseInput = ({ day = TODAY, ...changes }: Partial<ExpenseInput> = {}): ExpenseInput => ({
   item: 'Lunch',
   note: '',
   amount: '15',

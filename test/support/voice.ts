@@ -4,12 +4,15 @@ import { createHandoverService } from '@/lib/services/people/handoverService';
 import { createExchanges } from '@/lib/services/rates/exchanges';
 import { createVoiceService } from '@/lib/services/voice/voiceService';
 import { expensesToRefund } from '@/lib/storage/queries/voice';
-import { createTestClock, createTestCore, TODAY, tripInput } from './core';
+import type { Kind } from '@/lib/storage/records';
+import type { Answers, Reply, Unfinished } from '@/types/entry';
+import type { Utterance } from '@/types/speech';
+import { createTestClock, createTestCore, TODAY, tripInput, type TestCore } from './core';
 
 const NOON = `${TODAY}T12:00:00.000Z`;
 
 /** With the real services behind it, and a rate provider that is never reached. */
-export const createTestVoice = (core) =>
+export const createTestVoice = (core: TestCore) =>
   createVoiceService(core, {
     expenses: core.expenses,
     handovers: createHandoverService(core),
@@ -31,7 +34,7 @@ export async function setUpVoice({ zone = 'UTC', people = [], habits = {}, ...in
   await core.repository.write((ledger) => ledger.put('people', team));
   await core.trips.edit(trip.id, habits);
   const voice = createTestVoice(core);
-  const replies = [];
+  const replies: Reply[] = [];
   voice.onReply((_, reply) => replies.push(reply));
   const saved = () => core.repository.read((ledger) => expensesToRefund(ledger, trip.id));
   return {
@@ -41,19 +44,19 @@ export async function setUpVoice({ zone = 'UTC', people = [], habits = {}, ...in
     saved,
     prices: async () => (await saved()).map(({ amount, currency }) => `${amount} ${currency}`).sort(),
     /** The waiting entry, or null when the sentence was saved. */
-    async say(said) {
-      const unfinished = await voice.log(trip.id, said);
+    async say(said: string | Utterance) {
+      const unfinished = (await voice.log(trip.id, said)) as Unfinished | null;
       return unfinished && voice.waiting.find(unfinished.entryId);
     },
     replies,
     /** The card that a sentence leaves. */
-    async tell(said) {
+    async tell(said: string | Utterance) {
       const count = replies.length;
       await voice.log(trip.id, said);
       return replies[count];
     },
-    list: (kind) => core.repository.read((ledger) => ledger.list(kind, trip.id)),
-    async answer({ id }, changes = {}) {
+    list: (kind: Kind) => core.repository.read((ledger) => ledger.list(kind, trip.id)),
+    async answer({ id }: { id: string }, changes: Partial<Answers> = {}) {
       await voice.waiting.revise(id, (entry) => withAnswers(entry, changes));
       await voice.save(id);
     },

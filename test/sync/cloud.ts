@@ -1,37 +1,53 @@
+import type { AccountFolder, CloudFolder, TransferProblem } from '@/types/sync';
+
+/** One device's copy of the folder. */
+export interface Replica {
+  files: Map<string, { bytes?: Uint8Array | null; isUploaded: boolean; problem?: TransferProblem }>;
+  transfers: { name: string; run(): unknown }[];
+  isOnline: boolean;
+  account: string | null;
+  adapter: CloudFolder;
+  notice(name: string): void;
+  transfer(index?: number): void;
+  truncate(name: string): void;
+}
+
+export type Cloud = ReturnType<typeof createCloud>;
+
 /**
  * A stand-in for iCloud, written from Apple's documentation. Each device has its own copy of the folder, and
  * nothing moves between a copy and the server until a test moves it.
  */
 export function createCloud() {
-  const server = new Map();
-  const everStored = [];
-  const replicas = [];
+  const server = new Map<string, Uint8Array>();
+  const everStored: [string, Uint8Array][] = [];
+  const replicas: Replica[] = [];
   const cloud = { server, isFull: false, writes: 0, connect, flush, put, repeat, damage };
 
-  function announce(name) {
+  function announce(name: string) {
     for (const replica of replicas) replica.transfers.push({ name, run: () => replica.notice(name) });
   }
 
-  function put(name, bytes) {
+  function put(name: string, bytes: Uint8Array) {
     server.set(name, bytes);
     everStored.push([name, bytes]);
     announce(name);
   }
 
   /** Brings back a file that was there once. */
-  function repeat(pick) {
+  function repeat(pick: <Item>(items: Item[]) => Item) {
     if (everStored.length > 0) put(...pick(everStored));
   }
 
   /** Spoils the server's file for good. */
-  function damage(name, spoil) {
-    server.set(name, spoil(server.get(name)));
+  function damage(name: string, spoil: (bytes: Uint8Array) => Uint8Array) {
+    server.set(name, spoil(server.get(name)!));
     announce(name);
   }
 
   function connect() {
-    const files = new Map();
-    const replica = {
+    const files: Replica['files'] = new Map();
+    const replica: Replica = {
       files,
       transfers: [],
       isOnline: true,
@@ -47,7 +63,7 @@ export function createCloud() {
       transfer(index = 0) {
         if (!replica.isOnline || index >= replica.transfers.length) return;
         const [next] = replica.transfers.splice(index, 1);
-        if (next.run() === 'later') replica.transfers.push(next);
+        if (next?.run() === 'later') replica.transfers.push(next);
       },
 
       /** Cuts this device's copy short until the download is finished. */
@@ -60,11 +76,11 @@ export function createCloud() {
 
       adapter: {
         isSupported: true,
-        open: async () => replica.account && { account: replica.account, ...folder },
+        open: async () => (replica.account ? { account: replica.account, ...folder } : null),
       },
     };
 
-    function upload(name) {
+    function upload(name: string) {
       const file = files.get(name);
       if (!file) return;
       if (cloud.isFull) {
@@ -72,10 +88,10 @@ export function createCloud() {
         return 'later';
       }
       files.set(name, { bytes: file.bytes, isUploaded: true });
-      put(name, file.bytes);
+      put(name, file.bytes!);
     }
 
-    const folder = {
+    const folder: Omit<AccountFolder, 'account'> = {
       list: async () => ({
         isComplete: true,
         entries: [...files].map(([name, { bytes, isUploaded, problem = null }]) => ({
@@ -86,12 +102,13 @@ export function createCloud() {
         })),
       }),
       async download(name) {
-        const run = () => void (files.has(name) && server.has(name) && (files.get(name).bytes = server.get(name)));
+        const run = () => void (files.has(name) && server.has(name) && (files.get(name)!.bytes = server.get(name)));
         replica.transfers.push({ name, run });
       },
       async read(name) {
-        if (!files.get(name)?.bytes) throw new Error('The file does not exist.');
-        return files.get(name).bytes;
+        const bytes = files.get(name)?.bytes;
+        if (!bytes) throw new Error('The file does not exist.');
+        return bytes;
       },
       async write(name, bytes) {
         if (everStored.some(([stored]) => stored === name)) throw new Error(`A second writer of ${name}`);

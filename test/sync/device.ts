@@ -6,24 +6,35 @@ import { createPeopleService } from '@/lib/services/people/peopleService';
 import { sweepPhotoFiles, withPhotoFiles } from '@/lib/services/photos/photoFolder';
 import { createBackupService } from '@/lib/services/sync/backupService';
 import { createSyncService } from '@/lib/services/sync/syncService';
-import { KINDS } from '@/lib/storage/records';
-import { createTestCore, tripInput } from '@/test/support/core';
+import { KINDS, type Kind } from '@/lib/storage/records';
+import { createTestCore, tripInput, type TestCore, type TestSetup } from '@/test/support/core';
 import { createTestPhotoFiles } from '@/test/support/photoFiles';
 import { createTestVoice } from '@/test/support/voice';
-import { createCloud } from './cloud';
+import type { PickedFile, RestoreChoice, RestoreGuide } from '@/types/sync';
+import { createCloud, type Cloud, type Replica } from './cloud';
 
-export const photoBytes = (id) => new Uint8Array(Buffer.from(`picture ${id}`));
+export const photoBytes = (id: string) => new Uint8Array(Buffer.from(`picture ${id}`));
 
-export const pickedFile = (bytes) => ({
+export const pickedFile = (bytes: Uint8Array): PickedFile => ({
   size: bytes.length,
   read: async (offset, length) => bytes.subarray(offset, offset + length),
   close() {},
 });
 
+interface DeviceSetup extends TestSetup {
+  photoFiles?: ReturnType<typeof createTestPhotoFiles>;
+  forSync?: (core: TestCore) => TestCore;
+}
+
+function expectNoChoices(choices: RestoreChoice[]): RestoreChoice[] {
+  assert.deepEqual(choices, []);
+  return [];
+}
+
 /** The real services over real SQLite, with this replica as their iCloud. */
 export async function createDevice(
-  replica?,
-  { photoFiles = createTestPhotoFiles(), forSync = (core) => core, ...setup } = {},
+  replica: Replica = createCloud().connect(),
+  { photoFiles = createTestPhotoFiles(), forSync = (core) => core, ...setup }: DeviceSetup = {},
 ) {
   const core = await createTestCore(setup);
   const { repository, newId } = core;
@@ -33,10 +44,24 @@ export async function createDevice(
   const voice = () => (voiceService ??= createTestVoice(core));
   const connectivity = { isOnline: async () => replica.isOnline, onChanceToRetry: () => () => {} };
 
-  async function fileFrom(write) {
-    const pieces = [];
-    const share = { shareFile: ({ content }) => content((piece) => pieces.push(piece)) };
-    await write(createBackupService(core, { photoFiles, share, voice: voice() }));
+  /** A file that it shares goes to `pieces`. */
+  const backups = (picked: PickedFile | null, pieces: Uint8Array[] = []) =>
+    createBackupService(core, {
+      photoFiles,
+      voice: voice(),
+      filePicker: { pick: async () => picked },
+      share: {
+        async shareFile({ content }) {
+          assert(typeof content === 'function');
+          await content((piece) => pieces.push(piece));
+        },
+        shareText: async () => 'shared',
+      },
+    });
+
+  async function fileFrom(write: (service: ReturnType<typeof backups>) => Promise<unknown>) {
+    const pieces: Uint8Array[] = [];
+    await write(backups(null, pieces));
     return Buffer.concat(pieces);
   }
 
@@ -50,11 +75,11 @@ export async function createDevice(
     lists: createListService(core),
     people: createPeopleService(core),
     handovers: createHandoverService(core),
-    sync: createSyncService(forSync(core), { cloudFolder: replica?.adapter, connectivity, photoFiles }),
-    list: (kind, tripId?) => repository.read((ledger) => ledger.list(kind, tripId)),
+    sync: createSyncService(forSync(core), { cloudFolder: replica.adapter, connectivity, photoFiles }),
+    list: <K extends Kind>(kind: K, tripId?: string) => repository.read((ledger) => ledger.list(kind, tripId)),
     sweep: () => sweepPhotoFiles(folder),
 
-    async addPhoto({ id: expenseId, tripId }, id = newId(), bytes = photoBytes(id)) {
+    async addPhoto({ id: expenseId, tripId }: { id: string; tripId: string }, id = newId(), bytes = photoBytes(id)) {
       const fileName = `${id}.jpg`;
       await withPhotoFiles(folder, [fileName], async () => {
         await photoFiles.write(fileName, bytes);
@@ -68,12 +93,12 @@ export async function createDevice(
     },
 
     backUp: () => fileFrom((service) => service.save()),
-    shareTrip: (tripId) => fileFrom((service) => service.shareTrip(tripId)),
+    shareTrip: (tripId: string) => fileFrom((service) => service.shareTrip(tripId)),
 
     /** `pick` is given the choices, and answers with those to take. */
-    restore(file, pick = (choices) => assert.deepEqual(choices, []), guide = {}) {
-      const filePicker = { pick: async () => (file instanceof Uint8Array ? pickedFile(file) : file) };
-      return createBackupService(core, { photoFiles, filePicker, voice: voice() }).restore({
+    restore(file: Uint8Array | PickedFile | null, pick = expectNoChoices, guide: Partial<RestoreGuide> = {}) {
+      return backups(file instanceof Uint8Array ? pickedFile(file) : file).restore({
+        identify: () => assert.fail('The user was asked who they are'),
         choose: async ({ choices }) => new Set(pick(choices).map(({ key }) => key)),
         onProgress() {},
         isCancelled: () => false,
@@ -84,7 +109,7 @@ export async function createDevice(
     /** Everything that devices must agree on. */
     async contents() {
       await sweepPhotoFiles(folder);
-      const records = {};
+      const records: Partial<Record<Kind, unknown[]>> = {};
       for (const kind of KINDS) records[kind] = await repository.read((ledger) => ledger.find(kind, 'ORDER BY id'));
       const files = [...photoFiles.files].map(([name, bytes]) => [name, Buffer.from(bytes).toString('latin1')]);
       return { ...records, files: Object.fromEntries(files.sort()) };
@@ -92,8 +117,10 @@ export async function createDevice(
   };
 }
 
+export type Device = Awaited<ReturnType<typeof createDevice>>;
+
 /** Syncs over a good connection until nothing moves any more. Gives each device's status. */
-export async function settle(cloud, devices) {
+export async function settle(cloud: Cloud, devices: Device[]) {
   for (let round = 0; round < 25; round++) {
     const statuses = [];
     let isQuiet = true;
@@ -108,7 +135,7 @@ export async function settle(cloud, devices) {
 }
 
 /** All that the server holds, as text. */
-export const cloudText = ({ server }) =>
+export const cloudText = ({ server }: Cloud) =>
   [...server].map(([name, bytes]) => (name.endsWith('.snapshot') ? gunzipSync(bytes) : Buffer.from(bytes))).join('\n');
 
 /** Two devices that share a trip. `meet` syncs them, checks that they agree, and gives what they hold. */

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { createTestClock, createTestSettings, openTestDatabase } from '@/test/support/core';
+import { createTestClock, createTestSettings, emptyLedger, openTestDatabase } from '@/test/support/core';
 import { createTestPhotoFiles } from '@/test/support/photoFiles';
 import { createHistory, markPaidOnBoth, userActions } from './actions';
 import { createCloud } from './cloud';
@@ -13,7 +13,7 @@ const CLOCKS = ['1999-01-01', '2026-06-09', '2026-06-10', '2026-06-10', '2026-06
 class Crash extends Error {}
 
 /** Preparing statements would take most of the simulation's time. */
-function openDatabase(image?) {
+function openDatabase(image) {
   const database = openTestDatabase(image);
   database.connection.pragma('temp_store = MEMORY');
   const prepare = database.connection.prepare.bind(database.connection);
@@ -53,7 +53,7 @@ export async function simulate(seed) {
   let isStormy = true;
 
   async function createPhone(original?) {
-    const database = openDatabase(original?.database.connection.serialize());
+    const database = openDatabase(original?.database.connection.serialize() ?? (await emptyLedger()));
     const photoFiles = createTestPhotoFiles();
     original?.photoFiles.files.forEach((bytes, name) => photoFiles.files.set(name, bytes));
     const [replica, settings, clock] = [cloud.connect(), createTestSettings(), createTestClock()];
