@@ -56,8 +56,11 @@ test.each([
         if (!going?.people) await mendLinks(ledger, kind, records, going);
       });
     },
+    121,
   ],
-])('the simulation catches a merge that %s', async (_, complaint, breakMerge) => {
+])('the simulation catches a merge that %s', async (_, complaint, breakMerge, firstSeed = 1) => {
   breakMerge();
-  await expect(simulateMany(200)).rejects.toThrow(complaint);
+  // All 200 histories, beginning with one that is known to catch a rare fault.
+  const histories = simulateMany(201 - firstSeed, firstSeed).then(() => simulateMany(firstSeed - 1));
+  await expect(histories).rejects.toThrow(complaint);
 });

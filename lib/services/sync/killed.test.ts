@@ -2,13 +2,23 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
+import { buildSync } from 'esbuild';
 import { expect, onTestFinished, test } from 'vitest';
 import { openTestDatabase } from '@/test/support/core';
 import { createRandom } from '@/test/sync/random';
 
-async function runUntilKilled(file, seed) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'test/sync/killedWriter.ts', file, String(seed)], {
+/** One file, since compiling the services again for each run would take most of the time. */
+function bundleWriter(folder) {
+  const outfile = join(folder, 'writer.cjs');
+  const entryPoints = ['test/sync/killedWriter.ts'];
+  buildSync({ entryPoints, outfile, bundle: true, platform: 'node', external: ['better-sqlite3'] });
+  return outfile;
+}
+
+async function runUntilKilled(writer, file, seed) {
+  const child = spawn(process.execPath, [writer, file, String(seed)], {
+    env: { ...process.env, NODE_PATH: resolve('node_modules') },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   let output = '';
@@ -32,11 +42,12 @@ test('killed at random points, the ledger reopens with every acknowledged write 
   const folder = mkdtempSync(join(tmpdir(), 'ledger-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   const file = join(folder, 'ledger.db');
+  const writer = bundleWriter(folder);
   let stored = {};
   let cutShort = 0;
 
   for (let seed = 0; seed < 20; seed++) {
-    const lines = await runUntilKilled(file, seed);
+    const lines = await runUntilKilled(writer, file, seed);
     const acknowledged = lines.filter(([stage]) => stage === 'done').reduce(after, stored);
     const unfinished = lines.slice(-1).filter(([stage]) => stage === 'began');
     cutShort += unfinished.length;
