@@ -55,7 +55,7 @@ export const NAMED_DAYS = {
   weekdays: 'friday, saturday, sunday',
   things:
     'school, service, mass, prayers, roast, special, market, offering, brunch, paper, newspaper, flea market, farmers market, clothes',
-  places: 'island, street, avenue, road, square, bridge, park, plaza, beach, bay, night market, walking street',
+  places: 'island, street, avenue, road, square, bridge, park, plaza, beach, bay, mosque, night market, walking street',
   after: 'at, ruby, tgi, black, good, cyber, easter, palm, ash, taco, ice cream, fudge, chocolate, caramel',
 };
 

@@ -10,7 +10,7 @@ const FEE = '(fees?, commission, surcharge, charges?)';
 export const EXCHANGE = {
   withdrawal: `withdrew, withdrawn, withdrawal(?! ${FEE}), withdraw, drew ${SOME}SUM, (took, taken, (me, to, could) take, got, drew, drawn, pulled, cashed, lifted) (some )?(cash , money )?out ${SOME}SUM,
     (took, taken, got, to get, drew, pulled) ${SOME}SUM (in )?(cash )?out(?! of (FUND, my (own )?pocket, pocket)), (took, got, pulled, drew) (out (some , more )?(cash, money), (some , more )?(cash, money) out),
-    (took, got, pulled, grabbed, lifted) ${SOME}SUM ${upTo(2)}(from, at, out of) ${upTo(3)}(${MACHINE}, machine, bank, teller), cash ?out SUM, ^cash ?out (at, from), (cash, with) SUM from ${upTo(2)}${MACHINE}, (got, took) (some )?(cash, money) from ${upTo(2)}bank, SUM (from, out of) the machine, machine SUM out, cash advance(?! ${FEE}),
+    (took, got, pulled, grabbed, lifted) ${SOME}SUM ${upTo(2)}(from, at, out of) ${upTo(3)}(${MACHINE}, machine, bank, teller), cash ?out SUM, ^cash ?out (at, from), (cash, with) SUM from ${upTo(2)}${MACHINE}, (got, took) (some )?(cash, money) from ${upTo(2)}bank, SUM (from, out of) the machine, machine SUM out, cash (at, from) ${upTo(3)}${MACHINE} SUM, cash advance(?! ${FEE}),
     ${START}(DAY )?(${WE} )?(just )?(hit , been to , did , cash out from , cash out at , used , went to , stopped at , at , from , cash from , got cash from , got cash at )?(the , an )?${upTo(1)}${MACHINE}(?! (${FEE}, charged, withdrawal ${FEE}, took, ate, cost, was, is, didn't, wouldn't, had)),
     ${START}${upTo(3)}SUM (cash )?(from, out of, out) ${upTo(2)}${MACHINE}(?! ${FEE}), ${START}SUM (cash )?(from , at , out of )?${upTo(2)}${MACHINE}(?! ${FEE})`,
   /** Out of the fund's own cash, which is money handed over. */
@@ -31,6 +31,6 @@ export const EXCHANGE = {
   gotBefore: `(got, get, received, bought, purchased, collected, picked up, (${CHANGER}, he, she, they, bank, guy) gave, (gave, handed, got, bought, gets) (me, us), became, (came, walked) (away, out) with, ended up with) (back , about , only , just )*$`,
   gaveBefore: `(gave ${upTo(3)}, paid ${upTo(3)}, handed over , cost (me , us )?, shows (as )?, debited (me )?, using )$`,
   rateBefore: `(at, @, rate( (of, was, is))?) $`,
-  purchase: `(put, paid for, spent ${upTo(2)}on) ${upTo(3)}(on, by, with) (the , my )?(card, visa), from ${upTo(2)}church`,
+  purchase: `(put, paid for, spent ${upTo(2)}on) ${upTo(3)}(on, by, with) (the , my )?(card, visa), from ${upTo(2)}church, got SUM back from`,
   own: 'my own, own money, personal, for myself, for me',
 };

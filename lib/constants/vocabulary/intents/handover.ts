@@ -18,6 +18,8 @@ export const HANDOVER = {
   gaveBack: `gave me (back SUM, SUM back)$`,
   /** Goes to the fund, though it is not named. */
   toFund: `dues, contributions?, (his, her, their) (trip|team) (fees?, money, payment, deposit)`,
+  /** The verb does not tell who paid: "Ben and I settled up", "settled up with Ben, he gave me 40". */
+  eitherWay: `(settled, squared, evened) .*(he, she, they, NAME) [a-z']+ (me, us) ${upTo(2)}SUM, and (i, NAME) (settled, squared, evened)`,
   forDay: 'for (.* of )?DAY',
   forFund: 'for FUND',
   paidIn:

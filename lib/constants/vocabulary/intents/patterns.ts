@@ -31,12 +31,12 @@ export const NOT: Pattern = `(didn't, don't, doesn't, haven't, hasn't, hadn't, w
 
 /** The money has not moved: it will, it might, or it was only a price. */
 export const UNREAL: Pattern = `(will, (?!that'll)[a-z]+'ll, (going, plan, plans, planning, hope, hoping, expect, expecting, need, needs, have, has, got, wants, about,
-    supposed, promised, offered, agreed, tried, trying, ought) to, gonna, gotta, might, may, must, would, [a-z]+'d, could, should,
+    supposed, promised, offered, agreed, tried, trying, ought) to, gonna, gotta, might, may, (he, she, they, NAME) can, must, would, [a-z]+'d, could, should,
     thinking (of, about), considering) (probably , likely , only , still , just , also , maybe , all , each )*(${MONEY_VERBS}, be, get,
     getting, need, run, come to, take, taking, do, doing, have (been, ${MONEY_VERBS_DONE})),
   (would've, could've) [a-z]+, ${NOT} (even , actually , really , yet , been , have to , let us , let me , end up , going to )*(${MONEY_VERBS},
     ${MONEY_VERBS_DONE}), (almost, nearly) (${MONEY_VERBS_DONE}, got, took), (want, wants, wanted, asking, asked, quoted, quote of,
-    quote is, quote was, offered, demanded, demanding) ${upTo(2)}SUM, (?<!what [a-z]+ )(owes?, owed, owing) ${upTo(3)}SUM, (have, has, got, there's, there is) ${upTo(2)}SUM ${upTo(2)}left, ${START}(if, what if, suppose, imagine)`;
+    quote is, quote was, offered, demanded, demanding) ${upTo(2)}SUM, (?<!what [a-z]+ )(owes?, owed, owing) ${upTo(3)}SUM, (have, has, got, there's, there is) ${upTo(2)}SUM ${upTo(2)}left, whether ${upTo(4)}SUM, ${START}(if, what if, suppose, imagine)`;
 
 /** Beside a sum, these say that it is not the whole story. */
 export const HEDGE: Pattern = `although, though, unless, except, half, third, quarter, double, (?<!(charged, billed) (me , us )?)twice, times, percent, %, minus, either, SUM or, or SUM,

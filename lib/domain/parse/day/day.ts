@@ -1,3 +1,4 @@
+import { CLAUSE_WORDS } from '@/lib/constants/vocabulary/clauses';
 import { DAY_WORDS } from '@/lib/constants/vocabulary/days';
 import { addDays } from '@/lib/domain/days';
 import type { Day } from '@/types/basics';
@@ -52,13 +53,19 @@ export function readDay(roster: Roster): DayReading {
 
   const numbers = sentence.scan((index) => smallAt(sentence, index));
   const [price] = numbers.slice(-1);
-  const asides = clausesOf(sentence).filter(
-    (clause) =>
-      (clause.verb !== null || clause.opinion) &&
-      !sentence.keyword(clause.start) &&
-      !(price && isWithin(price.start, clause)),
+  const clauses = clausesOf(sentence);
+  const priced = clauses.find((clause) => price && isWithin(price.start, clause));
+  const asides = clauses.filter(
+    (clause) => (clause.verb !== null || clause.opinion) && !sentence.keyword(clause.start) && clause !== priced,
   );
-  const isOwn = ({ start }: PastDay) => !asides.some((aside) => isWithin(start, aside));
+  // "My shoes broke yesterday so I bought sandals" dates only what led to the purchase.
+  const isSequel = priced?.opening === 'result' && sentence.at(CLAUSE_WORDS.subject, priced.start + 1) > 0;
+  const leadsUp = ({ start, end }: PastDay) =>
+    isSequel &&
+    start > 0 &&
+    end === priced.start &&
+    sentence.hasContent({ start: priced.start + 3, end: price?.start ?? 0 });
+  const isOwn = (day: PastDay) => !leadsUp(day) && !asides.some((aside) => isWithin(day.start, aside));
   // "Paid today for yesterday's lunch" and "flight on Saturday, booked today" were paid today.
   const isOfPaying = ({ start }: PastDay) =>
     sentence.before(DAY_WORDS.paid, sentence.skipBack(DAY_WORDS.paidObject, start)) > 0;

@@ -114,7 +114,8 @@ function relativeAt(sentence: Sentence, start: number): DayMention | null {
   const span = count && sentence.match(spansAgo(), count.end);
   const ago = count && span ? Math.round(count.value.toNumber() * span.value) : Infinity;
   if (!span || ago > LONGEST_AGO) return null;
-  return { start, end: span.end, value: ago, doubt: span.value > 7 ? 'vague' : undefined };
+  const isRough = span.value > 7 || sentence.word(start - 1) === 'or';
+  return { start, end: span.end, value: ago, doubt: isRough ? 'vague' : undefined };
 }
 
 /** "Sunday school" and "Black Friday", but not "Sunday taxi". */

@@ -107,7 +107,10 @@ export const exchange: IntentReader = {
     const rate = inDollars(got) / inDollars(gave);
     // Travellers mostly sell home money, so buying it has to be said in so many words.
     const mayBeReversed =
-      !!gave && got?.currency === context.homeCurrency && !places.isGotSaid && !outline.says(EXCHANGE.verb);
+      !!gave &&
+      got?.currency === context.homeCurrency &&
+      !places.isGotSaid &&
+      !outline.says(`(${EXCHANGE.verb}) .*SUM`);
     const isOdd =
       mayBeReversed ||
       rate > FARTHEST_RATE ||

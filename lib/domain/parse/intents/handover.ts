@@ -3,7 +3,7 @@ import { UNREAL } from '@/lib/constants/vocabulary/intents/patterns';
 import type { Id } from '@/types/basics';
 import type { Reading } from '@/types/parse';
 import { FUND } from '@/types/people';
-import { doubted, doubtful, sure, unknown } from '../reading';
+import { doubted, doubtful, sure, unique, unknown } from '../reading';
 import { isMember, readEnds, type Ends } from './handoverEnds';
 import type { Evidence, IntentReader } from './intent';
 import type { Outline } from './outline';
@@ -100,7 +100,9 @@ export const handover: IntentReader = {
   read(outline) {
     const { today, homeCurrency: home } = outline.context;
     const ends = readEnds(outline);
-    const from = readGivers(outline, ends);
+    const isEitherWay = outline.says(HANDOVER.eitherWay);
+    const either = unique([ends.to, ends.from].flatMap((end) => end?.ids ?? []));
+    const from = isEitherWay ? unknown(either.map((id) => [id])) : readGivers(outline, ends);
     const { amount, currency } = outline.money();
     // "Ana and Ben gave me 40" may be 40 each.
     const mayBeTotal = (from.value?.length ?? 0) > 1 && !ends.from?.isUnsure && !outline.says(HANDOVER.each);
@@ -114,7 +116,7 @@ export const handover: IntentReader = {
       // "For last night" is what it was for.
       ...(outline.says(HANDOVER.forDay) && { date: doubtful([today, ...outline.when.date.options]) }),
       note: noteOf(outline, ends.from?.kind === 'outside'),
-      handover: { from, to: readTaker(outline, ends) },
+      handover: { from, to: isEitherWay ? unknown(either) : readTaker(outline, ends) },
     };
   },
 };
