@@ -10,7 +10,7 @@ const config: ExpoConfig = {
   name: 'Voice Ledger',
   slug: 'voice-ledger',
   scheme: 'voiceledger',
-  version: '1.0.0',
+  version: '2.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: PAGE,
