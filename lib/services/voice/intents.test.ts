@@ -31,6 +31,11 @@ describe('an expense', () => {
     expect(voice.waiting.all()).toMatchObject([{ asked: ['currency'], heard: { transcript: 'taxi 300 cash' } }]);
   });
 
+  test('after a late refund is still in the money last spent', async () => {
+    const said = ['jacket 8,000 yen card', 'lunch 15 euros card', 'jacket refund 8,000 yen', 'taxi 20 cash'];
+    expect(await (await after(said)).prices()).toContain('20 EUR');
+  });
+
   test('after a withdrawal in the same breath is not lost', async () => {
     const { say, list } = await setUpVoice();
     expect(await say('took out 100 euros and bought lunch for 9 cash')).toMatchObject({

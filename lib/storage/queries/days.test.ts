@@ -163,6 +163,8 @@ test('what is left is also given in the money being spent, until that is left be
   const quotes = { EUR: { rate: '1', date: day(1) }, KRW: { rate: '1000', date: day(1) } };
   await core.repository.write((ledger) => cacheTable(ledger, day(1), quotes, true));
   expect(await leftOn(2)).toMatchObject({ left: '95.56', local: { currency: 'KRW', amount: '95560' } });
+  await spend(2, '100', { currency: 'THB', rate: '0.03', kind: 'refund' });
+  expect((await leftOn(2)).local.currency).toBe('KRW');
 
   await spend(3, '5');
   await spend(4, '5');

@@ -60,7 +60,8 @@ async function inLocalMoney(ledger: Reader, trip: DatedTrip, today: Day, amount:
        GROUP BY currency) AS used
      JOIN expenses AS entry ON entry.rowid = (
        SELECT rowid FROM expenses INDEXED BY expensesByCurrency
-       WHERE tripId = ? AND currency = used.currency AND day = used.day ORDER BY occurredAt DESC LIMIT 1)
+       WHERE tripId = ? AND currency = used.currency AND day = used.day AND kind = 'expense'
+       ORDER BY occurredAt DESC LIMIT 1)
      ORDER BY occurredAt DESC, entry.rowid DESC`,
     [trip.id, home, trip.id, trip.startDate, today, trip.id],
   );

@@ -92,7 +92,7 @@ export async function recentChoices(ledger: Reader, tripId: Id, now: Instant): P
     `SELECT used.currency, latest.paymentMethodId
      FROM (SELECT DISTINCT currency FROM expenseTotals WHERE tripId = ?) AS used
      LEFT JOIN expenses AS latest ON latest.rowid = (
-       SELECT rowid FROM expenses WHERE tripId = ? AND currency = used.currency AND occurredAt <= ?
+       SELECT rowid FROM expenses WHERE tripId = ? AND currency = used.currency AND kind = 'expense' AND occurredAt <= ?
        ORDER BY occurredAt DESC LIMIT 1)
      ORDER BY latest.occurredAt DESC, latest.rowid DESC`,
     [tripId, tripId, now],

@@ -10,9 +10,10 @@ const REFUND_SEARCH = 500;
 /** The currency of each recent day's last expense: one index look-up a day, however many expenses there are. */
 export async function lastCurrencyByDay(ledger: Reader, tripId: Id, today: Day): Promise<Record<Day, CurrencyCode>> {
   const rows = await ledger.select<{ day: Day; currency: CurrencyCode }>(
-    `SELECT day, (SELECT currency FROM expenses WHERE tripId = ? AND day = days.day
+    `SELECT day, (SELECT currency FROM expenses WHERE tripId = ? AND day = days.day AND kind = 'expense'
        ORDER BY occurredAt DESC LIMIT 1) AS currency
-     FROM (SELECT DISTINCT day FROM expenseTotals WHERE tripId = ? AND day <= ? ORDER BY day DESC LIMIT ${DAYS_BACK}) AS days`,
+     FROM (SELECT DISTINCT day FROM expenseTotals WHERE tripId = ? AND day <= ? ORDER BY day DESC LIMIT ${DAYS_BACK}) AS days
+     WHERE currency IS NOT NULL`,
     [tripId, tripId, today],
   );
   return Object.fromEntries(rows.map(({ day, currency }) => [day, currency]));
