@@ -26,6 +26,8 @@ export const HANDOVER = {
     'contributed, (chipped, kicked, pitched, paid, put, handed, turned, threw) (SUM in$, SUM in DAY, in (his , her , their , my , another )?SUM)',
   gift: 'donations?, donated, gifts?, gifted, grant, sponsorship, offering, support, raised',
   donor: DONOR,
+  /** Not the team's Grace: "Grace Community Church". */
+  namedDonor: 'NAME (community , bible , baptist , methodist , lutheran , presbyterian )?(church, chapel, fellowship)',
   /** A gift that came in, and not one that was made. */
   giftReceived: `(donation, gift, grant, sponsorship, offering, support, check, cheque) ${upTo(4)}from ${upTo(3)}(${DONOR})(?! (shop, store, stall, market, gift shop)),
     (received, got) SUM ${upTo(2)}from ${upTo(2)}(${DONOR})$, raised SUM, (received, got) ${upTo(3)}(donation, grant, sponsorship), received ${upTo(3)}gift, (donation, gift, grant, ${DONOR}) ${upTo(3)}came in,

@@ -107,7 +107,7 @@ export const handover: IntentReader = {
     // "Ana and Ben gave me 40" may be 40 each.
     const mayBeTotal = (from.value?.length ?? 0) > 1 && !ends.from?.isUnsure && !outline.says(HANDOVER.each);
     // Dues and gifts are mostly in home money, whatever was last spent.
-    const isUnspoken = outline.sums.some((place) => !outline.slots[place]?.price?.currency);
+    const isUnspoken = amount.value === null || outline.sums.some((place) => !outline.slots[place]?.price?.currency);
     const mayBeHome =
       isUnspoken && currency.value !== home && (ends.from?.kind === 'outside' || outline.says(HANDOVER.toFund));
     return {

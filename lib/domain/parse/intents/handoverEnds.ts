@@ -40,7 +40,7 @@ function oneAt(outline: Outline, start: number): Party | null {
   const opens = (pattern: Pattern) => outline.find(`^(${pattern})`, start);
   const isPossessive = slot.word.endsWith("'s") && !opens(`NAME's ${HANDOVER.possessed}`);
   if (slot.ids)
-    return isPossessive
+    return isPossessive || opens(HANDOVER.namedDonor)
       ? null
       : { ...span, kind: slot.word === 'FUND' ? 'fund' : 'people', ids: slot.ids, isUnsure: slot.isUnsure };
   const all = opens(HANDOVER.everyone);

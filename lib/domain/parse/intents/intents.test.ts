@@ -144,3 +144,17 @@ test.each(PHRASE_BOOK.flatMap(({ sentences }) => sentences))('the example â€œ%sâ
   );
   expect([intent.value, query?.about]).not.toEqual(expect.arrayContaining([expect.stringMatching(/none|unknown/)]));
 });
+
+describe('money for the fund', () => {
+  test('from a church named like a member comes from outside', () => {
+    const { handover } = read('Ana Community Church sent us 1,200 dollars', { fund: true });
+    expect([handover.from.value, handover.to.value]).toEqual([['outside'], 'fund']);
+  });
+
+  test('with no sum is asked for in the home currency', () => {
+    expect(read('Ana paid her dues', { fund: true })).toMatchObject({
+      amount: { value: null },
+      currency: { value: 'USD' },
+    });
+  });
+});
