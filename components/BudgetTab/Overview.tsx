@@ -35,11 +35,12 @@ export function Overview({ lines, whole, overall, home, onEditTotal }: Props) {
       label: `${name} ${formatFraction(line.fraction)}`,
     }));
   const unspent = Number(status?.remaining ?? 0);
+  const ring = unspent > 0 ? [...slices, { value: unspent, color: hairline, label: 'Not yet spent' }] : slices;
   return (
     <View style={styles.overview}>
       <View accessible style={styles.donut}>
         <Drawing>
-          <Donut slices={unspent > 0 ? [...slices, { value: unspent, color: hairline }] : slices} />
+          <Donut slices={ring} />
         </Drawing>
         <AppText variant="label" maxFontSizeMultiplier={1}>
           Spent
@@ -52,7 +53,7 @@ export function Overview({ lines, whole, overall, home, onEditTotal }: Props) {
           {spent}
         </AppText>
       </View>
-      {slices.length > 0 && <Legend entries={slices} />}
+      {slices.length > 0 && <Legend entries={ring} />}
       {status && (
         <View style={styles.stats}>
           <Stat

@@ -7,9 +7,10 @@ import { TappableCard } from '@/components/Shared/Card';
 import { Icon, IconTile } from '@/components/Shared/Icon';
 import { CheckMark } from '@/components/Shared/ListRow';
 import { SharingLine } from '@/components/Sharing/SharingLine';
+import { describeSpread } from '@/lib/domain/days';
 import { asCounted, isRefund } from '@/lib/domain/expenses/refunds';
 import { formatConverted, formatMoney } from '@/lib/domain/money/format';
-import { countOf } from '@/lib/domain/text';
+import { countOf, joinDetails } from '@/lib/domain/text';
 import type { Id } from '@/types/basics';
 import type { ListedExpense } from '@/types/expense';
 import type { Category } from '@/types/lists';
@@ -104,7 +105,7 @@ export const LedgerRow = memo(function LedgerRow(props: Props) {
           <View style={styles.details}>
             {isRefund(expense) && <Badge label="Refund" tone="good" />}
             <AppText variant="caption" style={styles.method}>
-              {methodName}
+              {joinDetails([methodName, expense.spread && describeSpread(expense.spread)])}
             </AppText>
             {(expense.photoCount > 0 || !isRefund(expense)) && <PhotoMark count={expense.photoCount} />}
             {isWide && <SharingLine trip={trip} expense={expense} numberOfLines={1} style={styles.sharing} />}

@@ -51,6 +51,9 @@ export const addDays = (day: Day, count: number): Day => dayjs.utc(day).add(coun
 /** Both ends included. */
 export const countDays = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
 
+export const describeSpread = (spread: { from: Day; to: Day } | null): string =>
+  spread && spread.from < spread.to ? `Over ${countDays(spread.from, spread.to)} days` : 'One day';
+
 export const shiftByMonths = (day: Day, count: number): Day => dayjs.utc(day).add(count, 'month').format(DAY_FORMAT);
 
 /** 0 is Sunday. */

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { addDays, countDays, formatDayFrom, moveToDay } from '@/lib/domain/days';
+import { describeSpread, addDays, countDays, formatDayFrom, moveToDay } from '@/lib/domain/days';
 import { Refusal } from '@/lib/domain/errors';
 import { formatMoney } from '@/lib/domain/money/format';
 import { describeGiven, fateOf, givenRateOf } from '@/lib/domain/rates/givenRate';
@@ -14,7 +14,7 @@ import type { Expense, ExpenseChanges } from '@/types/expense';
 import { FUND, type Sharing } from '@/types/people';
 import type { Surroundings } from './expenses';
 import { priceOf } from './problems';
-import { describeSpread, nameIn, type Names } from './summary';
+import { nameIn, type Names } from './summary';
 
 /** The amount as a change leaves it. A step must be in the old amount's own currency. */
 export function changedMoney({ heard, answers }: Entry, old: Money): Money {

@@ -1,5 +1,5 @@
 import { purseName } from '@/lib/domain/cash/wording';
-import { countDays, formatDayFrom } from '@/lib/domain/days';
+import { describeSpread, formatDayFrom } from '@/lib/domain/days';
 import { signed } from '@/lib/domain/expenses/refunds';
 import { formatAmounts } from '@/lib/domain/money/format';
 import { payerVerb } from '@/lib/domain/sharing/describe';
@@ -28,6 +28,7 @@ export interface Details {
   day: Day | null;
   payerId: Id | null;
   sharedBy?: Id[] | null;
+  spread?: Expense['spread'];
 }
 
 export const nameIn = (list: { id: Id; name: string }[], id: Id | null) => list.find((each) => each.id === id)?.name;
@@ -37,7 +38,7 @@ export function describeDetails(
   details: Details,
   { categories, paymentMethods, people, today }: Omit<Names, 'trip'>,
 ): string {
-  const { kind, categoryId, paymentMethodId, day, payerId, sharedBy } = details;
+  const { kind, categoryId, paymentMethodId, day, payerId, sharedBy, spread } = details;
   const payer = payerId === FUND ? 'The fund' : nameIn(people, payerId);
   const sharers = (sharedBy ?? []).flatMap((id) => nameIn(people, id) ?? []);
   const isEveryone = sharers.length > 2 && sharers.length === people.length;
@@ -46,14 +47,12 @@ export function describeDetails(
     nameIn(categories, categoryId),
     nameIn(paymentMethods, paymentMethodId),
     day !== null && day !== today && formatDayFrom(day, today),
+    spread && describeSpread(spread),
     payer && `${payer} ${payerVerb(kind)}`,
     sharers.length > 0 &&
       `for ${isEveryone ? 'everyone' : sharers.length > MOST_NAMES ? `${sharers.length} people` : joinWithAnd(sharers)}`,
   ]);
 }
-
-export const describeSpread = (spread: Expense['spread']): string =>
-  spread ? `Over ${countDays(spread.from, spread.to)} days` : 'One day';
 
 export interface SummaryLine extends Pick<Category, 'icon'>, Partial<Pick<Category, 'color'>> {
   name: string;
