@@ -17,6 +17,8 @@ function project(platform) {
     ...preset,
     displayName: platform,
     testMatch: ['<rootDir>/test/phone/*.test.{ts,tsx}'],
+    // Time passes only while a test waits or presses, so no timer redraws the app behind the test's back.
+    fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask'] },
     setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts', ...mocks],
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
     modulePathIgnorePatterns: ['<rootDir>/(dist|ios|android)/'],

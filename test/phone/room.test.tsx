@@ -4,9 +4,9 @@ import { Linking } from 'react-native';
 import { hasOnDeviceModel } from '@/modules/on-device-speech/onDeviceSpeech';
 import { addExpense, createTrip, fill, press } from './ledger';
 import { renderApp } from './renderApp';
+import { emit, longEnough } from './speech';
 import { openTab } from './team';
 
-const emit = (name, event) => act(async () => native.emit(name, event));
 const follow = (url) =>
   act(async () => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
 const expectLead = (text) => waitFor(() => expect(screen.getByTestId('lead-figure')).toHaveTextContent(text));
@@ -32,8 +32,7 @@ test('what is said on the picker is logged once, by the trip’s own screen', as
     isFinal: true,
     results: [{ transcript: 'lunch 15 euros card', confidence: 0, segments: [] }],
   });
-  // A shorter hold does not count.
-  await act(() => new Promise((resolve) => setTimeout(resolve, 520)));
+  await longEnough();
   await activate();
   await emit('end');
   await expectLead('Total spent€15.00');

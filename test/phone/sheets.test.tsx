@@ -31,7 +31,6 @@ const close = (name) => act(() => controls[name].close());
 const wait = (milliseconds) => act(() => jest.advanceTimersByTime(milliseconds));
 
 beforeEach(() => {
-  jest.useFakeTimers();
   render(
     <Layer>
       <NavigationContainer>
@@ -42,8 +41,6 @@ beforeEach(() => {
     </Layer>,
   );
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('on iOS, a sheet that opens beside another waits until that one has gone', () => {
   open('first');

@@ -25,7 +25,7 @@ export const touch = (callback, ...args) =>
   act(async () => void getByGestureTestId('talk').handlers[callback](...args));
 export const putDown = () => touch('onBegin', { pointerType: 0 });
 export const lift = (isByUser = true) => touch('onFinalize', { pointerType: 0 }, isByUser);
-export const longEnough = () => act(() => new Promise((resolve) => setTimeout(resolve, 520)));
+export const longEnough = () => act(() => jest.advanceTimersByTimeAsync(520));
 export const stopped = () => waitFor(() => expect(native.stop).toHaveBeenCalled());
 
 export async function holdAndSpeak(sentence) {

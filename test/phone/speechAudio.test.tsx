@@ -11,7 +11,6 @@ function listen(hints = NO_HINTS) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   jest.clearAllMocks();
   native.abort.mockImplementation(() => undefined);
   await speech.status();
