@@ -1,34 +1,42 @@
 import { axeViolations, expect, test } from './support/app';
-import { enlargeText, layoutFaults } from './support/layout';
-import { launch, TOURS } from './support/tour';
+import { enlargeText, layoutFaults, restoreText, switchAppearance, untilStill } from './support/layout';
+import { TOURS } from './support/tour';
 
-test.use({ viewport: { width: 320, height: 640 } });
-test.describe.configure({ timeout: 400_000 });
+test.use({ viewport: { width: 320, height: 640 }, colorScheme: 'dark' });
+test.describe.configure({ timeout: 600_000 });
+
+test.beforeEach(async ({ page }) => {
+  await page.addInitScript(`localStorage.setItem('appearance', '"system"')`);
+  await page.goto('/');
+});
+
+const allFaults = async (page) => [...(await axeViolations(page)), ...(await layoutFaults(page))];
+
+async function inspect(page, stop) {
+  await untilStill(page);
+  // A card that is not in use leaves after a few seconds, which on a slow machine is before the last look.
+  await page
+    .getByTestId(/^(saved|reply)-card$/)
+    .evaluateAll((cards) => cards.forEach((card) => card.dispatchEvent(new FocusEvent('focusin', { bubbles: true }))));
+  expect.soft(await allFaults(page), `${stop}, dark`).toEqual([]);
+
+  await switchAppearance(page, 'light');
+  expect.soft(await allFaults(page), `${stop}, light`).toEqual([]);
+  await switchAppearance(page, 'dark');
+
+  await enlargeText(page);
+  expect.soft(await layoutFaults(page), `${stop}, text at 200%`).toEqual([]);
+  await restoreText(page);
+}
 
 for (const [name, tour] of Object.entries(TOURS)) {
-  for (const appearance of ['dark', 'light'] as const) {
-    test(`${name}, ${appearance}: no axe violation, clipped text or small target at 320 px`, async ({ page }) => {
-      await launch(page, appearance);
-      await tour(page, async (stop) => {
-        await page.waitForTimeout(300);
-        expect.soft([...(await axeViolations(page)), ...(await layoutFaults(page))], stop).toEqual([]);
-      });
-    });
-  }
-
-  test(`${name}: nothing is clipped with text at 200%`, async ({ page }) => {
-    await launch(page, 'dark');
-    await tour(page, async (stop) => {
-      await page.waitForTimeout(300);
-      await enlargeText(page);
-      expect.soft(await layoutFaults(page), stop).toEqual([]);
-    });
-  });
+  test(`${name}: no axe violation, clipped text or small target at 320 px`, ({ page }) =>
+    tour(page, (stop) => inspect(page, stop)));
 }
 
 test('on a wide window the app is a centred column', async ({ page }) => {
   await page.setViewportSize({ width: 1400, height: 900 });
-  await launch(page, 'dark');
+  await page.reload();
   const { x, width } = await page.getByRole('button', { name: 'Calendar' }).locator('..').boundingBox();
   expect([x + width / 2, width < 560]).toEqual([700, true]);
 });

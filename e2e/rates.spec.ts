@@ -7,7 +7,7 @@ const TAXI = { item: 'Taxi', amount: '20', currency: 'USD' };
 test.use({ timezoneId: 'America/Los_Angeles' });
 
 // The evening of 3 July there, and already the 4th in UTC.
-test.beforeEach(({ page }) => page.clock.install({ time: '2026-07-04T00:31:00Z' }));
+test.beforeEach(({ page }) => page.clock.setSystemTime('2026-07-04T00:31:00Z'));
 
 test('check 4: a foreign expense shows its converted amount, from the cached rate of its day', async ({
   page,

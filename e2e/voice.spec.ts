@@ -1,4 +1,6 @@
 import { expect, expectAccessible, test } from './support/app';
+import { passTime } from './support/clock';
+import { untilStill } from './support/layout';
 import { addExpense, button, createTrip, expenseRow, field } from './support/ledger';
 import { hear, holdAndSpeak, installSpeech, say, talkButton } from './support/speech';
 
@@ -88,7 +90,7 @@ test.describe('with speech on the device', () => {
       await hear(page, ' 15 euros', { isFinal: true });
       await hear(page, ' card');
       await expect(page.getByText('Tap again to finish')).toBeVisible();
-      await page.waitForTimeout(600);
+      await passTime(page, 600);
       await page.keyboard.press(key);
       await expect(expenseRow(page, 'Lunch')).toContainText('€15.00');
     });
@@ -107,11 +109,13 @@ test.describe('with speech on the device', () => {
   test('the card goes by itself unless it was touched', async ({ page }) => {
     await say(page, 'lunch 15 euros card');
     await expect(card(page)).toBeVisible();
+    await passTime(page, 8000);
     await expect(card(page)).toHaveCount(0);
 
     await say(page, 'coffee 3 euros cash');
     await card(page).getByText('Coffee').click();
-    await page.waitForTimeout(8000);
+    await passTime(page, 8000);
+    await untilStill(page);
     await expect(card(page)).toBeVisible();
   });
 
@@ -144,7 +148,7 @@ test.describe('on a touch screen', () => {
     const screen = await context.newCDPSession(page);
     await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + 39, y: y + 39 }] });
     await hear(page, 'lunch 15 euros card');
-    await page.waitForTimeout(1200);
+    await passTime(page, 1200);
     await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await expect(expenseRow(page, 'Lunch')).toBeVisible();
     expect(await page.evaluate('scriptedSpeech.started.length')).toBe(2);

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
+import { installClock } from './clock';
 import { installSpeech } from './speech';
 
 export { expect };
@@ -15,7 +16,7 @@ export const test = base.extend<{ watchdog: void; isSpeechScripted: boolean; scr
   isSpeechScripted: [true, { option: true }],
   scriptedSpeech: [
     async ({ context, isSpeechScripted }, runTest) => {
-      if (isSpeechScripted) await installSpeech(context);
+      if (isSpeechScripted) await Promise.all([installSpeech(context), installClock(context)]);
       await runTest();
     },
     { auto: true },
@@ -44,7 +45,9 @@ export const test = base.extend<{ watchdog: void; isSpeechScripted: boolean; scr
 
 /** Each axe-core violation on the page as it stands, with its rule and element. */
 export async function axeViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The app has no frames, so axe needs no second page in which to join their results.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const { violations } = await axe.analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
   );

@@ -1,19 +1,43 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+/** Waits until the screen's words are the same at two looks in a row. */
+export async function untilStill(page: Page) {
+  let before: string | undefined;
+  const hasChanged = async () => before !== (before = await page.locator('body').innerText());
+  await expect.poll(hasChanged, { intervals: [150] }).toBe(false);
+}
+
+/** Changes the device's appearance, and waits for an app that follows it to be repainted. */
+export async function switchAppearance(page: Page, colorScheme: 'dark' | 'light') {
+  const app = page.locator('main');
+  const before = await app.evaluate((element) => getComputedStyle(element).backgroundColor);
+  await page.emulateMedia({ colorScheme });
+  await expect(app).not.toHaveCSS('background-color', before);
+}
 
 /** Doubles all text as a phone's setting would. The bars, the calendar and the largest figures have their caps. */
 export const enlargeText = (page: Page) =>
   page.evaluate(() => {
-    const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')].filter(
-      (text) => !text.dataset.enlarged,
-    );
-    const sizes = texts.map((text) => parseFloat(getComputedStyle(text).fontSize));
-    texts.forEach((text, index) => {
-      const isIcon = /ionicons/i.test(getComputedStyle(text).fontFamily);
+    const texts = [...document.querySelectorAll<HTMLElement>(':is([dir=auto], input, textarea):not([data-own-size])')];
+    const enlarged = texts.map((text) => {
+      const { fontFamily, fontSize } = getComputedStyle(text);
+      const size = parseFloat(fontSize);
       const isInBar = text.closest('h1, [role=tablist]') || /^(\d{1,2}|[A-Z][a-z]{2})$/.test(text.innerText);
-      const cap = isIcon || sizes[index] > 24 ? 1 : isInBar ? 1.3 : 2;
-      text.style.fontSize = `${sizes[index] * cap}px`;
-      text.dataset.enlarged = 'true';
+      const cap = /ionicons/i.test(fontFamily) || size > 24 ? 1 : isInBar ? 1.3 : 2;
+      return { text, size: size * cap };
     });
+    for (const { text, size } of enlarged) {
+      text.dataset.ownSize = text.style.fontSize;
+      text.style.fontSize = `${size}px`;
+    }
+  });
+
+export const restoreText = (page: Page) =>
+  page.evaluate(() => {
+    for (const text of document.querySelectorAll<HTMLElement>('[data-own-size]')) {
+      text.style.fontSize = text.dataset.ownSize!;
+      delete text.dataset.ownSize;
+    }
   });
 
 /** Text that runs off the screen or out of its box, and controls too small for a thumb. */

@@ -1,4 +1,5 @@
 import { expect, type BrowserContext, type Page } from '@playwright/test';
+import { passTime } from './clock';
 import { button, field } from './ledger';
 
 const HOLD_MS = 700;
@@ -63,7 +64,7 @@ export async function holdAndSpeak(page: Page, sentence: string) {
   await talkButton(page).hover();
   await page.mouse.down();
   await hear(page, sentence);
-  await page.waitForTimeout(HOLD_MS);
+  await passTime(page, HOLD_MS);
 }
 
 /** The whole gesture, on the Expenses tab. Needs `installSpeech`. */

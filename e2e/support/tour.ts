@@ -4,7 +4,7 @@ import { logTwoDays, startTenDays } from './days';
 import { addTrip, button, expenseRow, field, openTab, openTrip } from './ledger';
 import { chooseDues, openFund, openHandovers, openPlan, personRow } from './people';
 import { addPhotos, openPlace, thumbnails } from './photos';
-import { holdAndSpeak, installSpeech, say } from './speech';
+import { holdAndSpeak, say } from './speech';
 
 /** Called at each screen and sheet, with its name. */
 type Stop = (name: string) => Promise<void>;
@@ -20,12 +20,6 @@ function guide(page: Page, stop: Stop) {
     await press(...leave);
   };
   return { press, visit };
-}
-
-export async function launch(page: Page, appearance: 'dark' | 'light') {
-  await installSpeech(page);
-  await page.addInitScript(`localStorage.setItem('appearance', '"${appearance}"')`);
-  await page.goto('/');
 }
 
 async function openSample(page: Page) {
@@ -63,7 +57,7 @@ export const TOURS: Record<string, (page: Page, stop: Stop) => Promise<void>> = 
     await visit('ledger', () => expenseRow(page, 'Team dinner').waitFor());
     await visit('holding', () => holdAndSpeak(page, 'flights home 1,234,567 pounds 89 card for everyone'));
     await visit('a question', () => page.mouse.up().then(() => button(page, 'Save').waitFor()));
-    await visit('saved card', 'Save', 'Dismiss');
+    await visit('saved card', () => press('Save').then(() => button(page, 'Dismiss').waitFor()), 'Dismiss');
     await visit(
       'every question',
       () => say(page, 'thingamajig one twenty pesos paid by Zed').then(() => button(page, 'Save').waitFor()),
