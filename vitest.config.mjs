@@ -1,11 +1,24 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
+/** Slow, and with no day among their checks. Every other file runs in both zones, so a new one does too. */
+const ONE_ZONE_ONLY = [
+  'app.config.test.ts',
+  'nativeModules.test.ts',
+  'lib/domain/settlement/settle.test.ts',
+  'lib/services/sync/{brokenMerge,killed,simulation}.test.ts',
+  'scripts/speech/{hearing,wordModel}.test.ts',
+];
+
+const inZone = (TZ, exclude = []) => ({ extends: true, test: { name: TZ, env: { TZ }, exclude } });
+
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('.', import.meta.url)) } },
   test: {
-    include: ['*.test.ts', '{lib,modules,scripts}/**/*.test.ts'],
+    include: ['*.test.ts', '{lib,modules,scripts}/**/*.test.ts', 'test/*.test.ts'],
     setupFiles: ['test/seedProperties.ts'],
     testTimeout: 120_000,
+    // Far to each side of UTC, where a day read from the wrong clock is a different day.
+    projects: [inZone('Pacific/Auckland', ONE_ZONE_ONLY), inZone('America/Los_Angeles')],
   },
 });

@@ -6,12 +6,13 @@ import { availableParallelism, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { installChromium } from './support/chromium.mjs';
 import { compileSqlite, installPackages } from './support/packages.mjs';
-import { chooseByArguments, runExpo, runTool } from './support/run.mjs';
+import { chooseByArguments, fail, runExpo, runTool } from './support/run.mjs';
+import { runSideBySide } from './support/sideBySide.mjs';
 import { buildWebIfStale } from './support/webBuild.mjs';
 
-// Far to each side of UTC, where a day read from the wrong clock is a different day.
-const ZONES = ['Pacific/Auckland', 'America/Los_Angeles'];
-const WORKERS = Math.max(2, Math.min(6, availableParallelism() - 1));
+const WORKERS = Math.min(6, availableParallelism());
+// Vitest and Jest run side by side.
+const SHARED_WORKERS = Math.max(1, WORKERS - 1);
 
 async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');
@@ -21,19 +22,21 @@ async function findFreePort() {
   return String(port);
 }
 
-const CHECKS = {
+const STEPS = {
   lint: () => runTool('eslint', ['--max-warnings=0']),
   types() {
     // A service worker's globals are not a page's.
     for (const project of ['.', 'serviceWorker']) runTool('typescript', ['--noEmit', '--project', project]);
   },
+  sqlite: compileSqlite,
+  web: buildWebIfStale,
   unit() {
     compileSqlite();
-    for (const TZ of ZONES) runTool('vitest', ['run', `--maxWorkers=${WORKERS}`], { TZ });
+    runTool('vitest', ['run', `--maxWorkers=${SHARED_WORKERS}`]);
   },
   phone() {
     compileSqlite();
-    runTool('jest', [`--maxWorkers=${WORKERS}`]);
+    runTool('jest', [`--maxWorkers=${SHARED_WORKERS}`]);
   },
   bundles() {
     const folder = mkdtempSync(join(tmpdir(), 'voice-ledger-'));
@@ -50,11 +53,29 @@ const CHECKS = {
   },
 };
 
-const names = chooseByArguments(Object.keys(CHECKS));
-installPackages();
-for (const name of names) {
-  console.log(`\n== ${name}`);
+// The steps of a stage run side by side. The browser has the machine to itself, since its tests run in real time.
+const STAGES = [['lint', 'types', 'sqlite', 'web'], ['unit', 'phone', 'bundles'], ['browser']];
+const NEEDS = { unit: ['sqlite'], phone: ['sqlite'], browser: ['sqlite', 'web'] };
+
+async function timed(name, job) {
   const started = performance.now();
-  await CHECKS[name]();
+  await job();
   console.log(`== ${name} passed in ${Math.round((performance.now() - started) / 1000)} s`);
+}
+
+async function runStages(names) {
+  const wanted = names.flatMap((name) => [name, ...(NEEDS[name] ?? [])]);
+  for (const stage of STAGES) {
+    const steps = stage.filter((name) => wanted.includes(name));
+    const failed = await runSideBySide('scripts/test.mjs', steps);
+    if (failed.length > 0) fail(`\n== ${failed.join(', ')} failed`);
+  }
+}
+
+const names = chooseByArguments(STAGES.flat());
+installPackages();
+if (names.length > 1) await timed(names.join(', '), () => runStages(names));
+else {
+  console.log(`\n== ${names[0]}`);
+  await timed(names[0], STEPS[names[0]]);
 }
