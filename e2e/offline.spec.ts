@@ -99,9 +99,12 @@ test('an update that came before speech was first used fetches its own speech th
 
 test('an update waits while another tab has the old version', async ({ page, context, host }) => {
   await launch(page);
-  const second = await context.newPage();
-  await second.goto('/');
-  await expect(second.getByText('Already open in another tab')).toBeVisible();
+  // In the middle of its reload the first is no tab at all to the service worker, so a third holds the old version.
+  const [second, third] = [await context.newPage(), await context.newPage()];
+  for (const tab of [second, third]) {
+    await tab.goto('/');
+    await expect(tab.getByText('Already open in another tab')).toBeVisible();
+  }
   host.publish('two', []);
   expect(await downloadUpdate(page)).toBe('installed');
 
@@ -110,7 +113,7 @@ test('an update waits while another tab has the old version', async ({ page, con
   await expect(page.getByText('Already open in another tab')).toBeVisible();
   expect([await page.evaluate('window.version'), await second.evaluate('window.version')]).toEqual(['one', 'one']);
 
-  await page.close();
+  await Promise.all([page.close(), third.close()]);
   expect(await launch(second)).toBe('two');
 });
 
