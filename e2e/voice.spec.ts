@@ -38,7 +38,7 @@ test.describe('with speech on the device', () => {
 
     await expect(field(page, 'Amount')).toBeFocused();
     await expect(sheet(page).getByRole('textbox')).toHaveCount(1);
-    await expect(sheet(page).getByRole('button')).toHaveText([/./, 'EUR', 'Discard', 'Save']);
+    await expect(sheet(page).getByRole('button')).toHaveText([/./, /./, 'EUR', 'Discard', 'Save']);
     await expectAccessible(page);
     await page.keyboard.type('12');
     await button(page, 'Save').dblclick();

@@ -24,7 +24,7 @@ beforeEach(() => jest.mocked(shareAsync).mockReset());
 test('a budget shows what is left of it', async () => {
   await launchWithExpense();
   await openTab('Budget');
-  await press(/Transport/);
+  await press('Transport');
   await fill('Amount', '100');
   await save();
   expect(await screen.findByRole('button', { name: 'remaining' })).toHaveTextContent(/Transport.*€87\.50/);
