@@ -85,6 +85,8 @@ test('an estimate is marked, stays out of the total and fills in an own rate', a
   await createTrip(page);
   await addExpense(page, { ...TAXI, day: '2026-07-01' });
   await expect(expenseRow(page, 'Taxi')).toContainText('€17.81');
+  // Its estimate is the same figure, so that alone does not show that its rate has come.
+  await expect(page.getByTestId('lead-figure')).toContainText('€17.81');
   await context.setOffline(true);
   await addExpense(page, { item: 'Boat', amount: '100', currency: 'USD', day: '2026-07-02' });
   await expect(expenseRow(page, 'Boat')).toContainText(/≈\s€89\.06/);
