@@ -10,7 +10,8 @@ import { clausesOf } from '../text/clauses';
 import { afterCorrections } from '../text/corrections';
 import type { Sentence } from '../text/sentence';
 import { isWithin } from '../text/tokens';
-import { ANY_DAY, dayAt, isPossessive, type DayMention } from './mentions';
+import { ANY_DAY, isPossessive, type DayMention } from './dayWords';
+import { dayAt } from './mentions';
 
 export interface DayReading extends Pick<ExpenseReading, 'day' | 'date'> {
   /** The day that a booking is for. */
