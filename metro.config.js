@@ -5,6 +5,11 @@ const config = getDefaultConfig(__dirname);
 // SQLite for the browser is a WebAssembly file.
 config.resolver.assetExts.push('wasm');
 
+// A module runs when it is first used, so a launch pays only for the screen that it shows.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 if (process.env.WEB_EXPORT) {
   config.transformer.assetPlugins = [
     ...config.transformer.assetPlugins,

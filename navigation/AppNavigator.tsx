@@ -22,13 +22,14 @@ import { withTrip } from './withTrip';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const Trip = withTrip(TripTabs);
-const Expense = withTrip(ExpenseEditor);
-const Cash = withTrip(CashScreen);
-const Statement = withTrip(StatementScreen);
-const Handovers = withTrip(HandoversScreen);
-const Fund = withTrip(FundScreen);
-const Plan = withTrip(PlanScreen);
+// Named only inside functions, so that Metro's inline requires run a screen's code when it is first shown.
+const Trip = withTrip(() => TripTabs);
+const Expense = withTrip(() => ExpenseEditor);
+const Cash = withTrip(() => CashScreen);
+const Statement = withTrip(() => StatementScreen);
+const Handovers = withTrip(() => HandoversScreen);
+const Fund = withTrip(() => FundScreen);
+const Plan = withTrip(() => PlanScreen);
 
 // Gives a browser's Back button the app's own history. The address never changes, so a launch opens the trips.
 const BROWSER_HISTORY: LinkingOptions<StackRoutes> = {
@@ -65,8 +66,8 @@ export function AppNavigator() {
         <Stack.Screen name="Plan" component={Plan} />
         <Stack.Screen name="Search">{({ route }) => <SearchScreen {...route.params} />}</Stack.Screen>
         <Stack.Screen name="Settings">{({ route }) => <AppSettings {...route.params} />}</Stack.Screen>
-        <Stack.Screen name="Categories" component={CategoriesScreen} />
-        <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />
+        <Stack.Screen name="Categories" getComponent={() => CategoriesScreen} />
+        <Stack.Screen name="PaymentMethods" getComponent={() => PaymentMethodsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
