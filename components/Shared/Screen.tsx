@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { SIZE } from '@/lib/constants/theme';
 import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
 import { usePageInsets } from '@/lib/hooks/shared/usePageInsets';
 import { themedStyles } from '@/lib/hooks/shared/useTheme';
 import { Header, type HeaderProps } from './Header';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { ToastSlot } from './Toasts';
 
 const BREATHING_ROOM = 24;

@@ -1,7 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE } from '@/lib/constants/theme';
@@ -9,6 +8,7 @@ import { SHEET_EXIT_MS, type AnySheetControl } from '@/lib/hooks/shared/useSheet
 import { themedStyles } from '@/lib/hooks/shared/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
+import { KeyboardAvoidingView } from './keyboard';
 import { Layer } from './Layer';
 import { InTurn } from './SheetTurns';
 

@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 import { QuestionSheet } from '@/components/QuestionSheet';
 import { IconButton } from '@/components/Shared/Button';
+import { KeyboardStickyView, useKeyboardState } from '@/components/Shared/keyboard';
 import { ToastSlot } from '@/components/Shared/Toasts';
 import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
 import { usePageInsets } from '@/lib/hooks/shared/usePageInsets';
