@@ -1,6 +1,8 @@
 import { Launch } from '@/components/Launch';
 import { setDeviceDecimalMark } from '@/lib/domain/money/format';
 import { createQueryClient } from '@/lib/hooks/shared/queryClient';
+import { ledgerQuery } from '@/lib/hooks/shared/useLedgerQuery';
+import { TRIPS_QUERY } from '@/lib/hooks/trips/queries';
 import { clock } from '@/lib/platform/clock';
 import { cloudFolder } from '@/lib/platform/cloudFolder';
 import { connectivity } from '@/lib/platform/connectivity';
@@ -45,8 +47,11 @@ async function openApp(onWaiting: () => void) {
       storage,
     },
   );
+  const queryClient = createQueryClient(repository);
+  // Ahead of the background work in the ledger's queue, and so that the picker is drawn once, with its trips.
+  await queryClient.prefetchQuery(ledgerQuery(repository, TRIPS_QUERY));
   void keepOfflineCopy();
-  return { services, queryClient: createQueryClient(repository) };
+  return { services, queryClient };
 }
 
 export default function App() {

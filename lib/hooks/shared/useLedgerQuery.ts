@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type QueryKey } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Reader } from '@/lib/storage/reader';
+import type { Repository } from '@/lib/storage/repository';
 import { useServices } from './useServices';
 
 interface LedgerQuery<Result> {
@@ -12,13 +13,17 @@ interface LedgerQuery<Result> {
   enabled?: boolean;
 }
 
+export const ledgerQuery = <Result>(repository: Repository, { key, reads, read }: LedgerQuery<Result>) => ({
+  queryKey: key,
+  queryFn: () => repository.read(read),
+  meta: { reads },
+});
+
 /** A read that follows the ledger. A screen out of view waits until it is back, so that it never slows a save. */
-export function useLedgerQuery<Result>({ key, reads, read, enabled = true }: LedgerQuery<Result>) {
+export function useLedgerQuery<Result>({ enabled = true, ...query }: LedgerQuery<Result>) {
   const { repository } = useServices();
   const { data, isStale } = useQuery({
-    queryKey: key,
-    queryFn: () => repository.read(read),
-    meta: { reads },
+    ...ledgerQuery(repository, query),
     subscribed: useIsFocused(),
     enabled,
     throwOnError: true,

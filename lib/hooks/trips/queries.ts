@@ -2,8 +2,9 @@ import { useLedgerQuery } from '@/lib/hooks/shared/useLedgerQuery';
 import { tripContents, tripHasFund, tripSummaries } from '@/lib/storage/queries/trips';
 import type { Id } from '@/types/basics';
 
-export const useTrips = () =>
-  useLedgerQuery({ key: ['trips'], reads: ['trips', 'expenses'], read: tripSummaries }).data;
+export const TRIPS_QUERY = { key: ['trips'], reads: ['trips', 'expenses'], read: tripSummaries };
+
+export const useTrips = () => useLedgerQuery(TRIPS_QUERY).data;
 
 /** Null once the trip is deleted. */
 export const useTrip = (tripId: Id) =>
