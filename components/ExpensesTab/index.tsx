@@ -50,7 +50,8 @@ export function ExpensesTab({ trip, filter = ALL, onFilter }: Props) {
   const [lead, measureLead] = useSize();
   const leadBottom = insets.header + (lead?.height ?? LEAD_HEIGHT);
   const [covered, setCovered] = useState(insets.tabBar);
-  const { listRef, scrolled, onScroll } = useLedgerScroll(trip.id, lines, { top: leadBottom - FOLD, bottom: covered });
+  const edges = { top: leadBottom - FOLD, bottom: covered };
+  const { listRef, scrolled, onScroll } = useLedgerScroll(trip.id, lines, edges, FOLD);
   const open = useCallback(
     (expenseId: Id) => navigation.navigate('Expense', { tripId: trip.id, expenseId }),
     [navigation, trip.id],

@@ -1,8 +1,8 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FONTS } from '@/lib/constants/theme';
-import { useTheme } from '@/lib/hooks/shared/useTheme';
+import { themedStyles } from '@/lib/hooks/shared/useTheme';
 
-export type Tone = 'text' | 'secondary' | 'accentText' | 'onAccent' | 'good' | 'warning' | 'bad';
+export type Tone = keyof ReturnType<typeof useTones>;
 
 interface Props extends TextProps {
   variant?: keyof typeof variants;
@@ -12,11 +12,20 @@ interface Props extends TextProps {
 }
 
 export function AppText({ variant = 'body', tone, isCentered, style, ...props }: Props) {
-  const color = useTheme()[tone ?? (variant === 'caption' || variant === 'label' ? 'secondary' : 'text')];
-  return (
-    <Text {...props} style={[styles.contained, variants[variant], { color }, isCentered && styles.centered, style]} />
-  );
+  const color = useTones()[tone ?? (variant === 'caption' || variant === 'label' ? 'secondary' : 'text')];
+  return <Text {...props} style={[styles.contained, variants[variant], color, isCentered && styles.centered, style]} />;
 }
+
+// A browser compiles an inline colour again at every render.
+const useTones = themedStyles((colors) => ({
+  text: { color: colors.text },
+  secondary: { color: colors.secondary },
+  accentText: { color: colors.accentText },
+  onAccent: { color: colors.onAccent },
+  good: { color: colors.good },
+  warning: { color: colors.warning },
+  bad: { color: colors.bad },
+}));
 
 const variants = StyleSheet.create({
   hero: { fontFamily: FONTS.medium, fontSize: 50, letterSpacing: -1.5, fontVariant: ['tabular-nums'] },

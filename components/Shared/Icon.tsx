@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/lib/constants/theme';
 import { useTheme } from '@/lib/hooks/shared/useTheme';
@@ -6,10 +7,16 @@ import type { Tone } from './AppText';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-/** Decoration: the control or text beside it carries the name. */
-export function Icon({ name, size = 20, tone = 'text' }: { name: IconName; size?: number; tone?: Tone }) {
-  return <Ionicons name={name} size={size} color={useTheme()[tone]} aria-hidden />;
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
 }
+
+/** Decoration: the control or text beside it carries the name. */
+export const Icon = memo(function Icon({ name, size = 20, tone = 'text' }: IconProps) {
+  return <Ionicons name={name} size={size} color={useTheme()[tone]} aria-hidden />;
+});
 
 const TINT_ALPHA = '22';
 

@@ -2,11 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useImperativeHandle, useLayoutEffect, useRef, type ComponentProps, type Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-const indexes = new WeakMap<Element, number>();
-const listsToSort = new Set<Element>();
+const indexOf = (cell: Element) => Number(cell.getAttribute('data-index'));
 
 function sortCells(list: Element) {
-  const cells = [...list.children].sort((a, b) => (indexes.get(a) ?? 0) - (indexes.get(b) ?? 0));
+  const cells = [...list.children].sort((a, b) => indexOf(a) - indexOf(b));
   // The others move round this one, because an element that is moved loses the focus.
   const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
   const still = focused >= 0 ? focused : Math.floor(cells.length / 2);
@@ -19,25 +18,16 @@ function sortCells(list: Element) {
   settle(cells.slice(still), 'nextSibling', 'after');
 }
 
-function sortSoon(list: Element) {
-  if (listsToSort.has(list)) return;
-  listsToSort.add(list);
-  queueMicrotask(() => {
-    listsToSort.delete(list);
-    sortCells(list);
-  });
-}
-
 function Cell({ index, ref, ...props }: ViewProps & { index: number; ref?: Ref<View> }) {
   const view = useRef<View>(null);
   useImperativeHandle(ref, () => view.current as View, []);
-  // At every render, because React may also move a cell whose index stays.
+  // At every render, because React may also move a cell whose index stays. Before FlashList measures, or the
+  // browser would lay a moved cell out twice.
   useLayoutEffect(() => {
-    const cell = view.current as unknown as Element;
-    indexes.set(cell, index);
-    if (cell.parentElement) sortSoon(cell.parentElement);
+    const list = (view.current as unknown as Element).parentElement;
+    if (list) sortCells(list);
   });
-  return <View ref={view} {...props} />;
+  return <View ref={view} {...props} {...{ dataSet: { index } }} />;
 }
 
 /**

@@ -15,8 +15,8 @@ interface Covered {
   bottom: number;
 }
 
-/** Follows how far the ledger has scrolled, and keeps a new expense clear of what covers the list. */
-export function useLedgerScroll(tripId: Id, lines: ListLine[] | undefined, covered: Covered) {
+/** Follows the ledger's scrolling as far as `fold`, and keeps a new expense clear of what covers the list. */
+export function useLedgerScroll(tripId: Id, lines: ListLine[] | undefined, covered: Covered, fold: number) {
   const { expenses } = useServices();
   const listRef = useRef<FlashListRef<ListLine>>(null);
   const scrolled = useSharedValue(0);
@@ -69,7 +69,8 @@ export function useLedgerScroll(tripId: Id, lines: ListLine[] | undefined, cover
     const isGoingFar = contentOffset.y > Math.max(position.current, layoutMeasurement.height / 2);
     if (isGoingFar && !added.current?.wasShown) added.current = null;
     position.current = contentOffset.y;
-    scrolled.set(contentOffset.y);
+    // Any further value would run the fold's animated styles again in every frame.
+    scrolled.set(Math.min(contentOffset.y, fold));
   }
 
   return { listRef, scrolled, onScroll };
