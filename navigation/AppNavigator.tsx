@@ -1,35 +1,28 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
-import { AppSettings } from '@/components/AppSettings';
-import { CashScreen } from '@/components/CashScreen';
-import { CategoriesScreen } from '@/components/CategoriesScreen';
-import { ExpenseEditor } from '@/components/ExpenseEditor';
-import { FundScreen } from '@/components/FundScreen';
-import { HandoversScreen } from '@/components/HandoversScreen';
-import { PaymentMethodsScreen } from '@/components/PaymentMethodsScreen';
-import { PhotoViewer } from '@/components/PhotoViewer';
-import { PlanScreen } from '@/components/PlanScreen';
-import { SearchScreen } from '@/components/SearchScreen';
 import { ProblemBoundary } from '@/components/Shared/ProblemBoundary';
-import { StatementScreen } from '@/components/StatementScreen';
 import { TripPicker } from '@/components/TripPicker';
 import { APP_PATH } from '@/lib/constants/appPath';
 import { useTheme } from '@/lib/hooks/shared/useTheme';
 import type { StackRoutes } from '@/types/routes';
-import { TripTabs } from './TripTabs';
+import { lazyScreen, usePreloadScreens } from './lazyScreen';
 import { withTrip } from './withTrip';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-// Named only inside functions, so that Metro's inline requires run a screen's code when it is first shown.
-const Trip = withTrip(() => TripTabs);
-const Expense = withTrip(() => ExpenseEditor);
-const Cash = withTrip(() => CashScreen);
-const Statement = withTrip(() => StatementScreen);
-const Handovers = withTrip(() => HandoversScreen);
-const Fund = withTrip(() => FundScreen);
-const Plan = withTrip(() => PlanScreen);
+const Trip = withTrip(lazyScreen((screens) => screens.TripTabs));
+const Expense = withTrip(lazyScreen((screens) => screens.ExpenseEditor));
+const Cash = withTrip(lazyScreen((screens) => screens.CashScreen));
+const Statement = withTrip(lazyScreen((screens) => screens.StatementScreen));
+const Handovers = withTrip(lazyScreen((screens) => screens.HandoversScreen));
+const Fund = withTrip(lazyScreen((screens) => screens.FundScreen));
+const Plan = withTrip(lazyScreen((screens) => screens.PlanScreen));
+const Photo = lazyScreen((screens) => screens.PhotoViewer);
+const Search = lazyScreen((screens) => screens.SearchScreen);
+const Settings = lazyScreen((screens) => screens.AppSettings);
+const Categories = lazyScreen((screens) => screens.CategoriesScreen);
+const PaymentMethods = lazyScreen((screens) => screens.PaymentMethodsScreen);
 
 // Gives a browser's Back button the app's own history. The address never changes, so a launch opens the trips.
 const BROWSER_HISTORY: LinkingOptions<StackRoutes> = {
@@ -40,6 +33,7 @@ const BROWSER_HISTORY: LinkingOptions<StackRoutes> = {
 };
 
 export function AppNavigator() {
+  usePreloadScreens();
   const { scheme, page } = useTheme();
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
@@ -58,16 +52,16 @@ export function AppNavigator() {
         <Stack.Screen name="Trips" component={TripPicker} />
         <Stack.Screen name="Trip" component={Trip} />
         <Stack.Screen name="Expense" component={Expense} />
-        <Stack.Screen name="Photo">{({ route }) => <PhotoViewer {...route.params} />}</Stack.Screen>
+        <Stack.Screen name="Photo">{({ route }) => <Photo {...route.params} />}</Stack.Screen>
         <Stack.Screen name="Cash" component={Cash} />
         <Stack.Screen name="Statement" component={Statement} />
         <Stack.Screen name="Handovers" component={Handovers} />
         <Stack.Screen name="Fund" component={Fund} />
         <Stack.Screen name="Plan" component={Plan} />
-        <Stack.Screen name="Search">{({ route }) => <SearchScreen {...route.params} />}</Stack.Screen>
-        <Stack.Screen name="Settings">{({ route }) => <AppSettings {...route.params} />}</Stack.Screen>
-        <Stack.Screen name="Categories" getComponent={() => CategoriesScreen} />
-        <Stack.Screen name="PaymentMethods" getComponent={() => PaymentMethodsScreen} />
+        <Stack.Screen name="Search">{({ route }) => <Search {...route.params} />}</Stack.Screen>
+        <Stack.Screen name="Settings">{({ route }) => <Settings {...route.params} />}</Stack.Screen>
+        <Stack.Screen name="Categories" component={Categories} />
+        <Stack.Screen name="PaymentMethods" component={PaymentMethods} />
       </Stack.Navigator>
     </NavigationContainer>
   );
