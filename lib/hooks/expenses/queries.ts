@@ -15,8 +15,9 @@ import { tripTotal } from '@/lib/storage/queries/totals';
 import type { Day, Id } from '@/types/basics';
 import type { ExpenseFilter } from '@/types/expense';
 
-// The first page is read again after every save, so it is little more than a screenful.
-const FIRST_PAGE_SIZE = 16;
+// The first page is read again after every save, so it is short. It must still fill two screens, or the list would
+// fetch a second page while at rest, which every save would drop and fetch again.
+const FIRST_PAGE_SIZE = 24;
 const PAGE_SIZE = 40;
 
 type Pages = InfiniteData<ExpensePage>;
@@ -47,7 +48,7 @@ export function useExpensePages(tripId: Id, filter: ExpenseFilter) {
     initialPageParam: null as ExpenseCursor | null,
     getNextPageParam: (page) => page.next,
     structuralSharing: (before, after) => keepUnchangedRows(before as Pages | undefined, after as Pages),
-    meta: { reads: ['expenses', 'photos'] },
+    meta: { reads: ['expenses', 'photos'], isUrgent: true },
     subscribed: useIsFocused(),
     // In a browser, rows under another screen measure zero. Dropped before they measure again, none would return.
     placeholderData: keepPreviousData,

@@ -3,8 +3,8 @@ import type { Repository } from '@/lib/storage/repository';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** `reads` names the tables whose changes make the query stale. */
-    queryMeta: { reads: string[] };
+    /** `reads` names the tables whose changes make the query stale. An urgent one is read again first. */
+    queryMeta: { reads: string[]; isUrgent?: boolean };
   }
 }
 
@@ -16,7 +16,8 @@ export function createQueryClient(repository: Repository): QueryClient {
   });
   repository.subscribe(({ tables }) => {
     const cache = client.getQueryCache();
-    for (const query of cache.findAll({ predicate: ({ meta }) => meta?.reads.some((t) => tables.has(t)) ?? false })) {
+    const stale = cache.findAll({ predicate: ({ meta }) => meta?.reads.some((t) => tables.has(t)) ?? false });
+    for (const query of stale.sort((a, b) => Number(!a.meta?.isUrgent) - Number(!b.meta?.isUrgent))) {
       // A read under way may predate the write, and would otherwise be kept as fresh.
       if (query.state.fetchStatus === 'fetching') void query.cancel({ revert: true });
       void client.invalidateQueries({ queryKey: query.queryKey, exact: true });
