@@ -54,6 +54,9 @@ test('closing the sheet or the app keeps entries, and Discard drops one', async 
   await button(page, 'Save').click();
   await button(page, '1 entry to finish').click();
   await button(page, 'Discard').click();
+  // The entry leaves the screen before it leaves the disk. Writes keep their order, so a later one shows that it has.
+  await enter(page, 'lunch 15 euros card');
+  await expect(expenseRow(page, 'Lunch')).toBeVisible();
 
   await page.reload();
   await openTrip(page);
