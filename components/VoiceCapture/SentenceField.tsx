@@ -1,14 +1,13 @@
 import { useEffect, useRef, useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
+import { BareInput } from '@/components/Shared/BareInput';
 import { IconButton } from '@/components/Shared/Button';
-import { useTheme } from '@/lib/hooks/shared/useTheme';
 import type { Typing } from '@/lib/hooks/voice/useVoiceCapture';
 import { useStyles } from './style';
 
 export function SentenceField({ typing, onHelp }: { typing: Typing; onHelp: () => void }) {
   const styles = useStyles();
-  const colors = useTheme();
   const input = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const { sentence, problem, isAskedFor } = typing;
@@ -20,14 +19,11 @@ export function SentenceField({ typing, onHelp }: { typing: Typing; onHelp: () =
   return (
     <View style={[styles.float, styles.typed, isFocused && styles.typedFocused]}>
       <View style={styles.row}>
-        <TextInput
+        <BareInput
           ref={input}
           aria-label="Type a sentence"
           aria-invalid={problem !== null}
           placeholder="Type it: tea 3 euros cash"
-          placeholderTextColor={colors.secondary}
-          selectionColor={colors.accent}
-          keyboardAppearance={colors.scheme}
           enterKeyHint="send"
           // Ready for the next sentence. A browser knows only the older of these two.
           submitBehavior="submit"
@@ -38,7 +34,7 @@ export function SentenceField({ typing, onHelp }: { typing: Typing; onHelp: () =
           onSubmitEditing={typing.submit}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.grow, styles.typedInput]}
+          style={styles.typedInput}
         />
         {!sentence && <IconButton kind="quiet" label="Example sentences" icon="help-circle-outline" onPress={onHelp} />}
         <IconButton kind={sentence ? 'primary' : 'quiet'} label="Log it" icon="arrow-up" onPress={typing.submit} />
