@@ -77,6 +77,8 @@ export interface ExpenseReading {
   spoken: SpokenField[];
   /** The amount is possible for the item, but far from what it mostly costs. */
   isUnusualPrice: boolean;
+  /** What a dictated figure may have been: 9.50 for "socks 950". */
+  amountWithPoint?: Decimal;
   /** The payer's doubt is whether "I paid" means the fund, so the answer is worth remembering. */
   asksWhatIPaidMeans: boolean;
 }

@@ -48,3 +48,9 @@ export type PriceRange = keyof typeof PRICE_RANGES;
 
 /** In US dollars. Above this, one such thing is dear enough that "fifty" was more likely "fifteen". */
 export const DEAR_FROM: Partial<Record<PriceRange, number>> = { snack: 25, dish: 45, fare: 35, trinket: 55 };
+
+/** In US dollars. Few such things cost more, so a dictated "950" may well have been "nine fifty". */
+export const RARE_FROM: Partial<Record<PriceRange, number>> = {
+  ...{ snack: 100, dish: 100, fare: 100, trinket: 100, small: 300, ride: 300, entry: 400 },
+  ...{ meal: 600, groceries: 600, goods: 600, journey: 900, bed: 1500 },
+};

@@ -56,7 +56,7 @@ export function readExpense(sentence: Sentence, context: ParseContext): ExpenseS
   const sharers = sharedBy.value?.length ?? 0;
   const purchase = { range: kind?.range ?? 'any', isBulk: found.counts.length > 0 || sharers > 1 || !!kind?.isSeveral };
   const facts = { found, sum, leftovers, purchase, sharers, day, hasStrayWord: isStray };
-  const { amount, currency, isUnusualPrice } = readMoney(facts, context);
+  const { amount, currency, ...size } = readMoney(facts, context);
   // An unspoken currency is that of the day, so it is no surer than the day is.
   const ofOtherDays = isAsked(date) && !found.currency ? Object.values(context.currencyByDay) : [];
 
@@ -87,7 +87,7 @@ export function readExpense(sentence: Sentence, context: ParseContext): ExpenseS
     payer: doubts.has('people') ? doubted(payer) : payer,
     isPersonal,
     spoken,
-    isUnusualPrice,
+    ...size,
     asksWhatIPaidMeans,
   };
   return { reading, prices: sum ? [] : found.prices };

@@ -146,3 +146,21 @@ test.each([
 ])('“%s” could grow into another price: %s', (text, grows) => {
   expect(mayGrow(parse(text, LISBON), LISBON)).toBe(grows);
 });
+
+test.each([
+  ['socks 950 cash', ['950', '9.5']],
+  ['noodles 1740 euros card', ['1740', '17.4']],
+  ['museum 1520 card', ['1520', '15.2']],
+])('“%s” may have lost its point', (text, options) => {
+  const { ask, amount } = read([[text, 0.9]]);
+  expect([ask, amount.options.slice(0, 2)]).toEqual([['amount'], options]);
+});
+
+test.each([
+  ['hotel 450 euros card', LISBON],
+  ['flight 1250 euros card', LISBON],
+  ['dinner 125 euros card', LISBON],
+  ['noodles 150 baht cash', BANGKOK],
+])('“%s” is a usual price as it stands', (text, context) => {
+  expect(read([[text, 0.9]], context).ask).toEqual([]);
+});

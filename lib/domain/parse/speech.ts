@@ -162,8 +162,9 @@ export function parseSpeech(transcripts: Transcript[], context: ParseContext, in
   const isUnrated = transcripts.length === 1 && transcript.confidence === undefined;
   const isTwinLikelier = isUnrated && best.isUnusualPrice && twins.some((twin) => !twin.isUnusualPrice);
   const hasOtherSides = close.some(({ exchange }) => JSON.stringify(exchange) !== JSON.stringify(best.exchange));
-  if (hasUnsureNumber(transcript) || isTwinLikelier || hasOtherSides) {
-    result.amount = contested(result.amount, [...result.amount.options, ...twins.map(({ amount }) => amount.value)]);
+  if (hasUnsureNumber(transcript) || isTwinLikelier || hasOtherSides || best.amountWithPoint) {
+    const others = [best.amountWithPoint ?? null, ...twins.map(({ amount }) => amount.value)];
+    result.amount = contested(result.amount, [...result.amount.options, ...others]);
   }
   return { ...result, ask: askedFields(result) };
 }

@@ -10,7 +10,7 @@ import { tripCurrencies, type CurrencyWord } from './currencyWords';
 import { isWhole } from './numerals';
 import type { Prices } from './prices';
 import type { Quantity } from './quantities';
-import { hasWholePrices, isAbsurd, isPlausible, isUnusual, valuesIn, type Purchase } from './size';
+import { hasWholePrices, isAbsurd, isPlausible, isUnusual, mayHaveLostPoint, valuesIn, type Purchase } from './size';
 import type { Sum } from './sums';
 
 /** All that the sentence has told about its money. */
@@ -25,7 +25,7 @@ export interface MoneyFacts {
   day: Day;
 }
 
-export type MoneyReading = Pick<ExpenseReading, 'amount' | 'currency' | 'isUnusualPrice'>;
+export type MoneyReading = Pick<ExpenseReading, 'amount' | 'currency' | 'isUnusualPrice' | 'amountWithPoint'>;
 
 const MOST_OPTIONS = 4;
 
@@ -89,11 +89,15 @@ function readAmount(facts: MoneyFacts, currency: Reading<CurrencyCode>, context:
 }
 
 export function readMoney(facts: MoneyFacts, context: ParseContext): MoneyReading {
-  const currency = currencyFor(facts.found.prices[0], facts.found.currency, facts, context);
+  const [price] = facts.found.prices;
+  const currency = currencyFor(price, facts.found.currency, facts, context);
+  const code = currency.value ?? context.homeCurrency;
   const amount = readAmount(facts, currency, context);
   return {
     currency,
     amount,
-    isUnusualPrice: isUnusual(Number(amount.value), currency.value ?? context.homeCurrency, facts.purchase),
+    isUnusualPrice: isUnusual(Number(amount.value), code, facts.purchase),
+    amountWithPoint:
+      price && mayHaveLostPoint(price, code, facts.purchase) ? price.value.div(100).toFixed() : undefined,
   };
 }

@@ -3,6 +3,7 @@ import { currencyOf } from '@/lib/constants/currencies';
 import {
   DEAR_FROM,
   PRICE_RANGES,
+  RARE_FROM,
   ROUGH_UNITS_PER_DOLLAR,
   WHOLE_PRICES_FROM,
   type PriceRange,
@@ -20,6 +21,7 @@ export interface Purchase {
 }
 
 const BULK_FACTOR = 8;
+const RARE_BULK_FACTOR = 2;
 /** In US dollars. No number of snacks or T-shirts comes to more. */
 const LARGEST_BULK = 12_000;
 /** From this many units to the dollar, people leave the thousands unsaid, and nothing costs less than one. */
@@ -50,6 +52,13 @@ export function isUnusual(amount: number, currency: CurrencyCode, { range, isBul
   return (
     (units < LARGE_UNIT && dollars < PRICE_RANGES[range].usual) || (!isBulk && dollars > (DEAR_FROM[range] ?? Infinity))
   );
+}
+
+/** A recogniser writes "nine fifty" and "nine hundred fifty" alike, and for this thing the larger would be rare. */
+export function mayHaveLostPoint({ value, isSpelled, form }: Numeral, currency: CurrencyCode, purchase: Purchase) {
+  const rare = (RARE_FROM[purchase.range] ?? Infinity) * (purchase.isBulk ? RARE_BULK_FACTOR : 1);
+  const isRunTogether = !isSpelled && form === 'plain' && /^\d\d?(?!00)\d\d$/.test(value.toFixed());
+  return isRunTogether && !hasWholePrices(currency) && inDollars(value, currency) > rare;
 }
 
 /** What the number means in this currency, best first. More than one is a question. */
