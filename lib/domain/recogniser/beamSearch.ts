@@ -5,14 +5,12 @@ const START = 1;
 const END = 2;
 /** In log probability: how far below the best a piece, an unfinished text or a finished one is still followed. */
 const PIECE_DEPTH = 13;
-const BEAM_DEPTH = 12;
-const FINISHED_DEPTH = 6;
+const BEAM_DEPTH = 9;
+const FINISHED_DEPTH = 4;
 /** The model gives a little chance to ending anywhere, and a short text would win by that. */
 const LEAST_END = -4;
 /** Pieces tried at each step, for each place in the beam. */
 const FAN = 48;
-/** The first word has nothing before it to go by, so the beam starts twice as wide. */
-const WIDE_STEPS = 3;
 /** Of texts that differ only in the item's name. More would crowd out other readings of the money. */
 const MOST_ALIKE = 3;
 
@@ -158,7 +156,8 @@ export async function beamSearch({
           bestFinished = Math.max(bestFinished, next.sound + (next.phrasing.readings()[0]?.score ?? 0));
       }
     });
-    beam = prune([...candidates.values()], step < WIDE_STEPS ? 2 * width : width, bestFinished - FINISHED_DEPTH);
+    // The first piece has nothing before it to go by, so the beam starts twice as wide.
+    beam = prune([...candidates.values()], step === 0 ? 2 * width : width, bestFinished - FINISHED_DEPTH);
   }
   return { biased: [...finished.values()], unbiased, wordless };
 }

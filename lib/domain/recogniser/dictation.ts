@@ -2,6 +2,7 @@ import { joinStretches } from '@/lib/domain/hold/words';
 import type { AcousticModel } from '@/types/recogniser';
 import type { Transcript } from '@/types/speech';
 import type { WordModel } from './phrasing';
+import { asRecorded } from './recordingDoubt';
 import { transcribe } from './transcribe';
 import { cutOut, findSpeech, inStretches, SAMPLE_RATE, type Speech } from './voiceActivity';
 
@@ -10,21 +11,10 @@ const WIDTH = { preview: 2, full: 8 };
 /** In samples. After this much quiet, the sentence may be over, and is decoded in full ahead of the release. */
 const PAUSE = SAMPLE_RATE * 0.1;
 const PREVIEW_EVERY = SAMPLE_RATE * 0.4;
-/** For a word that the recording begins or ends in the middle of. */
-const CLIPPED = 0.01;
 
 export interface Recogniser {
   model: AcousticModel;
   words: WordModel;
-}
-
-function withClippedEnds(transcript: Transcript, { isClippedAtStart, isClippedAtEnd }: Speech): Transcript {
-  const words = transcript.words?.map((word, index, all) =>
-    (isClippedAtStart && index === 0) || (isClippedAtEnd && index === all.length - 1)
-      ? { ...word, confidence: CLIPPED }
-      : word,
-  );
-  return { ...transcript, words };
 }
 
 /** One hold's sound, in memory only, and the decoding that it is due. */
@@ -90,7 +80,7 @@ export class Dictation {
       if (!transcripts) return null;
       stretches.push(transcripts);
     }
-    const transcripts = joinStretches(stretches).map((transcript) => withClippedEnds(transcript, speech));
+    const transcripts = joinStretches(stretches).map((transcript) => asRecorded(transcript, speech));
     if (isFull) this.decoded = { voiceEnd: speech.voiceEnd, transcripts };
     return transcripts[0]?.text ?? '';
   }

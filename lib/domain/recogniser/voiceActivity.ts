@@ -23,6 +23,8 @@ export interface Speech {
   /** Where there is a voice, with a margin for soft sounds. Steady noise has none. */
   spans: Span[];
   voiceEnd: number;
+  /** How far the voice's peaks rise above the room, in decibels. */
+  aboveRoom: number;
   isClippedAtStart: boolean;
   isClippedAtEnd: boolean;
 }
@@ -56,7 +58,13 @@ export function findSpeech(samples: Float32Array): Speech {
     else spans.push({ ...span, start: Math.max(span.start, last?.end ?? 0) });
   });
   const isVoice = (level = -Infinity) => level > Math.max(threshold, (room + peak) / 2, peak - BELOW_PEAK / 2);
-  return { spans, voiceEnd, isClippedAtStart: isVoice(levels[firstSound]), isClippedAtEnd: isVoice(levels.at(-1)) };
+  return {
+    spans,
+    voiceEnd,
+    aboveRoom: peak - room,
+    isClippedAtStart: isVoice(levels[firstSound]),
+    isClippedAtEnd: isVoice(levels.at(-1)),
+  };
 }
 
 const lengthOf = (spans: Span[]) => spans.reduce((sum, { start, end }) => sum + end - start, 0);
