@@ -1,7 +1,9 @@
 import { Launch } from '@/components/Launch';
 import { setDeviceDecimalMark } from '@/lib/domain/money/format';
 import { createQueryClient } from '@/lib/hooks/shared/queryClient';
+import { APPEARANCE } from '@/lib/hooks/shared/useAppearance';
 import { ledgerQuery } from '@/lib/hooks/shared/useLedgerQuery';
+import { settingQuery } from '@/lib/hooks/shared/useSetting';
 import { TRIPS_QUERY } from '@/lib/hooks/trips/queries';
 import { clock } from '@/lib/platform/clock';
 import { cloudFolder } from '@/lib/platform/cloudFolder';
@@ -49,7 +51,10 @@ async function openApp(onWaiting: () => void) {
   );
   const queryClient = createQueryClient(repository);
   // Ahead of the background work in the ledger's queue, and so that the picker is drawn once, with its trips.
-  await queryClient.prefetchQuery(ledgerQuery(repository, TRIPS_QUERY));
+  await Promise.all([
+    queryClient.prefetchQuery(ledgerQuery(repository, TRIPS_QUERY)),
+    queryClient.prefetchQuery(settingQuery(settingsStore, APPEARANCE)),
+  ]);
   void keepOfflineCopy();
   return { services, queryClient };
 }

@@ -10,9 +10,10 @@ test('screens that did not download say so, and what was said at the picker is s
   page,
 }) => {
   await installSpeech(page);
-  await page.route(SCREENS, (route) => route.abort('internetdisconnected'));
   await page.goto('/');
   await addTrip(page, {});
+  await page.route(SCREENS, (route) => route.abort('internetdisconnected'));
+  await page.reload();
   await say(page, 'lunch 15 euros card');
   await expect(page.getByText('The app has not finished downloading.')).toBeVisible();
 

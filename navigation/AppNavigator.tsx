@@ -1,12 +1,12 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
+import { lazyScreen, usePreloadScreens } from '@/components/lazyScreen';
 import { ProblemBoundary } from '@/components/Shared/ProblemBoundary';
 import { TripPicker } from '@/components/TripPicker';
 import { APP_PATH } from '@/lib/constants/appPath';
 import { useTheme } from '@/lib/hooks/shared/useTheme';
 import type { StackRoutes } from '@/types/routes';
-import { lazyScreen, usePreloadScreens } from './lazyScreen';
 import { withTrip } from './withTrip';
 
 const Stack = createNativeStackNavigator<StackRoutes>();

@@ -26,6 +26,11 @@
       #root {
         display: flex;
       }
+      @media (prefers-reduced-motion) {
+        * {
+          transition-duration: 0s !important;
+        }
+      }
       noscript {
         display: block;
         padding: 24px;

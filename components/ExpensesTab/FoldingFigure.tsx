@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { AppText } from '@/components/Shared/AppText';
 import { fontSizeToFit, type Figure } from '@/components/Shared/Headline';
+import { faded } from '@/components/Shared/movingStyles';
 import { BAR_TEXT_SCALE, SIZE } from '@/lib/constants/theme';
 import { usePageInsets } from '@/lib/hooks/shared/usePageInsets';
 import { themedStyles } from '@/lib/hooks/shared/useTheme';
+import { Moving } from '@/lib/platform/motion';
+import type { Motion } from '@/types/motion';
 
 const FULL_SIZE = 40;
 const FOLDED_SIZE = 20;
@@ -20,42 +22,38 @@ export const FOLD = 22;
 interface Props extends Figure, Pick<ViewProps, 'onLayout'> {
   /** The same amount in another currency. */
   aside?: string | null;
-  scrolled: SharedValue<number>;
+  /** From 0 to 1. */
+  folded: Motion;
   /** A round button for each side. */
   left: ReactNode;
   right: ReactNode;
 }
 
 /** The ledger's large figure. It stays under the header, and folds into a slim bar as the list scrolls. */
-export function FoldingFigure({ label, value, tone, aside, scrolled, left, right, onLayout }: Props) {
+export function FoldingFigure({ label, value, tone, aside, folded, left, right, onLayout }: Props) {
   const styles = useStyles();
   const { header } = usePageInsets();
   const room = Math.min(useWindowDimensions().width, SIZE.column) - 2 * (SIZE.gutter + SIZE.touch);
   const fontSize = Math.min(FULL_SIZE, fontSizeToFit(value, room));
   const shrinkage = Math.max(0, 1 - FOLDED_SIZE / fontSize);
-  const folded = (offset: number) => {
+  const shrunk = (part: number) => {
     'worklet';
-    return Math.min(1, Math.max(0, offset / FOLD));
-  };
-  const ground = useAnimatedStyle(() => ({ opacity: folded(scrolled.get()) }));
-  const shrunk = useAnimatedStyle(() => {
-    const part = folded(scrolled.get());
     return { transform: [{ translateY: (-part * FOLD) / 2 }, { scale: 1 - part * shrinkage }] };
-  });
+  };
   return (
     <View style={[styles.lead, { top: header }]} onLayout={onLayout}>
-      <Animated.View style={[styles.ground, { top: -header }, ground]} />
+      <Moving by={folded} styleAt={faded} style={[styles.ground, { top: -header }]} />
       <View style={styles.side}>{left}</View>
       <View accessible testID="lead-figure" style={styles.figure}>
         <AppText variant="label" isCentered maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {label}
           {aside && <AppText variant="control" tone={tone} style={styles.aside}>{` · ${aside}`}</AppText>}
         </AppText>
-        <Animated.View style={shrunk}>
+        <Moving by={folded} styleAt={shrunk}>
           <AppText variant="hero" tone={tone} maxFontSizeMultiplier={1} style={[styles.value, { fontSize }]}>
             {value}
           </AppText>
-        </Animated.View>
+        </Moving>
       </View>
       <View style={styles.side}>{right}</View>
     </View>

@@ -5,7 +5,7 @@ import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
 import type { Trip } from '@/types/trip';
 import { FoldingFigure } from './FoldingFigure';
 
-interface Props extends Pick<ComponentProps<typeof FoldingFigure>, 'scrolled' | 'onLayout'> {
+interface Props extends Pick<ComponentProps<typeof FoldingFigure>, 'folded' | 'onLayout'> {
   trip: Trip;
   /** Undefined while selecting. */
   onSelect: (() => void) | undefined;

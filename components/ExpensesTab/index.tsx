@@ -51,7 +51,7 @@ export function ExpensesTab({ trip, filter = ALL, onFilter }: Props) {
   const leadBottom = insets.header + (lead?.height ?? LEAD_HEIGHT);
   const [covered, setCovered] = useState(insets.tabBar);
   const edges = { top: leadBottom - FOLD, bottom: covered };
-  const { listRef, scrolled, onScroll } = useLedgerScroll(trip.id, lines, edges, FOLD);
+  const { listRef, folded, onScroll } = useLedgerScroll(trip.id, lines, edges, FOLD);
   const open = useCallback(
     (expenseId: Id) => navigation.navigate('Expense', { tripId: trip.id, expenseId }),
     [navigation, trip.id],
@@ -83,7 +83,7 @@ export function ExpensesTab({ trip, filter = ALL, onFilter }: Props) {
     <View style={styles.fill}>
       <LedgerLead
         trip={trip}
-        scrolled={scrolled}
+        folded={folded}
         onLayout={measureLead}
         onSelect={selection.ids ? undefined : selection.start}
       />

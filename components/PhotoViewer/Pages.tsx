@@ -1,15 +1,16 @@
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 import { Picture } from '@/components/Photos/Picture';
 import { AppText } from '@/components/Shared/AppText';
 import { IconButton } from '@/components/Shared/Button';
+import { lowered, scaled, shiftedBy } from '@/components/Shared/movingStyles';
 import { SIZE } from '@/lib/constants/theme';
 import { formatDay, momentAt, timeOf } from '@/lib/domain/days';
 import { coordinatesOf, formatCoordinates } from '@/lib/domain/places/coordinates';
 import { useZoomAndSwipe } from '@/lib/hooks/photos/useZoomAndSwipe';
 import { usePageInsets } from '@/lib/hooks/shared/usePageInsets';
 import { useSize } from '@/lib/hooks/shared/useSize';
+import { Moving } from '@/lib/platform/motion';
 import type { ShownPhoto } from '@/lib/services/photos/photoService';
 import type { Expense } from '@/types/expense';
 import { styles } from './style';
@@ -29,6 +30,7 @@ export function Pages({ expense, photos, photo, onTurn }: Props) {
   const size = measured ?? { width: Math.min(window.width, SIZE.column), height: window.height };
   const index = photos.indexOf(photo);
   const stage = useZoomAndSwipe({ size, index, count: photos.length, id: photo.id, onTurn });
+  const { page, zoom, x, y } = stage.motions;
   const taken = momentAt(photo.takenAt, expense.utcOffset);
   const place = coordinatesOf(photo);
 
@@ -36,15 +38,23 @@ export function Pages({ expense, photos, photo, onTurn }: Props) {
     <View style={[styles.viewer, { paddingTop: header + SIZE.gap, paddingBottom: homeBar + SIZE.gutter }]}>
       <GestureDetector gesture={stage.gesture}>
         <View style={styles.stage} onLayout={onLayout} collapsable={false}>
-          <Animated.View style={[styles.fill, stage.zoomStyle]}>
-            <Animated.View style={[styles.row, { width: size.width * photos.length }, stage.rowStyle]}>
-              {photos.map(({ id, uri }, at) => (
-                <View key={id} style={styles.fill} aria-hidden={at !== index}>
-                  {Math.abs(at - index) <= 1 && <Picture uri={uri} label={`Photo ${at + 1} of ${expense.item}`} />}
-                </View>
-              ))}
-            </Animated.View>
-          </Animated.View>
+          <Moving by={x} styleAt={shiftedBy(1)} style={styles.fill}>
+            <Moving by={y} styleAt={lowered} style={styles.fill}>
+              <Moving by={zoom} styleAt={scaled} style={styles.fill}>
+                <Moving
+                  by={page}
+                  styleAt={shiftedBy(-size.width)}
+                  style={[styles.row, { width: size.width * photos.length }]}
+                >
+                  {photos.map(({ id, uri }, at) => (
+                    <View key={id} style={styles.fill} aria-hidden={at !== index}>
+                      {Math.abs(at - index) <= 1 && <Picture uri={uri} label={`Photo ${at + 1} of ${expense.item}`} />}
+                    </View>
+                  ))}
+                </Moving>
+              </Moving>
+            </Moving>
+          </Moving>
         </View>
       </GestureDetector>
       <AppText variant="caption" isCentered style={styles.caption}>

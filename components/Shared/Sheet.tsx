@@ -1,15 +1,16 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE } from '@/lib/constants/theme';
 import { SHEET_EXIT_MS, type AnySheetControl } from '@/lib/hooks/shared/useSheet';
 import { themedStyles } from '@/lib/hooks/shared/useTheme';
+import { Moving, useMotion } from '@/lib/platform/motion';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { KeyboardAvoidingView } from './keyboard';
 import { Layer } from './Layer';
+import { faded, lowered } from './movingStyles';
 import { InTurn } from './SheetTurns';
 
 const SWIPE_DISTANCE = 80;
@@ -40,28 +41,28 @@ export function Sheet(props: SheetProps) {
 function ShownSheet({ control, title, children, footer, isTall, onDismiss }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const isOpen = control.phase === 'open';
   // Android's back button still reaches a sheet that is on its way out.
   const dismiss = () => isOpen && (onDismiss ? onDismiss() : control.close());
   const [isHidden, setIsHidden] = useState(false);
-  const shown = useSharedValue(0);
-  const dragged = useSharedValue(0);
+  const shown = useMotion(0);
+  const drop = useMotion(RISE);
 
   useEffect(() => {
     if (!isOpen) Keyboard.dismiss();
-    shown.set(withTiming(isOpen ? 1 : 0, { duration: SHEET_EXIT_MS }));
-  }, [isOpen, shown]);
+    shown.moveTo(isOpen ? 1 : 0, SHEET_EXIT_MS);
+    drop.moveTo(isOpen ? 0 : height, SHEET_EXIT_MS);
+  }, [drop, height, isOpen, shown]);
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(8)
-    .onUpdate(({ translationY }) => dragged.set(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => drop.moveTo(Math.max(0, translationY)))
     .onEnd(({ translationY, velocityY }) => {
+      drop.moveTo(0, SHEET_EXIT_MS);
       if (translationY > SWIPE_DISTANCE || velocityY > SWIPE_SPEED) dismiss();
-      dragged.set(withTiming(0));
     });
-  const fade = useAnimatedStyle(() => ({ opacity: shown.get() }));
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: (1 - shown.get()) * RISE + dragged.get() }] }));
 
   return (
     <Modal
@@ -73,18 +74,20 @@ function ShownSheet({ control, title, children, footer, isTall, onDismiss }: She
       onRequestClose={dismiss}
     >
       <GestureHandlerRootView style={[styles.fill, !isOpen && styles.untouchable]}>
-        <Animated.View style={[styles.backdrop, fade]}>
+        <Moving by={shown} styleAt={faded} style={styles.backdrop}>
           <Pressable style={styles.fill} onPress={dismiss} accessible={false} focusable={false} aria-hidden />
-        </Animated.View>
+        </Moving>
         <Layer isClosing={!isOpen} onHidden={setIsHidden}>
           <KeyboardAvoidingView
             behavior="padding"
             keyboardVerticalOffset={-insets.bottom}
             style={[styles.place, { paddingTop: insets.top + 24 }]}
           >
-            <Animated.View
+            <Moving
+              by={drop}
+              styleAt={lowered}
               onAccessibilityEscape={dismiss}
-              style={[styles.sheet, isTall && styles.fill, { paddingBottom: insets.bottom + 12 }, slide]}
+              style={[styles.sheet, isTall && styles.fill, { paddingBottom: insets.bottom + 12 }]}
             >
               <GestureDetector gesture={swipe}>
                 <View collapsable={false}>
@@ -105,7 +108,7 @@ function ShownSheet({ control, title, children, footer, isTall, onDismiss }: She
                 </ScrollView>
               )}
               {footer && <View style={styles.footer}>{footer}</View>}
-            </Animated.View>
+            </Moving>
           </KeyboardAvoidingView>
         </Layer>
       </GestureHandlerRootView>

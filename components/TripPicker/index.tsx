@@ -1,10 +1,10 @@
 import { Fragment } from 'react';
+import { lazyScreen } from '@/components/lazyScreen';
 import { AppText } from '@/components/Shared/AppText';
 import { Button, IconButton } from '@/components/Shared/Button';
 import { EmptyState } from '@/components/Shared/EmptyState';
 import { Screen } from '@/components/Shared/Screen';
 import { OpenTripFileButton } from '@/components/Sync/OpenTripFile';
-import { TripForm } from '@/components/TripForm';
 import { useRecoveredPhoto } from '@/lib/hooks/photos/useRecoveredPhoto';
 import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
 import { useSheet } from '@/lib/hooks/shared/useSheet';
@@ -17,6 +17,8 @@ import { useStyles } from './style';
 import { TalkFooter } from './TalkFooter';
 import { TripCard } from './TripCard';
 import { TripMenu } from './TripMenu';
+
+const TripForm = lazyScreen((screens) => screens.TripForm);
 
 export function TripPicker() {
   const styles = useStyles();
@@ -100,7 +102,7 @@ export function TripPicker() {
         </AppText>
       )}
       <TripMenu control={menu} onEdit={form.open} />
-      <TripForm control={form} onSaved={() => setRange(null)} />
+      {form.subject && <TripForm control={form} onSaved={() => setRange(null)} />}
     </Screen>
   );
 }

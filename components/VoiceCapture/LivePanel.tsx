@@ -1,14 +1,16 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { AppText } from '@/components/Shared/AppText';
 import { Button } from '@/components/Shared/Button';
 import type { Hold } from '@/lib/domain/hold/hold';
 import { transcriptsOf } from '@/lib/domain/hold/words';
+import { Moving, useMotion } from '@/lib/platform/motion';
+import type { Motion } from '@/types/motion';
 import { useStyles } from './style';
 
 const BARS = 23;
 const RISE = 40;
+const RISE_MS = 160;
 
 // Tallest in the middle and uneven, like a voice.
 const REACHES = Array.from({ length: BARS }, (_, index) => {
@@ -16,9 +18,17 @@ const REACHES = Array.from({ length: BARS }, (_, index) => {
   return 36 * arch * (index % 2 === 1 ? 1 : 0.6);
 });
 
-function Bar({ level, reach }: { level: SharedValue<number>; reach: number }) {
-  const height = useAnimatedStyle(() => ({ height: 4 + level.get() * reach }));
-  return <Animated.View style={[useStyles().bar, height]} />;
+function Bar({ level, reach }: { level: Motion; reach: number }) {
+  const tall = (loudness: number) => {
+    'worklet';
+    return { height: 4 + loudness * reach };
+  };
+  return <Moving by={level} styleAt={tall} style={useStyles().bar} />;
+}
+
+function risen(shown: number) {
+  'worklet';
+  return { opacity: shown, transform: [{ translateY: (1 - shown) * RISE }] };
 }
 
 function instructionFor({ phase, isOff, isLatched, recogniser }: Hold): string {
@@ -30,22 +40,18 @@ function instructionFor({ phase, isOff, isLatched, recogniser }: Hold): string {
 
 interface Props {
   hold: Hold;
-  level: SharedValue<number>;
+  level: Motion;
   onCancel: () => void;
 }
 
 export function LivePanel({ hold, level, onCancel }: Props) {
   const styles = useStyles();
   const words = transcriptsOf(hold.words)[0]?.text;
-  const shown = useSharedValue(0);
-  useEffect(() => shown.set(withTiming(1, { duration: 160 })), [shown]);
-  const rise = useAnimatedStyle(() => ({
-    opacity: shown.get(),
-    transform: [{ translateY: (1 - shown.get()) * RISE }],
-  }));
+  const shown = useMotion(0);
+  useEffect(() => shown.moveTo(1, RISE_MS), [shown]);
 
   return (
-    <Animated.View style={[styles.float, styles.panel, rise]}>
+    <Moving by={shown} styleAt={risen} style={[styles.float, styles.panel]}>
       <View style={styles.liveWords}>
         <AppText isCentered tone={words && !hold.isOff ? 'text' : 'secondary'} style={styles.liveText}>
           {words || (hold.recogniser === 'starting' ? 'Starting…' : 'Listening…')}
@@ -60,6 +66,6 @@ export function LivePanel({ hold, level, onCancel }: Props) {
         {instructionFor(hold)}
       </AppText>
       {hold.isLatched && <Button kind="quiet" label="Cancel" onPress={onCancel} />}
-    </Animated.View>
+    </Moving>
   );
 }

@@ -1,13 +1,20 @@
+import { useEffect } from 'react';
 import { Pressable, type GestureResponderEvent } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { Icon } from '@/components/Shared/Icon';
 import type { Talk } from '@/lib/hooks/voice/useTalk';
+import { Moving, useMotion } from '@/lib/platform/motion';
 import { TALK_SIZE, useStyles } from './style';
 
 /** From the button's centre. A thumb drifts while its owner walks and talks. */
 const SLIDE_OFF = TALK_SIZE;
 const ANY_DISTANCE = 10_000;
+const SWELL_MS = 120;
+
+function swollen(part: number) {
+  'worklet';
+  return { transform: [{ scale: 1 + part * 0.1 }] };
+}
 
 const isOff = ({ x, y }: { x: number; y: number }) => Math.hypot(x - TALK_SIZE / 2, y - TALK_SIZE / 2) > SLIDE_OFF;
 
@@ -33,9 +40,8 @@ export function TalkButton({ talk, testID = 'talk' }: { talk: Talk; testID?: str
     .onTouchesMove(({ allTouches: [touch] }) => touch && talk.slide(isOff(touch)))
     .onFinalize(({ pointerType }, isByUser) => pointerType !== PointerType.KEY && talk.lift(isByUser));
 
-  const swell = useAnimatedStyle(() => ({
-    transform: [{ scale: withTiming(isHeld ? 1.1 + level.get() * 0.1 : 1, { duration: 120 }) }],
-  }));
+  const pressed = useMotion(0);
+  useEffect(() => pressed.moveTo(isHeld ? 1 : 0, SWELL_MS), [isHeld, pressed]);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -49,9 +55,11 @@ export function TalkButton({ talk, testID = 'talk' }: { talk: Talk; testID?: str
         onPress={(event) => !isFromPointer(event) && talk.toggle()}
         style={styles.talkTarget}
       >
-        <Animated.View style={[styles.talk, hold?.isOff && styles.talkOff, swell]}>
-          <Icon name={hold?.isOff ? 'close' : isHeld && hold.isLatched ? 'stop' : 'mic'} size={34} tone="onAccent" />
-        </Animated.View>
+        <Moving by={pressed} styleAt={swollen}>
+          <Moving by={level} styleAt={swollen} style={[styles.talk, hold?.isOff && styles.talkOff]}>
+            <Icon name={hold?.isOff ? 'close' : isHeld && hold.isLatched ? 'stop' : 'mic'} size={34} tone="onAccent" />
+          </Moving>
+        </Moving>
       </Pressable>
     </GestureDetector>
   );

@@ -1,4 +1,3 @@
-import { Refusal } from '@/lib/domain/errors';
 import type { Stamp } from '@/lib/domain/stamps';
 import type { SqlValue } from '@/types/database';
 import { expenses } from './tables/expenses';
@@ -52,13 +51,6 @@ const codecsOf = (kind: Kind) => (DEFINITIONS[kind].codecs ?? {}) as Record<stri
 /** The trip that a record belongs to, or `LISTS_SCOPE`. */
 export const scopeOf = (kind: Kind, record: { id: string; tripId?: string }): string =>
   kind === 'trips' ? record.id : (record.tripId ?? LISTS_SCOPE);
-
-export function validate<K extends Kind>(kind: K, candidate: unknown): RecordOf<K> {
-  const result = tableOf(kind).schema.safeParse(candidate);
-  if (result.success) return result.data;
-  const { path, message } = result.error.issues[0] ?? { path: [], message: '' };
-  throw new Refusal(`${message} (${[kind, ...path].join(', ')})`);
-}
 
 export function encodeRecord<K extends Kind>(kind: K, record: RecordOf<K>): Row {
   const codecs = codecsOf(kind);

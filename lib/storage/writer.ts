@@ -2,17 +2,8 @@ import { backgroundStamp, countOfStamp, SEED_STAMP, stampAt, type Stamp } from '
 import type { Id, Instant } from '@/types/basics';
 import type { Database, SqlValue } from '@/types/database';
 import { createReader, IN_LIST, type Reader } from './reader';
-import {
-  encodeRecord,
-  fieldsOf,
-  KINDS,
-  scopeOf,
-  tableOf,
-  validate,
-  type Kind,
-  type RecordOf,
-  type Stamped,
-} from './records';
+import { encodeRecord, fieldsOf, KINDS, scopeOf, tableOf, type Kind, type RecordOf, type Stamped } from './records';
+import { validate } from './validate';
 
 export type Patch<K extends Kind> = Partial<RecordOf<K>> & { id: Id };
 

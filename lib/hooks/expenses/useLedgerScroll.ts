@@ -1,8 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 import { useServices } from '@/lib/hooks/shared/useServices';
+import { useMotion } from '@/lib/platform/motion';
 import type { Id } from '@/types/basics';
 import type { ListLine } from './useExpenseList';
 
@@ -19,8 +19,7 @@ interface Covered {
 export function useLedgerScroll(tripId: Id, lines: ListLine[] | undefined, covered: Covered, fold: number) {
   const { expenses } = useServices();
   const listRef = useRef<FlashListRef<ListLine>>(null);
-  const scrolled = useSharedValue(0);
-  // Reading a shared value from here would wait for the phone's drawing thread.
+  const folded = useMotion(0);
   const position = useRef(0);
   const added = useRef<{ id: Id; wasShown: boolean }>(null);
 
@@ -69,9 +68,8 @@ export function useLedgerScroll(tripId: Id, lines: ListLine[] | undefined, cover
     const isGoingFar = contentOffset.y > Math.max(position.current, layoutMeasurement.height / 2);
     if (isGoingFar && !added.current?.wasShown) added.current = null;
     position.current = contentOffset.y;
-    // Any further value would run the fold's animated styles again in every frame.
-    scrolled.set(Math.min(contentOffset.y, fold));
+    folded.moveTo(Math.min(1, Math.max(0, contentOffset.y / fold)));
   }
 
-  return { listRef, scrolled, onScroll };
+  return { listRef, folded, onScroll };
 }

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { useSharedValue, withTiming } from 'react-native-reanimated';
 import type { Hold, HoldEvent, HoldOutcome } from '@/lib/domain/hold/hold';
 import { useServices } from '@/lib/hooks/shared/useServices';
+import { useMotion } from '@/lib/platform/motion';
 import { runHolds } from '@/lib/services/voice/holdRunner';
 import type { Id } from '@/types/basics';
 import type { SpeechHints } from '@/types/speech';
@@ -15,7 +15,7 @@ export function useHold(tripId: Id, onOutcome: (outcome: HoldOutcome) => void) {
   const { adapters, voice } = useServices();
   const [hold, setHold] = useState<Hold | null>(null);
   const latest = useRef(hold);
-  const level = useSharedValue(0);
+  const level = useMotion(0);
   const hints = useRef<SpeechHints>({ currencies: [], payments: [], people: [] });
   const runner = useRef<(event: HoldEvent) => void>(null);
   const send = useCallback((event: HoldEvent) => runner.current?.(event), []);
@@ -29,7 +29,7 @@ export function useHold(tripId: Id, onOutcome: (outcome: HoldOutcome) => void) {
   }, [voice, tripId]);
 
   const finish = useEffectEvent((outcome: HoldOutcome) => {
-    level.set(0);
+    level.moveTo(0, LEVEL_EASE_MS);
     onOutcome(outcome);
   });
   const takeHints = useEffectEvent(() => {
@@ -44,7 +44,7 @@ export function useHold(tripId: Id, onOutcome: (outcome: HoldOutcome) => void) {
         latest.current = next;
         setHold(next);
       },
-      onLevel: (value) => level.set(withTiming(value, { duration: LEVEL_EASE_MS })),
+      onLevel: (value) => level.moveTo(value, LEVEL_EASE_MS),
       onOutcome: (outcome) => finish(outcome),
     });
     const leaving = AppState.addEventListener('change', (state) => state !== 'active' && send({ type: 'interrupt' }));

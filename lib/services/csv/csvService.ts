@@ -1,6 +1,4 @@
 import { needsBorders } from '@/lib/domain/country';
-import { CSV_HEADER, csvLines } from '@/lib/domain/csv/expensesCsv';
-import { handoversCsv } from '@/lib/domain/csv/handoversCsv';
 import { fileNameFrom } from '@/lib/domain/fileNames';
 import { loadCountriesNear } from '@/lib/domain/places/atlas';
 import type { Core } from '@/lib/services/core';
@@ -13,6 +11,8 @@ import type { ShareAdapter } from '@/types/adapters';
 
 const PAGE_SIZE = 500;
 
+const loadFormats = () => import('./formats');
+
 const csvFile = (title: string, content: string) => ({
   name: fileNameFrom(title, 'csv'),
   mimeType: 'text/csv',
@@ -24,6 +24,7 @@ export const createCsvService = ({ repository, clock }: Core, { share }: { share
   /** One trip, or all of them. It reads a page at a time, so that a save never waits behind it. */
   async exportTrips(tripId?: Id): Promise<void> {
     const only = tripId === undefined ? null : await repository.read((ledger) => requireTrip(ledger, tripId));
+    const { CSV_HEADER, csvLines } = await loadFormats();
     const parts = [CSV_HEADER];
     for (const trip of only ? [only] : await repository.read(tripsInOrder)) {
       const ids = await repository.read((ledger) => expenseIdsInOrder(ledger, trip.id));
@@ -42,6 +43,7 @@ export const createCsvService = ({ repository, clock }: Core, { share }: { share
 
   /** The second file: with the expenses, it gives every balance. */
   async exportHandovers(tripId: Id): Promise<void> {
+    const { handoversCsv } = await loadFormats();
     const { records, fund } = await repository.read(async (ledger) => ({
       records: await bookFrame(ledger, tripId),
       fund: (await tripSettlement(ledger, tripId)).fund,

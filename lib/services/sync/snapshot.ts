@@ -11,17 +11,8 @@ import type { FormerLesson } from '@/lib/storage/queries/lessons';
 import { LIST_KINDS } from '@/lib/storage/queries/lists';
 import { deletedInScopes, idsInScopes, kindsOf, stampedByIds } from '@/lib/storage/queries/syncRecords';
 import { isUnchanged, type Subject } from '@/lib/storage/queries/syncState';
-import {
-  byKind,
-  fieldsOf,
-  KINDS,
-  LISTS_SCOPE,
-  scopeOf,
-  tableOf,
-  validate,
-  type Kind,
-  type Stamped,
-} from '@/lib/storage/records';
+import { byKind, fieldsOf, KINDS, LISTS_SCOPE, scopeOf, tableOf, type Kind, type Stamped } from '@/lib/storage/records';
+import { validate } from '@/lib/storage/validate';
 import type { Repository } from '@/lib/storage/repository';
 import type { Id } from '@/types/basics';
 import type { ListKind } from '@/types/lists';

@@ -1,6 +1,4 @@
 import Big from 'big.js';
-import * as z from 'zod/mini';
-import { currencyField, instantField, moneyField } from '@/lib/domain/fields';
 import type { Decimal } from '@/types/basics';
 import type { SqlValue } from '@/types/database';
 
@@ -10,7 +8,6 @@ export interface Codec<Value> {
 }
 
 export interface Table<Item> {
-  schema: z.ZodMiniType<Item>;
   /** Every field but the id, in the groups that are stamped, and so merged, together. */
   groups: Record<string, (keyof Item & string)[]>;
   /** The SQL condition on which `get` and `list` give a record, when some are only kept for sync. */
@@ -30,12 +27,3 @@ export const json = <Value>(): Codec<Value> => ({
   encode: (value) => JSON.stringify(value),
   decode: (stored: string) => JSON.parse(stored) as Value,
 });
-
-export const timestampFields = { createdAt: instantField, updatedAt: instantField };
-
-/** For a field that the first format lacks. */
-export const orNull = <Field extends z.ZodMiniType>(field: Field) => z._default(z.nullable(field), null as never);
-
-export const duesField = orNull(z.object({ amount: moneyField, currency: currencyField }));
-
-export const orderField = z.int();

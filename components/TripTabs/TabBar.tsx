@@ -1,17 +1,20 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { CommonActions } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { AppText } from '@/components/Shared/AppText';
 import { Glass } from '@/components/Shared/Glass';
 import { Icon, type IconName } from '@/components/Shared/Icon';
+import { shiftedBy } from '@/components/Shared/movingStyles';
 import { Tappable } from '@/components/Shared/Tappable';
 import { ToastSlot } from '@/components/Shared/Toasts';
 import { BAR_TEXT_SCALE, RADIUS, SIZE } from '@/lib/constants/theme';
 import { usePageInsets } from '@/lib/hooks/shared/usePageInsets';
 import { themedStyles } from '@/lib/hooks/shared/useTheme';
+import { Moving, useMotion } from '@/lib/platform/motion';
 import type { TripTabRoutes } from '@/types/routes';
+
+const SLIDE_MS = 300;
 
 const ICONS: Record<keyof TripTabRoutes, IconName> = {
   Expenses: 'receipt-outline',
@@ -24,7 +27,8 @@ export function TabBar({ state: { routes, index }, navigation }: BottomTabBarPro
   const styles = useStyles();
   const { tabBar } = usePageInsets();
   const [tabWidth, setTabWidth] = useState(0);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: withTiming(index * tabWidth) }] }));
+  const place = useMotion(index);
+  useEffect(() => place.moveTo(index, SLIDE_MS), [index, place]);
   return (
     <>
       {/* The Expenses tab has its own, above the talk button. */}
@@ -38,9 +42,9 @@ export function TabBar({ state: { routes, index }, navigation }: BottomTabBarPro
         onLayout={({ nativeEvent }) => setTabWidth(nativeEvent.layout.width / routes.length)}
       >
         <Glass />
-        <Animated.View style={[styles.track, { width: `${100 / routes.length}%` }, slide]}>
+        <Moving by={place} styleAt={shiftedBy(tabWidth)} style={[styles.track, { width: `${100 / routes.length}%` }]}>
           <View style={styles.highlight} />
-        </Animated.View>
+        </Moving>
         <View role="tablist" style={styles.tabs}>
           {routes.map(({ key, name }, position) => {
             const tone = position === index ? 'accentText' : 'secondary';
