@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { Chip, ChipRow } from '@/components/Shared/Chip';
@@ -8,13 +8,13 @@ import { formatDayRange } from '@/lib/domain/days';
 import { formatWholeTotal } from '@/lib/domain/money/format';
 import { useSpreadPart } from '@/lib/hooks/budgets/queries';
 import { useCategories, usePaymentMethods } from '@/lib/hooks/lists/queries';
+import { usePeople } from '@/lib/hooks/people/usePeople';
 import type { ExpenseFilter, Period } from '@/types/expense';
 import type { Trip } from '@/types/trip';
 
 interface Props {
   trip: Trip;
   filter: ExpenseFilter;
-  hasPeople: boolean;
   onFilter: (filter: ExpenseFilter) => void;
 }
 
@@ -48,7 +48,9 @@ function SpreadPart({ trip, period }: { trip: Trip; period: Period }) {
   );
 }
 
-export function FilterChips({ trip, filter, hasPeople, onFilter }: Props) {
+// Memoised, because the figures beside it change with every save.
+export const FilterChips = memo(function FilterChips({ trip, filter, onFilter }: Props) {
+  const hasPeople = !!usePeople(trip.id)?.length;
   const categories = useCategories() ?? [];
   const methods = usePaymentMethods() ?? [];
   const selected = keyOf(filter);
@@ -91,6 +93,6 @@ export function FilterChips({ trip, filter, hasPeople, onFilter }: Props) {
       {filter.by === 'days' && <SpreadPart trip={trip} period={filter} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ note: { paddingHorizontal: 8 } });

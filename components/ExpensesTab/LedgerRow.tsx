@@ -6,14 +6,15 @@ import { Badge } from '@/components/Shared/Badge';
 import { TappableCard } from '@/components/Shared/Card';
 import { Icon, IconTile } from '@/components/Shared/Icon';
 import { CheckMark } from '@/components/Shared/ListRow';
-import { SharingLine } from '@/components/Sharing/SharingLine';
 import { describeSpread } from '@/lib/domain/days';
 import { asCounted, isRefund } from '@/lib/domain/expenses/refunds';
 import { formatConverted, formatMoney } from '@/lib/domain/money/format';
+import { sharingInBrief } from '@/lib/domain/sharing/describe';
 import { countOf, joinDetails } from '@/lib/domain/text';
 import type { Id } from '@/types/basics';
 import type { ListedExpense } from '@/types/expense';
 import type { Category } from '@/types/lists';
+import type { Person } from '@/types/people';
 import type { Trip } from '@/types/trip';
 import { useStyles } from './style';
 
@@ -23,6 +24,7 @@ const TWO_LINE_WIDTH = 360;
 interface Props {
   trip: Trip;
   expense: ListedExpense;
+  people: Person[] | undefined;
   category: Category | undefined;
   methodName: string | undefined;
   /** Undefined outside selection mode. */
@@ -31,7 +33,7 @@ interface Props {
   onLongPress?: (id: Id) => void;
 }
 
-function PhotoMark({ count }: { count: number }) {
+const PhotoMark = memo(function PhotoMark({ count }: { count: number }) {
   const styles = useStyles();
   return (
     <View role="img" aria-label={count === 0 ? 'Missing photo' : countOf(count, 'photo')} style={styles.photos}>
@@ -49,7 +51,7 @@ function PhotoMark({ count }: { count: number }) {
       )}
     </View>
   );
-}
+});
 
 function ConvertedFigure({ expense }: { expense: ListedExpense }) {
   const styles = useStyles();
@@ -72,11 +74,21 @@ function ConvertedFigure({ expense }: { expense: ListedExpense }) {
 
 export const LedgerRow = memo(function LedgerRow(props: Props) {
   const expense = asCounted(props.expense);
-  const { trip, category, methodName, isChecked, onPress, onLongPress } = props;
+  const { trip, people, category, methodName, isChecked, onPress, onLongPress } = props;
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const isWide = width / fontScale >= TWO_LINE_WIDTH;
   const isSelecting = isChecked !== undefined;
+  const sharing = !!people?.length && (
+    <AppText
+      variant="caption"
+      tone={Object.keys(expense.shares).length === 0 ? 'warning' : undefined}
+      numberOfLines={isWide ? 1 : 2}
+      style={isWide && styles.sharing}
+    >
+      {sharingInBrief(expense, people, trip)}
+    </AppText>
+  );
   return (
     <TappableCard
       role={isSelecting ? 'checkbox' : 'button'}
@@ -88,9 +100,12 @@ export const LedgerRow = memo(function LedgerRow(props: Props) {
       {isSelecting ? (
         <CheckMark isChecked={isChecked} />
       ) : (
-        <View role="img" aria-label={category?.name ?? 'Category'}>
-          <IconTile icon={category?.icon ?? 'ellipse-outline'} color={category?.color} isSmall />
-        </View>
+        <IconTile
+          label={category?.name ?? 'Category'}
+          icon={category?.icon ?? 'ellipse-outline'}
+          color={category?.color}
+          isSmall
+        />
       )}
       <View style={styles.rowLines}>
         <View style={styles.rowLine}>
@@ -108,11 +123,11 @@ export const LedgerRow = memo(function LedgerRow(props: Props) {
               {joinDetails([methodName, expense.spread && describeSpread(expense.spread)])}
             </AppText>
             {(expense.photoCount > 0 || !isRefund(expense)) && <PhotoMark count={expense.photoCount} />}
-            {isWide && <SharingLine trip={trip} expense={expense} numberOfLines={1} style={styles.sharing} />}
+            {isWide && sharing}
           </View>
           <ConvertedFigure expense={expense} />
         </View>
-        {!isWide && <SharingLine trip={trip} expense={expense} />}
+        {!isWide && sharing}
       </View>
     </TappableCard>
   );

@@ -17,7 +17,6 @@ import { useStyles } from './style';
 interface Props {
   trip: Trip;
   filter: ExpenseFilter;
-  hasPeople: boolean;
   selection: Selection;
   onFilter: (filter: ExpenseFilter) => void;
 }

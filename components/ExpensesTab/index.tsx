@@ -1,27 +1,14 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { LocationOffer } from '@/components/Place/LocationOffer';
-import { EmptyState } from '@/components/Shared/EmptyState';
-import { List } from '@/components/Shared/List';
 import { VoiceCapture } from '@/components/VoiceCapture';
-import { Examples } from '@/components/VoiceCapture/Examples';
-import { SIZE } from '@/lib/constants/theme';
-import { useExpenseList, type ListLine } from '@/lib/hooks/expenses/useExpenseList';
-import { useLedgerScroll } from '@/lib/hooks/expenses/useLedgerScroll';
 import { useSelection } from '@/lib/hooks/expenses/useSelection';
-import { useCategories, usePaymentMethods } from '@/lib/hooks/lists/queries';
-import { usePeople } from '@/lib/hooks/people/usePeople';
-import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
 import { usePageInsets } from '@/lib/hooks/shared/usePageInsets';
-import { useSize } from '@/lib/hooks/shared/useSize';
-import { useToday } from '@/lib/hooks/shared/useToday';
-import type { Id } from '@/types/basics';
+import { useMotion } from '@/lib/platform/motion';
 import type { ExpenseFilter } from '@/types/expense';
 import type { Trip } from '@/types/trip';
-import { DayHeading } from './DayHeading';
 import { FOLD, LEAD_HEIGHT } from './FoldingFigure';
 import { LedgerLead } from './LedgerLead';
-import { LedgerRow } from './LedgerRow';
+import { LedgerList } from './LedgerList';
 import { LedgerTop } from './LedgerTop';
 import { SelectionBar } from './SelectionBar';
 import { useStyles } from './style';
@@ -40,76 +27,29 @@ interface Props {
 export function ExpensesTab({ trip, filter = ALL, onFilter }: Props) {
   const styles = useStyles();
   const insets = usePageInsets();
-  const navigation = useAppNavigation();
-  const today = useToday();
-  const categories = useCategories();
-  const methods = usePaymentMethods();
-  const hasPeople = !!usePeople(trip.id)?.length;
   const selection = useSelection(trip.id, filter);
-  const { lines, loadMore } = useExpenseList(trip.id, filter, () => onFilter(ALL));
-  const [lead, measureLead] = useSize();
-  const leadBottom = insets.header + (lead?.height ?? LEAD_HEIGHT);
+  const folded = useMotion(0);
+  const [leadHeight, setLeadHeight] = useState(LEAD_HEIGHT);
+  const leadBottom = insets.header + leadHeight;
   const [covered, setCovered] = useState(insets.tabBar);
-  const edges = { top: leadBottom - FOLD, bottom: covered };
-  const { listRef, folded, onScroll } = useLedgerScroll(trip.id, lines, edges, FOLD);
-  const open = useCallback(
-    (expenseId: Id) => navigation.navigate('Expense', { tripId: trip.id, expenseId }),
-    [navigation, trip.id],
-  );
-
-  const renderLine = ({ item: line }: { item: ListLine }) =>
-    line.type === 'day' ? (
-      <DayHeading day={line.key} today={today} total={line.total} home={trip.homeCurrency} />
-    ) : (
-      <LedgerRow
-        trip={trip}
-        expense={line.expense}
-        category={categories?.find(({ id }) => id === line.expense.categoryId)}
-        methodName={methods?.find(({ id }) => id === line.expense.paymentMethodId)?.name}
-        isChecked={selection.ids?.has(line.key)}
-        onPress={selection.ids ? selection.toggle : open}
-        onLongPress={selection.toggle}
-      />
-    );
-
-  const empty =
-    filter.by === 'all' ? (
-      <Examples trip={trip} />
-    ) : (
-      <EmptyState icon="checkmark-done-outline" title="Nothing here" message="No expense matches this filter." />
-    );
 
   return (
     <View style={styles.fill}>
       <LedgerLead
         trip={trip}
         folded={folded}
-        onLayout={measureLead}
+        // A hidden screen measures as nothing.
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setLeadHeight(layout.height)}
         onSelect={selection.ids ? undefined : selection.start}
       />
-      <List
-        ref={listRef}
-        data={lines}
-        renderItem={renderLine}
-        keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
-        onScroll={onScroll}
-        scrollEventThrottle={16}
-        onEndReached={loadMore}
-        onEndReachedThreshold={0.8}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        ListHeaderComponent={
-          <LedgerTop trip={trip} filter={filter} hasPeople={hasPeople} selection={selection} onFilter={onFilter} />
-        }
-        ListFooterComponent={lines?.length ? <LocationOffer /> : null}
-        ListEmptyComponent={lines && empty}
-        contentContainerStyle={{
-          paddingTop: leadBottom,
-          paddingBottom: covered + SIZE.gap,
-          paddingHorizontal: SIZE.gutter,
-        }}
+      <LedgerList
+        trip={trip}
+        filter={filter}
+        selection={selection}
+        top={<LedgerTop trip={trip} filter={filter} selection={selection} onFilter={onFilter} />}
+        covered={{ top: leadBottom, bottom: covered }}
+        onClearFilter={() => onFilter(ALL)}
+        onScrolled={(offset) => folded.moveTo(Math.min(1, Math.max(0, offset / FOLD)))}
       />
       {selection.ids && <SelectionBar trip={trip} selection={selection} onCover={setCovered} />}
       <VoiceCapture trip={trip} isAway={!!selection.ids} ceiling={leadBottom + ROOM_FOR_A_ROW} onCover={setCovered} />

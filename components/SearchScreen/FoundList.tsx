@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef } from 'react';
+import { memo, useEffect, useRef, type ComponentProps } from 'react';
 import { Platform } from 'react-native';
 import { LedgerRow } from '@/components/ExpensesTab/LedgerRow';
 import { AppText } from '@/components/Shared/AppText';
@@ -10,12 +10,17 @@ import { SIZE } from '@/lib/constants/theme';
 import { formatDayFrom } from '@/lib/domain/days';
 import { useCategories, usePaymentMethods } from '@/lib/hooks/lists/queries';
 import type { FoundLine, SearchAnswer } from '@/lib/hooks/search/useSearch';
+import { useAllPeople } from '@/lib/hooks/people/usePeople';
 import { useAppNavigation } from '@/lib/hooks/shared/useAppNavigation';
 import { usePageInsets } from '@/lib/hooks/shared/usePageInsets';
 import { useToday } from '@/lib/hooks/shared/useToday';
 import type { Trip } from '@/types/trip';
 import { FoundSum } from './FoundSum';
 import { useStyles } from './style';
+
+const FoundRow = (props: Omit<ComponentProps<typeof LedgerRow>, 'people'>) => (
+  <LedgerRow {...props} people={useAllPeople(props.trip.id)} />
+);
 
 // Memoised, so that a key draws the rows once: when its answer comes.
 export const FoundList = memo(function FoundList({ answer, trips }: { answer: SearchAnswer; trips: Trip[] }) {
@@ -37,7 +42,7 @@ export const FoundList = memo(function FoundList({ answer, trips }: { answer: Se
         {!tripId && <AppText variant="caption">{trip.name}</AppText>}
       </SectionHeading>
     ) : (
-      <LedgerRow
+      <FoundRow
         trip={trip}
         expense={expense}
         category={categories?.find(({ id }) => id === expense.categoryId)}

@@ -20,18 +20,26 @@ export const Icon = memo(function Icon({ name, size = 20, tone = 'text' }: IconP
 
 const TINT_ALPHA = '22';
 
+interface TileProps {
+  icon: string;
+  color?: string;
+  isSmall?: boolean;
+  /** For a screen reader, where no text beside it says the same. */
+  label?: string;
+}
+
 /** An icon on a tint of its own colour, which is a six-digit hex. A category fits the props. */
-export function IconTile({ icon, color, isSmall }: { icon: string; color?: string; isSmall?: boolean }) {
+export const IconTile = memo(function IconTile({ icon, color, isSmall, label }: TileProps) {
   const { accent } = useTheme();
   return (
     <View
       style={[styles.tile, isSmall && styles.small, { backgroundColor: (color ?? accent) + TINT_ALPHA }]}
-      aria-hidden
+      {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
     >
-      <Ionicons name={icon as IconName} size={20} color={color ?? accent} />
+      <Ionicons name={icon as IconName} size={20} color={color ?? accent} aria-hidden />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { width: 40, height: 40, borderRadius: RADIUS.tile, alignItems: 'center', justifyContent: 'center' },

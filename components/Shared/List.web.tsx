@@ -1,39 +1,58 @@
 import { FlashList } from '@shopify/flash-list';
-import { useImperativeHandle, useLayoutEffect, useRef, type ComponentProps, type Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { startTransition, useRef, type ComponentProps } from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewProps, type ViewProps } from 'react-native';
+import { sortCells } from './sortCells.web';
 
-const indexOf = (cell: Element) => Number(cell.getAttribute('data-index'));
+/** In pixels. Rows are drawn as far ahead as on phones, and a few at once, since each round has a cost of its own. */
+const DRAW_DISTANCE = 250;
+const DRAW_STEP = 110;
+const REST_MS = 60;
 
-function sortCells(list: Element) {
-  const cells = [...list.children].sort((a, b) => indexOf(a) - indexOf(b));
-  // The others move round this one, because an element that is moved loses the focus.
-  const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
-  const still = focused >= 0 ? focused : Math.floor(cells.length / 2);
-  const settle = (outwards: Element[], side: 'previousSibling' | 'nextSibling', put: 'before' | 'after') =>
-    outwards.forEach((cell, at) => {
-      const inner = outwards[at - 1];
-      if (inner && inner[side] !== cell) inner[put](cell);
-    });
-  settle(cells.slice(0, still + 1).reverse(), 'previousSibling', 'before');
-  settle(cells.slice(still), 'nextSibling', 'after');
+type OnScroll = NonNullable<ScrollViewProps['onScroll']>;
+type ScrollRelay = (event: Parameters<OnScroll>[0], drawRows?: OnScroll) => void;
+
+const Cell = ({ index, ...props }: ViewProps & { index: number }) => <View {...props} {...{ dataSet: { index } }} />;
+
+const Scroller = ({ onScroll, relay, ...props }: ScrollViewProps & { relay?: ScrollRelay }) => (
+  <ScrollView {...props} scrollEventThrottle={1} onScroll={(event) => relay?.(event, onScroll)} />
+);
+
+/** FlashList, kept in the document's order and out of the way of scrolling, which shares its thread here. */
+export function List<Item>({ onScroll, ...props }: ComponentProps<typeof FlashList<Item>>) {
+  const frame = useRef<View & Element>(null);
+  const drawnAt = useRef(0);
+  const untilRest = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const sort = () => frame.current && sortCells(frame.current);
+
+  const relay: ScrollRelay = (event, drawRows) => {
+    const { y } = event.nativeEvent.contentOffset;
+    function draw() {
+      drawnAt.current = y;
+      startTransition(() => drawRows?.(event));
+    }
+    onScroll?.(event);
+    if (Math.abs(y - drawnAt.current) >= DRAW_STEP) draw();
+    clearTimeout(untilRest.current);
+    untilRest.current = setTimeout(() => {
+      untilRest.current = undefined;
+      draw();
+      sort();
+    }, REST_MS);
+  };
+
+  return (
+    <View ref={frame} style={styles.fill} {...{ onKeyDownCapture: sort }}>
+      <FlashList
+        CellRendererComponent={Cell}
+        renderScrollComponent={Scroller}
+        overrideProps={{ relay }}
+        drawDistance={DRAW_DISTANCE}
+        // Not in mid-scroll, because a cell that is moved is styled and laid out anew.
+        onCommitLayoutEffect={() => untilRest.current ?? sort()}
+        {...props}
+      />
+    </View>
+  );
 }
 
-function Cell({ index, ref, ...props }: ViewProps & { index: number; ref?: Ref<View> }) {
-  const view = useRef<View>(null);
-  useImperativeHandle(ref, () => view.current as View, []);
-  // At every render, because React may also move a cell whose index stays. Before FlashList measures, or the
-  // browser would lay a moved cell out twice.
-  useLayoutEffect(() => {
-    const list = (view.current as unknown as Element).parentElement;
-    if (list) sortCells(list);
-  });
-  return <View ref={view} {...props} {...{ dataSet: { index } }} />;
-}
-
-/**
- * FlashList reuses its cells and places them by coordinates, while a screen reader and the Tab key follow the
- * document's order. This keeps the two the same.
- */
-export function List<Item>(props: ComponentProps<typeof FlashList<Item>>) {
-  return <FlashList CellRendererComponent={Cell} {...props} />;
-}
+const styles = StyleSheet.create({ fill: { flex: 1 } });

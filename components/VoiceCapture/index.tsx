@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { QuestionSheet } from '@/components/QuestionSheet';
 import { IconButton } from '@/components/Shared/Button';
@@ -39,7 +39,7 @@ interface Props {
   onCover: (height: number) => void;
 }
 
-export function VoiceCapture({ trip, isAway, ceiling, onCover }: Props) {
+export const VoiceCapture = memo(function VoiceCapture({ trip, isAway, ceiling, onCover }: Props) {
   const styles = useStyles();
   const { page } = useTheme();
   const navigation = useAppNavigation();
@@ -100,10 +100,10 @@ export function VoiceCapture({ trip, isAway, ceiling, onCover }: Props) {
           style={styles.side}
         />
       </View>
-      <QuestionSheet trip={trip} control={question} />
+      {question.subject && <QuestionSheet trip={trip} control={question} />}
       {deletion.subject && <DeletionSheet trip={trip} control={deletion} choices={deletion.subject} />}
       <PhraseBook trip={trip} control={phraseBook} />
       <SpeechHelpSheet control={talk.help} onType={() => typing.show(true)} />
     </View>
   );
-}
+});

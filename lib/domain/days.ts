@@ -27,17 +27,24 @@ export const moveToDay = (moment: Moment, day: Day): Moment =>
 /** The time on the clock where it happened, HH:mm. */
 export const timeOf = (moment: Moment): string => wallClock(moment).format('HH:mm');
 
+// A format is slow to make.
+const zoneClocks = new Map<string, Intl.DateTimeFormat>();
+
 /** Minutes east of UTC in an IANA zone at an instant. */
 export function offsetInZone(at: Date, timeZone: string): number {
-  const shown = at.toLocaleString('en-US', {
-    timeZone,
-    hour12: false,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-  });
+  const zoneClock =
+    zoneClocks.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+    });
+  zoneClocks.set(timeZone, zoneClock);
+  const shown = zoneClock.format(at);
   const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = (shown.match(/\d+/g) ?? []).map(Number);
   // Some engines write midnight as 24:00.
   return Date.UTC(year, month - 1, day, hour % 24, minute) / MINUTE_MS - Math.floor(at.getTime() / MINUTE_MS);

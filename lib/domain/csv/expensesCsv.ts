@@ -9,34 +9,7 @@ import { sharersOf } from '@/lib/domain/sharing/describe';
 import type { Id } from '@/types/basics';
 import type { ListedExpense } from '@/types/expense';
 import type { Trip } from '@/types/trip';
-
-export const CSV_EXPENSE_FIELDS = [
-  'day',
-  'item',
-  'categoryId',
-  'amount',
-  'currency',
-  'rate',
-  'convertedAmount',
-  'homeCurrency',
-  'rateStatus',
-  'rateSource',
-  'rateDate',
-  'rateProvisional',
-  'rateProblem',
-  'cardFee',
-  'paymentMethodId',
-  'shares',
-  'isPersonal',
-  'lat',
-  'lng',
-  'note',
-  'occurredAt',
-  'utcOffset',
-  'kind',
-  'payerId',
-  'placeName',
-] as const;
+import type { CSV_EXPENSE_FIELDS } from './expenseFields';
 
 export type CsvExpense = Pick<ListedExpense, (typeof CSV_EXPENSE_FIELDS)[number] | 'photoCount'> & {
   whereabouts: Whereabouts;

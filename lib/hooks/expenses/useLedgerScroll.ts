@@ -2,7 +2,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { useServices } from '@/lib/hooks/shared/useServices';
-import { useMotion } from '@/lib/platform/motion';
 import type { Id } from '@/types/basics';
 import type { ListLine } from './useExpenseList';
 
@@ -15,11 +14,15 @@ interface Covered {
   bottom: number;
 }
 
-/** Follows the ledger's scrolling as far as `fold`, and keeps a new expense clear of what covers the list. */
-export function useLedgerScroll(tripId: Id, lines: ListLine[] | undefined, covered: Covered, fold: number) {
+/** Follows the ledger's scrolling, and keeps a new expense clear of what covers the list. */
+export function useLedgerScroll(
+  tripId: Id,
+  lines: ListLine[] | undefined,
+  covered: Covered,
+  onScrolled: (offset: number) => void,
+) {
   const { expenses } = useServices();
   const listRef = useRef<FlashListRef<ListLine>>(null);
-  const folded = useMotion(0);
   const position = useRef(0);
   const added = useRef<{ id: Id; wasShown: boolean }>(null);
 
@@ -68,8 +71,8 @@ export function useLedgerScroll(tripId: Id, lines: ListLine[] | undefined, cover
     const isGoingFar = contentOffset.y > Math.max(position.current, layoutMeasurement.height / 2);
     if (isGoingFar && !added.current?.wasShown) added.current = null;
     position.current = contentOffset.y;
-    folded.moveTo(Math.min(1, Math.max(0, contentOffset.y / fold)));
+    onScrolled(contentOffset.y);
   }
 
-  return { listRef, folded, onScroll };
+  return { listRef, onScroll };
 }

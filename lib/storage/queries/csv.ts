@@ -1,4 +1,5 @@
-import { CSV_EXPENSE_FIELDS, type CsvContext, type CsvExpense } from '@/lib/domain/csv/expensesCsv';
+import { CSV_EXPENSE_FIELDS } from '@/lib/domain/csv/expenseFields';
+import type { CsvContext, CsvExpense } from '@/lib/domain/csv/expensesCsv';
 import type { Id } from '@/types/basics';
 import type { Trip } from '@/types/trip';
 import { IN_LIST, type Reader } from '../reader';
