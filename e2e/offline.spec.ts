@@ -173,3 +173,14 @@ test('the browser finds the app installable, and the first visit downloads it on
     await context.close();
   }
 });
+
+test('on a host that sends no special header, the recogniser gets its threads from the second launch', async ({
+  page,
+}) => {
+  await launch(page);
+  expect(await page.evaluate('crossOriginIsolated')).toBe(false);
+  await addTrip(page);
+  await launch(page);
+  expect(await page.evaluate('crossOriginIsolated')).toBe(true);
+  await openTrip(page);
+});

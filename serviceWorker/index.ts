@@ -6,10 +6,24 @@ import { dropOutdatedSpeech, fetchSpeechIfUsed, isSpeechFile, isSpeechSettled, s
 declare const self: ServiceWorkerGlobalScope;
 /** Filled in by the build. */
 declare const APP_FILES: PrecacheEntry[];
+declare const ISOLATION_HEADER: [name: string, value: string];
+
+/** A static host does not send that header, so the page gets it here. */
+function isolated(response: Response): Response {
+  const copy = new Response(response.body, response);
+  copy.headers.set(...ISOLATION_HEADER);
+  return copy;
+}
 
 const app = new PrecacheController({
-  // Workbox would download again what the page has just loaded. Asking whether it has changed is enough.
-  plugins: [{ requestWillFetch: async ({ request }) => new Request(request, { cache: 'no-cache' }) }],
+  plugins: [
+    // Workbox would download again what the page has just loaded. Asking whether it has changed is enough.
+    { requestWillFetch: async ({ request }) => new Request(request, { cache: 'no-cache' }) },
+    {
+      handlerWillRespond: async ({ request, response }) =>
+        request.mode === 'navigate' ? isolated(response) : response,
+    },
+  ],
 });
 app.addToCacheList(APP_FILES);
 registerRoute(new PrecacheRoute(app, { ignoreURLParametersMatching: [/.*/] }));

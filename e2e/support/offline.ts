@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 import { appendFileSync, cpSync, mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
+import sirv from 'sirv';
 import { test as base, expect } from './app';
 
 export const untilStored = (page: Page) =>
@@ -16,14 +18,15 @@ export async function goOffline(page: Page) {
 /** A static host of the test's own, on which it can publish versions of the build, and which it can stop. */
 async function startHost() {
   // Playwright cannot load these with a static import.
-  const { serveWebBuild } = await import('../../scripts/support/server.mjs');
   const { writeServiceWorker } = await import('../../scripts/support/serviceWorker.mjs');
   const { DIST } = await import('../../scripts/support/webBuild.mjs');
   const folder = mkdtempSync(join(tmpdir(), 'voice-ledger-host-'));
   const speech = join(folder, 'speech');
   cpSync(DIST, folder, { recursive: true, filter: (path) => path !== join(DIST, 'speech') });
   mkdirSync(speech, { recursive: true });
-  const server = await serveWebBuild(0, folder);
+  // Not the app's own server, whose headers a static host would lack.
+  const server = createServer(sirv(folder, { dev: true, etag: true, gzip: true, single: true }));
+  await once(server.listen(0, '127.0.0.1'), 'listening');
   const downloads: string[] = [];
   server.prependListener('request', ({ url }, response) =>
     response.on('finish', () => response.statusCode === 200 && downloads.push(url)),
@@ -59,6 +62,7 @@ export const test = base.extend<{ host: Awaited<ReturnType<typeof startHost>> }>
     await host.stop();
     rmSync(host.folder, { recursive: true });
   },
+  serviceWorkers: 'allow',
   baseURL: ({ host }, runTest) => runTest(host.address),
 });
 

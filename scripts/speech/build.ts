@@ -34,9 +34,11 @@ async function build() {
   const parts = fetchParts();
   rmSync(join(PUBLIC, 'speech'), { recursive: true, force: true });
   mkdirSync(join(PUBLIC, 'speech'));
+  // A file of its own, because each of the runtime's threads runs it.
+  const runtime = `../${publish('runtime.js', readFileSync(parts.runtimeScript)).address}`;
+  const worker = bundle('recogniser.worker.ts', { alias: { 'onnxruntime-web': runtime }, external: [runtime] });
   const files: SpeechFiles = {
-    worker: publish('worker.js', bundle('recogniser.worker.ts', { alias: { 'onnxruntime-web': parts.runtimeScript } }))
-      .address,
+    worker: publish('worker.js', worker).address,
     parts: {
       runtime: publish('runtime.wasm', readFileSync(parts.runtime)),
       encoder: publish('encoder.onnx', readFileSync(parts.encoder)),

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import sirv from 'sirv';
+import { ISOLATION_HEADER } from './serviceWorker.mjs';
 import { DIST } from './webBuild.mjs';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
@@ -15,6 +16,7 @@ export async function serveWebBuild(port, folder = DIST) {
       gzip: true,
       single: true,
       setHeaders(response, path) {
+        response.setHeader(...ISOLATION_HEADER);
         if (HASHED_NAME.test(path)) response.setHeader('Cache-Control', 'max-age=31536000, immutable');
       },
     }),

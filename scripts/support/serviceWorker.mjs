@@ -5,6 +5,9 @@ import { join, relative, sep } from 'node:path';
 import { filesAt } from './files.mjs';
 import { ROOT } from './run.mjs';
 
+/** Lets the recogniser's threads share memory in Chromium. Other browsers ignore it, and use one thread. */
+export const ISOLATION_HEADER = ['Document-Isolation-Policy', 'isolate-and-require-corp'];
+
 const NEVER_FETCHED = /^\.|\.gz$|^(sw\.js|metadata\.json)$/;
 const isSpeech = (url) => url.startsWith('speech/');
 
@@ -32,6 +35,7 @@ export function writeServiceWorker(folder) {
     target: 'es2020',
     define: {
       'process.env.NODE_ENV': '"production"',
+      ISOLATION_HEADER: JSON.stringify(ISOLATION_HEADER),
       APP_FILES: JSON.stringify(urls.filter((url) => !isSpeech(url)).map(withDigest)),
       SPEECH_FILES: JSON.stringify(urls.filter(isSpeech)),
     },

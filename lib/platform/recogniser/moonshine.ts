@@ -81,9 +81,12 @@ async function loadMoonshine({ InferenceSession, Tensor }: Runtime, files: Model
 }
 
 /** Gives the recogniser for a trip's hints. */
-export async function loadRecogniser(runtime: Runtime, files: ModelFiles): Promise<(hints: SpeechHints) => Recogniser> {
-  // More threads would need headers that a static host does not send.
-  Object.assign(runtime.env.wasm, { wasmBinary: files.runtime, numThreads: 1 });
+export async function loadRecogniser(
+  runtime: Runtime,
+  files: ModelFiles,
+  numThreads = 1,
+): Promise<(hints: SpeechHints) => Recogniser> {
+  Object.assign(runtime.env.wasm, { wasmBinary: files.runtime, numThreads });
   const model = await loadMoonshine(runtime, files);
   const wordModelFor = rebuiltOnChange(
     (hints: SpeechHints) => JSON.stringify(hints),

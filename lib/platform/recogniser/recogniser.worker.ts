@@ -7,6 +7,8 @@ import type { SpeechHints } from '@/types/speech';
 import { loadRecogniser } from './moonshine';
 
 const PROGRESS_STEP = 0.02;
+/** Only an isolated page can share memory between threads. One core is the interface's, and a fourth gains nothing. */
+const THREADS = crossOriginIsolated ? Math.max(1, Math.min(3, navigator.hardwareConcurrency - 1)) : 1;
 
 const holds = new Map<number, { dictation: Dictation; hints: SpeechHints }>();
 let recogniserFor: Awaited<ReturnType<typeof loadRecogniser>> | undefined;
@@ -49,12 +51,8 @@ async function load(root: string, parts: SpeechFiles['parts']) {
     download(parts.decoder),
     download(parts.vocabulary),
   ]);
-  recogniserFor = await loadRecogniser(onnx, {
-    runtime,
-    encoder,
-    decoder,
-    vocabulary: JSON.parse(new TextDecoder().decode(vocabulary)),
-  });
+  const files = { runtime, encoder, decoder, vocabulary: JSON.parse(new TextDecoder().decode(vocabulary)) };
+  recogniserFor = await loadRecogniser(onnx, files, THREADS);
 }
 
 /** Gives the oldest hold that needs it one decoding. False if none does. */
