@@ -4,8 +4,6 @@ import { installSpeech, say } from './support/speech';
 
 const SCREENS = '**/screens-*.js';
 
-test.use({ serviceWorkers: 'block' });
-
 test('screens that did not download say so, and what was said at the picker is saved once they do', async ({
   page,
 }) => {
@@ -20,4 +18,17 @@ test('screens that did not download say so, and what was said at the picker is s
   await page.unroute(SCREENS);
   await button(page, 'Try again').click();
   await expect(expenseRow(page, 'Lunch')).toContainText('€15.00');
+});
+
+test('the list of trips needs under 600 kB of gzipped JavaScript', async ({ page }) => {
+  await page.route(/\/(?!index-|worker-|__)[^/]+\.js$/, (route) => route.abort());
+  const sizes = [];
+  page.on(
+    'response',
+    (response) => response.url().endsWith('.js') && sizes.push(Number(response.headers()['content-length'])),
+  );
+  await page.goto('/');
+  await expect(button(page, 'Create your first trip')).toBeVisible();
+  expect(sizes).toHaveLength(4);
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(600_000);
 });
