@@ -33,6 +33,8 @@ export interface Shortfall extends Money {
   categoryId: Id;
 }
 
+const feeIdOf = (exchangeId: Id) => `${exchangeId}.fee`;
+
 /** The expenses that come of handling cash. A form gives its own `id`, so that submitting it twice makes one. */
 export function createCashService({ repository, clock, newId }: Core, { expenses }: { expenses: ExpenseService }) {
   /** The fund's are everyone's. A person's are their own. */
@@ -55,8 +57,17 @@ export function createCashService({ repository, clock, newId }: Core, { expenses
     await expenses.add(
       tripId,
       { ...input, item: isWithdrawal ? 'Withdrawal fee' : 'Exchange fee', categoryId: OTHER_CATEGORY_ID },
-      { id: `${id}.fee`, alongside: (ledger) => putExchange(ledger, tripId, withdrawal, id) },
+      { id: feeIdOf(id), alongside: (ledger) => putExchange(ledger, tripId, withdrawal, id) },
     );
+    await repriceTrip(repository, tripId);
+  }
+
+  /** Takes back a withdrawal or an exchange, and in the same write any fee that came with it. */
+  async function undoWithFee(tripId: Id, id: Id): Promise<void> {
+    await repository.write(async (ledger) => {
+      await ledger.remove('expenses', [feeIdOf(id)]);
+      await ledger.remove('exchanges', [id]);
+    });
     await repriceTrip(repository, tripId);
   }
 
@@ -84,5 +95,5 @@ export function createCashService({ repository, clock, newId }: Core, { expenses
     );
   }
 
-  return { withdrawWithFee, recordShortfall };
+  return { withdrawWithFee, undoWithFee, recordShortfall };
 }

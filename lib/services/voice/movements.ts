@@ -17,7 +17,7 @@ import type { TripContext } from './context';
 import type { Parts } from './parts';
 
 export async function saveExchange(parts: Parts, entry: Entry, got: Money, context: TripContext): Promise<Reply> {
-  const { repository, rates, cash, expenses } = parts;
+  const { repository, rates, cash } = parts;
   const { id, tripId } = entry;
   const { homeCurrency: home, today, people } = context;
   const { exchange, fee } = exchangeOf(entry, got);
@@ -40,10 +40,7 @@ export async function saveExchange(parts: Parts, entry: Entry, got: Money, conte
       describeRepricing({ before, after: [...before, { ...exchange, id, tripId }] }, counts, home),
     ]),
     opens: { screen: 'Cash' },
-    async undo() {
-      if (fee) await expenses.remove(`${id}.fee`);
-      await rates.removeExchange(tripId, id);
-    },
+    undo: () => cash.undoWithFee(tripId, id),
   };
 }
 
