@@ -17,6 +17,8 @@ export default defineConfig({
     baseURL,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    // Keeping the app for use offline takes a second of each test. Those that need it allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: chromiumOptions,

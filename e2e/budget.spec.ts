@@ -26,13 +26,17 @@ test('check 8: a category over budget is listed first, in red', async ({ page })
   await expect(cards(page).first()).toContainText('Transport');
 });
 
-test('an unconverted expense is noted and spends no budget, with no connection', async ({ page }) => {
-  await createTrip(page);
-  await goOffline(page);
-  await addExpense(page, { item: 'Dinner', amount: '60', currency: 'USD', category: 'Food' });
-  await openTab(page, 'Budget');
-  await setBudget(page, 'Food', '50');
-  await expect(cards(page).first()).toContainText(/€0\.00 of €50\.00.*\+1 unconverted: 60\.00\sUSD/);
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('an unconverted expense is noted and spends no budget, with no connection', async ({ page }) => {
+    await createTrip(page);
+    await goOffline(page);
+    await addExpense(page, { item: 'Dinner', amount: '60', currency: 'USD', category: 'Food' });
+    await openTab(page, 'Budget');
+    await setBudget(page, 'Food', '50');
+    await expect(cards(page).first()).toContainText(/€0\.00 of €50\.00.*\+1 unconverted: 60\.00\sUSD/);
+  });
 });
 
 test('a budget outlives a change of home currency with no rates, and comes back as typed', async ({ page }) => {

@@ -6,7 +6,7 @@ import { test } from './support/rates';
 import { makeBook, recordPrinting } from './support/sharing';
 import { installSpeech, say } from './support/speech';
 
-test.use({ permissions: ['geolocation'], geolocation: { latitude: 38.71, longitude: -9.14 } });
+test.use({ serviceWorkers: 'allow', permissions: ['geolocation'], geolocation: { latitude: 38.71, longitude: -9.14 } });
 
 test('from first launch to export, the only outside request is for a day’s rates', async ({
   page,

@@ -68,22 +68,26 @@ test('rows are read in the order in which they stand, after new ones and after s
   expect(read).toEqual(seen);
 });
 
-test('full storage is explained, and the entry is saved once there is room', async ({ page, context, baseURL }) => {
-  await untilStored(page);
-  const session = await context.newCDPSession(page);
-  const limitStorage = (quotaSize?: number) =>
-    session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize });
-  await limitStorage(1);
-  // A file that is already open keeps the room that it had been given.
-  await page.reload();
-  await openTrip(page);
-  await fillExpense(page, { item: 'Lunch', amount: '15' });
-  await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText(/still here\. This device’s storage (is|may be) full\./);
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
 
-  await limitStorage();
-  await saveExpense(page);
-  await page.reload();
-  await openTrip(page);
-  await expect(expenseRow(page, 'Lunch')).toHaveCount(1);
+  test('full storage is explained, and the entry is saved once there is room', async ({ page, context, baseURL }) => {
+    await untilStored(page);
+    const session = await context.newCDPSession(page);
+    const limitStorage = (quotaSize?: number) =>
+      session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize });
+    await limitStorage(1);
+    // A file that is already open keeps the room that it had been given.
+    await page.reload();
+    await openTrip(page);
+    await fillExpense(page, { item: 'Lunch', amount: '15' });
+    await button(page, 'Save').click();
+    await expect(page.getByRole('alert')).toContainText(/still here\. This device’s storage (is|may be) full\./);
+
+    await limitStorage();
+    await saveExpense(page);
+    await page.reload();
+    await openTrip(page);
+    await expect(expenseRow(page, 'Lunch')).toHaveCount(1);
+  });
 });

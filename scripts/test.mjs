@@ -2,7 +2,7 @@
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
-import { availableParallelism, tmpdir } from 'node:os';
+import { availableParallelism, constants, setPriority, tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { installChromium } from './support/chromium.mjs';
 import { compileSqlite, installPackages } from './support/packages.mjs';
@@ -11,8 +11,8 @@ import { runSideBySide } from './support/sideBySide.mjs';
 import { buildWebIfStale } from './support/webBuild.mjs';
 
 const WORKERS = Math.min(6, availableParallelism());
-// Vitest and Jest run side by side.
-const SHARED_WORKERS = Math.max(1, WORKERS - 1);
+// Vitest and Jest run side by side. Two of Jest's workers on one platform would each compile the same files.
+const SHARED_WORKERS = 2;
 
 async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');
@@ -21,6 +21,9 @@ async function findFreePort() {
   await once(server.close(), 'close');
   return String(port);
 }
+
+/** The phone's tests are the longest of their stage, so the steps beside them take what they leave. */
+const giveWay = () => setPriority(constants.priority.PRIORITY_LOW);
 
 const STEPS = {
   lint: () => runTool('eslint', ['--max-warnings=0']),
@@ -31,6 +34,7 @@ const STEPS = {
   sqlite: compileSqlite,
   web: buildWebIfStale,
   unit() {
+    giveWay();
     compileSqlite();
     runTool('vitest', ['run', `--maxWorkers=${SHARED_WORKERS}`]);
   },
@@ -39,6 +43,7 @@ const STEPS = {
     runTool('jest', [`--maxWorkers=${SHARED_WORKERS}`]);
   },
   bundles() {
+    giveWay();
     const folder = mkdtempSync(join(tmpdir(), 'voice-ledger-'));
     process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
     // Hermes ships no compiler for Linux on Arm.

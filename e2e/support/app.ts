@@ -44,9 +44,11 @@ export const test = base.extend<{ watchdog: void; isSpeechScripted: boolean; scr
 });
 
 /** Each axe-core violation on the page as it stands, with its rule and element. */
-export async function axeViolations(page: Page) {
+export async function axeViolations(page: Page, runOnly?: string[]) {
   // The app has no frames, so axe needs no second page in which to join their results.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const axe = new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'], ...(runOnly && { runOnly }) });
   const { violations } = await axe.analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),

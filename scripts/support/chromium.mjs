@@ -7,6 +7,8 @@ const folders = (process.env.PATH ?? '').split(delimiter);
 const DISABLED_FEATURES = [
   // The address bar's hidden pages cost a second of processor time for each test.
   ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'PreloadTopChromeWebUI'],
+  // An isolated page cannot use the spare process that would be started for it.
+  'SpareRendererForSitePerProcess',
   // Chromium reads only the last such list, so this one repeats Playwright's.
   ...['AimEnabled', 'AvoidCorsURLLoaderRestartOnRedirect', 'AvoidUnnecessaryBeforeUnloadCheckSync', 'PaintHolding'],
   ...['DestroyProfileOnBrowserClose', 'HttpsFirstBalancedModeAutoEnable', 'HttpsUpgrades', 'LensOverlay'],

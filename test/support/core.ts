@@ -12,11 +12,14 @@ export const TODAY = '2026-06-10';
 /** The app's `Database` on real SQLite, in a file or else in memory, where it may start from a file's bytes. */
 export function openTestDatabase(file: string | Buffer = ':memory:') {
   const connection = new Sqlite(file);
+  // As in the app. Compiling a statement with its triggers takes longer than running it.
+  const statements = new Map<string, Sqlite.Statement>();
   return {
     connection,
     exec: async (sql: string) => void connection.exec(sql),
     async query<Row>(sql: string, params: SqlValue[] = []) {
-      const statement = connection.prepare(sql);
+      const statement = statements.get(sql) ?? connection.prepare(sql);
+      statements.set(sql, statement);
       if (statement.reader) return statement.all(...params) as Row[];
       statement.run(...params);
       return [];
