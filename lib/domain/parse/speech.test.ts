@@ -164,3 +164,9 @@ test.each([
 ])('“%s” is a usual price as it stands', (text, context) => {
   expect(read([[text, 0.9]], context).ask).toEqual([]);
 });
+
+test('a ten that goes on has no teen to be taken for', () => {
+  const askedFor = (text) =>
+    parseSpeech([{ text, words: text.split(' ').map((word) => ({ text: word, confidence: 0.6 })) }], LISBON).ask;
+  expect([askedFor('taxi thirty euros card'), askedFor('taxi thirty two euros card')]).toEqual([['amount'], []]);
+});

@@ -63,9 +63,12 @@ const withoutUnsureWords = ({ text, words = [] }: Transcript, context: ParseCont
     .filter(({ amount }) => !isAsked(amount));
 
 const hasUnsureNumber = ({ words = [] }: Transcript) =>
-  words.some(
-    ({ text, confidence }) => isNumberWord(text) && confidence < (twinsOf(text).length > 0 ? SURE_TWIN : SURE_WORD),
-  );
+  words.some(({ text, confidence }, index) => {
+    // "Thirty" has a twin, and "thirty two" has none.
+    const next = words[index + 1]?.text.trim() ?? '';
+    const hasTwin = twinsOf(`${text.trim()} ${next}`).length > twinsOf(next).length;
+    return isNumberWord(text) && confidence < (hasTwin ? SURE_TWIN : SURE_WORD);
+  });
 
 /** Each transcript's reading, weighed by its sound and its fit. A command gains nothing on the first by its fit. */
 function rivalsOf(transcripts: Transcript[], context: ParseContext, intent?: Intent) {

@@ -11,6 +11,8 @@ const FINISHED_DEPTH = 4;
 const LEAST_END = -4;
 /** Pieces tried at each step, for each place in the beam. */
 const FAN = 48;
+/** The first word has nothing before it to go by, so the beam starts twice as wide. */
+const WIDE_STEPS = 3;
 /** Of texts that differ only in the item's name. More would crowd out other readings of the money. */
 const MOST_ALIKE = 3;
 
@@ -156,8 +158,7 @@ export async function beamSearch({
           bestFinished = Math.max(bestFinished, next.sound + (next.phrasing.readings()[0]?.score ?? 0));
       }
     });
-    // The first piece has nothing before it to go by, so the beam starts twice as wide.
-    beam = prune([...candidates.values()], step === 0 ? 2 * width : width, bestFinished - FINISHED_DEPTH);
+    beam = prune([...candidates.values()], step < WIDE_STEPS ? 2 * width : width, bestFinished - FINISHED_DEPTH);
   }
   return { biased: [...finished.values()], unbiased, wordless };
 }

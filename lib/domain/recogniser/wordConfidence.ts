@@ -5,6 +5,8 @@ import type { Word } from './phrasing';
 // In natural logarithms. docs/recogniser.md says how these constants were chosen.
 /** The shares of other sound that count as a word's own. A number may have lost its end to the next word. */
 const SHARE = { sentence: 0.1, afterNumber: 0.35 };
+/** A teen is heard as its ten far more often than the reverse, so a ten's sound counts more and a teen's less. */
+const TWIN_SOUND = { ten: 1, teen: -0.5 };
 const STRANGENESS = { unknown: 10.5, beforeUnknown: 8, numberAfterUnknown: 2, headless: 8 };
 const RESPELLING = { letter: 2.2, most: 7 };
 const SCALE = 9;
@@ -31,12 +33,12 @@ export function withSounds(words: Word[], { steps }: Spelling): SoundedWord[] {
 function doubtOfNumber(last: SoundedWord | undefined, { wordClass, sound }: SoundedWord, next?: SoundedWord): number {
   // "Fruit thousand" was "three thousand".
   const isHeadless = SCALE_CLASSES.includes(wordClass) && !isNumber(last) && last?.text !== 'a';
-  // A teen is heard as its ten far more often than the reverse.
   const mayBeTeen = wordClass === CLASS.tens && next?.wordClass !== CLASS.ones;
+  const twinSound = mayBeTeen ? TWIN_SOUND.ten : wordClass === CLASS.teens ? TWIN_SOUND.teen : 0;
   return (
     (isHeadless ? STRANGENESS.headless : 0) +
     (isUnknown(last) ? STRANGENESS.numberAfterUnknown : 0) -
-    (mayBeTeen ? sound : 0) -
+    twinSound * sound -
     SHARE.afterNumber * (next?.sound ?? 0)
   );
 }

@@ -22,15 +22,15 @@ interface ModelFiles {
 
 const PAST = 'past_key_values';
 const NO_PAST = [0, 8, 1, 36];
-/** Lets the runtime unpack the output layer's weights once, and not at every step. */
-const DECODER_OPTIONS = { extra: { session: { disable_quant_qdq: '1' } } };
+/** Lets the runtime unpack the first and last layers' weights once, and not at every run. */
+const UNPACK_ONCE = { extra: { session: { disable_quant_qdq: '1' } } };
 
 const floatsOf = (tensor: Tensor | undefined) => tensor?.data as Float32Array;
 
 /** Moonshine tiny, on ONNX Runtime. */
 async function loadMoonshine({ InferenceSession, Tensor }: Runtime, files: ModelFiles): Promise<AcousticModel> {
-  const encoder = await InferenceSession.create(files.encoder);
-  const decoder = await InferenceSession.create(files.decoder, DECODER_OPTIONS);
+  const encoder = await InferenceSession.create(files.encoder, UNPACK_ONCE);
+  const decoder = await InferenceSession.create(files.decoder, UNPACK_ONCE);
   const pastNames = decoder.inputNames.filter((name) => name.startsWith(PAST));
 
   function pickRows(tensor: Tensor, rows: number[]): Tensor {
