@@ -60,7 +60,7 @@ function PersonRow({ trip, settlement, onEdit, account }: Props & { account: Per
           <>
             <FigureLine {...whose} figure={describeBalance(balance, home)} tone={balanceTone(balance)} />
             <View style={[styles.line, styles.topAligned]}>
-              <AppText variant="caption" style={styles.words}>
+              <AppText variant="caption" style={styles.shrinks}>
                 {describeSum(settlement, account)}
               </AppText>
               <View style={[styles.figure, styles.aside]}>

@@ -34,7 +34,7 @@ export const useStyles = themedStyles((colors) => ({
   figureRow: { justifyContent: 'center', gap: 2, minHeight: SIZE.touch, paddingVertical: 8 },
   // Words wrap beside their figure, until a very long figure needs a line of its own.
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
-  named: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  named: { flexBasis: 'auto', flexDirection: 'row', alignItems: 'center', gap: 6 },
   shrinks: { flexShrink: 1 },
   sum: { marginTop: 4, borderTopWidth: 1, borderTopColor: colors.hairline },
   figure: { marginLeft: 'auto' },
