@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/Shared/AppText';
 import { Button } from '@/components/Shared/Button';
@@ -18,13 +18,13 @@ const REACHES = Array.from({ length: BARS }, (_, index) => {
   return 36 * arch * (index % 2 === 1 ? 1 : 0.6);
 });
 
-function Bar({ level, reach }: { level: Motion; reach: number }) {
+const Bar = memo(function Bar({ level, reach }: { level: Motion; reach: number }) {
   const tall = (loudness: number) => {
     'worklet';
     return { height: 4 + loudness * reach };
   };
   return <Moving by={level} styleAt={tall} style={useStyles().bar} />;
-}
+});
 
 function risen(shown: number) {
   'worklet';

@@ -10,6 +10,12 @@ jest.mock('react-native-reanimated', () => {
   return {
     ...reanimated,
     useReducedMotion: () => false,
+    // On a phone, a style that calls an ordinary function throws on the drawing thread.
+    useAnimatedStyle(updater) {
+      const called = Object.values(updater.__closure).filter((value) => typeof value === 'function');
+      expect(called.filter((each) => !each.__workletHash)).toEqual([]);
+      return updater();
+    },
     useSharedValue: (initial: unknown) => useState(() => createSharedValue(initial))[0],
   };
 });
