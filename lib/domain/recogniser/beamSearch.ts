@@ -55,10 +55,15 @@ function keepBest(pieces: [piece: number, value: number][], most: number): numbe
   return pieces.at(-1)?.[1] ?? -Infinity;
 }
 
+function largestOf(values: Float32Array): number {
+  let largest = values[0]!;
+  for (let index = 1; index < values.length; index++) if (values[index]! > largest) largest = values[index]!;
+  return largest;
+}
+
 /** The likeliest usable pieces, with their log probabilities. */
 function likeliest(logits: Float32Array, pieces: string[], most: number): [piece: number, logChance: number][] {
-  let top = -Infinity;
-  for (let piece = 0; piece < logits.length; piece++) if (logits[piece]! > top) top = logits[piece]!;
+  const top = largestOf(logits);
   const found: [piece: number, gap: number][] = [];
   let least = -PIECE_DEPTH;
   let total = 0;
