@@ -1,4 +1,5 @@
 import { expect, test } from './support/app';
+import { firstLoadSizes } from './support/firstLoad';
 import { addTrip, button, expenseRow } from './support/ledger';
 import { installSpeech, say } from './support/speech';
 
@@ -21,14 +22,7 @@ test('screens that did not download say so, and what was said at the picker is s
 });
 
 test('the list of trips needs under 600 kB of gzipped JavaScript', async ({ page }) => {
-  await page.route(/\/(?!index-|worker-|__)[^/]+\.js$/, (route) => route.abort());
-  const sizes = [];
-  page.on(
-    'response',
-    (response) => response.url().endsWith('.js') && sizes.push(Number(response.headers()['content-length'])),
-  );
-  await page.goto('/');
-  await expect(button(page, 'Create your first trip')).toBeVisible();
+  const sizes = await firstLoadSizes(page);
   expect(sizes).toHaveLength(4);
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(600_000);
 });
