@@ -17,7 +17,7 @@ import type { ExpenseFilter } from '@/types/expense';
 
 // The first page is read again after every save, so it is short. It must still fill two screens, or the list would
 // fetch a second page while at rest, which every save would drop and fetch again.
-const FIRST_PAGE_SIZE = 24;
+const FIRST_PAGE_SIZE = 30;
 const PAGE_SIZE = 40;
 
 type Pages = InfiniteData<ExpensePage>;

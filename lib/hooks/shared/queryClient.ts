@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import type { Repository } from '@/lib/storage/repository';
 
 declare module '@tanstack/react-query' {
@@ -17,11 +17,15 @@ export function createQueryClient(repository: Repository): QueryClient {
   repository.subscribe(({ tables }) => {
     const cache = client.getQueryCache();
     const stale = cache.findAll({ predicate: ({ meta }) => meta?.reads.some((t) => tables.has(t)) ?? false });
-    for (const query of stale.sort((a, b) => Number(!a.meta?.isUrgent) - Number(!b.meta?.isUrgent))) {
+    for (const query of stale) {
       // A read under way may predate the write, and would otherwise be kept as fresh.
       if (query.state.fetchStatus === 'fetching') void query.cancel({ revert: true });
-      void client.invalidateQueries({ queryKey: query.queryKey, exact: true });
+      const refetchType = query.meta?.isUrgent ? 'active' : 'none';
+      void client.invalidateQueries({ queryKey: query.queryKey, exact: true, refetchType });
     }
+    // The rest join the queue a turn later, so that a list that starts over after a save is still ahead of them.
+    const rest = { type: 'active', stale: true, predicate: (query: Query) => stale.includes(query) } as const;
+    void repository.read(async () => void client.refetchQueries(rest, { cancelRefetch: false }));
   });
   return client;
 }
