@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { createElement, useEffect, type ComponentType, type ReactNode } from 'react';
+import { createElement, useEffect, type ComponentType } from 'react';
 import { Loading } from './Loading';
 
 /**
@@ -17,10 +17,10 @@ export function deferred<File>(name: string, load: () => Promise<File>) {
       const client = useQueryClient();
       useEffect(() => void (isWanted && client.prefetchQuery(query)), [client, isWanted]);
     },
-    component: <Props extends object>(pick: (file: File) => ComponentType<Props>, meanwhile: ReactNode = <Loading />) =>
+    component: <Props extends object>(pick: (file: File) => ComponentType<Props>) =>
       function Deferred(props: Props) {
         const { data } = useQuery({ ...query, throwOnError: true });
-        return data ? createElement(pick(data), props) : meanwhile;
+        return data ? createElement(pick(data), props) : <Loading />;
       },
   };
 }
