@@ -7,9 +7,9 @@ const ONE_ZONE_ONLY = [
   'nativeModules.test.ts',
   'modules/**',
   'lib/domain/{parse/properties,settlement/settle}.test.ts',
-  'lib/services/{cash/replay,rates/provider}.test.ts',
-  'lib/services/sync/{brokenMerge,killed,merge,simulation,syncService}.test.ts',
-  'lib/services/sync/{restore,sharedTrip}/*',
+  'lib/services/cash/replay.test.ts',
+  'lib/services/sync/{brokenMerge,killed,simulation}.test.ts',
+  'lib/services/sync/{restore,sharedTrip}/histories.test.ts',
   'lib/storage/queries/settlement.test.ts',
   'scripts/speech/*',
 ];
