@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { VoiceCapture } from '@/components/VoiceCapture';
 import { useSelection } from '@/lib/hooks/expenses/useSelection';
 import { usePageInsets } from '@/lib/hooks/shared/usePageInsets';
+import { useSize } from '@/lib/hooks/shared/useSize';
 import { useMotion } from '@/lib/platform/motion';
 import type { ExpenseFilter } from '@/types/expense';
 import type { Trip } from '@/types/trip';
@@ -29,8 +30,8 @@ export function ExpensesTab({ trip, filter = ALL, onFilter }: Props) {
   const insets = usePageInsets();
   const selection = useSelection(trip.id, filter);
   const folded = useMotion(0);
-  const [leadHeight, setLeadHeight] = useState(LEAD_HEIGHT);
-  const leadBottom = insets.header + leadHeight;
+  const [lead, measureLead] = useSize();
+  const leadBottom = insets.header + (lead?.height ?? LEAD_HEIGHT);
   const [covered, setCovered] = useState(insets.tabBar);
 
   return (
@@ -38,8 +39,7 @@ export function ExpensesTab({ trip, filter = ALL, onFilter }: Props) {
       <LedgerLead
         trip={trip}
         folded={folded}
-        // A hidden screen measures as nothing.
-        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setLeadHeight(layout.height)}
+        onLayout={measureLead}
         onSelect={selection.ids ? undefined : selection.start}
       />
       <LedgerList

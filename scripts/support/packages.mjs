@@ -31,7 +31,7 @@ export function installPackages() {
 export function compileSqlite() {
   const probe = spawnSync(process.execPath, ['-e', 'new (require("better-sqlite3"))(":memory:")'], { cwd: ROOT });
   if (probe.status === 0) return;
-  console.error('Preparing SQLite for the tests. Compiling it takes under a minute, once.');
+  console.error('Preparing SQLite for the tests. Compiling it takes about a minute, once.');
   // Full optimisation takes a minute longer, which the tests never win back.
   process.env.CFLAGS ??= '-Og';
   process.env.CXXFLAGS ??= '-Og';

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import type { SettingsStore } from '@/types/adapters';
 import { useServices } from './useServices';
 
-export const settingKey = (name: string) => ['setting', name];
+const settingKey = (name: string) => ['setting', name];
 
 export const settingQuery = <Value>(settings: SettingsStore, name: string) => ({
   queryKey: settingKey(name),
